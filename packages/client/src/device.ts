@@ -1,0 +1,74 @@
+// All that the client is handed from outside. The app implements it with Expo, and tests with plain objects.
+import type { Fix } from "@haulpost/core";
+
+/** AsyncStorage's own calls. Any of them may reject, and `getAllKeys` has no order. */
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+}
+
+/** Secure storage for the one access token. A rejected read means "try later", never "signed out". */
+export interface TokenVault {
+  read(): Promise<string | null>;
+  write(token: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** A shrunk, upright JPEG kept outside the cache. Its file is named after its id. */
+export interface LocalPhoto {
+  id: string;
+  takenAt: string;
+  width: number;
+  height: number;
+}
+
+export interface PhotoFiles {
+  exists(id: string): Promise<boolean>;
+  listIds(): Promise<string[]>;
+  /** Resolves also when the file is already gone. */
+  remove(id: string): Promise<void>;
+  /** Adds the file as the part `file`. React Native wants `{uri, name, type}` there, and the rest a Blob. */
+  appendTo(form: FormData, id: string): Promise<void>;
+}
+
+export interface Clock {
+  now(): number;
+  /** Returns a cancel function. Android pauses timers in the background, so nothing may rely on one alone. */
+  after(ms: number, run: () => void): () => void;
+}
+
+/** Only `always` lets the dispatcher see the position; `approximate` shares it, but too coarsely for 200 m. */
+export type LocationAccess = "unasked" | "denied" | "foreground" | "approximate" | "switched_off" | "always";
+
+export interface Locator {
+  access(): Promise<LocationAccess>;
+  /** Starts or re-applies the OS's updates, whose fixes the app hands to the tracker. */
+  startSharing(): Promise<void>;
+  /** Resolves also when nothing is running. */
+  stopSharing(): Promise<void>;
+  /** One fix within a few seconds, else the last known one, else null. Needs foreground permission only. */
+  locate(): Promise<Fix | null>;
+}
+
+/** What a tap on a notification opens. */
+export type NoticeTarget = { taskId: string } | { channelId: string } | null;
+
+export interface Notice {
+  title: string;
+  body: string;
+  target: NoticeTarget;
+}
+
+export interface Device {
+  storage: KeyValueStore;
+  tokenVault: TokenVault;
+  photoFiles: PhotoFiles;
+  locator: Locator;
+  clock: Clock;
+  notify(notice: Notice): void;
+  openSocket(url: string): WebSocket;
+  /** A UUID, for records that leave the phone. */
+  newId(): string;
+}

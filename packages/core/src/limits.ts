@@ -1,0 +1,21 @@
+/** Past each of these the answer is a quick refusal. */
+export const LIMITS = {
+  jsonBodyBytes: 1024 * 1024,
+  socketFrameBytes: 32 * 1024,
+  photoBytes: 10 * 1024 * 1024,
+  photoPixels: 50_000_000,
+  photoLongEdgePx: 1600,
+  photosPerReport: 10,
+  pingsPerRequest: 1000,
+  pingsOnPhone: 50_000,
+  pointsPerTask: 100,
+  messageChars: 4000,
+  messagesPerWindow: 30,
+  messageWindowMs: 10_000,
+  failedSignIns: 10,
+  failedSignInWindowMs: 15 * 60_000,
+  weightKg: 60_000,
+  waybillChars: 30,
+  odometerKm: 9_999_999,
+  odometerJumpKm: 2000,
+} as const;

@@ -1,0 +1,3 @@
+export const refusals = {
+  taskChanged: "Task changed by dispatcher",
+};

@@ -1,0 +1,51 @@
+// The figures a report can carry. The form, the server and the dispatcher's corrections all pass through these.
+import { z } from "zod";
+import { LIMITS } from "../limits";
+import { rules } from "../text/rules";
+import { idSchema } from "./values";
+
+export const weightKgSchema = z
+  .number()
+  .gt(0, rules.weight.zero)
+  .max(LIMITS.weightKg, rules.weight.tooHeavy)
+  .refine((kg) => Math.round(kg * 10) / 10 === kg, rules.weight.tooPrecise);
+
+export const odometerKmSchema = z
+  .number()
+  .min(0, rules.number.negative)
+  .max(LIMITS.odometerKm, rules.odometer.tooHigh)
+  .int(rules.odometer.notWhole);
+
+export const fuelLevelPctSchema = z
+  .number()
+  .min(0, rules.fuel.outOfRange)
+  .max(100, rules.fuel.outOfRange)
+  .int(rules.fuel.notWhole);
+
+// A mark belongs to the letter before it: Devanagari and Thai vowels have no composed form.
+const OUTSIDE_WAYBILL = /[^\p{L}\p{M}\p{Nd}/-]|(?:^|[^\p{L}\p{M}])\p{M}/u;
+
+export const waybillNoSchema = z
+  .string()
+  .trim()
+  .normalize("NFC")
+  .min(1, rules.waybill.blank)
+  .superRefine((value, context) => {
+    const stray = OUTSIDE_WAYBILL.exec(value)?.[0];
+    if (stray !== undefined) context.addIssue(rules.waybill.strayCharacter(stray));
+    else if ([...value].length > LIMITS.waybillChars) context.addIssue(rules.waybill.tooLong);
+  });
+
+export const figuresSchema = z.object({
+  odometerKm: odometerKmSchema.nullish(),
+  fuelLevelPct: fuelLevelPctSchema.nullish(),
+  weightKg: weightKgSchema.nullish(),
+  waybillNo: waybillNoSchema.nullish(),
+});
+export type Figures = z.infer<typeof figuresSchema>;
+export type FigureField = keyof Figures;
+
+export const photoIdsSchema = z
+  .array(idSchema)
+  .max(LIMITS.photosPerReport, rules.photos.tooMany)
+  .refine((ids) => new Set(ids).size === ids.length, rules.photos.repeated);

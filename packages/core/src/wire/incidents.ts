@@ -1,0 +1,37 @@
+import { z } from "zod";
+import { LIMITS } from "../limits";
+import { rules } from "../text/rules";
+import { photoIdsSchema } from "./figures";
+import { freeText, hasWholePosition, idSchema, latSchema, lngSchema, timeSchema } from "./values";
+
+export const incidentTypeSchema = z.enum(["breakdown", "accident", "road_hazard", "delay"]);
+export type IncidentType = z.infer<typeof incidentTypeSchema>;
+
+/** What the app sends to `POST /incidents`. */
+export const incidentReportSchema = z
+  .object({
+    id: idSchema,
+    taskId: idSchema.nullish(),
+    type: incidentTypeSchema,
+    comment: freeText(LIMITS.messageChars).nullish(),
+    lat: latSchema.nullish(),
+    lng: lngSchema.nullish(),
+    at: timeSchema,
+    photoIds: photoIdsSchema.nullish(),
+  })
+  .refine(hasWholePosition, { path: ["lat"], error: rules.point.halfPosition });
+export type IncidentReport = z.infer<typeof incidentReportSchema>;
+
+export const incidentSchema = z.object({
+  id: z.string(),
+  driverId: z.string(),
+  taskId: z.string().nullable(),
+  taskNumber: z.string().nullable(),
+  type: incidentTypeSchema,
+  comment: z.string(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  at: z.string(),
+  photoIds: z.array(z.string()),
+});
+export type Incident = z.infer<typeof incidentSchema>;

@@ -1,0 +1,54 @@
+import { z } from "zod";
+import { MISSING_FIELD_PROBLEMS, fieldsFor, isReportedAtPoint } from "../rules/report-fields";
+import { rules } from "../text/rules";
+import { figuresSchema, photoIdsSchema } from "./figures";
+import { reportStatusSchema } from "./statuses";
+import { hasWholePosition, idSchema, latSchema, lngSchema, timeSchema } from "./values";
+
+/** What the app sends to `POST /status-events`. */
+export const statusReportSchema = z
+  .object({
+    id: idSchema,
+    taskId: idSchema,
+    pointId: idSchema.nullish(),
+    status: reportStatusSchema,
+    at: timeSchema,
+    lat: latSchema.nullish(),
+    lng: lngSchema.nullish(),
+    ...figuresSchema.shape,
+    photoIds: photoIdsSchema.nullish(),
+  })
+  .superRefine((report, context) => {
+    const refuse = (field: string, message: string): void =>
+      context.addIssue({ code: "custom", path: [field], message });
+    if (isReportedAtPoint(report.status) && report.pointId == null) refuse("pointId", rules.point.missing);
+    for (const field of fieldsFor(report.status)) {
+      const isMissing = field === "photoIds" ? !report.photoIds?.length : report[field] == null;
+      if (isMissing) refuse(field, MISSING_FIELD_PROBLEMS[field]);
+    }
+    if (!hasWholePosition(report)) refuse(report.lat == null ? "lat" : "lng", rules.point.halfPosition);
+  });
+export type StatusReport = z.infer<typeof statusReportSchema>;
+
+/** A report as the server holds it, with the dispatcher's corrections applied. */
+export const statusEventSchema = z.object({
+  id: z.string(),
+  taskId: z.string(),
+  driverId: z.string(),
+  pointId: z.string().nullable(),
+  status: reportStatusSchema,
+  at: z.string(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  odometerKm: z.number().nullable(),
+  fuelLevelPct: z.number().nullable(),
+  weightKg: z.number().nullable(),
+  waybillNo: z.string().nullable(),
+  photoIds: z.array(z.string()),
+  corrected: z.boolean(),
+});
+export type StatusEvent = z.infer<typeof statusEventSchema>;
+
+export const photoReceiptSchema = z.object({ remoteKey: idSchema });
+
+export type SyncState = "pending" | "sent" | "failed";
