@@ -1,1 +1,61 @@
-export {};
+// What travels over the socket: flat JSON with a `type`.
+import { z } from "zod";
+import { chatDelivery } from "../text/chat-delivery";
+import { messageSchema, messageTextSchema, removalSchema } from "./chat";
+import { idSchema } from "./values";
+
+/** The close code for a bad or ended token. */
+export const SESSION_ENDED_CLOSE_CODE = 4401;
+
+export const sendFrameSchema = z
+  .object({
+    type: z.literal("message.send"),
+    id: idSchema.nullish(),
+    channelId: idSchema,
+    text: messageTextSchema.nullish(),
+    photoId: idSchema.nullish(),
+  })
+  .refine(({ text, photoId }) => Boolean(text) || photoId != null, chatDelivery.emptyMessage);
+export type SendFrame = z.infer<typeof sendFrameSchema>;
+
+export const appFrameSchema = z.discriminatedUnion("type", [
+  sendFrameSchema,
+  z.object({ type: z.literal("ping") }),
+]);
+export type AppFrame = z.infer<typeof appFrameSchema>;
+
+export const pushSchema = z.object({
+  kind: z.string(),
+  title: z.string(),
+  body: z.string(),
+  taskId: z.string().optional(),
+});
+export type Push = z.infer<typeof pushSchema>;
+
+export const serverFrameSchema = z.discriminatedUnion("type", [
+  z.object({ type: z.literal("pong") }),
+  z.object({
+    type: z.literal("message.ack"),
+    id: z.string(),
+    channelId: z.string(),
+    seq: z.number(),
+    sentAt: z.string(),
+  }),
+  // The id is null when the refused frame had none that could be read.
+  z.object({
+    type: z.literal("message.error"),
+    id: z.string().nullable(),
+    code: z.string(),
+    message: z.string(),
+  }),
+  messageSchema.extend({ type: z.literal("message.new") }),
+  removalSchema.extend({ type: z.literal("message.removed") }),
+  z.object({ type: z.literal("channel.read"), channelId: z.string(), userId: z.string(), seq: z.number() }),
+  // The driver joined, left, muted or blocked, perhaps on another device.
+  z.object({ type: z.literal("channels.changed") }),
+  // The server may have missed events, so the app refreshes as it does after a reconnect.
+  z.object({ type: z.literal("resync") }),
+  pushSchema.extend({ type: z.literal("push") }),
+]);
+export type ServerFrame = z.infer<typeof serverFrameSchema>;
+export type FrameOf<Type extends ServerFrame["type"]> = Extract<ServerFrame, { type: Type }>;
