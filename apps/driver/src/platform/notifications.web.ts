@@ -1,0 +1,28 @@
+import type { Notice, NoticeTarget } from "@haulpost/client";
+import { randomUUID } from "expo-crypto";
+import { inAppNotices } from "./in-app-notices";
+
+const SHOWN_MS = 8000;
+
+const tapListeners = new Set<(target: NoticeTarget) => void>();
+
+/** Notices inside the page need no permission. */
+export const askNotifications = async (): Promise<boolean> => true;
+export const canAskNotifications = async (): Promise<boolean> => false;
+
+export function notify(notice: Notice): void {
+  const id = randomUUID();
+  const dismiss = (): void =>
+    inAppNotices.setState(({ notices }) => ({ notices: notices.filter((shown) => shown.id !== id) }));
+  const open = (): void => {
+    dismiss();
+    tapListeners.forEach((listener) => listener(notice.target));
+  };
+  inAppNotices.setState(({ notices }) => ({ notices: [...notices, { ...notice, id, open, dismiss }] }));
+  setTimeout(dismiss, SHOWN_MS);
+}
+
+export function onNoticeTap(open: (target: NoticeTarget) => void): () => void {
+  tapListeners.add(open);
+  return () => tapListeners.delete(open);
+}
