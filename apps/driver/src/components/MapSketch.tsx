@@ -1,0 +1,154 @@
+// The map where there is none: the line, the pins and the driver's position, drawn to scale.
+import { type Coordinates, formatDistance, metresBetween } from "@haulpost/core";
+import { type ReactElement, useState } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+import Svg, { Circle, Path, Polyline } from "react-native-svg";
+import { corner, gap, size, themedStyles, usePalette } from "../theme";
+import { AppText } from "../ui";
+import { type Projection, fitPlaces, roundDistance } from "./map-projection";
+import type { MapScene } from "./map-scene";
+import { PinDisc } from "./PinDisc";
+
+interface Frame {
+  width: number;
+  height: number;
+}
+
+const MARGIN = 36;
+const WIDEST_GRID_SQUARE = 80;
+const OWN_RADIUS = 8;
+const OWN_HALO_RADIUS = 18;
+const FARTHEST_FRAMED = 4;
+
+/** A driver far from the route would shrink it to a dot, and is shown at the edge instead. */
+function placesToFrame({ pins, line = [], ownPosition }: MapScene): Coordinates[] {
+  const places = [...pins, ...line];
+  if (!ownPosition) return places;
+  const [first = ownPosition] = places;
+  const extent = places.reduce((widest, place) => Math.max(widest, metresBetween(first, place)), 0);
+  const isFar = line.length > 0 && metresBetween(first, ownPosition) > FARTHEST_FRAMED * extent;
+  return isFar ? places : [...places, ownPosition];
+}
+
+function gridPath({ width, height }: Frame, square: number): string {
+  const linesIn = (side: number): number[] =>
+    Array.from({ length: Math.ceil(side / square) }, (_, index) => gap.md + index * square);
+  const upright = linesIn(width).map((x) => `M${x} 0V${height}`);
+  const level = linesIn(height).map((y) => `M0 ${height - y}H${width}`);
+  return [...upright, ...level].join("");
+}
+
+function OwnPosition(props: { place: Coordinates; frame: Frame; projection: Projection }): ReactElement {
+  const palette = usePalette();
+  const { x, y } = props.projection.spotOf(props.place);
+  const within = (value: number, side: number): number => Math.min(Math.max(value, gap.lg), side - gap.lg);
+  const centre = { cx: within(x, props.frame.width), cy: within(y, props.frame.height) };
+  const isOffMap = centre.cx !== x || centre.cy !== y;
+  return (
+    <Svg {...props.frame} style={styles.layer} aria-hidden testID="own-position">
+      {!isOffMap && <Circle {...centre} r={OWN_HALO_RADIUS} fill={palette.pin.own} opacity={0.2} />}
+      <Circle
+        {...centre}
+        r={OWN_RADIUS}
+        fill={isOffMap ? palette.soft : palette.pin.own}
+        stroke={isOffMap ? palette.pin.own : palette.onBrand}
+        strokeWidth={size.outline}
+      />
+    </Svg>
+  );
+}
+
+function Drawing({ scene, frame }: { scene: MapScene; frame: Frame }): ReactElement | null {
+  const { pins, line = [], ownPosition, selectedPinId, onPinPress } = scene;
+  const palette = usePalette();
+  const themed = useStyles();
+  const [first, ...others] = placesToFrame(scene);
+  if (!first) return null;
+  const projection = fitPlaces([first, ...others], { ...frame, margin: MARGIN });
+  const squareMetres = roundDistance(WIDEST_GRID_SQUARE * projection.metresPerPoint);
+  const square = squareMetres / projection.metresPerPoint;
+
+  return (
+    <>
+      <Svg {...frame} style={styles.layer} aria-hidden>
+        <Path d={gridPath(frame, square)} stroke={palette.line} strokeWidth={size.line} />
+        <Polyline
+          points={line.map(projection.spotOf).flatMap(({ x, y }) => [x, y])}
+          fill="none"
+          stroke={palette.brand}
+          strokeWidth={gap.xs}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+      <View aria-hidden style={styles.scale}>
+        <AppText variant="small" ink="quiet" allowFontScaling={false}>
+          {formatDistance(squareMetres)}
+        </AppText>
+        <View style={[themed.scaleBar, { width: square }]} />
+      </View>
+      {/* Reversed, so that of two overlapping pins the earlier lies on top. */}
+      {[...pins].reverse().map((pin) => {
+        const { x, y } = projection.spotOf(pin);
+        const isSelected = pin.id === selectedPinId;
+        const place = [styles.pin, { left: x, top: y }, isSelected && themed.selected];
+        const disc = <PinDisc fill={pin.fill} mark={pin.mark} />;
+        return onPinPress ? (
+          <Pressable
+            key={pin.id}
+            role="button"
+            aria-label={pin.title}
+            onPress={() => onPinPress(pin.id)}
+            style={({ pressed }) => [place, pressed && themed.selected]}
+            testID="map-pin"
+          >
+            {disc}
+          </Pressable>
+        ) : (
+          <View key={pin.id} style={place} testID="map-pin">
+            {disc}
+          </View>
+        );
+      })}
+      {ownPosition && <OwnPosition place={ownPosition} frame={frame} projection={projection} />}
+    </>
+  );
+}
+
+/** Fills its parent. */
+export function MapSketch(scene: MapScene): ReactElement {
+  const themed = useStyles();
+  const [frame, setFrame] = useState<Frame>({ width: 0, height: 0 });
+  return (
+    <View
+      role={scene.onPinPress ? "group" : "img"}
+      accessible={!scene.onPinPress}
+      aria-label={scene.label}
+      style={themed.ground}
+      onLayout={({ nativeEvent: { layout } }) => setFrame({ width: layout.width, height: layout.height })}
+      testID="map-sketch"
+    >
+      <Drawing scene={scene} frame={frame} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: "absolute", pointerEvents: "none" },
+  scale: { position: "absolute", left: gap.md, bottom: gap.md },
+  pin: {
+    position: "absolute",
+    width: size.target,
+    height: size.target,
+    margin: -size.target / 2,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: corner.pill,
+  },
+});
+
+const useStyles = themedStyles((palette) => ({
+  ground: { flex: 1, overflow: "hidden", backgroundColor: palette.soft },
+  scaleBar: { height: size.outline, backgroundColor: palette.quiet },
+  selected: { zIndex: 1, borderWidth: size.outline, borderColor: palette.text },
+}));
