@@ -1,1 +1,23 @@
-export const sync = {};
+// What the app says about saving, sending and the tasks it learns of.
+export const sync = {
+  unreachable: "The server can’t be reached. Check your connection and try again.",
+  notSaved: "The phone couldn’t save this. Free some storage and try again.",
+  unexpected: "Something went wrong. Try again.",
+  signedOut: "Your session has ended. Sign in again.",
+  storeTooNew: "This phone holds data from a newer Haulpost. Update the app; nothing has been changed.",
+  storeUnreadable: "The phone’s storage can’t be read right now. Nothing has been deleted. Try again.",
+  taskChanged: "Task changed by dispatcher",
+  stepNotNext: "This is no longer the task’s next status. Go back to the task to see what is.",
+  notCorrectable: "This report no longer needs correcting.",
+  photoLost: "A photo is no longer on this phone. Take it again.",
+  notices: {
+    assigned: (number: string): string => `New task ${number}`,
+    changed: (number: string): string => `Task ${number} changed`,
+    changedBody: "The dispatcher updated it. Open the task to see what is next.",
+    cancelled: (number: string): string => `Task ${number} cancelled`,
+    reassigned: (number: string): string => `Task ${number} given to another driver`,
+    withdrawnBody: "You no longer need to report on it.",
+    sessionExpired: "Sign in to Haulpost again",
+    sessionExpiredBody: "Your reports and positions are kept on this phone, and go once you sign in.",
+  },
+};

@@ -1,0 +1,11 @@
+export type { ConnectionState } from "./connection";
+export type * from "./device";
+export { draftOf } from "./drafts/form";
+export type * from "./drafts/types";
+export { NotSaved, Refusal, Unreachable, describeError } from "./errors";
+export type * from "./incidents/types";
+export type * from "./outbox/types";
+export type * from "./session/types";
+export type * from "./tasks/types";
+export type * from "./tracker/types";
+export type { Client, ClientOptions } from "./client";
