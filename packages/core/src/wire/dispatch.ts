@@ -1,1 +1,148 @@
-export {};
+// What a dispatch system sends and reads.
+import { z } from "zod";
+import { LIMITS } from "../limits";
+import { routeProblem } from "../rules/steps";
+import { approvalSchema, ownershipSchema, registrationSchema } from "./accounts";
+import { figuresSchema, odometerKmSchema } from "./figures";
+import { statusEventSchema } from "./reports";
+import { pointKindSchema, taskSchema } from "./tasks";
+import { coordinatesSchema, filledText, freeText, idSchema, timeSchema } from "./values";
+
+const MAX_MASS_KG = 1_000_000;
+const answers = registrationSchema.shape;
+const reasonSchema = freeText(1000);
+
+export const vehicleInputSchema = z.object({
+  plate: answers.plate,
+  type: answers.vehicleType,
+  ownership: ownershipSchema,
+  capacityKg: z.int().min(0).max(MAX_MASS_KG).nullish(),
+  odometerKm: odometerKmSchema.nullish().describe("The baseline until the vehicle's first report."),
+});
+export type VehicleInput = z.infer<typeof vehicleInputSchema>;
+
+export const driverInputSchema = z.object({
+  login: answers.login,
+  password: answers.password.nullish().describe("Needed for a new driver."),
+  fullName: answers.fullName,
+  phone: answers.phone,
+  licenceNo: answers.licenceNo,
+  licenceCategory: answers.licenceCategory,
+  vehicleId: idSchema.nullish().describe("Left out, the driver keeps their vehicle; null takes it away."),
+});
+export type DriverInput = z.infer<typeof driverInputSchema>;
+
+export const approvalDecisionSchema = z.object({ approval: approvalSchema, reason: reasonSchema.nullish() });
+export type ApprovalDecision = z.infer<typeof approvalDecisionSchema>;
+
+const isInOrder = (from?: string | null, to?: string | null): boolean =>
+  from == null || to == null || Date.parse(from) <= Date.parse(to);
+const BACKWARD_WINDOW = "A window cannot end before it starts.";
+
+const pointInputSchema = z
+  .object({
+    id: idSchema.nullish().describe("Left out, the point keeps the id stored at its seq."),
+    seq: z.int().min(0),
+    kind: pointKindSchema,
+    address: filledText(500),
+    ...coordinatesSchema.shape,
+    arriveFrom: timeSchema.nullish(),
+    arriveTo: timeSchema.nullish(),
+  })
+  .refine((point) => isInOrder(point.arriveFrom, point.arriveTo), {
+    path: ["arriveTo"],
+    error: BACKWARD_WINDOW,
+  });
+
+const pointsInputSchema = z
+  .array(pointInputSchema)
+  .max(LIMITS.pointsPerTask, `A task has at most ${LIMITS.pointsPerTask} points.`)
+  .superRefine((points, context) => {
+    const ids = points.flatMap((point) => point.id ?? []);
+    const problem = new Set(ids).size < ids.length ? "Each point needs its own id." : routeProblem(points);
+    if (problem !== null) context.addIssue(problem);
+  });
+
+export const taskInputSchema = z
+  .object({
+    number: filledText(50),
+    driverId: idSchema,
+    vehicleId: idSchema.nullish().describe("The driver's vehicle by default."),
+    cargoDescription: filledText(LIMITS.messageChars),
+    plannedMassKg: z.number().min(0).max(MAX_MASS_KG),
+    windowStart: timeSchema,
+    windowEnd: timeSchema,
+    route: z
+      .array(coordinatesSchema)
+      .min(2)
+      .nullish()
+      .describe("The line to draw; straight lines by default."),
+    points: pointsInputSchema,
+  })
+  .refine((task) => isInOrder(task.windowStart, task.windowEnd), {
+    path: ["windowEnd"],
+    error: BACKWARD_WINDOW,
+  });
+export type TaskInput = z.infer<typeof taskInputSchema>;
+
+export const cancellationSchema = z.object({ reason: reasonSchema.nullish() });
+
+export const correctionInputSchema = z.object({
+  eventId: idSchema,
+  reason: reasonSchema.min(1, "Give the reason for the correction."),
+  undo: z.boolean().nullish().describe("Takes back the task's latest status."),
+  ...figuresSchema.shape,
+});
+export type CorrectionInput = z.infer<typeof correctionInputSchema>;
+
+/** The report as it stands after a correction, beside what it was before. */
+export const correctionSchema = statusEventSchema.extend({
+  eventId: z.string(),
+  reason: z.string(),
+  undo: z.boolean(),
+  correctedAt: z.string(),
+  original: statusEventSchema,
+});
+export type Correction = z.infer<typeof correctionSchema>;
+
+export const dispatchTaskSchema = taskSchema.extend({
+  cancelReason: z.string().nullable(),
+  corrections: z.array(correctionSchema),
+});
+export type DispatchTask = z.infer<typeof dispatchTaskSchema>;
+
+/** A reader that asks for more simply gets the most there is. */
+const upTo = (max: number, schema: z.ZodCoercedNumber): z.ZodCoercedNumber =>
+  schema.overwrite((value) => Math.min(value, max)).describe(`More than ${max} counts as ${max}.`);
+
+export const taskListQuerySchema = z.object({
+  before: idSchema.optional().describe("The id of the last task on the previous page."),
+  limit: upTo(200, z.coerce.number().int().min(1)).default(50),
+});
+
+export const feedTypeSchema = z.enum([
+  "status.reported",
+  "status.corrected",
+  "incident.reported",
+  "report.refused",
+  "driver.registered",
+  "message.posted",
+]);
+export type FeedType = z.infer<typeof feedTypeSchema>;
+
+export const feedQuerySchema = z.object({
+  after: z.coerce.number().int().min(0).default(0).describe("The previous page's `next`; 0 is the start."),
+  limit: upTo(1000, z.coerce.number().int().min(1)).default(100),
+  wait: upTo(60, z.coerce.number().min(0)).default(0),
+});
+
+export const feedEntrySchema = z.object({
+  seq: z.number(),
+  type: feedTypeSchema,
+  receivedAt: z.string(),
+  data: z.record(z.string(), z.unknown()).describe("The record."),
+});
+export type FeedEntry = z.infer<typeof feedEntrySchema>;
+
+export const feedPageSchema = z.object({ entries: z.array(feedEntrySchema), next: z.number() });
+export type FeedPage = z.infer<typeof feedPageSchema>;

@@ -1,0 +1,6 @@
+export * from "./caller";
+export * from "./database";
+export * from "./dispatcher";
+export * from "./driver";
+export * from "./samples";
+export * from "./server";

@@ -1,0 +1,55 @@
+import { type Approval, type User, text } from "@haulpost/core";
+import { toIso } from "../db/columns";
+import type { Db } from "../db/store";
+import type { Tx } from "../db/write";
+import { refuse } from "../http/refusal";
+import type { UserRow } from "./tables";
+
+export async function listUsers(db: Db, filter: { id?: string; approval?: Approval }): Promise<User[]> {
+  let query = db
+    .selectFrom("users")
+    .leftJoin("vehicles", "vehicles.id", "users.vehicleId")
+    .select(["users.id", "login", "fullName", "phone", "origin", "approval", "rejectionReason"])
+    .select(["licenceNo", "licenceCategory", "vehicleId", "createdAt"])
+    .select(["plate", "type", "ownership", "capacityKg"])
+    .orderBy("createdAt");
+  if (filter.id) query = query.where("users.id", "=", filter.id);
+  if (filter.approval) query = query.where("approval", "=", filter.approval);
+  return (await query.execute()).map(({ plate, type, ownership, capacityKg, ...user }) => ({
+    ...user,
+    role: "driver",
+    createdAt: toIso(user.createdAt),
+    vehicle:
+      user.vehicleId && plate && type && ownership
+        ? { id: user.vehicleId, plate, type, ownership, capacityKg }
+        : null,
+  }));
+}
+
+export async function readUser(db: Db, id: string): Promise<User> {
+  const [user] = await listUsers(db, { id });
+  if (!user) throw refuse.notFound();
+  return user;
+}
+
+export const findUserRow = (db: Db, column: "id" | "login", value: string): Promise<UserRow | undefined> =>
+  db.selectFrom("users").selectAll().where(column, "=", value).executeTakeFirst();
+
+/** Holds off every other change to this user until the transaction ends. */
+export async function lockUser(tx: Tx, id: string): Promise<UserRow | undefined> {
+  await tx.lock(`user ${id}`);
+  return findUserRow(tx.db, "id", id);
+}
+
+/** The one place where a user is added or their details are changed. */
+export async function saveUser(tx: Tx, user: UserRow): Promise<void> {
+  await tx.lock(`login ${user.login}`);
+  const holder = await findUserRow(tx.db, "login", user.login);
+  if (holder && holder.id !== user.id) throw refuse.rule("login_taken", "login", text.refusals.loginTaken);
+  await tx.db
+    .insertInto("users")
+    .values(user)
+    .onConflict((conflict) => conflict.column("id").doUpdateSet(user))
+    .execute();
+  tx.publish("driver-saved", { userId: user.id });
+}

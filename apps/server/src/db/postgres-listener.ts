@@ -1,0 +1,67 @@
+// Hears the other nodes' signals on a connection of its own, and replaces that connection when it is lost.
+import pg from "pg";
+import type { Signal, Signals } from "../signals/signals";
+
+export const SIGNAL_CHANNEL = "haulpost";
+
+export interface SignalEnvelope {
+  node: string;
+  signal: Signal;
+}
+
+const CHECK_INTERVAL_MS = 500;
+const ANSWER_WITHIN_MS = 5000;
+
+/** Resolves once it is listening, with the function that stops it. */
+export async function listenForSignals(
+  settings: pg.ClientConfig,
+  node: string,
+  signals: Signals,
+): Promise<() => Promise<void>> {
+  let listener: pg.Client | null = null;
+  let checking: Promise<void> | null = null;
+
+  async function drop(client: pg.Client): Promise<void> {
+    if (client === listener) {
+      listener = null;
+      signals.interrupt();
+    }
+    await client.end();
+  }
+
+  async function connect(): Promise<void> {
+    const client = new pg.Client({ ...settings, query_timeout: ANSWER_WITHIN_MS });
+    client.on("error", () => void drop(client));
+    client.on("notification", ({ payload = "" }) => {
+      const envelope = JSON.parse(payload) as SignalEnvelope;
+      // This node delivered its own signals when it committed them.
+      if (envelope.node !== node) signals.deliver(envelope.signal);
+    });
+    try {
+      await client.connect();
+      await client.query(`listen ${SIGNAL_CHANNEL}`);
+    } catch (error) {
+      await drop(client);
+      throw error;
+    }
+    listener = client;
+    signals.resume();
+  }
+
+  /** A connection can die without a word, so it is asked. */
+  async function check(): Promise<void> {
+    const client = listener;
+    if (client) await client.query("select 1").catch(() => drop(client));
+    else await connect().catch(() => {});
+    checking = null;
+  }
+
+  await connect();
+  const timer = setInterval(() => void (checking ??= check()), CHECK_INTERVAL_MS);
+
+  return async () => {
+    clearInterval(timer);
+    await checking;
+    await listener?.end();
+  };
+}

@@ -1,0 +1,46 @@
+import Sqlite from "better-sqlite3";
+import { Kysely, type SqliteDatabase, SqliteDialect } from "kysely";
+import { LRUCache } from "lru-cache";
+import type { Store } from "./store";
+import type { Tables } from "./tables";
+
+/** The embedded database's name within the data folder. */
+export const SQLITE_FILE = "haulpost.db";
+
+const CACHED_SQL_CHARS = 2_000_000;
+
+/** Kysely would prepare every statement anew, which costs more than running most of them. */
+function withStatementCache(sqlite: Sqlite.Database): SqliteDatabase {
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    maxSize: CACHED_SQL_CHARS,
+    sizeCalculation: (_statement, sql) => sql.length,
+    // A plain "begin" fails at its first write if another process, such as an import, wrote meanwhile.
+    memoMethod: (sql) => sqlite.prepare(sql === "begin" ? "begin immediate" : sql),
+  });
+  return {
+    prepare: (sql) => statements.memo(sql),
+    close: () => sqlite.close(),
+    get inTransaction() {
+      return sqlite.inTransaction;
+    },
+  };
+}
+
+export function openSqlite(file: string): Store {
+  const sqlite = new Sqlite(file);
+  sqlite.pragma("journal_mode = WAL");
+  // In WAL mode the default is NORMAL, which can lose an acknowledged commit to a power cut.
+  sqlite.pragma("synchronous = FULL");
+  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: withStatementCache(sqlite) }) });
+  return {
+    engine: "sqlite",
+    db,
+    // Transactions run one at a time here, and there is no other node.
+    lock: async () => {},
+    broadcast: async () => {},
+    close: async () => {
+      await db.destroy();
+      sqlite.close();
+    },
+  };
+}

@@ -1,0 +1,22 @@
+import type { Kysely } from "kysely";
+import type { Signal } from "../signals/signals";
+import type { Tables } from "./tables";
+
+/**
+ * Queries run unchanged on SQLite and PostgreSQL. So times are epoch milliseconds in `bigint` columns,
+ * flags are 0 or 1, JSON is text, and nothing relies on `LIKE`, `lower()` or the order of NULLs.
+ */
+export type Db = Kysely<Tables>;
+
+export type Engine = "sqlite" | "postgres";
+
+/** A database, and the little that differs between the two engines. */
+export interface Store {
+  engine: Engine;
+  db: Db;
+  /** Holds a named lock until the transaction ends. */
+  lock(transaction: Db, name: string): Promise<void>;
+  /** Tells the other nodes, if and when the transaction commits. */
+  broadcast(transaction: Db, signals: readonly Signal[]): Promise<void>;
+  close(): Promise<void>;
+}

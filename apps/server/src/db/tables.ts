@@ -1,0 +1,25 @@
+import type { AttemptRow, SessionRow, UserRow } from "../accounts/tables";
+import type { FeedRow } from "../feed/tables";
+import type { VehicleRow } from "../fleet/tables";
+import type { IncidentRow } from "../incidents/tables";
+import type { PhotoRow } from "../photos/tables";
+import type { PingRow } from "../pings/tables";
+import type { CorrectionRow, RefusedReportRow, StatusEventRow } from "../reports/tables";
+import type { HandoverRow, TaskRow } from "../tasks/tables";
+
+export interface Tables {
+  storeFormat: { version: number };
+  vehicles: VehicleRow;
+  users: UserRow;
+  sessions: SessionRow;
+  attempts: AttemptRow;
+  feed: FeedRow;
+  tasks: TaskRow;
+  handovers: HandoverRow;
+  photos: PhotoRow;
+  statusEvents: StatusEventRow;
+  corrections: CorrectionRow;
+  refusedReports: RefusedReportRow;
+  pings: PingRow;
+  incidents: IncidentRow;
+}

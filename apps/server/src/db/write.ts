@@ -1,0 +1,39 @@
+import type { Signal, SignalName, SignalPayloads, Signals } from "../signals/signals";
+import type { Db, Store } from "./store";
+
+/** One transaction. Inside it, query only through its `db`: on SQLite the outer one would wait for ever. */
+export interface Tx {
+  db: Db;
+  /** Waits for, then holds, a lock across all nodes. Take one before reading what decides a write. */
+  lock(name: string): Promise<void>;
+  /** Delivered on every node after the commit; on this one, before `write` resolves. */
+  publish<Name extends SignalName>(name: Name, payload: SignalPayloads[Name]): void;
+}
+
+/** Runs `work` in a transaction and resolves once it is durable. A throw rolls everything back. */
+export type Write = <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>;
+
+export function createWrite(store: Store, signals: Signals): Write {
+  return async (work) => {
+    const published: Signal[] = [];
+    let isAnnouncing = false;
+    try {
+      const result = await store.db.transaction().execute(async (db) => {
+        const outcome = await work({
+          db,
+          lock: (name) => store.lock(db, name),
+          publish: (name, payload) => void published.push({ name, payload }),
+        });
+        isAnnouncing = published.length > 0;
+        if (isAnnouncing) await store.broadcast(db, published);
+        return outcome;
+      });
+      for (const signal of published) signals.deliver(signal);
+      return result;
+    } catch (error) {
+      // A commit whose answer was lost may still have happened.
+      if (isAnnouncing) signals.deliver({ name: "resync", payload: null });
+      throw error;
+    }
+  };
+}

@@ -1,0 +1,64 @@
+import { type FeedEntry, feedPageSchema, feedQuerySchema } from "@haulpost/core";
+import { toIso } from "../db/columns";
+import type { Db } from "../db/store";
+import type { Feature } from "../services";
+
+async function readEntries(db: Db, after: number, limit: number): Promise<FeedEntry[]> {
+  const rows = await db
+    .selectFrom("feed")
+    .selectAll()
+    .where("seq", ">", after)
+    .orderBy("seq")
+    .limit(limit)
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    receivedAt: toIso(row.receivedAt),
+    data: JSON.parse(row.data) as FeedEntry["data"],
+  }));
+}
+
+export const feedRoutes: Feature = async (app, { db, guards, signals }) => {
+  const sleepers = new Set<() => void>();
+  let isClosing = false;
+  const wakeAll = (): void => sleepers.forEach((wake) => wake());
+  signals.on("feed-appended", wakeAll);
+  signals.on("resync", wakeAll);
+  app.addHook("preClose", async () => {
+    isClosing = true;
+    wakeAll();
+  });
+
+  async function readOrWait(after: number, limit: number, deadline: number): Promise<FeedEntry[]> {
+    // The alarm is set before reading, so that an entry committed during the read still rings it.
+    let wake = (): void => {};
+    const woken = new Promise<void>((resolve) => (wake = resolve));
+    const timer = setTimeout(wake, Math.max(0, deadline - performance.now()));
+    sleepers.add(wake);
+    try {
+      const entries = await readEntries(db, after, limit);
+      if (entries.length > 0 || isClosing || performance.now() >= deadline) return entries;
+      await woken;
+    } finally {
+      clearTimeout(timer);
+      sleepers.delete(wake);
+    }
+    return isClosing ? [] : readOrWait(after, limit, deadline);
+  }
+
+  app.get(
+    "/dispatch/feed",
+    {
+      onRequest: guards.dispatch,
+      schema: {
+        summary: "Read what drivers sent, in order, optionally waiting for more",
+        querystring: feedQuerySchema,
+        response: { 200: feedPageSchema },
+      },
+    },
+    async ({ query: { after, limit, wait } }) => {
+      const entries = await readOrWait(after, limit, performance.now() + wait * 1000);
+      return { entries, next: entries.at(-1)?.seq ?? after };
+    },
+  );
+};

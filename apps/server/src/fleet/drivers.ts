@@ -1,0 +1,55 @@
+import type { ApprovalDecision, DriverInput, User } from "@haulpost/core";
+import { hash, verify } from "@node-rs/argon2";
+import { findUserRow, lockUser, readUser, saveUser } from "../accounts/users";
+import type { Db } from "../db/store";
+import type { Tx } from "../db/write";
+import { refuse } from "../http/refusal";
+import type { Services } from "../services";
+import { requireVehicle } from "./vehicles";
+
+/** Null for the password a driver already has: a system that resends its records must not sign anyone out. */
+async function hashIfNew(db: Db, id: string, password: string): Promise<string | null> {
+  const stored = await findUserRow(db, "id", id);
+  return stored && (await verify(stored.passwordHash, password)) ? null : hash(password);
+}
+
+export async function saveDriver(services: Services, id: string, input: DriverInput): Promise<User> {
+  const { db, write, sessions, now } = services;
+  const { password, vehicleId, ...details } = input;
+  const newHash = password == null ? null : await hashIfNew(db, id, password);
+
+  return write(async (tx) => {
+    const stored = await lockUser(tx, id);
+    const passwordHash = newHash ?? stored?.passwordHash;
+    if (passwordHash === undefined) throw refuse.invalid("password", "A new driver needs a password.");
+    if (vehicleId) await requireVehicle(tx.db, vehicleId);
+    await saveUser(tx, {
+      id,
+      origin: "issued",
+      approval: "approved",
+      rejectionReason: null,
+      createdAt: now(),
+      ...stored,
+      ...details,
+      passwordHash,
+      vehicleId: vehicleId === undefined ? (stored?.vehicleId ?? null) : vehicleId,
+    });
+    if (stored && newHash !== null) await sessions.end(tx, id, null);
+    return readUser(tx.db, id);
+  });
+}
+
+export async function decideApproval(
+  tx: Tx,
+  id: string,
+  { approval, reason }: ApprovalDecision,
+): Promise<User> {
+  const stored = await lockUser(tx, id);
+  if (!stored) throw refuse.notFound();
+  const rejectionReason = (approval === "rejected" && reason) || null;
+  if (approval !== stored.approval || rejectionReason !== stored.rejectionReason) {
+    await tx.db.updateTable("users").set({ approval, rejectionReason }).where("id", "=", id).execute();
+    tx.publish("approval-changed", { userId: id, approval });
+  }
+  return readUser(tx.db, id);
+}

@@ -1,0 +1,67 @@
+// Fastify as every route expects it: zod schemas, one error shape, safe logs and a prompt stop.
+import { LIMITS } from "@haulpost/core";
+import Fastify, { type FastifyInstance, type FastifySchemaCompiler, LogController } from "fastify";
+import { serializerCompiler } from "fastify-type-provider-zod";
+import type { z } from "zod";
+import { answerError } from "./errors";
+import { type LogOptions, loggerSettings } from "./logging";
+import { refuse } from "./refusal";
+
+export interface HttpOptions {
+  /** Nothing is logged without it. */
+  logger?: LogOptions;
+  /** The proxies whose forwarded address is believed: addresses or ranges, separated by commas. */
+  trustProxy?: string;
+}
+
+/** Long enough for the largest photo on a weak signal. */
+const REQUEST_TIMEOUT_MS = 10 * 60_000;
+const IDLE_CHECK_MS = 20;
+
+const validateWithZod: FastifySchemaCompiler<z.ZodType> = ({ schema, httpPart, method }) => {
+  // Only a PUT chooses the id in its path. Elsewhere, one that is no id names nothing.
+  const isLookup = httpPart === "params" && method !== "PUT";
+  return (input) => {
+    const result = schema.safeParse(input);
+    if (result.success) return { value: result.data };
+    return { error: isLookup ? refuse.notFound() : refuse.failedSchema(result.error) };
+  };
+};
+
+/** Many HTTP clients declare JSON on every call, also one without a body. */
+function acceptEmptyJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, body, done) =>
+    body === "" ? done(null, undefined) : parseJson(request, body, done),
+  );
+}
+
+/** Node closes only the connections idle at the start of a stop; one that finishes later would hold it up. */
+function closeConnectionsAsTheyFinish(app: FastifyInstance): void {
+  let timer: NodeJS.Timeout | undefined;
+  app.addHook("preClose", async () => {
+    timer = setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_MS);
+  });
+  app.addHook("onClose", async () => clearInterval(timer));
+}
+
+export function createApp({ logger, trustProxy }: HttpOptions): FastifyInstance {
+  const app = Fastify({
+    logger: loggerSettings(logger),
+    logController: new LogController({ disableRequestLogging: true }),
+    // Only failures are logged, so a logger per request would be made for nothing.
+    childLoggerFactory: (parent) => parent,
+    trustProxy: trustProxy ?? false,
+    bodyLimit: LIMITS.jsonBodyBytes,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: answerError,
+  });
+  app.decorateRequest("session");
+  app.setValidatorCompiler(validateWithZod);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler((request, reply) => answerError(refuse.notFound(), request, reply));
+  acceptEmptyJson(app);
+  closeConnectionsAsTheyFinish(app);
+  return app;
+}

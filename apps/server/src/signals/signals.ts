@@ -1,0 +1,61 @@
+// How one part of the server tells the others, on every node, that something was committed.
+import type { Approval } from "@haulpost/core";
+
+/** `reassigned` goes to the driver who lost the task; the one who gained it gets `assigned`. */
+export type TaskChange = "assigned" | "updated" | "corrected" | "cancelled" | "reassigned";
+
+/**
+ * PostgreSQL carries under 8,000 bytes a signal, so a payload names a record and does not hold it.
+ * Signals from different nodes can overtake each other.
+ */
+export interface SignalPayloads {
+  "task-changed": { driverId: string; taskId: string; taskNumber: string; kind: TaskChange };
+  "approval-changed": { userId: string; approval: Approval };
+  /** A driver was added, or their details were edited. */
+  "driver-saved": { userId: string };
+  /** A null `sessionId` means all of that user's sessions. */
+  "session-ended": { userId: string; sessionId: string | null };
+  "feed-appended": null;
+  /** Signals may have been missed: whatever is held in memory must be read again. */
+  resync: null;
+}
+
+export type SignalName = keyof SignalPayloads;
+
+export interface Signal {
+  name: SignalName;
+  payload: SignalPayloads[SignalName];
+}
+
+type Listener<Name extends SignalName> = (payload: SignalPayloads[Name]) => unknown;
+
+/** Subscribe here; publish with `tx.publish`. */
+export class Signals {
+  /** False while other nodes cannot be heard, when nothing held in memory can be trusted. */
+  isLive = true;
+  private readonly listeners = new Map<SignalName, Set<Listener<SignalName>>>();
+
+  constructor(private readonly onListenerError: (error: unknown) => void) {}
+
+  /** The listener may be async, and its failure is only logged. Returns the function that unsubscribes. */
+  on<Name extends SignalName>(name: Name, listener: Listener<Name>): () => void {
+    const listeners = this.listeners.get(name) ?? new Set();
+    this.listeners.set(name, listeners.add(listener as Listener<SignalName>));
+    return () => void listeners.delete(listener as Listener<SignalName>);
+  }
+
+  deliver({ name, payload }: Signal): void {
+    for (const listener of this.listeners.get(name) ?? []) {
+      new Promise((resolve) => resolve(listener(payload))).catch(this.onListenerError);
+    }
+  }
+
+  interrupt(): void {
+    this.isLive = false;
+  }
+
+  resume(): void {
+    this.isLive = true;
+    this.deliver({ name: "resync", payload: null });
+  }
+}
