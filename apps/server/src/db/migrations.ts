@@ -4,6 +4,7 @@ import { createVehicleTable } from "../fleet/tables";
 import { createIncidentTable } from "../incidents/tables";
 import { createPhotoTable } from "../photos/tables";
 import { createPingTable } from "../pings/tables";
+import { createPlaceTables } from "../places/tables";
 import { createReportTables } from "../reports/tables";
 import { createTaskTables } from "../tasks/tables";
 import type { Db, Engine } from "./store";
@@ -18,4 +19,5 @@ export const MIGRATIONS: readonly ((db: Db, engine: Engine) => Promise<void>)[] 
   createReportTables,
   createPingTable,
   createIncidentTable,
+  createPlaceTables,
 ];

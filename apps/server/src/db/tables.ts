@@ -4,6 +4,7 @@ import type { VehicleRow } from "../fleet/tables";
 import type { IncidentRow } from "../incidents/tables";
 import type { PhotoRow } from "../photos/tables";
 import type { PingRow } from "../pings/tables";
+import type { PlaceRow, PlacesRevisionRow } from "../places/tables";
 import type { CorrectionRow, RefusedReportRow, StatusEventRow } from "../reports/tables";
 import type { HandoverRow, TaskRow } from "../tasks/tables";
 
@@ -22,4 +23,6 @@ export interface Tables {
   refusedReports: RefusedReportRow;
   pings: PingRow;
   incidents: IncidentRow;
+  places: PlaceRow;
+  placesRevision: PlacesRevisionRow;
 }
