@@ -5,6 +5,7 @@ import { createWrite } from "./db/write";
 import { FEATURES } from "./features";
 import { type HttpOptions, createApp } from "./http/create-app";
 import { createGuards } from "./http/guards";
+import { addOpenApi } from "./openapi";
 import { Photos } from "./photos/photos";
 import type { Services, StandInSignIn } from "./services";
 import { Signals } from "./signals/signals";
@@ -38,6 +39,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
   app.decorate("services", services);
 
   try {
+    await addOpenApi(app);
     for (const feature of FEATURES) await app.register(feature, services);
   } catch (error) {
     await app.close();

@@ -1,0 +1,60 @@
+import { existsSync } from "node:fs";
+import { mkdir, readFile, readdir, rename, writeFile } from "node:fs/promises";
+import { dirname, join } from "node:path";
+import Sqlite from "better-sqlite3";
+import { SQLITE_FILE } from "../db/sqlite";
+import { PHOTO_FOLDER } from "../photos/files";
+import { DEMO_MARK_FILE, makeWritableFolder, storeIn } from "./data-folder";
+import { DISPATCH_KEY_FILE } from "./dispatch-key";
+import type { Settings } from "./settings";
+import { print } from "./terminal";
+
+/** One read transaction, so the copy is of one moment and no writer waits for it. */
+function copyDatabase(from: string, to: string): void {
+  const database = new Sqlite(from, { readonly: true });
+  try {
+    database.pragma("synchronous = FULL");
+    database.prepare("vacuum into ?").run(to);
+  } finally {
+    database.close();
+  }
+}
+
+/** Files still being written have no extension, and no record yet. */
+async function listPhotoFiles(dataDir: string): Promise<string[]> {
+  const folder = join(dataDir, PHOTO_FOLDER);
+  const names = existsSync(folder) ? await readdir(folder, { recursive: true }) : [];
+  return names.filter((name) => name.endsWith(".jpg")).map((name) => join(PHOTO_FOLDER, name));
+}
+
+/** A photo can be removed with its message while the backup runs. */
+async function copyIfThere(from: string, to: string): Promise<void> {
+  try {
+    const bytes = await readFile(from);
+    await mkdir(dirname(to), { recursive: true });
+    await writeFile(to, bytes, { flush: true });
+  } catch (error) {
+    if (existsSync(from)) throw error;
+  }
+}
+
+export async function backUp(destination: string, dataDir: string, settings: Settings): Promise<void> {
+  if (storeIn(dataDir, settings).databaseUrl !== undefined)
+    throw new Error(
+      `DATABASE_URL is set. Back PostgreSQL up with pg_dump, then copy ${join(dataDir, PHOTO_FOLDER)}.`,
+    );
+  if (!existsSync(join(dataDir, SQLITE_FILE)))
+    throw new Error(`${dataDir} holds no database. Name the server's folder with --data.`);
+  await makeWritableFolder(destination);
+  if ((await readdir(destination)).length > 0)
+    throw new Error(`${destination} is not empty. A backup goes into a new folder.`);
+
+  // A photo is on disk before its record, so copying the database first misses no photo it names.
+  // The database gets its real name last, so a backup that was cut short cannot pass for a whole one.
+  const unfinished = join(destination, `${SQLITE_FILE}.unfinished`);
+  copyDatabase(join(dataDir, SQLITE_FILE), unfinished);
+  for (const name of [DEMO_MARK_FILE, DISPATCH_KEY_FILE, ...(await listPhotoFiles(dataDir))])
+    await copyIfThere(join(dataDir, name), join(destination, name));
+  await rename(unfinished, join(destination, SQLITE_FILE));
+  print(`Backed up to ${destination}`);
+}

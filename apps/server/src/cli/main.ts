@@ -1,0 +1,53 @@
+import { resolve } from "node:path";
+import { Command, Option } from "commander";
+import { description, version } from "../../../../package.json";
+import { backUp } from "./backup";
+import { reasonOf } from "./failure";
+import type { ServerFlags } from "./run-server";
+import { serve } from "./serve";
+import { type Settings, readFilled, readPort, readSettings } from "./settings";
+import { asOneLine } from "./terminal";
+
+const REAL_FOLDER = "haulpost-data";
+
+const SETTINGS_HELP = `
+Settings, from the environment:
+  HAULPOST_DISPATCH_KEY  the dispatch system's key (default: made at first start, kept in the data folder)
+  DATABASE_URL           a PostgreSQL database to use in place of the embedded one
+  HAULPOST_TRUST_PROXY   addresses of the reverse proxies whose X-Forwarded-For is believed
+  HAULPOST_LOG_LEVEL     error, warn (default), info or debug
+  HAULPOST_WEB_DIR       another web build to serve at /app/`;
+
+const program = new Command("haulpost")
+  .description(description)
+  .version(version)
+  .addHelpText("afterAll", SETTINGS_HELP);
+
+const settings = (): Settings => readSettings(process.env);
+const readPath = (typed: string): string => resolve(readFilled(typed));
+
+const dataOption = (folder: string): Option =>
+  new Option("--data <dir>", "the data folder").default(resolve(folder), folder).argParser(readPath);
+
+const serverCommand = (name: string, folder: string): Command =>
+  program
+    .command(name)
+    .option("--port <port>", "the port to listen on; 0 takes any free one", readPort, 8080)
+    .option("--host <address>", "the address to listen on", readFilled, "127.0.0.1")
+    .addOption(dataOption(folder));
+
+serverCommand("serve", REAL_FOLDER)
+  .description("run the server, with the web app at /app/")
+  .action((flags: ServerFlags) => serve(flags, settings()));
+
+program
+  .command("backup")
+  .description("copy the embedded database and its photos, also while the server runs")
+  .argument("<dest>", "a new or empty folder", readPath)
+  .addOption(dataOption(REAL_FOLDER))
+  .action((destination: string, { data }: { data: string }) => backUp(destination, data, settings()));
+
+// Every file and folder this program makes is for its owner's eyes only.
+process.umask(0o077);
+
+program.parseAsync().catch((error: unknown) => program.error(asOneLine(`error: ${reasonOf(error)}`)));
