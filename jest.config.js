@@ -1,3 +1,5 @@
+const phoneProject = require("./apps/driver/__tests__/support/jest-project");
+
 const nodeProject = (displayName, folder) => ({
   displayName,
   testEnvironment: "node",
@@ -16,5 +18,8 @@ module.exports = {
     nodeProject("core", "packages/core"),
     nodeProject("client", "packages/client"),
     nodeProject("server", "apps/server"),
+    nodeProject("driver", "apps/driver"),
+    phoneProject("android"),
+    phoneProject("ios"),
   ],
 };

@@ -1,4 +1,5 @@
 // Redraws the app's icons from mark.svg: node apps/driver/assets/draw.mjs
+import { Buffer } from "node:buffer";
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import sharp from "sharp";

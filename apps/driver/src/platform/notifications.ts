@@ -2,6 +2,7 @@
 import type { Notice, NoticeTarget } from "@haulpost/client";
 import { text } from "@haulpost/core";
 import * as Notifications from "expo-notifications";
+import { newLocalId } from "./local-id";
 
 const CHANNEL_ID = "notices";
 
@@ -9,6 +10,7 @@ const CHANNEL_ID = "notices";
 const ensureChannel = (): Promise<unknown> =>
   Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: text.device.noticeChannel,
+    // eslint-disable-next-line import/namespace -- the rule cannot parse the file that exports it
     importance: Notifications.AndroidImportance.HIGH,
   });
 
@@ -27,6 +29,7 @@ export function notify({ title, body, target }: Notice): void {
   ensureChannel()
     .then(() =>
       Notifications.scheduleNotificationAsync({
+        identifier: newLocalId(),
         content: { title, body, sound: true, data: target ?? {} },
         trigger: { channelId: CHANNEL_ID },
       }),

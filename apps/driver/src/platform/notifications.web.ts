@@ -1,6 +1,6 @@
 import type { Notice, NoticeTarget } from "@haulpost/client";
-import { randomUUID } from "expo-crypto";
 import { inAppNotices } from "./in-app-notices";
+import { newLocalId } from "./local-id";
 
 const SHOWN_MS = 8000;
 
@@ -11,7 +11,7 @@ export const askNotifications = async (): Promise<boolean> => true;
 export const canAskNotifications = async (): Promise<boolean> => false;
 
 export function notify(notice: Notice): void {
-  const id = randomUUID();
+  const id = newLocalId();
   const dismiss = (): void =>
     inAppNotices.setState(({ notices }) => ({ notices: notices.filter((shown) => shown.id !== id) }));
   const open = (): void => {

@@ -1,0 +1,26 @@
+/** A Jest project that runs the app's `.test.tsx` files as "android" or "ios", on Expo's preset. */
+module.exports = function phoneProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const here = "<rootDir>/apps/driver/__tests__";
+  return {
+    displayName: platform,
+    testMatch: [`${here}/**/*.test.tsx`],
+    testEnvironment: preset.testEnvironment,
+    testEnvironmentOptions: preset.testEnvironmentOptions,
+    haste: preset.haste,
+    transform: preset.transform,
+    moduleFileExtensions: preset.moduleFileExtensions,
+    resolver: "react-native-reanimated/jest/resolver",
+    setupFiles: [`${here}/support/keep-node-fetch.js`, ...preset.setupFiles],
+    setupFilesAfterEnv: [`${here}/support/native-views.tsx`],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      "^lucide-react-native/icons/(.+)$": "<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+    },
+    transformIgnorePatterns: [
+      "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list|nanoid))",
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    roots: ["<rootDir>/apps/driver", "<rootDir>/packages"],
+  };
+};

@@ -1,0 +1,2 @@
+// Expo would replace `fetch` with a native one that does nothing here, and the tests' dispatcher needs it.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";

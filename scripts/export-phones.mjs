@@ -1,0 +1,18 @@
+// Exports the Android and iOS bundles as Hermes bytecode, which catches imports that only the web accepts.
+import { readFileSync, statSync } from "node:fs";
+import { join } from "node:path";
+import { APP, EXPO_ENV, expoCli, runNode } from "./tools.mjs";
+
+const ANDROID_BUDGET_MB = 5.5;
+const OUTPUT = join(APP, "dist", "phones");
+
+runNode([expoCli(), "export", "--platform", "android", "--platform", "ios", "--output-dir", OUTPUT], {
+  cwd: APP,
+  stdio: "inherit",
+  env: EXPO_ENV,
+});
+
+const { fileMetadata } = JSON.parse(readFileSync(join(OUTPUT, "metadata.json"), "utf8"));
+const megabytes = statSync(join(OUTPUT, fileMetadata.android.bundle)).size / 1e6;
+console.log(`The Android bundle is ${megabytes.toFixed(2)} MB, of at most ${ANDROID_BUDGET_MB}.`);
+if (megabytes > ANDROID_BUDGET_MB) process.exitCode = 1;
