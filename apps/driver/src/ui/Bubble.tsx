@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 import { corner, gap, themedStyles } from "../theme";
 import { AppText } from "./AppText";
 
@@ -10,20 +10,38 @@ interface Props {
   media?: ReactNode;
   /** The text, which may hold nested `Text`. */
   children?: ReactNode;
-  pressed?: boolean;
+  onPress?: () => void;
+  onLongPress?: () => void;
   testID?: string;
 }
 
-export function Bubble({ own, media, children, pressed, testID }: Props): ReactElement {
+export function Bubble({ own, media, children, onPress, onLongPress, testID }: Props): ReactElement {
   const styles = useStyles();
-  return (
-    <View style={[styles.bubble, own ? styles.own : styles.other, pressed && styles.pressed]} testID={testID}>
+  const look = [styles.bubble, own ? styles.own : styles.other];
+  const content = (
+    <>
       {media ? <View style={styles.media}>{media}</View> : null}
       {children ? (
         <AppText ink={own ? "onBrand" : "text"} style={styles.words}>
           {children}
         </AppText>
       ) : null}
+    </>
+  );
+  // It has no button role, because a button may not hold links.
+  return onPress ? (
+    <Pressable
+      onPress={onPress}
+      onLongPress={onLongPress}
+      hitSlop={gap.xs}
+      testID={testID}
+      style={({ pressed }) => [look, pressed && styles.pressed]}
+    >
+      {content}
+    </Pressable>
+  ) : (
+    <View style={look} testID={testID}>
+      {content}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { text } from "@haulpost/core";
 import Send from "lucide-react-native/icons/send";
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { gap, size, themedStyles } from "../theme";
 import { BareInput, type BareInputProps } from "./BareInput";
 import { RoundButton } from "./RoundButton";
@@ -20,6 +20,8 @@ interface Props extends Omit<BareInputProps, "style"> {
 }
 
 const MAX_HEIGHT = 132;
+// A phone's multiline input grows with its text by itself; a browser's must be told to.
+const GROWS = Platform.select<object>({ web: { fieldSizing: "content" } });
 
 /** The pill input and its send button, for a `PageFrame`'s footer. On one line, the return key sends too. */
 export function Composer({
@@ -48,7 +50,7 @@ export function Composer({
           placeholder={label}
           {...(!input.multiline && sendsOnReturn)}
           {...input}
-          style={styles.input}
+          style={[styles.input, input.multiline && GROWS]}
           testID={`${testID}-input`}
         />
       </View>

@@ -9,7 +9,7 @@ interface Props {
   /** What a screen reader says in place of the icon. */
   label: string;
   onPress: () => void;
-  look?: "soft" | "brand";
+  look?: "soft" | "brand" | "plain";
   disabled?: boolean;
   testID?: string;
 }
@@ -26,6 +26,7 @@ export function RoundButton({ icon, label, onPress, look = "soft", disabled, tes
       testID={testID}
       style={({ pressed }) => [
         styles.circle,
+        look === "plain" && styles.plain,
         branded && styles.brand,
         pressed && (branded ? styles.brandPressed : styles.pressed),
       ]}
@@ -44,6 +45,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: corner.pill,
     backgroundColor: palette.soft,
   },
+  plain: { backgroundColor: "transparent" },
   pressed: { backgroundColor: palette.softPressed },
   brand: { backgroundColor: palette.brand },
   brandPressed: { backgroundColor: palette.brandPressed },

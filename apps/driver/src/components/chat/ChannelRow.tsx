@@ -1,0 +1,61 @@
+import { text, type Channel } from "@haulpost/core";
+import { useNavigation } from "@react-navigation/native";
+import BellOff from "lucide-react-native/icons/bell-off";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import type { StackNavigation } from "../../navigation/routes";
+import { gap, textStyles } from "../../theme";
+import { AppText, CountBadge, Glyph, ListRow } from "../../ui";
+import { previewOf, shortMoment } from "./channel-preview";
+import { ChannelAvatar } from "./ChannelAvatar";
+import { useChat, useOwnId } from "./use-chat";
+
+export function ChannelRow({ channel, now }: { channel: Channel; now: number }): ReactElement {
+  const navigation = useNavigation<StackNavigation>();
+  const { id, title, lastMessage, unread, muted } = channel;
+  const ownId = useOwnId();
+  const draft = useChat((chat) => chat.drafts[id] ?? "");
+  const lastUnsent = useChat((chat) => chat.unsent.filter(({ channelId }) => channelId === id).at(-1));
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={previewOf(channel, { ownId, draft, lastUnsent })}
+      lines={1}
+      leading={<ChannelAvatar channel={channel} />}
+      onPress={() => navigation.navigate("Conversation", { channelId: id })}
+      testID={`channel-${channel.scope ?? "direct"}`}
+      trailing={
+        <View style={styles.side}>
+          {lastMessage && (
+            <AppText variant="small" ink="quiet" maxFontSizeMultiplier={1.3}>
+              {shortMoment(lastMessage.sentAt, now)}
+            </AppText>
+          )}
+          <View style={styles.marks}>
+            {lastUnsent?.deliveryState === "failed" && <Glyph icon={CircleAlert} ink="brandText" />}
+            {muted && (
+              <View role="img" aria-label={text.chat.muted}>
+                <Glyph icon={BellOff} ink="quiet" scale="smallIcon" />
+              </View>
+            )}
+            {unread > 0 && (
+              <CountBadge
+                count={unread}
+                label={text.chat.unread(unread)}
+                quiet={muted}
+                testID="unread-count"
+              />
+            )}
+          </View>
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  side: { alignItems: "flex-end", gap: gap.hair },
+  marks: { minHeight: textStyles.body.lineHeight, flexDirection: "row", alignItems: "center", gap: gap.xs },
+});

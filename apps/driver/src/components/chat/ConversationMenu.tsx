@@ -1,0 +1,71 @@
+import { text, type Channel } from "@haulpost/core";
+import { useNavigation } from "@react-navigation/native";
+import Bell from "lucide-react-native/icons/bell";
+import BellOff from "lucide-react-native/icons/bell-off";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import LogOut from "lucide-react-native/icons/log-out";
+import { useState, type ReactElement } from "react";
+import { client } from "../../client";
+import { RoundButton } from "../../ui";
+import type { Attempt } from "../use-attempt";
+import { blockOption } from "./block-option";
+import { OptionSheet } from "./OptionSheet";
+
+interface Props {
+  channel: Channel;
+  isBlocked: boolean;
+  attempt: Attempt;
+}
+
+const { actions } = text.chat;
+
+/** The button in a conversation's title bar: mute, and leave or block where those apply. */
+export function ConversationMenu({ channel, isBlocked, attempt }: Props): ReactElement {
+  const navigation = useNavigation();
+  const [isOpen, setOpen] = useState(false);
+  const { id, title, scope, muted, peerId } = channel;
+
+  const muteLabel = muted ? actions.unmute : actions.mute;
+  const toggleMute = (): void => attempt.run(() => client.chat.setMuted(id, !muted));
+  const leave = async (): Promise<void> => {
+    await client.chat.setJoined(id, false);
+    if (navigation.isFocused()) navigation.goBack();
+  };
+
+  if (scope === "general" || scope === "support") {
+    return (
+      <RoundButton
+        icon={muted ? BellOff : Bell}
+        label={muteLabel}
+        onPress={toggleMute}
+        testID="toggle-mute"
+      />
+    );
+  }
+  return (
+    <>
+      <RoundButton
+        icon={Ellipsis}
+        label={text.chat.conversation.options}
+        onPress={() => setOpen(true)}
+        testID="conversation-options"
+      />
+      {isOpen && (
+        <OptionSheet
+          title={title}
+          onClose={() => setOpen(false)}
+          options={[
+            {
+              label: muteLabel,
+              hint: muted ? undefined : actions.muteHint,
+              icon: muted ? Bell : BellOff,
+              run: toggleMute,
+            },
+            scope === "regional" && { label: actions.leave, icon: LogOut, run: () => attempt.run(leave) },
+            peerId !== null && !isBlocked && blockOption({ id: peerId, name: title }, attempt),
+          ]}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import type { LocalPhoto } from "@haulpost/client";
+import { LIMITS, text } from "@haulpost/core";
+import Camera from "lucide-react-native/icons/camera";
+import CameraOff from "lucide-react-native/icons/camera-off";
+import Images from "lucide-react-native/icons/images";
+import { useEffect, useState, type ReactElement } from "react";
+import { client } from "../../client";
+import { pickPhoto, recoverPhoto, takePhoto, type PhotoOutcome } from "../../platform/camera";
+import { canOpenSettings, openSettings } from "../../platform/permissions";
+import { Banner, Composer, ErrorNote, RoundButton } from "../../ui";
+import { useAttempt } from "../use-attempt";
+import { AttachedPhoto } from "./AttachedPhoto";
+import { OptionSheet } from "./OptionSheet";
+import { useChat } from "./use-chat";
+
+const { composer } = text.chat;
+const TO_SETTINGS = canOpenSettings ? { label: text.common.openSettings, onPress: openSettings } : undefined;
+
+/** Writes a message: its text, which is kept as a draft, and at most one photo. */
+export function MessageComposer({ channelId }: { channelId: string }): ReactElement {
+  const draft = useChat((chat) => chat.drafts[channelId] ?? "");
+  const [photo, setPhoto] = useState<LocalPhoto | null>(null);
+  const [lastPick, setLastPick] = useState<PhotoOutcome["kind"] | null>(null);
+  const [isChoosing, setChoosing] = useState(false);
+  const attempt = useAttempt();
+
+  useEffect(() => {
+    void recoverPhoto().then((shot) => shot && setPhoto(shot));
+  }, []);
+
+  const attach = (source: () => Promise<PhotoOutcome>): void =>
+    attempt.run(async () => {
+      const outcome = await source();
+      setLastPick(outcome.kind);
+      if (outcome.kind === "taken") setPhoto(outcome.photo);
+    });
+  const send = (): void =>
+    attempt.run(async () => {
+      await client.chat.send(channelId, { text: draft, photo });
+      setPhoto(null);
+      setLastPick(null);
+    });
+
+  const { length } = draft.trim();
+  const isTooLong = length > LIMITS.messageChars;
+  return (
+    <>
+      {lastPick === "refused" && (
+        <Banner
+          tone="warning"
+          icon={CameraOff}
+          message={composer.cameraRefused}
+          action={TO_SETTINGS}
+          testID="camera-refused"
+        />
+      )}
+      {lastPick === "failed" && <ErrorNote message={composer.photoFailed} />}
+      {isTooLong && <ErrorNote message={composer.tooLong(length)} />}
+      {attempt.problem !== null && <ErrorNote message={attempt.problem} />}
+      {photo && <AttachedPhoto photoId={photo.id} onRemove={() => setPhoto(null)} />}
+      <Composer
+        multiline
+        label={composer.label}
+        placeholder={photo ? composer.caption : composer.label}
+        value={draft}
+        onChangeText={(typed) => client.chat.setDraft(channelId, typed)}
+        canSend={(length > 0 || photo !== null) && !isTooLong && !attempt.busy}
+        onSend={send}
+        leading={
+          <RoundButton
+            icon={Camera}
+            label={composer.addPhoto}
+            onPress={() => setChoosing(true)}
+            testID="add-photo"
+          />
+        }
+      />
+      {isChoosing && (
+        <OptionSheet
+          title={composer.addPhoto}
+          onClose={() => setChoosing(false)}
+          options={[
+            { label: composer.takePhoto, icon: Camera, run: () => attach(takePhoto) },
+            { label: composer.pickPhoto, icon: Images, run: () => attach(pickPhoto) },
+          ]}
+        />
+      )}
+    </>
+  );
+}

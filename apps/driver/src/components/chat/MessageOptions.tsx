@@ -1,0 +1,77 @@
+import { DISPATCHER_ID, text, type Channel } from "@haulpost/core";
+import { useNavigation } from "@react-navigation/native";
+import { setStringAsync } from "expo-clipboard";
+import Copy from "lucide-react-native/icons/copy";
+import ExternalLink from "lucide-react-native/icons/external-link";
+import MessageSquare from "lucide-react-native/icons/message-square";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactElement } from "react";
+import { client } from "../../client";
+import type { StackNavigation } from "../../navigation/routes";
+import type { Attempt } from "../use-attempt";
+import { blockOption } from "./block-option";
+import { openLink } from "./LinkedText";
+import { splitAtLinks } from "./links";
+import type { ShownMessage } from "./message-rows";
+import { OptionSheet, type Option } from "./OptionSheet";
+
+interface Props {
+  message: ShownMessage;
+  channel: Channel;
+  attempt: Attempt;
+  onClose: () => void;
+}
+
+const { actions, questions } = text.chat;
+const MOST_LINKS = 3;
+
+/** What can be done with one message, or about its sender. */
+export function MessageOptions({ message, channel, attempt, onClose }: Props): ReactElement {
+  const navigation = useNavigation<StackNavigation>();
+  const { id, sender, delivery } = message;
+  const driver = channel.kind === "group" && sender?.id !== DISPATCHER_ID ? sender : null;
+
+  // A link inside a line of text is too small for a glove, and out of a screen reader's reach.
+  const links = splitAtLinks(message.text).flatMap(({ href }): Option[] =>
+    href === null
+      ? []
+      : [{ label: actions.openLink, hint: href, icon: ExternalLink, run: () => openLink(href) }],
+  );
+  const writeTo = async (userId: string): Promise<void> =>
+    navigation.push("Conversation", { channelId: await client.chat.openThread(userId) });
+
+  return (
+    <OptionSheet
+      title={sender?.name ?? actions.yourMessage}
+      onClose={onClose}
+      options={[
+        driver && {
+          label: actions.writeTo(driver.name),
+          icon: MessageSquare,
+          run: () => attempt.run(() => writeTo(driver.id)),
+        },
+        delivery === "failed" && { label: actions.resend, icon: RotateCw, run: () => client.chat.retry(id) },
+        message.text !== "" && {
+          label: actions.copy,
+          icon: Copy,
+          run: () => void setStringAsync(message.text),
+        },
+        ...links.slice(0, MOST_LINKS),
+        delivery === "failed" && {
+          label: actions.discard,
+          icon: Trash,
+          question: questions.discard,
+          run: () => client.chat.discard(id),
+        },
+        (delivery === "sent" || delivery === "read") && {
+          label: actions.remove,
+          icon: Trash,
+          question: questions.remove,
+          run: () => attempt.run(() => client.chat.remove(id)),
+        },
+        driver && blockOption(driver, attempt),
+      ]}
+    />
+  );
+}

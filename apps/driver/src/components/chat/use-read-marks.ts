@@ -1,0 +1,29 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { ViewToken } from "@shopify/flash-list";
+import { useCallback, useEffect, useState } from "react";
+import { AppState } from "react-native";
+import { client } from "../../client";
+import type { MessageRow } from "./message-rows";
+
+type OnViewable = (info: { viewableItems: ViewToken<MessageRow>[] }) => void;
+
+/** Marks as read what has been on the screen, but not while the screen is covered or the app is behind. */
+export function useReadMarks(channelId: string): OnViewable {
+  const isFocused = useIsFocused();
+  const [seenSeq, setSeenSeq] = useState(0);
+
+  useEffect(() => {
+    if (!isFocused || seenSeq === 0) return;
+    const mark = (): void => {
+      if (AppState.currentState !== "background") client.chat.markRead(channelId, seenSeq);
+    };
+    mark();
+    const appState = AppState.addEventListener("change", mark);
+    return () => appState.remove();
+  }, [channelId, isFocused, seenSeq]);
+
+  return useCallback(({ viewableItems }) => {
+    const seqs = viewableItems.map(({ item }) => item.message.seq ?? 0);
+    setSeenSeq((seen) => Math.max(seen, ...seqs));
+  }, []);
+}

@@ -1,0 +1,30 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+import { useIsApproved } from "../components/use-is-approved";
+import { Chat } from "../screens/Chat";
+import { RoadServices } from "../screens/RoadServices";
+import { IncidentButton } from "./IncidentButton";
+import type { TabRoutes } from "./routes";
+import { ScreenShell } from "./ScreenShell";
+import { TabBar } from "./TabBar";
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function MainTabs(): ReactElement {
+  const isApproved = useIsApproved();
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => (
+        <>
+          <ScreenShell>{children}</ScreenShell>
+          <IncidentButton />
+        </>
+      )}
+    >
+      <Tab.Screen name="Chat" component={Chat} />
+      {isApproved && <Tab.Screen name="RoadServices" component={RoadServices} />}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,62 @@
+import type { FormRef, NoticeTarget } from "@haulpost/client";
+import { text } from "@haulpost/core";
+import {
+  createNavigationContainerRef,
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+} from "@react-navigation/native";
+import { useEffect, useMemo, useState, type ReactElement } from "react";
+import { useStore } from "zustand";
+import { client } from "../client";
+import { onNoticeTap } from "../platform/notifications";
+import { usePalette } from "../theme";
+import { addresses } from "./addresses";
+import { RootStack } from "./RootStack";
+import type { StackRoutes } from "./routes";
+
+const navigator = createNavigationContainerRef<StackRoutes>();
+const DOCUMENT_TITLE = { formatter: () => text.common.appName };
+
+function openNotice(target: NoticeTarget): void {
+  if (target === null) return;
+  if ("channelId" in target) navigator.navigate("Conversation", target);
+  else navigator.navigate("TaskDetail", target);
+}
+
+/** Android may kill the app while its camera is open. The form comes back, and then collects the shot. */
+function reopenForm(form: FormRef): void {
+  if (form.kind === "incident") return navigator.navigate("IncidentReport");
+  const { taskId, stepKey, correctsId } = form;
+  navigator.navigate("TaskDetail", { taskId });
+  navigator.navigate("StatusConfirm", { taskId, stepKey, correctsId });
+}
+
+export function Navigation(): ReactElement {
+  const { page } = usePalette();
+  const theme = useMemo<Theme>(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
+    [page],
+  );
+  const isSignedIn = useStore(client.session.store, (session) => session.user !== null);
+  const [isReady, setReady] = useState(false);
+
+  useEffect(() => {
+    if (!isReady || !isSignedIn) return;
+    const { interrupted } = client.drafts.store.getState();
+    if (interrupted) reopenForm(interrupted);
+    return onNoticeTap(openNotice);
+  }, [isReady, isSignedIn]);
+
+  return (
+    <NavigationContainer
+      ref={navigator}
+      theme={theme}
+      linking={addresses}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={() => setReady(true)}
+    >
+      <RootStack />
+    </NavigationContainer>
+  );
+}

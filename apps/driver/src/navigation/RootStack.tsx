@@ -1,0 +1,63 @@
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+import { Platform } from "react-native";
+import { useStore } from "zustand";
+import { client } from "../client";
+import { useIsApproved } from "../components/use-is-approved";
+import { Conversation } from "../screens/Conversation";
+import { FindChannel } from "../screens/FindChannel";
+import { NewThread } from "../screens/NewThread";
+import { PhotoViewer } from "../screens/PhotoViewer";
+import { Registration } from "../screens/Registration";
+import { SignIn } from "../screens/SignIn";
+import { MainTabs } from "./MainTabs";
+import type { StackRoutes } from "./routes";
+import { ScreenShell } from "./ScreenShell";
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  animation: "slide_from_right",
+  // In a browser a covered "card" loses its size, and a long list its place. ScreenShell hides it instead.
+  presentation: Platform.OS === "web" ? "transparentModal" : "card",
+};
+
+/** The screens that the session allows. The first one listed is where the driver lands. */
+export function RootStack(): ReactElement {
+  const isSignedIn = useStore(client.session.store, (session) => session.user !== null);
+  const isApproved = useIsApproved();
+
+  return (
+    <Stack.Navigator
+      screenOptions={OPTIONS}
+      screenLayout={({ children, navigation }) => (
+        <ScreenShell onBack={navigation.canGoBack() ? navigation.goBack : undefined}>{children}</ScreenShell>
+      )}
+    >
+      {!isSignedIn && (
+        <Stack.Group>
+          <Stack.Screen name="SignIn" component={SignIn} />
+          <Stack.Screen name="Registration" component={Registration} />
+        </Stack.Group>
+      )}
+      {/* The key starts the stack afresh when the approval changes. */}
+      {isSignedIn && (
+        <Stack.Group navigationKey={isApproved ? "approved" : "waiting"}>
+          <Stack.Screen name="Tabs" component={MainTabs} />
+          <Stack.Screen name="Conversation" component={Conversation} />
+          <Stack.Screen name="PhotoViewer" component={PhotoViewer} options={{ animation: "fade" }} />
+        </Stack.Group>
+      )}
+      {isApproved && (
+        <Stack.Group>
+          <Stack.Screen name="FindChannel" component={FindChannel} />
+          <Stack.Screen name="NewThread" component={NewThread} />
+        </Stack.Group>
+      )}
+    </Stack.Navigator>
+  );
+}

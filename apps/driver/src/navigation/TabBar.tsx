@@ -1,0 +1,79 @@
+import { text } from "@haulpost/core";
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import Fuel from "lucide-react-native/icons/fuel";
+import MessagesSquare from "lucide-react-native/icons/messages-square";
+import Truck from "lucide-react-native/icons/truck";
+import User from "lucide-react-native/icons/user";
+import type { ReactElement } from "react";
+import { Pressable, View } from "react-native";
+import { useChat } from "../components/chat/use-chat";
+import { corner, gap, size, themedStyles } from "../theme";
+import { AppText, CountBadge, Glyph } from "../ui";
+import type { TabRoutes } from "./routes";
+
+const TABS = {
+  Tasks: { icon: Truck, testID: "tab-tasks" },
+  Chat: { icon: MessagesSquare, testID: "tab-chat" },
+  RoadServices: { icon: Fuel, testID: "tab-road-services" },
+  Profile: { icon: User, testID: "tab-profile" },
+};
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  const totalUnread = useChat((chat) => chat.totalUnread);
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom + gap.xs }]}>
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabRoutes;
+        const isCurrent = index === state.index;
+        const ink = isCurrent ? "brandText" : "quiet";
+        const label = text.common.tabs[name];
+        const unread = name === "Chat" ? totalUnread : 0;
+        return (
+          <Pressable
+            key={route.key}
+            role="tab"
+            aria-selected={isCurrent}
+            aria-label={unread > 0 ? `${label}, ${text.chat.unread(unread)}` : label}
+            onPress={() => navigation.navigate(name)}
+            style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+            testID={TABS[name].testID}
+          >
+            <Glyph icon={TABS[name].icon} ink={ink} />
+            <AppText variant="small" ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {label}
+            </AppText>
+            {unread > 0 && (
+              <View style={styles.badge}>
+                <CountBadge count={unread} label={text.chat.unread(unread)} testID="chat-badge" />
+              </View>
+            )}
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  bar: {
+    flexDirection: "row",
+    padding: gap.xs,
+    borderTopWidth: size.line,
+    borderTopColor: palette.line,
+    backgroundColor: palette.page,
+  },
+  // A tab starts from its label's width, so that the longest fits on the narrowest phone.
+  tab: {
+    flexGrow: 1,
+    minWidth: size.mainButton,
+    minHeight: size.field,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: gap.xs,
+    borderRadius: corner.panel,
+  },
+  pressed: { backgroundColor: palette.softPressed },
+  badge: { position: "absolute", top: -gap.hair, left: "50%", marginLeft: gap.xs },
+}));

@@ -1,0 +1,84 @@
+// The Chat tab: the dispatcher thread, the channels the driver is in, and direct threads.
+import { text, type Channel } from "@haulpost/core";
+import Plus from "lucide-react-native/icons/plus";
+import SquarePen from "lucide-react-native/icons/square-pen";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { ChannelRow } from "../components/chat/ChannelRow";
+import { ChatBanners } from "../components/chat/ChatBanners";
+import { ListPending } from "../components/chat/ListPending";
+import { useChat } from "../components/chat/use-chat";
+import { useIsApproved } from "../components/use-is-approved";
+import type { TabProps } from "../navigation/routes";
+import { gap } from "../theme";
+import { AppText, Avatar, ListRow, PageFrame, RoundButton, SectionLabel, useNow } from "../ui";
+
+const { list, find, newThread } = text.chat;
+
+export function Chat({ navigation }: TabProps<"Chat">): ReactElement {
+  const isApproved = useIsApproved();
+  const hasChannelList = useChat((chat) => chat.hasChannelList);
+  const channels = useChat((chat) => chat.channels);
+  const now = useNow(60_000);
+
+  const rowsOf = (...scopes: Channel["scope"][]): ReactElement[] =>
+    channels
+      .filter(({ scope, joined }) => joined && scopes.includes(scope))
+      .map((channel) => <ChannelRow key={channel.id} channel={channel} now={now} />);
+  const threads = rowsOf(null);
+
+  if (!hasChannelList) {
+    return (
+      <PageFrame title={text.chat.title} testID="chat-screen">
+        <ListPending />
+      </PageFrame>
+    );
+  }
+  return (
+    <PageFrame
+      title={text.chat.title}
+      banner={<ChatBanners />}
+      testID="chat-screen"
+      actions={
+        isApproved && (
+          <RoundButton
+            icon={SquarePen}
+            label={newThread.open}
+            onPress={() => navigation.navigate("NewThread")}
+            testID="new-thread"
+          />
+        )
+      }
+    >
+      {rowsOf("support")}
+      {isApproved ? (
+        <>
+          <View>
+            <SectionLabel>{list.channels}</SectionLabel>
+            {rowsOf("general", "regional")}
+            <ListRow
+              title={find.open}
+              titleInk="brandText"
+              leading={<Avatar icon={Plus} ink="brandText" />}
+              onPress={() => navigation.navigate("FindChannel")}
+              testID="find-channel"
+            />
+          </View>
+          <View>
+            <SectionLabel>{list.direct}</SectionLabel>
+            {threads}
+            {threads.length === 0 && (
+              <AppText ink="quiet" style={styles.hint} testID="no-threads">
+                {list.noThreads}
+              </AppText>
+            )}
+          </View>
+        </>
+      ) : (
+        <AppText ink="quiet">{list.awaitingApproval}</AppText>
+      )}
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { marginTop: gap.sm } });

@@ -1,0 +1,106 @@
+// One channel or thread: its messages, and the composer under them.
+import { text, type Channel } from "@haulpost/core";
+import { useFocusEffect } from "@react-navigation/native";
+import Ban from "lucide-react-native/icons/ban";
+import MessageSquareOff from "lucide-react-native/icons/message-square-off";
+import { useCallback, useEffect, useState, type ReactElement } from "react";
+import { client } from "../client";
+import { ChatBanners } from "../components/chat/ChatBanners";
+import { ConversationBody } from "../components/chat/ConversationBody";
+import { ConversationMenu } from "../components/chat/ConversationMenu";
+import { ListPending } from "../components/chat/ListPending";
+import { MessageComposer } from "../components/chat/MessageComposer";
+import { useChat } from "../components/chat/use-chat";
+import { DISPATCHER_THREAD } from "../components/chat/use-write-to-dispatcher";
+import { useAttempt } from "../components/use-attempt";
+import type { StackProps } from "../navigation/routes";
+import { Banner, EmptyHint, Loading, PageFrame } from "../ui";
+
+const words = text.chat.conversation;
+
+export function Conversation({ navigation, route }: StackProps<"Conversation">): ReactElement {
+  const { channelId, draft } = route.params;
+  const hasChannelList = useChat((chat) => chat.hasChannelList);
+  const channel = useChat(({ channels, dispatcherThreadId }) => {
+    const wantedId = channelId === DISPATCHER_THREAD ? dispatcherThreadId : channelId;
+    return channels.find(({ id, joined }) => id === wantedId && joined);
+  });
+
+  // The prefilled words go after whatever the driver had already typed here, and only once.
+  const id = channel?.id;
+  useEffect(() => {
+    if (!id || !draft) return;
+    const typed = client.chat.store.getState().drafts[id]?.trim();
+    if (!typed?.includes(draft.trim())) client.chat.setDraft(id, typed ? `${typed}\n${draft}` : draft);
+    navigation.setParams({ draft: undefined });
+  }, [id, draft, navigation]);
+
+  if (channel) return <OpenConversation key={channel.id} channel={channel} onBack={navigation.goBack} />;
+  return (
+    <PageFrame title={text.chat.title} onBack={navigation.goBack}>
+      {hasChannelList ? (
+        <EmptyHint icon={MessageSquareOff} title={words.gone} hint={words.goneHint} />
+      ) : (
+        <ListPending />
+      )}
+    </PageFrame>
+  );
+}
+
+function subtitleOf({ scope, memberCount, muted }: Channel): string {
+  const members = memberCount !== undefined && text.chat.members(memberCount);
+  return [scope === "support" ? words.support : members, muted && text.chat.muted]
+    .filter(Boolean)
+    .join(" · ");
+}
+
+function OpenConversation({ channel, onBack }: { channel: Channel; onBack: () => void }): ReactElement {
+  const { id, title } = channel;
+  const attempt = useAttempt();
+  const conversation = useChat((chat) => chat.conversations[id]);
+  const blockedPeer = useChat((chat) => chat.blocked.find((driver) => driver.id === channel.peerId));
+
+  // Until `enter` has run, the store still holds the last visit's unread line.
+  const [hasEntered, setEntered] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      client.chat.enter(id);
+      setEntered(true);
+      return () => client.chat.leave(id);
+    }, [id]),
+  );
+
+  const footer = blockedPeer ? (
+    <Banner
+      tone="neutral"
+      icon={Ban}
+      message={words.youBlocked(title)}
+      action={{
+        label: text.chat.actions.unblock,
+        onPress: () => attempt.run(() => client.chat.setBlocked(blockedPeer.id, false)),
+      }}
+      testID="blocked-note"
+    />
+  ) : (
+    <MessageComposer channelId={id} />
+  );
+
+  return (
+    <PageFrame
+      title={title}
+      subtitle={subtitleOf(channel)}
+      onBack={onBack}
+      actions={<ConversationMenu channel={channel} isBlocked={blockedPeer !== undefined} attempt={attempt} />}
+      banner={<ChatBanners attempt={attempt} />}
+      footer={footer}
+      scroll={false}
+      testID="conversation-screen"
+    >
+      {hasEntered && conversation ? (
+        <ConversationBody channel={channel} conversation={conversation} attempt={attempt} />
+      ) : (
+        <Loading />
+      )}
+    </PageFrame>
+  );
+}
