@@ -1,10 +1,12 @@
-import type { LocalPhoto } from "@haulpost/client";
+import { type FormRef, draftOf } from "@haulpost/client";
 import { LIMITS, text } from "@haulpost/core";
 import Camera from "lucide-react-native/icons/camera";
 import CameraOff from "lucide-react-native/icons/camera-off";
 import X from "lucide-react-native/icons/x";
 import { type ReactElement, useState } from "react";
 import { ActivityIndicator, Pressable, View } from "react-native";
+import { useStore } from "zustand";
+import { client } from "../client";
 import { type PhotoOutcome, takePhoto } from "../platform/camera";
 import { openSettings } from "../platform/permissions";
 import { corner, gap, size, themedStyles, usePalette } from "../theme";
@@ -12,11 +14,8 @@ import { AppText, Banner, ErrorNote, Glyph } from "../ui";
 import { PhotoTile } from "./PhotoTile";
 
 interface Props {
-  photos: readonly LocalPhoto[];
-  onAdd: (photo: LocalPhoto) => void;
-  onRemove: (photoId: string) => void;
-  /** Opens the camera. A form that must first be saved wraps `takePhoto`. */
-  capture?: () => Promise<PhotoOutcome>;
+  /** The photos are read from, and saved to, this form's draft. */
+  form: FormRef;
   problem?: string | null;
 }
 
@@ -24,18 +23,21 @@ interface Props {
 const TILE_SIDE = 90;
 
 /** The photos of a report being written: tiles to preview or remove, then a dashed one for the camera. */
-export function PhotoField({ photos, onAdd, onRemove, capture = takePhoto, problem }: Props): ReactElement {
+export function PhotoField({ form, problem }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
+  const { photos } = useStore(client.drafts.store, (state) => draftOf(state, form));
   const [camera, setCamera] = useState<PhotoOutcome["kind"] | "open">("cancelled");
   const words = text.report.photos;
   const error = camera === "failed" ? words.failed : problem;
 
   async function addPhoto(): Promise<void> {
     setCamera("open");
-    const outcome = await capture();
+    await client.drafts.cameraOpened(form);
+    const outcome = await takePhoto();
+    if (outcome.kind === "taken") await client.drafts.addPhoto(form, outcome.photo);
     setCamera(outcome.kind);
-    if (outcome.kind === "taken") onAdd(outcome.photo);
+    await client.drafts.cameraClosed();
   }
 
   return (
@@ -48,7 +50,7 @@ export function PhotoField({ photos, onAdd, onRemove, capture = takePhoto, probl
             <Pressable
               role="button"
               aria-label={words.remove(index + 1)}
-              onPress={() => onRemove(id)}
+              onPress={() => void client.drafts.removePhoto(form, id)}
               style={({ pressed }) => [styles.remove, pressed && styles.removePressed]}
               testID="remove-photo"
             >
