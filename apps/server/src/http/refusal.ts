@@ -36,8 +36,13 @@ export const refuse = {
   invalid: (field: string | undefined, message: string): Refusal => refuse.rule("invalid", field, message),
 
   /** Names the first field that failed, as `points.2.lat`. An item of a plain list is named by its list. */
-  failedSchema: ({ issues: [issue] }: z.ZodError): Refusal =>
-    refuse.invalid(issue?.path.join(".").replace(/(^|\.)\d+$/, "") || undefined, issue?.message ?? ""),
+  failedSchema: ({ issues: [first] }: z.ZodError): Refusal => {
+    // Of a union's branches, the one that got as far as a field is the one that was meant.
+    const inBranch =
+      first?.code === "invalid_union" && first.errors.flat().find(({ path }) => path.length > 0);
+    const issue = inBranch || first;
+    return refuse.invalid(issue?.path.join(".").replace(/(^|\.)\d+$/, "") || undefined, issue?.message ?? "");
+  },
 
   tooOften: (retryAfterMs: number, message: string): Refusal =>
     new Refusal(429, { code: "rate_limited", message }, retryAfterMs),

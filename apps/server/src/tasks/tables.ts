@@ -2,10 +2,24 @@ import type { TaskStatus } from "@haulpost/core";
 import { primaryKey, required } from "../db/columns";
 import type { Db } from "../db/store";
 
-export interface TaskRow {
-  id: string;
+/** The part of a task that the dispatcher writes. */
+export interface TaskPlan {
+  number: string;
   driverId: string;
   vehicleId: string | null;
+  cargoDescription: string;
+  plannedMassKg: number;
+  windowStart: number;
+  windowEnd: number;
+  distanceKm: number;
+  /** TaskPoint[] in `seq` order, as JSON. */
+  points: string;
+  /** Coordinates[] or null, as JSON. */
+  route: string;
+}
+
+export interface TaskRow extends TaskPlan {
+  id: string;
   status: TaskStatus;
   version: number;
   createdAt: number;
@@ -16,16 +30,6 @@ export interface TaskRow {
   /** When the server learnt that the task was completed or cancelled. Null while it is open. */
   endedAt: number | null;
   cancelReason: string | null;
-  number: string;
-  cargoDescription: string;
-  plannedMassKg: number;
-  windowStart: number;
-  windowEnd: number;
-  distanceKm: number;
-  /** TaskPoint[] in `seq` order, as JSON. */
-  points: string;
-  /** Coordinates[] or null, as JSON. */
-  route: string;
 }
 
 /** What a driver keeps of a task that went to someone else. */

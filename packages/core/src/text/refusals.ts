@@ -10,7 +10,7 @@ export const refusals = {
   loginTaken: "That login is taken. Choose another.",
   notApproved: "The dispatcher has not approved your account.",
   notFound: "This was not found.",
-  taskNotFound: "This task was not found among yours.",
+  taskNotFound: "This task was not found.",
   tooLarge: "This is too large to send.",
   serverError: "The server could not do this just now. Try again shortly.",
   idTaken: "This id is already in use.",

@@ -4,6 +4,7 @@ import { LIMITS } from "../limits";
 import { routeProblem } from "../rules/steps";
 import { approvalSchema, ownershipSchema, registrationSchema } from "./accounts";
 import { figuresSchema, odometerKmSchema } from "./figures";
+import { locationPingSchema } from "./pings";
 import { statusEventSchema } from "./reports";
 import { pointKindSchema, taskSchema } from "./tasks";
 import { coordinatesSchema, filledText, freeText, idSchema, timeSchema } from "./values";
@@ -110,6 +111,28 @@ export const dispatchTaskSchema = taskSchema.extend({
   corrections: z.array(correctionSchema),
 });
 export type DispatchTask = z.infer<typeof dispatchTaskSchema>;
+
+export const positionSchema = locationPingSchema.extend({
+  taskId: z.string(),
+  driverId: z.string(),
+  at: z.string(),
+});
+export type Position = z.infer<typeof positionSchema>;
+
+const lngLatSchema = z.array(z.number());
+
+/** A track as a GeoJSON Feature, with the time of each of its positions. */
+export const trackLineSchema = z.object({
+  type: z.literal("Feature"),
+  geometry: z
+    .union([
+      z.object({ type: z.literal("LineString"), coordinates: z.array(lngLatSchema) }),
+      z.object({ type: z.literal("Point"), coordinates: lngLatSchema }),
+    ])
+    .nullable(),
+  properties: z.object({ taskId: z.string(), times: z.array(z.string()) }),
+});
+export type TrackLine = z.infer<typeof trackLineSchema>;
 
 /** A reader that asks for more simply gets the most there is. */
 const upTo = (max: number, schema: z.ZodCoercedNumber): z.ZodCoercedNumber =>

@@ -1,0 +1,87 @@
+import {
+  type StatusReport,
+  type StepVerdict,
+  isReportedAtPoint,
+  judgeStep,
+  odometerProblem,
+  text,
+} from "@haulpost/core";
+import type { Db } from "../db/store";
+import { appendToFeed } from "../feed/append";
+import { refuse } from "../http/refusal";
+import { requirePhotos } from "../photos/photos";
+import type { Services } from "../services";
+import type { TaskRow } from "../tasks/tables";
+import { lockTask, requireTask, reviseTask, stepsOfRow, withdrawalFrom } from "../tasks/task-rows";
+import { progressOf, readHistory, toStatusEvent } from "./history";
+import { type ReportKey, acceptOnce, keepRefused } from "./intake";
+import { lastReading } from "./odometer";
+import type { StatusEventRow } from "./tables";
+
+const toRow = (
+  report: StatusReport,
+  task: TaskRow,
+  driverId: string,
+  receivedAt: number,
+): StatusEventRow => ({
+  id: report.id,
+  taskId: task.id,
+  taskVersion: task.version + 1,
+  driverId,
+  vehicleId: task.vehicleId,
+  pointId: isReportedAtPoint(report.status) ? (report.pointId ?? null) : null,
+  status: report.status,
+  at: Date.parse(report.at),
+  receivedAt,
+  lat: report.lat ?? null,
+  lng: report.lng ?? null,
+  odometerKm: report.odometerKm ?? null,
+  fuelLevelPct: report.fuelLevelPct ?? null,
+  weightKg: report.weightKg ?? null,
+  waybillNo: report.waybillNo ?? null,
+  photoIds: JSON.stringify(report.photoIds ?? []),
+  correctedAt: null,
+  undoneAt: null,
+});
+
+function requireNextStep(verdict: StepVerdict, { pointId }: StatusEventRow): void {
+  if (verdict === "already_reported") throw refuse.rule(verdict, "status", text.refusals.alreadyReported);
+  if (verdict === "out_of_order") throw refuse.rule(verdict, "status", text.refusals.outOfOrder);
+  if (verdict === "not_in_task")
+    throw refuse.invalid(pointId ? "pointId" : "status", text.refusals.notInTask);
+}
+
+async function requireSoundOdometer(
+  db: Db,
+  task: TaskRow,
+  { odometerKm, at }: StatusEventRow,
+): Promise<void> {
+  if (odometerKm === null) return;
+  const problem = odometerProblem(odometerKm, (await lastReading(db, task, at)).km);
+  if (problem !== null) throw refuse.invalid("odometerKm", problem);
+}
+
+export function reportStatus(
+  services: Services,
+  driverId: string,
+  report: StatusReport,
+): Promise<{ id: string }> {
+  const key: ReportKey = { type: "status", id: report.id, driverId };
+  return acceptOnce(services, key, async (tx) => {
+    const task = requireTask(await lockTask(tx, report.taskId));
+    const now = services.now();
+    const row = toRow(report, task, driverId, now);
+    const event = toStatusEvent(row);
+    const withdrawal = await withdrawalFrom(tx.db, task, driverId);
+    if (withdrawal) return keepRefused(tx, key, event, withdrawal, now);
+
+    const history = await readHistory(tx.db, task);
+    requireNextStep(judgeStep(stepsOfRow(task), history, row), row);
+    await requireSoundOdometer(tx.db, task, row);
+    await requirePhotos(tx, event.photoIds, { type: "status", id: row.id, uploaderId: driverId });
+
+    await tx.db.insertInto("statusEvents").values(row).execute();
+    await reviseTask(tx, task, progressOf(task, [...history, row], now), now);
+    await appendToFeed(tx, "status.reported", event, now);
+  });
+}

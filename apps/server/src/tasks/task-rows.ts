@@ -1,0 +1,62 @@
+import { type Step, type Task, type TaskPoint, stepsOf, text } from "@haulpost/core";
+import type { Db } from "../db/store";
+import type { Tx } from "../db/write";
+import { refuse } from "../http/refusal";
+import type { TaskChange } from "../signals/signals";
+import type { TaskRow } from "./tables";
+
+export const pointsOfRow = (task: TaskRow): TaskPoint[] => JSON.parse(task.points) as TaskPoint[];
+
+export const stepsOfRow = (task: TaskRow): Step[] => stepsOf(pointsOfRow(task));
+
+export const findTaskRow = (db: Db, id: string): Promise<TaskRow | undefined> =>
+  db.selectFrom("tasks").selectAll().where("id", "=", id).executeTakeFirst();
+
+export function requireTask<Row>(task: Row | undefined): Row {
+  if (task === undefined) throw refuse.notFound(text.refusals.taskNotFound);
+  return task;
+}
+
+/** Every write to a task or its history starts here, so they happen one at a time on all nodes. */
+export async function lockTask(tx: Tx, id: string): Promise<TaskRow | undefined> {
+  await tx.lock(`task ${id}`);
+  return findTaskRow(tx.db, id);
+}
+
+/** Writes the next version of a locked task. */
+export async function reviseTask(
+  tx: Tx,
+  task: TaskRow,
+  changes: Partial<TaskRow>,
+  now: number,
+): Promise<TaskRow> {
+  const revision = { ...changes, version: task.version + 1, updatedAt: now };
+  await tx.db.updateTable("tasks").set(revision).where("id", "=", task.id).execute();
+  return { ...task, ...revision };
+}
+
+export function tellDriver(tx: Tx, { id, driverId, number }: TaskRow, kind: TaskChange): void {
+  tx.publish("task-changed", { driverId, taskId: id, taskNumber: number, kind });
+}
+
+export interface Withdrawal {
+  reason: NonNullable<Task["withdrawn"]>;
+  at: number;
+}
+
+/** How a task was taken from a driver, or null while it is theirs. One that never was theirs is not found. */
+export async function withdrawalFrom(
+  db: Db,
+  task: Pick<TaskRow, "id" | "driverId" | "cancelledAt">,
+  driverId: string,
+): Promise<Withdrawal | null> {
+  if (task.driverId === driverId)
+    return task.cancelledAt === null ? null : { reason: "cancelled", at: task.cancelledAt };
+  const handover = await db
+    .selectFrom("handovers")
+    .select("at")
+    .where("taskId", "=", task.id)
+    .where("driverId", "=", driverId)
+    .executeTakeFirst();
+  return { reason: "reassigned", at: requireTask(handover).at };
+}
