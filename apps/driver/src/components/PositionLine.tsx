@@ -1,29 +1,36 @@
-import { type Fix, formatTime, text } from "@haulpost/core";
+import { formatTime, isFreshFix, text } from "@haulpost/core";
 import Locate from "lucide-react-native/icons/locate";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import LocateOff from "lucide-react-native/icons/locate-off";
-import type { ReactElement } from "react";
-import { Banner } from "../ui";
+import { type ReactElement, useEffect, useState } from "react";
+import { useStore } from "zustand";
+import { client } from "../client";
+import { Banner, useNow } from "../ui";
+
+// Well inside the two minutes for which a fix counts as fresh.
+const RENEW_MS = 30_000;
 
 interface Props {
-  /** The fix that the report would carry if sent now. */
-  fix: Fix | null;
-  isSearching?: boolean;
+  /** False when this kind of report may not carry a position, whatever the phone knows. */
+  isAllowed?: boolean;
 }
 
-/** Tells the driver whether a report will carry a position. It never holds the report back. */
-export function PositionLine({ fix, isSearching }: Props): ReactElement {
+/** Keeps a fresh position ready while a form is open, so that sending never waits, and says how that stands. */
+export function PositionLine({ isAllowed = true }: Props): ReactElement {
+  const fix = useStore(client.tracker.store, (state) => state.lastFix);
+  const [hasAnswered, setHasAnswered] = useState(false);
+  const now = useNow(RENEW_MS);
   const { found, searching, missing } = text.report.position;
-  if (fix)
+
+  useEffect(() => {
+    if (isAllowed) void client.tracker.locate().then(() => setHasAnswered(true));
+  }, [isAllowed, now]);
+
+  if (isAllowed && fix && isFreshFix(fix, now))
     return (
       <Banner tone="success" icon={LocateFixed} message={found(formatTime(fix.at))} testID="position-line" />
     );
-  return (
-    <Banner
-      tone="neutral"
-      icon={isSearching ? Locate : LocateOff}
-      message={isSearching ? searching : missing}
-      testID="position-line"
-    />
-  );
+  if (isAllowed && !hasAnswered)
+    return <Banner tone="neutral" icon={Locate} message={searching} testID="position-line" />;
+  return <Banner tone="neutral" icon={LocateOff} message={missing} testID="position-line" />;
 }

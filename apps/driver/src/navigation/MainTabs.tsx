@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useIsApproved } from "../components/use-is-approved";
 import { Chat } from "../screens/Chat";
 import { RoadServices } from "../screens/RoadServices";
+import { Tasks } from "../screens/Tasks";
 import { IncidentButton } from "./IncidentButton";
 import type { TabRoutes } from "./routes";
 import { ScreenShell } from "./ScreenShell";
@@ -23,6 +24,7 @@ export function MainTabs(): ReactElement {
         </>
       )}
     >
+      <Tab.Screen name="Tasks" component={Tasks} />
       <Tab.Screen name="Chat" component={Chat} />
       {isApproved && <Tab.Screen name="RoadServices" component={RoadServices} />}
     </Tab.Navigator>

@@ -10,9 +10,12 @@ import { useIsApproved } from "../components/use-is-approved";
 import { Conversation } from "../screens/Conversation";
 import { FindChannel } from "../screens/FindChannel";
 import { NewThread } from "../screens/NewThread";
+import { Outbox } from "../screens/Outbox";
 import { PhotoViewer } from "../screens/PhotoViewer";
 import { Registration } from "../screens/Registration";
 import { SignIn } from "../screens/SignIn";
+import { StatusConfirm } from "../screens/StatusConfirm";
+import { TaskDetail } from "../screens/TaskDetail";
 import { MainTabs } from "./MainTabs";
 import type { StackRoutes } from "./routes";
 import { ScreenShell } from "./ScreenShell";
@@ -54,6 +57,9 @@ export function RootStack(): ReactElement {
       )}
       {isApproved && (
         <Stack.Group>
+          <Stack.Screen name="TaskDetail" component={TaskDetail} />
+          <Stack.Screen name="StatusConfirm" component={StatusConfirm} />
+          <Stack.Screen name="Outbox" component={Outbox} />
           <Stack.Screen name="FindChannel" component={FindChannel} />
           <Stack.Screen name="NewThread" component={NewThread} />
         </Stack.Group>

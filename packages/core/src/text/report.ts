@@ -1,7 +1,75 @@
 // The status form, and the photos and position that any report carries.
 import { LIMITS } from "../limits";
+import type { FigureField, Figures } from "../wire/figures";
+import type { ReportStatus } from "../wire/statuses";
+import { formatKg, formatKm } from "./format";
 
 export const report = {
+  fields: {
+    weightKg: { label: "Weight", unit: "kg" },
+    waybillNo: { label: "Waybill number", unit: "" },
+    odometerKm: { label: "Odometer", unit: "km" },
+    fuelLevelPct: { label: "Fuel level", unit: "%" },
+  } satisfies Record<FigureField, { label: string; unit: string }>,
+
+  /** Under each field: what the typed text was read as, and what to hold it against. */
+  echo: {
+    weight: (kg: number | null, plannedKg: number): string =>
+      kg === null
+        ? `Planned ${formatKg(plannedKg)}`
+        : `Reads as ${formatKg(kg)} · planned ${formatKg(plannedKg)}`,
+    odometer(km: number | null, lastKm: number | null): string | null {
+      if (lastKm === null) return km === null ? null : `Reads as ${formatKm(km)}`;
+      if (km === null || km < lastKm) return `Last reading ${formatKm(lastKm)}`;
+      return `Reads as ${formatKm(km)} · ${formatKm(km - lastKm)} since the last reading`;
+    },
+    fuel: (percent: number | null): string =>
+      percent === null ? "0 is empty and 100 is full" : `Reads as ${percent}%`,
+  },
+
+  /** A report's figures on one line. Empty when it has none. */
+  figures: ({ weightKg, waybillNo, odometerKm, fuelLevelPct }: Figures): string =>
+    [
+      weightKg != null && formatKg(weightKg),
+      waybillNo != null && `Waybill ${waybillNo}`,
+      odometerKm != null && formatKm(odometerKm),
+      fuelLevelPct != null && `Fuel ${fuelLevelPct}%`,
+    ]
+      .filter(Boolean)
+      .join(" · "),
+
+  /** What sending means, for the statuses that have no fields. */
+  meanings: {
+    accepted: "You take this task. The dispatcher sees your position from now until it is completed.",
+    en_route_to_loading: "You are on your way to load.",
+    en_route_to_unloading: "All the cargo is aboard, and you are on your way to unload.",
+    returning: "All the cargo is delivered, and you are on your way back.",
+    completed: "The task is finished, and your position is no longer shared for it.",
+  } as Partial<Record<ReportStatus, string>>,
+  final: "Only the dispatcher can undo a status once it is sent.",
+
+  send: (status: string): string => `Send “${status}”`,
+  resend: "Send again",
+  correcting: {
+    title: "This report was not accepted.",
+    keepsTime: (time: string): string => `It keeps its original time, ${time}.`,
+  },
+  notSent: "Not sent.",
+  draftUnsaved: "The phone can’t save this form as you type. Keep the app open until you have sent it.",
+  closed: { title: "This status can’t be sent", back: "Back to the task" },
+
+  longRun: {
+    title: (km: number): string => `${formatKm(km)} since the last reading?`,
+    message: (km: number, lastKm: number): string =>
+      `You entered ${formatKm(km)}, and the vehicle’s last reading is ${formatKm(lastKm)}.`,
+    confirm: "Yes, send it",
+    cancel: "Change the reading",
+  },
+
+  writeToDispatcher: "Write to the dispatcher",
+  odometerMessage: (taskNumber: string, km: number, lastKm: number): string =>
+    `Task ${taskNumber}: my odometer shows ${formatKm(km)}, but the vehicle’s last reading is ${formatKm(lastKm)}. Please correct that reading.`,
+
   photos: {
     label: (count: number): string => `Photos · ${count} of ${LIMITS.photosPerReport}`,
     take: "Take photo",

@@ -1,0 +1,37 @@
+import type { OutboxItem } from "@haulpost/client";
+import { stepKey, text } from "@haulpost/core";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { client } from "../../client";
+import type { StackNavigation } from "../../navigation/routes";
+import { ErrorNote, PillButton } from "../../ui";
+import { useAttempt } from "../use-attempt";
+
+/** Why a report failed, and the button that puts it right if there is one. */
+export function FailureRemedy({ item }: { item: OutboxItem }): ReactElement | null {
+  const navigation = useNavigation<StackNavigation>();
+  const { run, problem } = useAttempt();
+  if (!item.failure) return null;
+
+  function applyRemedy(): void {
+    const correctsId = item.id;
+    if (item.remedy === "send_without_task") run(() => client.outbox.sendWithoutTask(item.id));
+    else if (item.kind === "incident") navigation.navigate("IncidentReport", { correctsId });
+    else
+      navigation.navigate("StatusConfirm", {
+        taskId: item.report.taskId,
+        stepKey: stepKey(item.report),
+        correctsId,
+      });
+  }
+
+  return (
+    <>
+      <ErrorNote message={item.failure.message} testID="failure-reason" />
+      {item.remedy && (
+        <PillButton compact label={text.queue.remedies[item.remedy]} onPress={applyRemedy} testID="remedy" />
+      )}
+      {problem !== null && <ErrorNote message={problem} />}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import { text } from "@haulpost/core";
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
+import { client } from "../../client";
+import { AppText, PillButton, useNow } from "../../ui";
+
+/** Counts down to the next attempt, over the button that makes one at once. */
+export function SendNowDock(): ReactElement {
+  const isSending = useStore(client.outbox.store, (state) => state.isSending);
+  const nextRetryAt = useStore(client.outbox.store, (state) => state.nextRetryAt);
+  const now = useNow(1000);
+  const countdown = nextRetryAt && text.queue.nextRetry(Math.max(0, Math.ceil((nextRetryAt - now) / 1000)));
+  const progress = isSending ? text.queue.sending : countdown;
+  return (
+    <>
+      {!!progress && (
+        <AppText variant="detail" ink="quiet" centered testID="next-retry">
+          {progress}
+        </AppText>
+      )}
+      <PillButton label={text.queue.sendNow} onPress={() => void client.outbox.sendNow()} testID="send-now" />
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import type { OutboxItem } from "@haulpost/client";
+import { formatDayAndTime, text } from "@haulpost/core";
+
+/** All that a queued report says, in words: for its panel, and for a message to the dispatcher. */
+export function describeItem(item: OutboxItem, now: number): { title: string; details: string[] } {
+  const { at, lat, lng } = item.report;
+  return {
+    title:
+      item.kind === "status" ? text.statuses[item.report.status] : text.incidents.types[item.report.type],
+    details: [
+      [item.taskNumber, formatDayAndTime(at, now)].filter(Boolean).join(" · "),
+      item.kind === "status" ? text.report.figures(item.report) : (item.report.comment ?? ""),
+      lat != null && lng != null ? text.queue.madeAt({ lat, lng }) : "",
+    ].filter(Boolean),
+  };
+}

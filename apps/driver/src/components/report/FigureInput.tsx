@@ -1,0 +1,35 @@
+import { type FigureField, text } from "@haulpost/core";
+import type { ComponentProps, ReactElement } from "react";
+import { TextField } from "../../ui";
+
+type TextFieldProps = ComponentProps<typeof TextField>;
+
+const KEYBOARDS: Record<FigureField, Partial<TextFieldProps>> = {
+  weightKg: { inputMode: "decimal" },
+  waybillNo: { autoCapitalize: "characters" },
+  odometerKm: { inputMode: "numeric" },
+  fuelLevelPct: { inputMode: "numeric" },
+};
+
+interface Props extends Omit<TextFieldProps, "label" | "unit"> {
+  field: FigureField;
+  /** The keyboard's return key moves on, except in the last field. It also gives iOS's number pads a key. */
+  isLast: boolean;
+}
+
+/** One figure of a report, with its label, unit and keyboard. */
+export function FigureInput({ field, isLast, ...input }: Props): ReactElement {
+  return (
+    <TextField
+      {...text.report.fields[field]}
+      {...KEYBOARDS[field]}
+      autoComplete="off"
+      autoCorrect={false}
+      spellCheck={false}
+      returnKeyType={isLast ? "done" : "next"}
+      submitBehavior={isLast ? "blurAndSubmit" : "submit"}
+      testID={`field-${field}`}
+      {...input}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import { type FigureField, type ReportField, fieldsFor, text } from "@haulpost/core";
+import { Fragment, type ReactElement, type Ref, useImperativeHandle, useRef } from "react";
+import { type InputHandle, PillButton } from "../../ui";
+import { useWriteToDispatcher } from "../chat/use-write-to-dispatcher";
+import { PhotoField } from "../PhotoField";
+import { FigureInput } from "./FigureInput";
+import type { ReportForm, ReportSubject } from "./use-report-form";
+
+export interface ReportFieldsHandle {
+  focus(field: FigureField): void;
+}
+
+interface Props {
+  subject: ReportSubject;
+  form: ReportForm;
+  ref: Ref<ReportFieldsHandle>;
+}
+
+const isFigure = (field: ReportField): field is FigureField => field !== "photoIds";
+
+/** The fields that this step needs, and no others. */
+export function ReportFields({ subject: { task, step }, form, ref }: Props): ReactElement {
+  const writeToDispatcher = useWriteToDispatcher();
+  const inputs = useRef<Partial<Record<FigureField, InputHandle | null>>>({});
+  const focus = (field?: FigureField): void => field && inputs.current[field]?.focus();
+  useImperativeHandle(ref, () => ({ focus }));
+
+  const { lastOdometerKm } = form;
+  const { weightKg = null, odometerKm = null, fuelLevelPct = null } = form.figures;
+  const { echo, odometerMessage } = text.report;
+  const echoes: Record<FigureField, string | null> = {
+    weightKg: echo.weight(weightKg, task.plannedMassKg),
+    waybillNo: null,
+    odometerKm: echo.odometer(odometerKm, lastOdometerKm),
+    fuelLevelPct: echo.fuel(fuelLevelPct),
+  };
+  // The last reading may be the wrong one, and only the dispatcher can change that.
+  const odometerDispute =
+    odometerKm !== null && lastOdometerKm !== null && form.shownProblem("odometerKm")
+      ? odometerMessage(task.number, odometerKm, lastOdometerKm)
+      : null;
+
+  const fields = fieldsFor(step.status);
+  const figures = fields.filter(isFigure);
+  return (
+    <>
+      {figures.map((field, index) => (
+        <Fragment key={field}>
+          <FigureInput
+            ref={(input) => void (inputs.current[field] = input)}
+            field={field}
+            isLast={index === figures.length - 1}
+            value={form.draft.typed[field] ?? ""}
+            hint={echoes[field]}
+            error={form.shownProblem(field)}
+            onChangeText={(typed) => form.type(field, typed)}
+            onBlur={() => form.leave(field)}
+            onSubmitEditing={() => focus(figures[index + 1])}
+          />
+          {field === "odometerKm" && odometerDispute !== null && (
+            <PillButton
+              look="outlined"
+              compact
+              label={text.report.writeToDispatcher}
+              onPress={() => writeToDispatcher(odometerDispute)}
+            />
+          )}
+        </Fragment>
+      ))}
+      {fields.includes("photoIds") && (
+        <PhotoField form={form.formRef} problem={form.shownProblem("photoIds")} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,116 @@
+import { allowsSharing } from "@haulpost/client";
+import { fieldsFor, formatMoment, text } from "@haulpost/core";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { type ReactElement, useRef, useState } from "react";
+import { Keyboard } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import { useStore } from "zustand";
+import { client } from "../../client";
+import { haptics } from "../../platform/haptics";
+import { AppText, Banner, ErrorNote, PageFrame, PillButton, useNow } from "../../ui";
+import { LocationPrimer } from "../LocationPrimer";
+import { PositionLine } from "../PositionLine";
+import { addressOf } from "../tasks/stops";
+import type { Attempt } from "../use-attempt";
+import { useHasLasted } from "../use-has-lasted";
+import { LongRunQuestion } from "./LongRunQuestion";
+import { ReportFields, type ReportFieldsHandle } from "./ReportFields";
+import { StepSummary } from "./StepSummary";
+import { type ReportForm, type ReportSubject, useReportForm } from "./use-report-form";
+
+interface Props {
+  subject: ReportSubject;
+  /** How the last `onSend` went. */
+  sending: Pick<Attempt, "busy" | "problem">;
+  onSend: (form: ReportForm) => void;
+  onBack: () => void;
+}
+
+// Send lies where the button that opened the form was, and no field stops a second tap from sending.
+const DOUBLE_TAP_MS = 400;
+
+export function StatusForm({ subject, sending, onSend, onBack }: Props): ReactElement {
+  const { task, step, corrects } = subject;
+  const form = useReportForm(subject, sending.busy);
+  const isDraftUnsaved = useStore(client.drafts.store, (state) => state.isUnsaved);
+  const mayCarryPosition = useStore(client.tracker.store, ({ access }) => allowsSharing(access));
+  const [isAskingLocation, setAskingLocation] = useState(step.status === "accepted");
+  const [isAskingLongRun, setAskingLongRun] = useState(false);
+  const inputs = useRef<ReportFieldsHandle>(null);
+  const page = useRef<KeyboardAwareScrollViewRef>(null);
+  const now = useNow();
+  const fields = fieldsFor(step.status);
+  const hasFields = fields.length > 0;
+  const isSettled = useHasLasted(!hasFields, DOUBLE_TAP_MS);
+  const status = text.statuses[step.status];
+  const words = text.report;
+
+  function checkAndSend(): void {
+    const firstWrong = fields.find((field) => form.problems[field]);
+    if (firstWrong) {
+      form.showAllProblems();
+      haptics.error();
+      if (firstWrong !== "photoIds") return inputs.current?.focus(firstWrong);
+    }
+    Keyboard.dismiss();
+    if (firstWrong) page.current?.scrollToEnd();
+    else if (form.needsConfirmation) setAskingLongRun(true);
+    else onSend(form);
+  }
+
+  const footer = (
+    <>
+      {sending.problem !== null && (
+        <ErrorNote message={`${words.notSent} ${sending.problem}`} testID="send-error" />
+      )}
+      <PillButton
+        label={corrects ? words.resend : words.send(status)}
+        busy={sending.busy}
+        disabled={!hasFields && !isSettled}
+        onPress={checkAndSend}
+        testID="send-status"
+      />
+    </>
+  );
+
+  return (
+    <PageFrame
+      title={status}
+      subtitle={[task.number, addressOf(task, step.pointId)].filter(Boolean).join(" · ")}
+      onBack={onBack}
+      footer={footer}
+      scrollRef={page}
+      testID="status-confirm"
+    >
+      {corrects?.failure && (
+        <Banner
+          tone="danger"
+          icon={CircleAlert}
+          title={words.correcting.title}
+          message={corrects.failure.message}
+        />
+      )}
+      {hasFields ? <ReportFields ref={inputs} subject={subject} form={form} /> : <StepSummary {...subject} />}
+      {hasFields && isDraftUnsaved && (
+        <Banner tone="warning" icon={TriangleAlert} message={words.draftUnsaved} />
+      )}
+      {!corrects && <PositionLine isAllowed={mayCarryPosition} />}
+      <AppText variant="detail" ink="quiet">
+        {corrects ? words.correcting.keepsTime(formatMoment(corrects.report.at, now)) : words.final}
+      </AppText>
+
+      {isAskingLocation && <LocationPrimer onDone={() => setAskingLocation(false)} />}
+      {isAskingLongRun && (
+        <LongRunQuestion
+          form={form}
+          onConfirm={() => {
+            setAskingLongRun(false);
+            onSend(form);
+          }}
+          onCancel={() => setAskingLongRun(false)}
+        />
+      )}
+    </PageFrame>
+  );
+}

@@ -1,0 +1,78 @@
+// The state of a status form. Core reads what is typed; this decides when to show what core found.
+import { type Draft, type FormRef, type QueuedStatus, type TaskView, draftOf } from "@haulpost/client";
+import {
+  type FigureField,
+  type ReportField,
+  type ReportFormReading,
+  type Step,
+  fieldsFor,
+  readReportForm,
+  stepKey,
+} from "@haulpost/core";
+import { useState } from "react";
+import { useStore } from "zustand";
+import { client } from "../../client";
+
+export interface ReportSubject {
+  task: TaskView;
+  step: Step;
+  /** The failed report that this form replaces. */
+  corrects: QueuedStatus | null;
+}
+
+export interface ReportForm extends ReportFormReading {
+  formRef: FormRef;
+  draft: Draft;
+  lastOdometerKm: number | null;
+  /** A field's problem, once it is fair to show it. */
+  shownProblem(field: ReportField): string | undefined;
+  type(field: FigureField, typed: string): void;
+  leave(field: FigureField): void;
+  showAllProblems(): void;
+}
+
+const digitsIn = (km: number | null | undefined): number => String(km ?? "").length;
+
+export function useReportForm({ task, step, corrects }: ReportSubject, isSending: boolean): ReportForm {
+  const formRef: FormRef = {
+    kind: "status",
+    taskId: task.id,
+    stepKey: stepKey(step),
+    correctsId: corrects?.id,
+  };
+  const stored = useStore(client.drafts.store, (state) => draftOf(state, formRef));
+  // Sending clears the stored draft, which would empty the form as it slides away.
+  const [draft, setDraft] = useState(stored);
+  if (!isSending && draft !== stored) setDraft(stored);
+  // "20," is on its way to "20,000", so a field is judged only once the driver has left it.
+  const [judged, setJudged] = useState<readonly ReportField[]>(corrects ? fieldsFor(step.status) : []);
+
+  const lastOdometerKm = corrects ? client.tasks.odometerBefore(corrects.id) : task.lastOdometerKm;
+  const reading = readReportForm({
+    status: step.status,
+    typed: draft.typed,
+    photoCount: draft.photos.length,
+    lastOdometerKm,
+  });
+  const isOdometerTypedOut =
+    reading.isOdometerBehind && digitsIn(reading.figures.odometerKm) === digitsIn(lastOdometerKm);
+
+  return {
+    ...reading,
+    formRef,
+    draft,
+    lastOdometerKm,
+    shownProblem: (field) =>
+      judged.includes(field) || (field === "odometerKm" && isOdometerTypedOut)
+        ? reading.problems[field]
+        : undefined,
+    type(field, typed) {
+      setJudged((fields) => fields.filter((other) => other !== field));
+      void client.drafts.edit(formRef, { typed: { [field]: typed } });
+    },
+    leave(field) {
+      if (draft.typed[field]) setJudged((fields) => [...fields, field]);
+    },
+    showAllProblems: () => setJudged(fieldsFor(step.status)),
+  };
+}

@@ -1,0 +1,99 @@
+import type { TaskView } from "@haulpost/client";
+import { directionsLink, text } from "@haulpost/core";
+import { useIsFocused } from "@react-navigation/native";
+import Navigation from "lucide-react-native/icons/navigation";
+import { type ReactElement, useState } from "react";
+import { Linking, Platform, StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { client } from "../../client";
+import { MapCanvas } from "../../platform/MapCanvas";
+import { useOwnPosition } from "../../platform/position";
+import { gap, usePalette } from "../../theme";
+import { AppText, ErrorNote, Panel, PillButton } from "../../ui";
+import { type Stop, currentStop, stopsOf } from "./stops";
+
+const MAP_HEIGHT = 190;
+const NARROWEST_ADDRESS = 160;
+
+function headingOf(stop: Stop, isCurrent: boolean): string {
+  if (!isCurrent) return text.tasks.map.stop(stop.number);
+  return stop.progress === "arrived" ? text.tasks.map.currentStop : text.tasks.map.nextStop;
+}
+
+/** The map, over the stop to drive to. A tap on another pin offers that stop instead. */
+export function RouteCard({ task }: { task: TaskView }): ReactElement {
+  const palette = usePalette();
+  const mayLocate = useStore(
+    client.tracker.store,
+    ({ access }) => access === "always" || access === "approximate" || access === "foreground",
+  );
+  const ownPosition = useOwnPosition(useIsFocused() && mayLocate && task.stage !== "ended");
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const [hasNoMapApp, setHasNoMapApp] = useState(false);
+  const words = text.tasks.map;
+
+  const stops = stopsOf(task);
+  const current = currentStop(task);
+  const shown = stops.find(({ id }) => id === chosenId) ?? current;
+  // A depot is often both the first and the last stop, and then the one still ahead must lie on top.
+  const pins = [...stops]
+    .sort((a, b) => Number(a.progress === "done") - Number(b.progress === "done"))
+    .map(({ id, lat, lng, kind, number, address }) => ({
+      id,
+      lat,
+      lng,
+      title: `${words.stop(number)}, ${address}`,
+      fill: palette.pin[kind],
+      mark: String(number),
+    }));
+
+  return (
+    <Panel flush testID="route-card">
+      <View style={styles.map}>
+        <MapCanvas
+          label={words.label(task.number)}
+          pins={pins}
+          line={task.route ?? stops}
+          ownPosition={ownPosition}
+          selectedPinId={chosenId}
+          onPinPress={setChosenId}
+        />
+      </View>
+      <View style={styles.below}>
+        {shown && (
+          <View style={styles.stop}>
+            <View style={styles.address}>
+              <AppText variant="capitals" ink="quiet">
+                {headingOf(shown, shown.id === current?.id)}
+              </AppText>
+              <AppText variant="heading" numberOfLines={3}>
+                {shown.address}
+              </AppText>
+            </View>
+            <PillButton
+              look="outlined"
+              compact
+              icon={Navigation}
+              label={words.navigate}
+              onPress={() =>
+                void Linking.openURL(directionsLink(shown, Platform.OS)).catch(() => setHasNoMapApp(true))
+              }
+              testID="navigate"
+            />
+          </View>
+        )}
+        {hasNoMapApp && <ErrorNote message={words.noMapApp} />}
+        <AppText variant="detail" ink="quiet">
+          {task.route ? words.route(task.distanceKm) : words.straightLines(task.distanceKm)}
+        </AppText>
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: MAP_HEIGHT },
+  below: { gap: gap.xs, paddingHorizontal: gap.lg, paddingVertical: gap.md },
+  stop: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: gap.sm },
+  address: { flexGrow: 1, flexShrink: 1, flexBasis: NARROWEST_ADDRESS },
+});

@@ -1,0 +1,64 @@
+// Everything saved on this phone that the dispatcher does not have yet, and why.
+import { text } from "@haulpost/core";
+import CheckCheck from "lucide-react-native/icons/check-check";
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
+import { client } from "../client";
+import { LastResorts } from "../components/queue/LastResorts";
+import { QueuedPanel } from "../components/queue/QueuedPanel";
+import { SendNowDock } from "../components/queue/SendNowDock";
+import { ReportSummary } from "../components/ReportSummary";
+import type { StackProps } from "../navigation/routes";
+import { EmptyHint, PageFrame, Panel, SectionLabel, useNow } from "../ui";
+
+export function Outbox({ navigation }: StackProps<"Outbox">): ReactElement {
+  const items = useStore(client.outbox.store, (state) => state.items);
+  const unreadable = useStore(client.outbox.store, (state) => state.unreadable);
+  const pingCount = useStore(client.outbox.store, (state) => state.pingCount);
+  const isOnline = useStore(client.connection.store, (state) => state.isOnline);
+  const now = useNow();
+  const words = text.queue;
+
+  const failed = items.filter((item) => item.syncState === "failed");
+  const pending = items.filter((item) => item.syncState === "pending");
+  const hasFailed = failed.length + unreadable.length > 0;
+  const hasPending = pending.length + pingCount > 0;
+
+  return (
+    <PageFrame
+      title={words.title}
+      subtitle={isOnline ? undefined : text.common.offline}
+      onBack={navigation.goBack}
+      footer={hasPending && <SendNowDock />}
+      testID="outbox"
+    >
+      {!hasFailed && !hasPending && <EmptyHint icon={CheckCheck} {...words.empty} />}
+
+      {hasFailed && <SectionLabel>{words.sections.failed}</SectionLabel>}
+      {failed.map((item) => (
+        <QueuedPanel key={item.id} item={item} now={now} />
+      ))}
+      {unreadable.map(({ id, kind }) => (
+        <Panel key={id} testID="unreadable-item">
+          <ReportSummary title={words.unreadable[kind]} syncState="failed" details={[words.unreadable.hint]}>
+            <LastResorts itemId={id} message={words.unreadable.message} />
+          </ReportSummary>
+        </Panel>
+      ))}
+
+      {hasPending && <SectionLabel>{words.sections.pending}</SectionLabel>}
+      {pending.map((item) => (
+        <QueuedPanel key={item.id} item={item} now={now} />
+      ))}
+      {pingCount > 0 && (
+        <Panel testID="queued-positions">
+          <ReportSummary
+            title={words.positions(pingCount)}
+            syncState="pending"
+            details={[words.positionsHint]}
+          />
+        </Panel>
+      )}
+    </PageFrame>
+  );
+}

@@ -1,0 +1,69 @@
+// One task: its route, stops, cargo and history, over the one large button for the next status.
+import { stepKey, text } from "@haulpost/core";
+import PackageX from "lucide-react-native/icons/package-x";
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
+import { client } from "../client";
+import { LocationBanner } from "../components/LocationBanner";
+import { QueueBanner } from "../components/QueueBanner";
+import { CargoPanel } from "../components/tasks/CargoPanel";
+import { NextStepDock } from "../components/tasks/NextStepDock";
+import { RouteCard } from "../components/tasks/RouteCard";
+import { StopLine } from "../components/tasks/StopLine";
+import { stopsOf } from "../components/tasks/stops";
+import { TaskHistory } from "../components/tasks/TaskHistory";
+import { TaskNotice } from "../components/tasks/TaskNotice";
+import { useTask } from "../components/tasks/use-task";
+import type { StackProps } from "../navigation/routes";
+import { EmptyHint, Loading, PageFrame, Panel, PillButton, useNow } from "../ui";
+
+export function TaskDetail({ navigation, route }: StackProps<"TaskDetail">): ReactElement {
+  const task = useTask(route.params.taskId);
+  const isRefreshing = useStore(client.tasks.store, (state) => state.isRefreshing);
+  const now = useNow();
+
+  if (!task) {
+    return (
+      <PageFrame title={text.tasks.title} onBack={navigation.goBack}>
+        {isRefreshing ? <Loading /> : <EmptyHint icon={PackageX} {...text.tasks.gone} />}
+      </PageFrame>
+    );
+  }
+
+  const { nextStep } = task;
+  const footer = nextStep ? (
+    <NextStepDock
+      task={task}
+      step={nextStep}
+      onPress={() => navigation.navigate("StatusConfirm", { taskId: task.id, stepKey: stepKey(nextStep) })}
+    />
+  ) : (
+    <PillButton
+      look="outlined"
+      label={text.tasks.backToTasks}
+      onPress={() => navigation.popTo("Tabs", { screen: "Tasks" })}
+    />
+  );
+
+  return (
+    <PageFrame
+      title={task.number}
+      subtitle={text.tasks.cargo(task.cargoDescription, task.plannedMassKg)}
+      onBack={navigation.goBack}
+      footer={footer}
+      testID="task-detail"
+    >
+      <TaskNotice task={task} />
+      <QueueBanner />
+      {task.stage === "active" && <LocationBanner />}
+      <RouteCard task={task} />
+      <Panel>
+        {stopsOf(task).map((stop) => (
+          <StopLine key={stop.id} task={task} stop={stop} now={now} />
+        ))}
+      </Panel>
+      <CargoPanel task={task} now={now} />
+      <TaskHistory task={task} now={now} />
+    </PageFrame>
+  );
+}
