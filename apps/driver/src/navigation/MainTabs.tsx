@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { useIsApproved } from "../components/use-is-approved";
 import { Chat } from "../screens/Chat";
+import { Profile } from "../screens/Profile";
 import { RoadServices } from "../screens/RoadServices";
 import { Tasks } from "../screens/Tasks";
 import { IncidentButton } from "./IncidentButton";
@@ -27,6 +28,7 @@ export function MainTabs(): ReactElement {
       <Tab.Screen name="Tasks" component={Tasks} />
       <Tab.Screen name="Chat" component={Chat} />
       {isApproved && <Tab.Screen name="RoadServices" component={RoadServices} />}
+      <Tab.Screen name="Profile" component={Profile} />
     </Tab.Navigator>
   );
 }

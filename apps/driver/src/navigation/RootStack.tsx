@@ -7,8 +7,11 @@ import { Platform } from "react-native";
 import { useStore } from "zustand";
 import { client } from "../client";
 import { useIsApproved } from "../components/use-is-approved";
+import { AwaitingApproval } from "../screens/AwaitingApproval";
 import { Conversation } from "../screens/Conversation";
 import { FindChannel } from "../screens/FindChannel";
+import { IncidentHistory } from "../screens/IncidentHistory";
+import { IncidentReport } from "../screens/IncidentReport";
 import { NewThread } from "../screens/NewThread";
 import { Outbox } from "../screens/Outbox";
 import { PhotoViewer } from "../screens/PhotoViewer";
@@ -50,6 +53,7 @@ export function RootStack(): ReactElement {
       {/* The key starts the stack afresh when the approval changes. */}
       {isSignedIn && (
         <Stack.Group navigationKey={isApproved ? "approved" : "waiting"}>
+          {!isApproved && <Stack.Screen name="AwaitingApproval" component={AwaitingApproval} />}
           <Stack.Screen name="Tabs" component={MainTabs} />
           <Stack.Screen name="Conversation" component={Conversation} />
           <Stack.Screen name="PhotoViewer" component={PhotoViewer} options={{ animation: "fade" }} />
@@ -60,6 +64,8 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="TaskDetail" component={TaskDetail} />
           <Stack.Screen name="StatusConfirm" component={StatusConfirm} />
           <Stack.Screen name="Outbox" component={Outbox} />
+          <Stack.Screen name="IncidentReport" component={IncidentReport} />
+          <Stack.Screen name="IncidentHistory" component={IncidentHistory} />
           <Stack.Screen name="FindChannel" component={FindChannel} />
           <Stack.Screen name="NewThread" component={NewThread} />
         </Stack.Group>

@@ -24,7 +24,7 @@ export type StackRoutes = {
   NewThread: undefined;
   /** Shown from the phone while its file is there, and from the server after that. */
   PhotoViewer: { photoId: string };
-  IncidentReport: undefined;
+  IncidentReport: { correctsId?: string } | undefined;
   IncidentHistory: undefined;
 };
 

@@ -1,1 +1,83 @@
-export const account = {};
+// Registering, waiting for approval, the profile and signing out.
+import type { Ownership, Registration } from "../wire/accounts";
+import { countOf } from "./format";
+
+export const account = {
+  fields: {
+    fullName: "Full name",
+    phone: "Phone",
+    licenceNo: "Licence number",
+    licenceCategory: "Licence category",
+    plate: "Vehicle plate",
+    vehicleType: "Vehicle type",
+    ownership: "Ownership",
+    login: "Login",
+    password: "Password",
+  } satisfies Record<keyof Registration, string>,
+  ownerships: { own: "Own", rented: "Rented", employer: "Employer’s" } satisfies Record<Ownership, string>,
+  registration: {
+    title: "Registration assistant",
+    progress: (step: number, steps: number): string => `Question ${step} of ${steps}`,
+    lastStep: "Check and submit",
+    greeting: "Hello! Answer a few questions, and I’ll send your details to the dispatcher.",
+    questions: {
+      fullName: "What is your full name?",
+      phone: "What is your phone number? Start with + and the country code.",
+      licenceNo: "What is the number of your driving licence?",
+      licenceCategory: "Which category is your licence? For example C or CE.",
+      plate: "What is your vehicle’s plate?",
+      vehicleType: "What type of vehicle is it? For example curtainsider, reefer or tipper.",
+      ownership: "Is the vehicle your own, rented, or your employer’s?",
+      login: "Choose a login, 4 to 32 characters long.",
+      password: "Choose a password: 8 or more characters, with a digit.",
+    } satisfies Record<keyof Registration, string>,
+    maskedPassword: "••••••••",
+    loginTaken: "That login is taken. If it is yours, go back and sign in.",
+    summary: "That’s everything. Tap an answer to edit it, or submit.",
+    edit: "Edit",
+    submit: "Submit",
+    unsaved: "The phone couldn’t save your answers. Keep the app open until you have submitted.",
+  },
+  approval: {
+    pending: "Awaiting approval",
+    pendingHint: "The dispatcher is checking your details. You can take orders as soon as they approve you.",
+    rejected: "Not approved",
+    rejectedHint: "You can’t take orders. If you think this is a mistake, write to the dispatcher.",
+    reason: "Reason",
+    noReason: "The dispatcher gave no reason.",
+    offline: "You’ll see the dispatcher’s decision once you have a connection.",
+    write: "Write to the dispatcher",
+    unread: (messages: number): string => `${countOf(messages, "new message")} from the dispatcher.`,
+    read: "Read",
+    openApp: "Look around the app",
+  },
+  profile: {
+    title: "Profile",
+    driver: "Driver",
+    vehicle: "Vehicle",
+    noVehicle: "The dispatcher has not given you a vehicle yet.",
+    capacity: "Capacity",
+    sharing: "Location sharing",
+  },
+  sharing: {
+    no_task: { state: "Off", hint: "Your position is shared only from Task accepted until Completed." },
+    no_access: { state: "Blocked", hint: "A task is under way, but the phone does not allow sharing." },
+    not_started: { state: "Not running", hint: "A task is under way, but the phone did not start sharing." },
+    searching: { state: "No signal", hint: "Sharing is on, but the phone has found no position lately." },
+    on: { state: "On", hint: "The dispatcher sees your position until the task is completed." },
+    offline: { state: "Offline", hint: "Positions are saved, and go to the dispatcher once you are online." },
+  },
+  signOut: {
+    action: "Sign out",
+    question: "Sign out?",
+    anyway: "Sign out anyway",
+    plain: "You will need your login and password to sign in again.",
+    unsentReports: (reports: number): string =>
+      `${countOf(reports, "report has", "reports have")} not reached the dispatcher.`,
+    unsentPositions: "Some of your positions have not reached the dispatcher.",
+    unsentMessages: (messages: number): string =>
+      `${countOf(messages, "message has", "messages have")} not been sent.`,
+    kept: "What is unsent stays on this phone, and can’t go until you sign in here again.",
+    sharingStops: "The dispatcher will no longer see your position.",
+  },
+};

@@ -1,1 +1,34 @@
-export const incidents = {};
+// Reporting an incident, and its history.
+import type { IncidentType } from "../wire/incidents";
+
+export const incidents = {
+  types: {
+    breakdown: "Breakdown",
+    accident: "Accident",
+    road_hazard: "Road hazard",
+    delay: "Delay",
+  } satisfies Record<IncidentType, string>,
+  task: (number: string): string => `Task ${number}`,
+  form: {
+    title: "Report an incident",
+    type: "What happened?",
+    typeMissing: "Choose what happened.",
+    emergency: "If anyone is hurt, call the emergency services first.",
+    comment: "Comment",
+    commentPlaceholder: "What should the dispatcher know?",
+    link: "Linked task",
+    noTask: "No task",
+    send: "Send the incident",
+    offline: "The incident will be saved, but the dispatcher gets it only once you have a connection.",
+  },
+  history: {
+    title: "Incident history",
+    empty: "No incidents",
+    emptyHint: "Breakdowns, accidents, hazards and delays that you report show here.",
+    failed: "History didn’t load",
+    partial: "Incidents sent earlier may be missing here.",
+    unsent: "The dispatcher does not have this yet.",
+    unsentHint: "It is saved and sends by itself. If it is urgent, call them.",
+    noPosition: "No position",
+  },
+};

@@ -30,7 +30,7 @@ const CLOSED_OFF = /^(no|private)$/;
 
 /** Garages and car parks must say that they take trucks. The rest do unless they say otherwise. */
 function takesTrucks(tags: Tags): boolean {
-  if (CLOSED_OFF.test(tags.hgv ?? tags.access ?? "")) return false;
+  if (tags.access === "private" || CLOSED_OFF.test(tags.hgv ?? tags.access ?? "")) return false;
   const madeForCars =
     tags.amenity !== "fuel" && !tags.highway && (tags.shop === "car_repair" || tags.amenity === "parking");
   return !madeForCars || TRUCK_TAGS.some((key) => TRUCKS_WELCOME.test(tags[key] ?? ""));
@@ -57,7 +57,7 @@ function readElement(entry: unknown, index: number): Finding {
   const tags: Tags = element.tags ?? {};
   const category = categoryOf(tags);
   if (!category) return { kind: "skipped", reason: "not a road service" };
-  if (!takesTrucks(tags)) return { kind: "skipped", reason: "not for trucks" };
+  if (!takesTrucks(tags)) return { kind: "skipped", reason: "for cars only, or private" };
 
   const where = `Element ${index + 1} (${element.type} ${element.id})`;
   const { lat, lon } = element.center ?? element;

@@ -1,0 +1,45 @@
+import { text } from "@haulpost/core";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { client } from "../../client";
+import { type Tone, gap } from "../../theme";
+import { AppText, Panel, StateTag } from "../../ui";
+
+const TONES: Record<keyof typeof text.account.sharing, Tone> = {
+  no_task: "neutral",
+  no_access: "danger",
+  not_started: "danger",
+  searching: "warning",
+  offline: "warning",
+  on: "success",
+};
+
+/** Whether the dispatcher can see the position right now, which takes more than a permission. */
+export function SharingPanel(): ReactElement {
+  const sharing = useStore(client.tracker.store, (tracker) => tracker.sharing);
+  const isOnline = useStore(client.connection.store, (connection) => connection.isOnline);
+  const shown = sharing === "on" && !isOnline ? "offline" : sharing;
+  const { state, hint } = text.account.sharing[shown];
+  return (
+    <Panel testID="sharing-panel">
+      <View style={styles.top}>
+        <AppText variant="strong">{text.account.profile.sharing}</AppText>
+        <StateTag label={state} tone={TONES[shown]} testID="sharing-state" />
+      </View>
+      <AppText variant="detail" ink="quiet">
+        {hint}
+      </AppText>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: gap.sm,
+  },
+});

@@ -1,0 +1,68 @@
+import { type Fix, type NearbyPlace, formatDistance, formatMoment, text } from "@haulpost/core";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { MapCanvas } from "../../platform/MapCanvas";
+import { usePalette } from "../../theme";
+import { AppText, ListRow, Panel, useNow } from "../../ui";
+import { PinDisc } from "../PinDisc";
+import { PlaceSheet } from "./PlaceSheet";
+
+const words = text.places;
+const MAP_HEIGHT = 220;
+
+/** Fifty pins would frame the farthest place and heap up the near ones, which are the ones that matter. */
+const PLACES_ON_MAP = 10;
+
+function summaryOf({ category, openNow, source }: NearbyPlace): string {
+  const hours = openNow !== undefined && (openNow ? words.open : words.closed);
+  return [words.kinds[category], hours, source === "sample" && words.sample].filter(Boolean).join(" · ");
+}
+
+/** The map and the list, which share their numbers. A tap on either opens the place's details. */
+export function NearbyPlaces({ places, from }: { places: readonly NearbyPlace[]; from: Fix }): ReactElement {
+  const palette = usePalette();
+  const now = useNow();
+  const [chosen, setChosen] = useState<NearbyPlace | null>(null);
+  const pins = places.map((place, index) => ({
+    ...place,
+    id: place.placeId,
+    title: place.name,
+    fill: palette.brand,
+    mark: String(index + 1),
+  }));
+
+  return (
+    <>
+      <Panel flush style={styles.map}>
+        <MapCanvas
+          label={words.map}
+          pins={pins.slice(0, PLACES_ON_MAP)}
+          ownPosition={from}
+          selectedPinId={chosen?.placeId}
+          onPinPress={(pinId) => setChosen(pins.find(({ id }) => id === pinId) ?? null)}
+        />
+      </Panel>
+      <AppText variant="small" ink="quiet">
+        {words.measuredFrom(formatMoment(from.at, now))}
+        {places.some(({ source }) => source === "openstreetmap") && ` ${words.credit}`}
+      </AppText>
+      <View>
+        {pins.map((pin) => (
+          <ListRow
+            key={pin.id}
+            title={pin.name}
+            subtitle={summaryOf(pin)}
+            lines={2}
+            leading={<PinDisc fill={pin.fill} mark={pin.mark} />}
+            trailing={<AppText variant="label">{formatDistance(pin.distanceM)}</AppText>}
+            onPress={() => setChosen(pin)}
+            testID="place-row"
+          />
+        ))}
+      </View>
+      {chosen && <PlaceSheet place={chosen} onClose={() => setChosen(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ map: { height: MAP_HEIGHT } });

@@ -1,0 +1,86 @@
+import type { RegistrationField } from "@haulpost/client";
+import { ownershipSchema, text } from "@haulpost/core";
+import Eye from "lucide-react-native/icons/eye";
+import EyeOff from "lucide-react-native/icons/eye-off";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, type TextInputProps, View } from "react-native";
+import { gap } from "../../theme";
+import { Composer, PillButton, RoundButton } from "../../ui";
+
+interface Props {
+  field: RegistrationField;
+  /** The answer that is being edited. */
+  earlier?: string;
+  onAnswer: (typed: string) => void;
+}
+
+const KEYBOARDS: Record<Exclude<RegistrationField, "ownership">, TextInputProps> = {
+  fullName: { autoCapitalize: "words", autoComplete: "name" },
+  phone: { inputMode: "tel", autoComplete: "tel" },
+  licenceNo: { autoCapitalize: "characters", autoComplete: "off" },
+  licenceCategory: { autoCapitalize: "characters", autoComplete: "off" },
+  plate: { autoCapitalize: "characters", autoComplete: "off" },
+  vehicleType: { autoCapitalize: "sentences", autoComplete: "off" },
+  login: { autoCapitalize: "none", autoComplete: "username" },
+  password: { autoCapitalize: "none", autoComplete: "new-password" },
+};
+
+/** Buttons for a fixed choice, and otherwise an input with the right keyboard. */
+export function AnswerInput({ field, earlier = "", onAnswer }: Props): ReactElement {
+  const isPassword = field === "password";
+  const [typed, setTyped] = useState(isPassword ? "" : earlier);
+  const [isMasked, setMasked] = useState(isPassword);
+  const { showPassword, hidePassword } = text.common.signIn;
+
+  if (field === "ownership") {
+    return (
+      <View style={styles.choices}>
+        {ownershipSchema.options.map((ownership) => (
+          <View key={ownership} style={styles.choice}>
+            <PillButton
+              look="outlined"
+              compact
+              label={text.account.ownerships[ownership]}
+              onPress={() => onAnswer(ownership)}
+              testID={`ownership-${ownership}`}
+            />
+          </View>
+        ))}
+      </View>
+    );
+  }
+
+  // A refused answer stays in the input to be corrected, unless it is too well hidden for that.
+  function send(): void {
+    onAnswer(typed);
+    if (isMasked) setTyped("");
+  }
+
+  return (
+    <Composer
+      {...KEYBOARDS[field]}
+      autoFocus
+      autoCorrect={false}
+      secureTextEntry={isMasked}
+      label={text.account.fields[field]}
+      value={typed}
+      onChangeText={setTyped}
+      onSend={send}
+      testID="answer"
+      leading={
+        isPassword && (
+          <RoundButton
+            icon={isMasked ? Eye : EyeOff}
+            label={isMasked ? showPassword : hidePassword}
+            onPress={() => setMasked(!isMasked)}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { flexDirection: "row", flexWrap: "wrap", gap: gap.sm },
+  choice: { flexGrow: 1 },
+});

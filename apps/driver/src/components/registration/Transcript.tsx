@@ -1,0 +1,45 @@
+import { REGISTRATION_FIELDS, type RegistrationState } from "@haulpost/client";
+import { text } from "@haulpost/core";
+import { Fragment, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { gap } from "../../theme";
+import { Bubble } from "../../ui";
+import { useAnnouncement } from "../../ui/use-announcement";
+import { shownAnswer } from "./shown-answer";
+
+const { greeting, questions, summary } = text.account.registration;
+
+/** The conversation so far: what is settled, then the open question with each refused answer to it. */
+export function Transcript(props: Pick<RegistrationState, "answers" | "asking" | "slips">): ReactElement {
+  const { answers, asking, slips } = props;
+  const settled = REGISTRATION_FIELDS.filter((field) => field !== asking && answers[field] !== undefined);
+  const prompt = asking ? questions[asking] : summary;
+  useAnnouncement(`${slips.at(-1)?.problem ?? ""} ${prompt}`);
+
+  return (
+    <View role="log" style={styles.transcript} testID="transcript">
+      <Bubble own={false}>{greeting}</Bubble>
+      {settled.map((field) => (
+        <Fragment key={field}>
+          <Bubble own={false}>{questions[field]}</Bubble>
+          <Bubble own>{shownAnswer(field, answers[field])}</Bubble>
+        </Fragment>
+      ))}
+      {asking &&
+        slips.map(({ typed, problem }, index) => (
+          <Fragment key={index}>
+            <Bubble own={false}>{prompt}</Bubble>
+            <Bubble own>{shownAnswer(asking, typed)}</Bubble>
+            <Bubble own={false} testID="answer-problem">
+              {problem}
+            </Bubble>
+          </Fragment>
+        ))}
+      <Bubble own={false} testID="open-question">
+        {prompt}
+      </Bubble>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ transcript: { gap: gap.sm } });

@@ -1,0 +1,99 @@
+// Reports a breakdown, accident, hazard or delay. Only its type is required, since it is made in a hurry.
+import { incidentTypeSchema, text } from "@haulpost/core";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import History from "lucide-react-native/icons/rotate-ccw-clock";
+import Siren from "lucide-react-native/icons/siren";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
+import { client } from "../client";
+import { IncidentPosition } from "../components/incidents/IncidentPosition";
+import { useIncidentForm } from "../components/incidents/use-incident-form";
+import { PhotoField } from "../components/PhotoField";
+import type { StackProps } from "../navigation/routes";
+import {
+  AppText,
+  Banner,
+  ChoiceChips,
+  ErrorNote,
+  PageFrame,
+  PillButton,
+  RoundButton,
+  TextField,
+} from "../ui";
+
+const { form: words, types, history } = text.incidents;
+const TYPES = incidentTypeSchema.options.map((value) => ({ value, label: types[value] }));
+const NO_TASK = "none";
+
+export function IncidentReport({ navigation, route }: StackProps<"IncidentReport">): ReactElement {
+  const correctsId = route.params?.correctsId;
+  const isOnline = useStore(client.connection.store, (connection) => connection.isOnline);
+  const isDraftUnsaved = useStore(client.drafts.store, (drafts) => drafts.isUnsaved);
+  const form = useIncidentForm(correctsId, () => {
+    if (navigation.isFocused()) navigation.popTo("IncidentHistory");
+  });
+  const { draft } = form;
+  const taskChoices = form.linkable.map(({ id, number }) => ({ value: id, label: number }));
+
+  return (
+    <PageFrame
+      title={words.title}
+      onBack={navigation.goBack}
+      testID="incident-report-screen"
+      actions={
+        <RoundButton
+          icon={History}
+          label={history.title}
+          onPress={() => navigation.navigate("IncidentHistory")}
+          testID="show-incident-history"
+        />
+      }
+      footer={
+        <>
+          {form.sendProblem !== null && <ErrorNote message={form.sendProblem} testID="send-error" />}
+          <PillButton label={words.send} busy={form.isSending} onPress={form.send} testID="send-incident" />
+        </>
+      }
+    >
+      {!isOnline && (
+        <Banner tone="warning" icon={CloudOff} title={`${text.common.offline}.`} message={words.offline} />
+      )}
+      <AppText variant="label">{words.type}</AppText>
+      <ChoiceChips
+        label={words.type}
+        choices={TYPES}
+        value={draft.incidentType}
+        onChange={(incidentType) => form.edit({ incidentType })}
+        testID="incident-type"
+      />
+      {draft.incidentType === "accident" && <Banner tone="danger" icon={Siren} message={words.emergency} />}
+
+      <TextField
+        label={words.comment}
+        placeholder={words.commentPlaceholder}
+        multiline
+        value={draft.comment}
+        error={form.commentProblem}
+        onChangeText={(comment) => form.edit({ comment })}
+        testID="incident-comment"
+      />
+      <PhotoField form={form.formRef} />
+
+      {taskChoices.length > 0 && (
+        <>
+          <AppText variant="label">{words.link}</AppText>
+          <ChoiceChips
+            label={words.link}
+            choices={[...taskChoices, { value: NO_TASK, label: words.noTask }]}
+            value={form.taskId ?? NO_TASK}
+            onChange={(choice) => form.edit({ taskId: choice === NO_TASK ? null : choice })}
+            testID="incident-task"
+          />
+        </>
+      )}
+      {isDraftUnsaved && <Banner tone="warning" icon={TriangleAlert} message={text.report.draftUnsaved} />}
+      {correctsId === undefined && <IncidentPosition />}
+    </PageFrame>
+  );
+}

@@ -1,0 +1,73 @@
+// The Road services tab: the nearest fuel, repair, tyres and parking, on a map and in a list.
+import { placeCategorySchema, text } from "@haulpost/core";
+import { useFocusEffect } from "@react-navigation/native";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import { type ReactElement, useCallback } from "react";
+import { useStore } from "zustand";
+import { client } from "../client";
+import { NearbyPlaces } from "../components/places/NearbyPlaces";
+import { PlacesHint } from "../components/places/PlacesHint";
+import { Banner, ChoiceChips, Loading, PageFrame, RoundButton } from "../ui";
+
+const words = text.places;
+const FILTERS = (["all", ...placeCategorySchema.options] as const).map((value) => ({
+  value,
+  label: words.filters[value],
+}));
+
+export function RoadServices(): ReactElement {
+  const { category, outcome, isSearching } = useStore(client.places.store);
+  const { isOnline, isForeground } = useStore(client.connection.store);
+
+  // Searches on each visit, and again when the connection returns or the driver comes back from the settings.
+  useFocusEffect(
+    useCallback(() => {
+      if (isForeground && (isOnline || client.places.store.getState().outcome === null))
+        void client.places.search();
+    }, [isOnline, isForeground]),
+  );
+
+  const found = outcome?.kind === "found" && outcome.places.length > 0 ? outcome : null;
+  const offlineNote = (
+    <Banner
+      tone="warning"
+      icon={CloudOff}
+      title={`${text.common.offline}.`}
+      message={words.staleList}
+      testID="places-offline"
+    />
+  );
+
+  return (
+    <PageFrame
+      title={words.title}
+      banner={found && !isOnline && offlineNote}
+      testID="road-services-screen"
+      actions={
+        <RoundButton
+          icon={RefreshCw}
+          label={words.refresh}
+          disabled={isSearching}
+          onPress={client.places.search}
+          testID="search-again"
+        />
+      }
+    >
+      <ChoiceChips
+        label={words.filter}
+        choices={FILTERS}
+        value={category ?? "all"}
+        onChange={(value) => void client.places.filterBy(value === "all" ? null : value)}
+        testID="place-filter"
+      />
+      {found && <NearbyPlaces places={found.places} from={found.from} />}
+      {!found &&
+        (outcome === null || isSearching ? (
+          <Loading label={words.searching} />
+        ) : (
+          <PlacesHint outcome={outcome} />
+        ))}
+    </PageFrame>
+  );
+}

@@ -1,0 +1,136 @@
+import {
+  type Registration,
+  readWith,
+  registrationReceiptSchema,
+  registrationSchema,
+  text,
+} from "@haulpost/core";
+import { z } from "zod";
+import { createStore } from "zustand/vanilla";
+import type { ClientContext } from "../context";
+import { Refusal, describeError, succeeds } from "../errors";
+import type {
+  RegistrationAnswers,
+  RegistrationAssistant,
+  RegistrationField,
+  RegistrationState,
+} from "./types";
+
+/** In the order the assistant asks. */
+export const REGISTRATION_FIELDS: readonly RegistrationField[] = registrationSchema.keyof().options;
+
+const DRAFT = "registration";
+
+const draftSchema = z.object({
+  stepIndex: z.number(),
+  /** Parsing with this is what leaves the password out. */
+  answers: registrationSchema.omit({ password: true }).partial(),
+  /** A login that was submitted and not refused, so its account may exist even if no reply came. */
+  submittedLogin: z.string().nullable(),
+  updatedAt: z.string(),
+});
+
+const CLOSED: RegistrationState = {
+  isOpen: false,
+  answers: {},
+  asking: null,
+  slips: [],
+  isSubmitting: false,
+  submitProblem: null,
+  isUnsaved: false,
+};
+
+const firstUnanswered = (answers: RegistrationAnswers): RegistrationField | null =>
+  REGISTRATION_FIELDS.find((field) => answers[field] === undefined) ?? null;
+
+export function createRegistration({ device, http, records, session }: ClientContext): RegistrationAssistant {
+  const store = createStore<RegistrationState>(() => CLOSED);
+  let submittedLogin: string | null = null;
+
+  async function change(changes: Partial<RegistrationState>): Promise<void> {
+    // A reply to a submit can come after the driver has left.
+    if (!store.getState().isOpen) return;
+    store.setState(changes);
+    const { answers, asking } = store.getState();
+    const draft = draftSchema.parse({
+      stepIndex: asking === null ? REGISTRATION_FIELDS.length : REGISTRATION_FIELDS.indexOf(asking),
+      answers,
+      submittedLogin,
+      updatedAt: new Date(device.clock.now()).toISOString(),
+    });
+    store.setState({ isUnsaved: !(await succeeds(records.write(DRAFT, draft))) });
+  }
+
+  async function registerAndSignIn(registration: Registration): Promise<void> {
+    const { login, password } = registration;
+    if (submittedLogin === login) {
+      try {
+        return await session.signIn({ login, password });
+      } catch (error) {
+        // Only "no such account" shows that the earlier submit never arrived.
+        if (!(error instanceof Refusal && error.status === 401)) throw error;
+      }
+    }
+    submittedLogin = login;
+    await change({});
+    await http.post("/auth/register", registration, registrationReceiptSchema);
+    await session.signIn({ login, password });
+  }
+
+  function explain(error: unknown): Promise<void> {
+    const { answers } = store.getState();
+    const refusal = error instanceof Refusal && !error.isTemporary ? error : null;
+    if (refusal) submittedLogin = null;
+    const isTaken = refusal?.code === "login_taken";
+    const field = isTaken ? "login" : REGISTRATION_FIELDS.find((name) => name === refusal?.field);
+    if (!field) return change({ isSubmitting: false, submitProblem: describeError(error) });
+    const problem = isTaken ? text.account.registration.loginTaken : describeError(error);
+    return change({
+      isSubmitting: false,
+      answers: { ...answers, [field]: undefined },
+      asking: field,
+      slips: [{ typed: answers[field] ?? "", problem }],
+    });
+  }
+
+  return {
+    store,
+
+    async open() {
+      const draft = await records.readCached(DRAFT, draftSchema);
+      const answers = draft?.answers ?? {};
+      submittedLogin = draft?.submittedLogin ?? null;
+      const asking = REGISTRATION_FIELDS[draft?.stepIndex ?? 0] ?? firstUnanswered(answers);
+      store.setState({ ...CLOSED, isOpen: true, answers, asking });
+    },
+
+    close: () => store.setState(CLOSED),
+
+    async answer(typed) {
+      const { answers, asking, slips } = store.getState();
+      if (asking === null) return;
+      const reading = readWith<string>(registrationSchema.shape[asking], typed);
+      if (!reading.ok) return store.setState({ slips: [...slips, { typed, problem: reading.problem }] });
+      const answered = { ...answers, [asking]: reading.value };
+      await change({ answers: answered, asking: firstUnanswered(answered), slips: [] });
+    },
+
+    async edit(field) {
+      if (!store.getState().isSubmitting) await change({ asking: field, slips: [], submitProblem: null });
+    },
+
+    async submit() {
+      const { answers, asking, isSubmitting } = store.getState();
+      const registration = registrationSchema.safeParse(answers).data;
+      if (!registration || asking !== null || isSubmitting) return;
+      store.setState({ isSubmitting: true, submitProblem: null });
+      try {
+        await registerAndSignIn(registration);
+      } catch (error) {
+        return explain(error);
+      }
+      store.setState(CLOSED);
+      await succeeds(records.remove(DRAFT));
+    },
+  };
+}

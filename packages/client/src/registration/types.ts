@@ -1,0 +1,43 @@
+import type { Registration } from "@haulpost/core";
+import type { StoreApi } from "zustand/vanilla";
+
+export type RegistrationField = keyof Registration;
+
+/** Accepted answers, as the server will store them. */
+export type RegistrationAnswers = Partial<Record<RegistrationField, string>>;
+
+/** An answer that was not accepted, and why. */
+export interface Slip {
+  typed: string;
+  problem: string;
+}
+
+export interface RegistrationState {
+  /** False until the draft has been read. */
+  isOpen: boolean;
+  answers: RegistrationAnswers;
+  /** Null once everything is answered, which is when the summary shows. */
+  asking: RegistrationField | null;
+  /** The refused answers to the open question, oldest first. */
+  slips: Slip[];
+  isSubmitting: boolean;
+  /** Why the last submit failed, when no single answer is to blame. */
+  submitProblem: string | null;
+  /** The phone refused to store the draft, so a restart would lose it. */
+  isUnsaved: boolean;
+}
+
+/** None of these rejects. */
+export interface RegistrationAssistant {
+  store: StoreApi<RegistrationState>;
+  /** Takes up the saved draft. It holds no password, so that is asked again. */
+  open(): Promise<void>;
+  /** Forgets the password. The draft stays. */
+  close(): void;
+  /** Checks an answer to the open question, and either moves on or explains. */
+  answer(typed: string): Promise<void>;
+  /** Asks one question again, and then returns to the summary. */
+  edit(field: RegistrationField): Promise<void>;
+  /** Registers and signs in. A login that is taken becomes the open question. */
+  submit(): Promise<void>;
+}
