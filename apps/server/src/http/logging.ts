@@ -2,7 +2,8 @@
 import type { FastifyError, FastifyRequest, FastifyServerOptions } from "fastify";
 
 export interface LogOptions {
-  level?: "error" | "warn" | "info" | "debug" | "trace";
+  /** Nothing finer is offered: at those levels, plugins log request headers. */
+  level?: "error" | "warn" | "info";
   /** Standard output by default. */
   stream?: { write(line: string): void };
 }

@@ -1,0 +1,42 @@
+import { randomUUID } from "node:crypto";
+import { TestDriver, driverDetails } from "./support";
+import { outcome, serverForSuite } from "./support/suite";
+
+const suite = serverForSuite();
+const putDriver = (id: string, body: object) => suite.server.dispatch.put(`/dispatch/drivers/${id}`, body);
+
+test("an edit keeps what it leaves out, and null clears it", async () => {
+  const { dispatch } = suite.server;
+  const vehicle = { plate: "PO 1", type: "Tipper", ownership: "rented" };
+  const vehicleId = await dispatch.addVehicle({ capacityKg: 24_000 });
+  const edited = await dispatch.put(`/dispatch/vehicles/${vehicleId}`, vehicle);
+  expect(edited.body).toEqual({ ...vehicle, id: vehicleId, capacityKg: 24_000 });
+
+  const driver = await dispatch.addDriver({ vehicleId });
+  const details = { ...driverDetails(), password: undefined, fullName: "Ewa Lis" };
+  await putDriver(driver.id, details);
+  expect((await driver.get("/me")).body).toMatchObject({ fullName: "Ewa Lis", vehicle: edited.body });
+  expect((await putDriver(driver.id, { ...details, vehicleId: null })).body.vehicle).toBeNull();
+});
+
+test("editing a pending driver does not approve them", async () => {
+  const { id, user } = await TestDriver.register(suite.server.url);
+  expect((await putDriver(id, { ...user, licenceNo: "X-1" })).body).toEqual({ ...user, licenceNo: "X-1" });
+});
+
+test("a new driver needs a password, a free login and a vehicle that exists", async () => {
+  const { login } = await suite.server.dispatch.issueDriver();
+  const issue = (changes: object) => outcome(putDriver(randomUUID(), { ...driverDetails(), ...changes }));
+  expect(await issue({ password: null })).toBe("422 invalid password");
+  expect(await issue({ login: login.toUpperCase() })).toBe("422 login_taken login");
+  expect(await issue({ vehicleId: randomUUID() })).toBe("422 invalid vehicleId");
+});
+
+test("approving clears the reason for a rejection, and an unknown driver is not found", async () => {
+  const { dispatch } = suite.server;
+  const { id } = await dispatch.issueDriver();
+  await dispatch.setApproval(id, "rejected", "No licence");
+  expect((await dispatch.setApproval(id, "approved")).rejectionReason).toBeNull();
+  const unknown = dispatch.post(`/dispatch/drivers/${randomUUID()}/approval`, { approval: "approved" });
+  expect(await outcome(unknown)).toBe("404 not_found");
+});

@@ -1,0 +1,30 @@
+import { outcome, serverForSuite } from "./support/suite";
+
+const suite = serverForSuite();
+
+test("health needs no token", async () => {
+  expect((await suite.server.anonymous.get("/health")).body).toEqual({ status: "ok" });
+});
+
+test.each([
+  ["cut-off JSON", '{"id":', "400 bad_request"],
+  ["a poisoned prototype", '{"__proto__":{"id":1}}', "400 bad_request"],
+  ["no body", "", "422 invalid"],
+  ["null", "null", "422 invalid"],
+  ["deep nesting", `{"id":${"[".repeat(200_000)}${"]".repeat(200_000)}}`, "422 invalid id"],
+  ["a huge number", '{"id":1e999}', "422 invalid id"],
+  ["over 1 MB", JSON.stringify({ comment: "x".repeat(2 ** 20) }), "413 too_large"],
+])("%s gets a refusal in the usual shape", async (_name, body, expected) => {
+  const driver = await suite.server.dispatch.addDriver();
+  const answer = await driver.post("/incidents", body);
+  expect(await outcome(answer)).toBe(expected);
+  expect(answer.body.message).toEqual(expect.any(String));
+});
+
+test.each([
+  ["/nowhere", "404 not_found"],
+  ["/dispatch/tasks/%00", "404 not_found"],
+  ["/dispatch/tasks/%ff", "400 bad_request"],
+])("the address %s gets %s", async (path, expected) => {
+  expect(await outcome(suite.server.dispatch.get(path))).toBe(expected);
+});

@@ -1,0 +1,74 @@
+import { type TestDriver, iso } from "./support";
+import { DAY_MS, outcome, serverForSuite } from "./support/suite";
+
+const suite = serverForSuite();
+
+/** A driver of the vehicle, one step before arriving at the load point. */
+async function aboutToArrive(vehicleId: string | null) {
+  const driver = await suite.server.dispatch.addDriver({ vehicleId });
+  const { id: taskId } = await suite.server.dispatch.assignTask(driver.id);
+  await driver.reportUntil(taskId, "en_route_to_loading");
+  return { driver, taskId };
+}
+
+async function arrive(
+  { driver, taskId }: { driver: TestDriver; taskId: string },
+  odometerKm: number,
+  at = Date.now(),
+) {
+  return outcome(driver.post("/status-events", await driver.draftNext(taskId, { odometerKm, at: iso(at) })));
+}
+
+test("the dispatcher's figure is the baseline: below it is refused, and equal passes", async () => {
+  const trip = await aboutToArrive(await suite.server.dispatch.addVehicle({ odometerKm: 150_000 }));
+  expect(await trip.driver.tasks()).toMatchObject([{ lastOdometerKm: 150_000, lastOdometerAt: null }]);
+  const refused = await trip.driver.post(
+    "/status-events",
+    await trip.driver.draftNext(trip.taskId, { odometerKm: 149_000 }),
+  );
+  expect(refused.body).toEqual({
+    code: "invalid",
+    field: "odometerKm",
+    message: expect.stringMatching(/150.000/),
+  });
+  expect(await arrive(trip, 150_000)).toBe("200");
+});
+
+test("1,501,000 km confirmed by mistake blocks the next reading only until it is corrected", async () => {
+  const { dispatch } = suite.server;
+  const trip = await aboutToArrive(await dispatch.addVehicle({ odometerKm: 150_000 }));
+  const typo = await trip.driver.reportNext(trip.taskId, { odometerKm: 1_501_000 });
+  await trip.driver.reportUntil(trip.taskId, "en_route_to_unloading");
+  expect(await arrive(trip, 150_200)).toBe("422 invalid odometerKm");
+  await dispatch.correct(trip.taskId, typo.id, { odometerKm: 150_100 });
+  expect(await arrive(trip, 150_200)).toBe("200");
+});
+
+test("a late report is compared with the reading just before it in time, and does not become the last", async () => {
+  const vehicleId = await suite.server.dispatch.addVehicle();
+  const [monday, wednesday, tuesday] = [
+    await aboutToArrive(vehicleId),
+    await aboutToArrive(vehicleId),
+    await aboutToArrive(vehicleId),
+  ];
+  const now = Date.now();
+  await arrive(monday, 1000, now - 2 * DAY_MS);
+  await arrive(wednesday, 3000, now);
+  expect(await arrive(tuesday, 999, now - DAY_MS)).toBe("422 invalid odometerKm");
+  expect(await arrive(tuesday, 20_000, now - DAY_MS)).toBe("200");
+  expect(await tuesday.driver.tasks()).toMatchObject([{ lastOdometerKm: 3000, lastOdometerAt: iso(now) }]);
+});
+
+test("an undone reading no longer counts", async () => {
+  const trip = await aboutToArrive(await suite.server.dispatch.addVehicle({ odometerKm: 100 }));
+  const { id } = await trip.driver.reportNext(trip.taskId, { odometerKm: 9000 });
+  expect((await suite.server.dispatch.correct(trip.taskId, id, { undo: true })).lastOdometerKm).toBe(100);
+});
+
+test("with no vehicle on record, only the task's own readings count", async () => {
+  const [trip, unrelated] = [await aboutToArrive(null), await aboutToArrive(null)];
+  await arrive(trip, 5000);
+  expect(await arrive(unrelated, 10)).toBe("200");
+  await trip.driver.reportUntil(trip.taskId, "en_route_to_unloading");
+  expect(await arrive(trip, 4999)).toBe("422 invalid odometerKm");
+});
