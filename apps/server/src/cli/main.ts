@@ -2,13 +2,16 @@ import { resolve } from "node:path";
 import { Command, Option } from "commander";
 import { description, version } from "../../../../package.json";
 import { backUp } from "./backup";
+import { type DemoFlags, demo } from "./demo";
 import { reasonOf } from "./failure";
+import { importPlaces } from "./import-places";
 import type { ServerFlags } from "./run-server";
 import { serve } from "./serve";
 import { type Settings, readFilled, readPort, readSettings } from "./settings";
 import { asOneLine } from "./terminal";
 
 const REAL_FOLDER = "haulpost-data";
+const DEMO_FOLDER = "haulpost-demo-data";
 
 const SETTINGS_HELP = `
 Settings, from the environment:
@@ -39,6 +42,20 @@ const serverCommand = (name: string, folder: string): Command =>
 serverCommand("serve", REAL_FOLDER)
   .description("run the server, with the web app at /app/")
   .action((flags: ServerFlags) => serve(flags, settings()));
+
+serverCommand("demo", DEMO_FOLDER)
+  .description("run the server with sample drivers and a scripted dispatcher")
+  .option("--no-dispatcher", "leave the dispatching to you")
+  .action((flags: DemoFlags) => demo(flags, settings()));
+
+program
+  .command("places")
+  .description("manage road services")
+  .command("import")
+  .description("load places from a file, also while the server runs")
+  .argument("<file>", "Overpass JSON, or CSV with name, category, lat and lng", readFilled)
+  .addOption(dataOption(REAL_FOLDER))
+  .action((file: string, { data }: { data: string }) => importPlaces(file, data, settings()));
 
 program
   .command("backup")
