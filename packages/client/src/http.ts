@@ -10,6 +10,13 @@ export interface Pass {
   reportExpired(): void;
 }
 
+declare module "axios" {
+  interface AxiosRequestConfig {
+    /** The session that the request went out under. */
+    pass?: Pass;
+  }
+}
+
 /**
  * Calls resolve only with an answer that fits `answer`, so a Wi-Fi portal's page is never a success.
  * They reject with `Refusal`, `Unreachable` or `SignedOut`.
@@ -34,13 +41,11 @@ export function createHttp(
   getPass?: () => Promise<Pass>,
 ): Http {
   const instance = axios.create({ baseURL: serverUrl, timeout: TIMEOUT_MS, validateStatus: null, adapter });
-  const passes = new WeakMap<object, Pass>();
 
   if (getPass) {
     instance.interceptors.request.use(async (config) => {
-      const pass = await getPass();
-      passes.set(config, pass);
-      config.headers.setAuthorization(`Bearer ${pass.token}`);
+      config.pass = await getPass();
+      config.headers.setAuthorization(`Bearer ${config.pass.token}`);
       return config;
     });
   }
@@ -63,7 +68,7 @@ export function createHttp(
     const refusal = refusalSchema.safeParse(response.data);
     if (!refusal.success || response.status < 400) throw unreachable(response.status);
     connection.setOnline(true);
-    if (response.status === 401) passes.get(response.config)?.reportExpired();
+    if (response.status === 401) response.config.pass?.reportExpired();
     throw new Refusal(response.status, refusal.data);
   }
 

@@ -2,8 +2,10 @@ import type { Draft, DraftsState, FormRef } from "./types";
 
 export const EMPTY_DRAFT: Draft = { photos: [], typed: {}, incidentType: null, comment: "" };
 
+export const correctionKey = (reportId: string): string => `correction/${reportId}`;
+
 export function formKey(form: FormRef): string {
-  if (form.correctsId !== undefined) return `correction/${form.correctsId}`;
+  if (form.correctsId !== undefined) return correctionKey(form.correctsId);
   return form.kind === "status" ? `status/${form.taskId}/${form.stepKey}` : "incident";
 }
 

@@ -50,6 +50,8 @@ export type OutboxItem = QueuedStatus | QueuedIncident;
 export interface UnreadableItem {
   id: string;
   kind: "report" | "pings";
+  /** Set for positions that can be read, but that the server refused for good. */
+  refusal: string | null;
 }
 
 export interface UploadProgress {

@@ -3,7 +3,8 @@ import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import type { Account } from "../context";
 import type { Device } from "../device";
-import { SignedOut, Unreachable, succeeds } from "../errors";
+import type { DriverSwitch } from "../driver-switch";
+import { ClientError, SignedOut, Unreachable, succeeds } from "../errors";
 import { type HttpOptions, type Pass, createHttp } from "../http";
 import { createPhotoUpload } from "../photos/upload";
 import { claimStore } from "../storage/format";
@@ -26,11 +27,11 @@ interface SessionOptions {
   device: Device;
   records: Records;
   httpOptions: HttpOptions;
-  /** Loads a driver's data, before any screen is told of them. */
-  loadDriver(account: Account): Promise<void>;
+  /** A driver's data is opened before any screen is told of them, and stays open after an expiry. */
+  driver: Pick<DriverSwitch, "open" | "shut">;
 }
 
-export function createSession({ device, records, httpOptions, loadDriver }: SessionOptions): {
+export function createSession({ device, records, httpOptions, driver }: SessionOptions): {
   session: Session;
   accountOf(userId: string): Account;
 } {
@@ -69,12 +70,18 @@ export function createSession({ device, records, httpOptions, loadDriver }: Sess
     visit = null;
     store.setState({ phase: "signed_out", user: null, expired: { user, at } });
     const { sessionExpired, sessionExpiredBody } = text.sync.notices;
-    if (!httpOptions.connection.store.getState().isForeground)
-      device.notify({ title: sessionExpired, body: sessionExpiredBody, target: null });
+    device.notify({ title: sessionExpired, body: sessionExpiredBody, target: null });
     void inTurn(async () => {
       await succeeds(records.write(SESSION, { user, expiredAt: at }));
       await succeeds(tokenVault.clear());
     });
+  }
+
+  function announceApproval({ approval, rejectionReason }: User): void {
+    const { approved, approvedBody, rejected, rejectedBody } = text.sync.notices;
+    if (approval === "approved") device.notify({ title: approved, body: approvedBody, target: null });
+    if (approval === "rejected")
+      device.notify({ title: rejected, body: rejectionReason ?? rejectedBody, target: null });
   }
 
   function begin(user: User, token: string | null, isSaved: boolean): void {
@@ -87,7 +94,7 @@ export function createSession({ device, records, httpOptions, loadDriver }: Sess
     const saved = savedSessionSchema.safeParse(await readSaved()).data;
     if (!saved) return store.setState({ phase: "signed_out" });
     const { user, expiredAt } = saved;
-    await loadDriver(accountOf(user.id));
+    await driver.open(accountOf(user.id));
     if (expiredAt === null) begin(user, null, true);
     else store.setState({ phase: "signed_out", expired: { user, at: expiredAt } });
   }
@@ -116,12 +123,12 @@ export function createSession({ device, records, httpOptions, loadDriver }: Sess
         sessionGrantSchema,
       );
       await inTurn(async () => {
-        if (store.getState().phase === "store_too_new") throw new SignedOut();
+        if (store.getState().phase === "store_too_new") throw new ClientError(text.sync.storeTooNew);
         // The old record goes first, so that a kill never pairs one driver's queue with another's token.
         await records.remove(SESSION);
         visit = null;
         store.setState({ phase: "signed_out", user: null });
-        await loadDriver(accountOf(user.id));
+        await driver.open(accountOf(user.id));
         // A full store must not keep a driver out: sending the queue is what empties it.
         const saving = tokenVault
           .write(accessToken)
@@ -136,6 +143,7 @@ export function createSession({ device, records, httpOptions, loadDriver }: Sess
         await records.remove(SESSION);
         visit = null;
         store.setState({ phase: "signed_out", user: null, expired: null });
+        driver.shut();
         await succeeds(tokenVault.clear());
         if (pass)
           void succeeds(createHttp(httpOptions, async () => pass).post("/auth/logout", {}, z.unknown()));
@@ -147,6 +155,7 @@ export function createSession({ device, records, httpOptions, loadDriver }: Sess
       if (!current || !user) return false;
       return inTurn(async () => {
         if (visit !== current) return false;
+        if (user.approval !== store.getState().user?.approval) announceApproval(user);
         store.setState({ user });
         if (current.isSaved) await succeeds(records.write(SESSION, { user, expiredAt: null }));
         return true;

@@ -1,0 +1,105 @@
+// Turns a form into the record to store, or finds that it is stored already.
+import {
+  type Coordinates,
+  incidentReportSchema,
+  readWith,
+  statusReportSchema,
+  stepKey,
+  text,
+} from "@haulpost/core";
+import type { z } from "zod";
+import type { LocalPhoto } from "../device";
+import type { DriverData } from "../driver-data";
+import { ClientError } from "../errors";
+import { viewTask } from "../tasks/task-view";
+import {
+  type ReportRecord,
+  type SavedReport,
+  UNTRIED,
+  isCorrectable,
+  isIncident,
+  isStatus,
+  stands,
+} from "./report-record";
+import type { IncidentInput, StatusInput } from "./types";
+
+/** What a new report is stamped with, and a corrected one keeps. */
+export type Stamp = { id: string; at: string } & Partial<Record<keyof Coordinates, number | null>>;
+
+export type Composed = SavedReport | { repeatOf: string };
+
+const DOUBLE_TAP_MS = 5000;
+
+const idsOf = (photos: LocalPhoto[]): string[] => photos.map(({ id }) => id);
+
+/** A second tap repeats the content too. The same step with other figures came from another phone. */
+const holds = (report: Record<string, unknown>, content: Record<string, unknown>): boolean =>
+  Object.keys(content).every((field) => String(content[field] ?? "") === String(report[field] ?? ""));
+
+function checked<Report>(schema: z.ZodType<Report>, report: unknown): Report {
+  const reading = readWith(schema, report);
+  if (!reading.ok) throw new ClientError(reading.problem);
+  return reading.value;
+}
+
+function corrected(record: ReportRecord | undefined, changes: object, photos: LocalPhoto[]): Composed {
+  if (!record) throw new ClientError(text.sync.notCorrectable);
+  if (record.syncState !== "failed") return { repeatOf: record.report.id };
+  if (!isCorrectable(record)) throw new ClientError(text.sync.notCorrectable);
+  const report = { ...record.report, ...changes, photoIds: idsOf(photos) };
+  const retried = { ...UNTRIED, uploadedIds: record.uploadedIds, photos };
+  return record.kind === "status"
+    ? { ...record, ...retried, report: checked(statusReportSchema, report) }
+    : { ...record, ...retried, report: checked(incidentReportSchema, report) };
+}
+
+export function composeStatus({ queue, tasks }: DriverData, input: StatusInput, stamp: Stamp): Composed {
+  const { taskId, step, figures = {}, photos = [], correctsId } = input;
+  if (correctsId !== undefined) return corrected(queue.reports.find(correctsId), figures, photos);
+
+  const task = tasks.find(taskId);
+  if (!task) throw new ClientError(text.sync.taskChanged);
+  const records = queue.reports.all();
+  const made = [
+    ...records
+      .filter(isStatus)
+      .filter(stands)
+      .map(({ report }) => report),
+    ...task.events,
+  ];
+  const content = { ...figures, taskId, photoIds: idsOf(photos) };
+  const repeat = made.find((other) => stepKey(other) === stepKey(step) && holds(other, content));
+  if (repeat) return { repeatOf: repeat.id };
+
+  if (task.withdrawn) throw new ClientError(text.sync.taskChanged);
+  const { nextStep } = viewTask(task, records, tasks.find);
+  if (!nextStep || stepKey(nextStep) !== stepKey(step)) throw new ClientError(text.sync.stepNotNext);
+  const report = checked(statusReportSchema, { ...content, ...nextStep, ...stamp });
+  return { ...UNTRIED, kind: "status", report, photos, taskNumber: task.number };
+}
+
+export function composeIncident(
+  { queue, tasks, incidents }: DriverData,
+  input: IncidentInput,
+  stamp: Stamp,
+): Composed {
+  const { type, comment, taskId, photos, correctsId } = input;
+  const taskNumber = tasks.find(taskId ?? "")?.number ?? null;
+  if (correctsId !== undefined) {
+    const record = queue.reports.find(correctsId);
+    return corrected(record && { ...record, taskNumber }, { type, comment, taskId }, photos);
+  }
+
+  const content = { type, comment: comment.trim(), taskId, photoIds: idsOf(photos) };
+  const report = checked(incidentReportSchema, { ...content, ...stamp });
+  const made = [
+    ...queue.reports
+      .all()
+      .filter(isIncident)
+      .map((record) => record.report),
+    ...incidents.all(),
+  ];
+  const isJustNow = (at: string): boolean => Math.abs(Date.parse(at) - Date.parse(stamp.at)) < DOUBLE_TAP_MS;
+  const repeat = made.find((other) => isJustNow(other.at) && holds(other, content));
+  return repeat ? { repeatOf: repeat.id } : { ...UNTRIED, kind: "incident", report, photos, taskNumber };
+}

@@ -1,0 +1,57 @@
+// Picks the fixes that are due as pings, for each task under way.
+import { type Fix, isPingDue } from "@haulpost/core";
+import { z } from "zod";
+import type { DriverContext } from "../driver-data";
+import { succeeds } from "../errors";
+import type { PingQueue } from "../outbox/ping-queue";
+import type { TaskView } from "../tasks/types";
+
+const LAST_PINGS = "last-pings";
+const lastPingsSchema = z.record(z.string(), z.object({ lat: z.number(), lng: z.number(), at: z.number() }));
+
+const WARM_UP_MS = 10 * 60_000;
+
+export interface PingRecorder {
+  /** Takes fixes in time order, and resolves once their pings are stored. One call at a time. */
+  record(activeTasks: readonly TaskView[], fixes: readonly Fix[]): Promise<void>;
+}
+
+/**
+ * The OS opens with a position it already had, which may be from before the task.
+ * The bound then lapses, so that a phone whose clock is far from the receiver's is still tracked.
+ */
+function earliestFixAt({ history }: TaskView, now: number): number {
+  const acceptedAt = Date.parse(history.find(({ status }) => status === "accepted")?.at ?? "");
+  return acceptedAt <= now && now - acceptedAt < WARM_UP_MS ? acceptedAt : -Infinity;
+}
+
+export async function openPingRecorder(
+  { account: { records }, device: { clock } }: DriverContext,
+  pings: PingQueue,
+): Promise<PingRecorder> {
+  const lastPings = new Map(Object.entries((await records.readCached(LAST_PINGS, lastPingsSchema)) ?? {}));
+
+  function takeDue(task: TaskView, fixes: readonly Fix[]): Fix[] {
+    const now = clock.now();
+    const earliest = earliestFixAt(task, now);
+    return fixes.filter((fix) => {
+      const isDue = fix.at >= earliest && isPingDue(lastPings.get(task.id) ?? null, fix, now);
+      if (isDue) lastPings.set(task.id, { lat: fix.lat, lng: fix.lng, at: fix.at });
+      return isDue;
+    });
+  }
+
+  return {
+    async record(activeTasks, fixes) {
+      const due = activeTasks
+        .map((task) => ({ taskId: task.id, taken: takeDue(task, fixes) }))
+        .filter(({ taken }) => taken.length > 0);
+      if (due.length === 0) return;
+      await Promise.all(due.map(({ taskId, taken }) => pings.add(taskId, taken)));
+      for (const taskId of lastPings.keys())
+        if (!activeTasks.some(({ id }) => id === taskId)) lastPings.delete(taskId);
+      // Stored after the pings, so that a kill in between adds a ping rather than losing one.
+      await succeeds(records.write(LAST_PINGS, Object.fromEntries(lastPings)));
+    },
+  };
+}
