@@ -1,0 +1,89 @@
+import { type TestServer, startServer } from "../../../apps/server/__tests__/support";
+import { storePlaces } from "../../../apps/server/src/places/store-places";
+import { type Phone, refusal, signedInPhone } from "./support";
+
+let server: TestServer;
+let phone: Phone;
+
+const state = () => phone.client.places.store.getState();
+function listed() {
+  const { outcome } = state();
+  return outcome?.kind === "found" ? outcome.places.map(({ name }) => name) : outcome?.kind;
+}
+
+beforeAll(async () => {
+  server = await startServer();
+  await storePlaces(server.app.services.db, [
+    { placeId: "a", name: "North fuel", category: "fuel", lat: 53, lng: 21, source: "csv" },
+    { placeId: "b", name: "Town tyres", category: "tyres", lat: 52.3, lng: 21, source: "csv" },
+    { placeId: "c", name: "Town fuel", category: "fuel", lat: 52.2, lng: 21, source: "csv" },
+  ]);
+});
+afterAll(() => server.close());
+beforeEach(async () => {
+  ({ phone } = await signedInPhone(server));
+  phone.locator.permission = "foreground";
+  phone.locator.fix = phone.fix({ lat: 52.2 });
+});
+afterEach(() => phone.kill());
+
+test("lists what is nearest to the phone, filters it, and follows the truck", async () => {
+  await phone.client.places.search();
+  expect(listed()).toEqual(["Town fuel", "Town tyres", "North fuel"]);
+  await phone.client.places.filterBy("fuel");
+  expect(listed()).toEqual(["Town fuel", "North fuel"]);
+
+  phone.clock.sleep(3_600_000);
+  phone.locator.fix = phone.fix({ lat: 53 });
+  await phone.client.places.filterBy(null);
+  expect(listed()).toEqual(["North fuel", "Town tyres", "Town fuel"]);
+});
+
+test("a slow answer for an earlier filter does not replace the later one", async () => {
+  let release = () => {};
+  phone.network.fail("GET /places", { replyAfter: new Promise<void>((resolve) => (release = resolve)) }, 1);
+  const slow = phone.client.places.filterBy("fuel");
+  await phone.settle();
+  await phone.client.places.filterBy("tyres");
+  release();
+  await slow;
+  expect(listed()).toEqual(["Town tyres"]);
+});
+
+test.each(["unasked", "denied", "switched_off"] as const)(
+  "location that is %s is named",
+  async (permission) => {
+    phone.locator.permission = permission;
+    await phone.client.places.search();
+    expect(listed()).toBe(permission);
+  },
+);
+
+test("no position, or one at 0,0, is not searched from", async () => {
+  for (const fix of [null, phone.fix({ lat: 0, lng: 0 })]) {
+    phone.locator.fix = fix;
+    await phone.client.places.search();
+    expect(listed()).toBe("no_position");
+  }
+});
+
+test("offline keeps the places found, but never shows them under another filter", async () => {
+  await phone.client.places.filterBy("tyres");
+  phone.goOffline();
+  await phone.client.places.search();
+  expect(listed()).toEqual(["Town tyres"]);
+  await phone.client.places.filterBy("fuel");
+  expect(listed()).toBe("offline");
+});
+
+test("a server's failure is not an empty list", async () => {
+  phone.network.fail("GET /places", refusal(500, "internal"));
+  await phone.client.places.search();
+  expect(state().outcome).toEqual({ kind: "failed", problem: "Refused: internal" });
+});
+
+test("signing out forgets where the driver was", async () => {
+  await phone.client.places.filterBy("fuel");
+  await phone.client.session.signOut();
+  expect(state()).toEqual({ category: null, outcome: null, isSearching: false });
+});
