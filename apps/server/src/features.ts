@@ -1,4 +1,5 @@
 import { accountRoutes } from "./accounts/routes";
+import { chatFeature } from "./chat/feature";
 import { feedRoutes } from "./feed/routes";
 import { fleetRoutes } from "./fleet/routes";
 import { healthRoutes } from "./http/health-routes";
@@ -21,4 +22,5 @@ export const FEATURES: readonly Feature[] = [
   incidentRoutes,
   feedRoutes,
   placeRoutes,
+  chatFeature,
 ];

@@ -4,3 +4,4 @@ export * from "./dispatcher";
 export * from "./driver";
 export * from "./samples";
 export * from "./server";
+export * from "./socket";

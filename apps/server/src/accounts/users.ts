@@ -1,4 +1,5 @@
 import { type Approval, type User, text } from "@haulpost/core";
+import { enrolInChat } from "../chat/enrol";
 import { toIso } from "../db/columns";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
@@ -51,5 +52,6 @@ export async function saveUser(tx: Tx, user: UserRow): Promise<void> {
     .values(user)
     .onConflict((conflict) => conflict.column("id").doUpdateSet(user))
     .execute();
+  await enrolInChat(tx, user);
   tx.publish("driver-saved", { userId: user.id });
 }

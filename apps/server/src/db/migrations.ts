@@ -1,10 +1,12 @@
 import { createAccountTables } from "../accounts/tables";
+import { createChatTables } from "../chat/tables";
 import { createFeedTable } from "../feed/tables";
 import { createVehicleTable } from "../fleet/tables";
 import { createIncidentTable } from "../incidents/tables";
 import { createPhotoTable } from "../photos/tables";
 import { createPingTable } from "../pings/tables";
 import { createPlaceTables } from "../places/tables";
+import { createPushTable } from "../push/tables";
 import { createReportTables } from "../reports/tables";
 import { createTaskTables } from "../tasks/tables";
 import type { Db, Engine } from "./store";
@@ -20,4 +22,6 @@ export const MIGRATIONS: readonly ((db: Db, engine: Engine) => Promise<void>)[] 
   createPingTable,
   createIncidentTable,
   createPlaceTables,
+  createChatTables,
+  createPushTable,
 ];

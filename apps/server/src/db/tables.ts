@@ -1,10 +1,12 @@
 import type { AttemptRow, SessionRow, UserRow } from "../accounts/tables";
+import type { BlockRow, ChannelRow, MembershipRow, MessageRow, NameWordRow } from "../chat/tables";
 import type { FeedRow } from "../feed/tables";
 import type { VehicleRow } from "../fleet/tables";
 import type { IncidentRow } from "../incidents/tables";
 import type { PhotoRow } from "../photos/tables";
 import type { PingRow } from "../pings/tables";
 import type { PlaceRow, PlacesRevisionRow } from "../places/tables";
+import type { PushTokenRow } from "../push/tables";
 import type { CorrectionRow, RefusedReportRow, StatusEventRow } from "../reports/tables";
 import type { HandoverRow, TaskRow } from "../tasks/tables";
 
@@ -25,4 +27,10 @@ export interface Tables {
   incidents: IncidentRow;
   places: PlaceRow;
   placesRevision: PlacesRevisionRow;
+  channels: ChannelRow;
+  memberships: MembershipRow;
+  messages: MessageRow;
+  blocks: BlockRow;
+  nameWords: NameWordRow;
+  pushTokens: PushTokenRow;
 }

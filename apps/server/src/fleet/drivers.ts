@@ -1,6 +1,7 @@
 import type { ApprovalDecision, DriverInput, User } from "@haulpost/core";
 import { hash, verify } from "@node-rs/argon2";
 import { findUserRow, lockUser, readUser, saveUser } from "../accounts/users";
+import { enrolInChat } from "../chat/enrol";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
 import { refuse } from "../http/refusal";
@@ -49,6 +50,7 @@ export async function decideApproval(
   const rejectionReason = (approval === "rejected" && reason) || null;
   if (approval !== stored.approval || rejectionReason !== stored.rejectionReason) {
     await tx.db.updateTable("users").set({ approval, rejectionReason }).where("id", "=", id).execute();
+    await enrolInChat(tx, { ...stored, approval });
     tx.publish("approval-changed", { userId: id, approval });
   }
   return readUser(tx.db, id);

@@ -1,8 +1,13 @@
 // Fastify as every route expects it: zod schemas, one error shape, safe logs and a prompt stop.
 import { LIMITS } from "@haulpost/core";
-import Fastify, { type FastifyInstance, type FastifySchemaCompiler, LogController } from "fastify";
-import { serializerCompiler } from "fastify-type-provider-zod";
-import type { z } from "zod";
+import Fastify, {
+  type FastifyInstance,
+  type FastifySchemaCompiler,
+  type FastifySerializerCompiler,
+  LogController,
+} from "fastify";
+import { z } from "zod";
+import { SocketAwareRequest } from "../socket/request";
 import { answerError } from "./errors";
 import { type LogOptions, loggerSettings } from "./logging";
 import { refuse } from "./refusal";
@@ -21,11 +26,18 @@ const IDLE_CHECK_MS = 20;
 const validateWithZod: FastifySchemaCompiler<z.ZodType> = ({ schema, httpPart, method }) => {
   // Only a PUT chooses the id in its path. Elsewhere, one that is no id names nothing.
   const isLookup = httpPart === "params" && method !== "PUT";
+  const compiled = z.compile(schema);
   return (input) => {
-    const result = schema.safeParse(input);
+    const result = compiled.safeParse(input);
     if (result.success) return { value: result.data };
     return { error: isLookup ? refuse.notFound() : refuse.failedSchema(result.error) };
   };
+};
+
+/** An answer holds only the fields its schema names, so a stored column cannot leak. */
+const serializeWithZod: FastifySerializerCompiler<z.ZodType> = ({ schema }) => {
+  const compiled = z.compile(schema);
+  return (answer) => JSON.stringify(compiled.parse(answer));
 };
 
 /** Many HTTP clients declare JSON on every call, also one without a body. */
@@ -53,12 +65,13 @@ export function createApp({ logger, trustProxy }: HttpOptions): FastifyInstance 
     childLoggerFactory: (parent) => parent,
     trustProxy: trustProxy ?? false,
     bodyLimit: LIMITS.jsonBodyBytes,
+    http: { IncomingMessage: SocketAwareRequest },
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: answerError,
   });
   app.decorateRequest("session");
   app.setValidatorCompiler(validateWithZod);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(serializeWithZod);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => answerError(refuse.notFound(), request, reply));
   acceptEmptyJson(app);

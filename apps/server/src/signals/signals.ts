@@ -1,5 +1,6 @@
 // How one part of the server tells the others, on every node, that something was committed.
 import type { Approval } from "@haulpost/core";
+import type { ChannelHead } from "../chat/heads";
 
 /** `reassigned` goes to the driver who lost the task; the one who gained it gets `assigned`. */
 export type TaskChange = "assigned" | "updated" | "corrected" | "cancelled" | "reassigned";
@@ -16,6 +17,11 @@ export interface SignalPayloads {
   /** A null `sessionId` means all of that user's sessions. */
   "session-ended": { userId: string; sessionId: string | null };
   "feed-appended": null;
+  /** A message was posted or removed. */
+  "channel-advanced": ChannelHead;
+  "channel-read": { channelId: string; userId: string; peerId: string | null; seq: number };
+  /** A driver joined, left, muted or blocked. */
+  "channels-changed": { userId: string };
   /** Signals may have been missed: whatever is held in memory must be read again. */
   resync: null;
 }

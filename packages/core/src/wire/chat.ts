@@ -57,6 +57,12 @@ export const channelSchema = z.object({
 });
 export type Channel = z.infer<typeof channelSchema>;
 
+/** General or a regional channel, as the dispatcher sees it. */
+export const groupSchema = channelSchema
+  .pick({ id: true, scope: true, title: true, lastSeq: true })
+  .extend({ memberCount: z.number() });
+export type Group = z.infer<typeof groupSchema>;
+
 /** All that one driver may learn of another. */
 export const driverNameSchema = z.object({ id: z.string(), fullName: z.string() });
 export type DriverName = z.infer<typeof driverNameSchema>;

@@ -32,6 +32,17 @@ export const pushSchema = z.object({
 });
 export type Push = z.infer<typeof pushSchema>;
 
+/**
+ * How pushes travel. The ones here ride the socket; a vendor's service would sit behind the same two calls.
+ * The server's side is told whose token it registers, and whom each push is for.
+ */
+export interface PushGateway<Registration = void, Addressed extends Push = Push> {
+  /** Resolves with the token that reaches the phone. */
+  register(registration: Registration): Promise<string>;
+  /** Returns the function that stops listening. */
+  onMessage(listener: (push: Addressed) => void): () => void;
+}
+
 export const serverFrameSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("pong") }),
   z.object({

@@ -1,0 +1,115 @@
+// Fans committed messages and removals out to this node's sockets.
+import { setTimeout as pause, setImmediate as nextTurn } from "node:timers/promises";
+import type { ServerFrame } from "@haulpost/core";
+import type { Db } from "../db/store";
+import type { Line } from "../socket/line";
+import { type Lines, broadcast } from "../socket/lines";
+import { isOpenTo } from "./access";
+import { type ChannelHead, readHeads } from "./heads";
+import { readMessages, readRemovals } from "./history";
+
+const RETRY_MS = 1000;
+
+interface Progress {
+  delivered: { seq: number; removalSeq: number };
+  wanted: ChannelHead;
+  isRunning: boolean;
+}
+
+/**
+ * A signal says only how far a channel has got, and the frames are read back from the store. So every node
+ * sends the same messages in the same order, even when signals overtake each other or are lost.
+ */
+export class Delivery {
+  private readonly channels = new Map<string, Progress>();
+  private isStopped = false;
+
+  constructor(
+    private readonly db: Db,
+    private readonly lines: Lines,
+    private readonly onError: (error: unknown) => void,
+  ) {}
+
+  /** What was stored before now is history, which phones fetch themselves. */
+  async start(): Promise<void> {
+    for (const head of await readHeads(this.db)) {
+      const delivered = { seq: head.lastSeq, removalSeq: head.lastRemovalSeq };
+      this.channels.set(head.id, { delivered, wanted: head, isRunning: false });
+    }
+  }
+
+  stop(): void {
+    this.isStopped = true;
+  }
+
+  advance(head: ChannelHead): void {
+    const progress = this.channels.get(head.id) ?? {
+      delivered: { seq: 0, removalSeq: 0 },
+      wanted: head,
+      isRunning: false,
+    };
+    this.channels.set(head.id, progress);
+    const { wanted } = progress;
+    if (head.lastSeq > wanted.lastSeq || head.lastRemovalSeq > wanted.lastRemovalSeq) progress.wanted = head;
+    if (!progress.isRunning) void this.run(progress);
+  }
+
+  /** For when signals may have been missed. */
+  async recover(): Promise<void> {
+    for (const head of await readHeads(this.db)) this.advance(head);
+  }
+
+  private async run(progress: Progress): Promise<void> {
+    progress.isRunning = true;
+    while (!this.isStopped && isBehind(progress)) {
+      try {
+        await this.deliverPage(progress);
+      } catch (error) {
+        this.onError(error);
+        await pause(RETRY_MS, null, { ref: false });
+      }
+    }
+    progress.isRunning = false;
+  }
+
+  /** Messages go first, so that nobody hears of a removal before its message. */
+  private async deliverPage({ delivered, wanted }: Progress): Promise<void> {
+    const { id, lastSeq, lastRemovalSeq } = wanted;
+    const audience = await this.audienceOf(wanted);
+    let frames: ServerFrame[];
+    if (delivered.seq < lastSeq) {
+      const page = await readMessages(this.db, id, { after: delivered.seq, limit: lastSeq - delivered.seq });
+      frames = page.map((message) => ({ type: "message.new", ...message }));
+      delivered.seq = page.at(-1)?.seq ?? lastSeq;
+    } else {
+      const page = await readRemovals(
+        this.db,
+        id,
+        delivered.removalSeq,
+        lastRemovalSeq - delivered.removalSeq,
+      );
+      frames = page.map((removal) => ({ type: "message.removed", ...removal }));
+      delivered.removalSeq = page.at(-1)?.removalSeq ?? lastRemovalSeq;
+    }
+    broadcast(
+      audience.filter(({ session }) => isOpenTo(session.approval, wanted.scope)),
+      frames,
+    );
+    await nextTurn();
+  }
+
+  private async audienceOf({ id, scope }: ChannelHead): Promise<Line[]> {
+    // Every approved driver is in General, which spares reading the whole fleet for each message.
+    if (scope === "general") return this.lines.all();
+    const members = await this.db
+      .selectFrom("memberships")
+      .select("userId")
+      .where("channelId", "=", id)
+      .where("joined", "=", 1)
+      .execute();
+    return members.flatMap(({ userId }) => this.lines.of(userId));
+  }
+}
+
+const isBehind = ({ delivered, wanted }: Progress): boolean =>
+  delivered.seq < wanted.lastSeq || delivered.removalSeq < wanted.lastRemovalSeq;

@@ -1,0 +1,27 @@
+import type { UserRow } from "../accounts/tables";
+import type { Tx } from "../db/write";
+import { lockChat } from "./lock";
+import { setJoined } from "./membership";
+import { indexName } from "./name-search";
+import { ensureThread } from "./threads";
+
+/**
+ * Brings a driver's chat in line with their account. Everyone has a dispatcher thread;
+ * only the approved are in General or any other group, and can be found by name.
+ */
+export async function enrolInChat(
+  tx: Tx,
+  user: Pick<UserRow, "id" | "fullName" | "approval">,
+): Promise<void> {
+  const { db } = tx;
+  const isApproved = user.approval === "approved";
+  await lockChat(tx);
+  await ensureThread(db, user.id);
+  await indexName(db, user.id, isApproved ? user.fullName : null);
+  const groups = await db
+    .selectFrom("channels")
+    .select("id")
+    .where("scope", "in", isApproved ? ["general"] : ["general", "regional"])
+    .execute();
+  for (const { id } of groups) await setJoined(db, user.id, id, isApproved);
+}

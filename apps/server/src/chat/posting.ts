@@ -1,0 +1,130 @@
+// Storing messages. Those that arrive together share a commit, and each is judged alone.
+import { type Approval, DISPATCHER_ID, type Message, text } from "@haulpost/core";
+import { sharedCommit } from "../db/shared-commit";
+import type { Tx } from "../db/write";
+import { appendToFeed } from "../feed/append";
+import { Refusal, refuse } from "../http/refusal";
+import { claimPhotos, claimRefusal } from "../photos/photos";
+import type { Services } from "../services";
+import { type Seat, findSeats, isOpenToDispatcher, noSeat } from "./access";
+import { blockRefusal } from "./blocks";
+import { FloodLimit } from "./flood-limit";
+import { type ChannelHead, advanceHead, readHeads } from "./heads";
+import { toMessage } from "./history";
+import { lockChat } from "./lock";
+import type { MessageRow } from "./tables";
+
+export interface Post {
+  id: string;
+  channelId: string;
+  /** A driver, or `DISPATCHER_ID`. */
+  userId: string;
+  approval: Approval;
+  text: string;
+  photoId: string | null;
+}
+
+/** Resolves once the message is durable, and answers the same for a repeat. Rejects with a `Refusal`. */
+export type PostMessage = (post: Post) => Promise<Message>;
+
+/** One commit's messages, and what was read to judge them. */
+interface Batch {
+  tx: Tx;
+  now: number;
+  flood: FloodLimit;
+  stored: Map<string, MessageRow>;
+  heads: Map<string, ChannelHead>;
+  seatOf(userId: string, channelId: string): Seat | undefined;
+  added: MessageRow[];
+}
+
+async function openBatch(tx: Tx, posts: readonly Post[], flood: FloodLimit, now: number): Promise<Batch> {
+  const { db } = tx;
+  const ids = posts.map(({ id }) => id);
+  const stored = await db.selectFrom("messages").selectAll().where("id", "in", ids).execute();
+  const heads = await readHeads(db, [...new Set(posts.map(({ channelId }) => channelId))]);
+  return {
+    tx,
+    now,
+    flood,
+    stored: new Map(stored.map((row) => [row.id, row])),
+    heads: new Map(heads.map((head) => [head.id, head])),
+    seatOf: await findSeats(db, posts),
+    added: [],
+  };
+}
+
+/** The name to post under, if the sender may post there now. */
+async function admitSender(batch: Batch, post: Post, head: ChannelHead): Promise<string | Refusal> {
+  const { userId, approval } = post;
+  if (userId === DISPATCHER_ID)
+    return isOpenToDispatcher(head.scope) ? text.chatDelivery.dispatcher : refuse.notFound();
+  const seat = batch.seatOf(userId, head.id);
+  if (!seat) return noSeat(approval);
+  const waitMs = batch.flood.waitMs(userId, batch.now);
+  if (waitMs > 0) return refuse.tooOften(waitMs, text.chatDelivery.tooFast);
+  return (seat.peerId && (await blockRefusal(batch.tx.db, userId, seat.peerId))) || seat.fullName;
+}
+
+async function addToBatch(batch: Batch, post: Post): Promise<Message | Refusal> {
+  const { id, channelId, userId, photoId } = post;
+  const earlier = batch.stored.get(id);
+  if (earlier)
+    return earlier.senderId === userId ? toMessage(earlier) : refuse.invalid("id", text.refusals.idTaken);
+
+  const head = batch.heads.get(channelId);
+  if (!head) return noSeat(post.approval);
+  const senderName = await admitSender(batch, post, head);
+  if (senderName instanceof Refusal) return senderName;
+
+  const owner = { type: "message", id, uploaderId: userId } as const;
+  const [photo] = photoId === null ? [] : await claimPhotos(batch.tx, [photoId], owner);
+  if (photoId !== null && !photo) return claimRefusal(batch.tx, photoId, owner);
+
+  head.lastSeq += 1;
+  const row: MessageRow = {
+    id,
+    channelId,
+    seq: head.lastSeq,
+    senderId: userId,
+    senderName,
+    text: post.text,
+    photoId,
+    photoWidth: photo?.width ?? null,
+    photoHeight: photo?.height ?? null,
+    sentAt: batch.now,
+    removalSeq: null,
+  };
+  batch.stored.set(id, row);
+  batch.added.push(row);
+  batch.flood.count(userId, batch.now);
+  return toMessage(row);
+}
+
+async function saveBatch({ tx, now, heads, added }: Batch): Promise<void> {
+  if (added.length === 0) return;
+  await tx.db.insertInto("messages").values(added).execute();
+  const channelIds = new Set(added.map(({ channelId }) => channelId));
+  for (const head of heads.values()) if (channelIds.has(head.id)) await advanceHead(tx, head);
+
+  for (const row of added.filter(({ channelId }) => heads.get(channelId)?.scope === "support")) {
+    const { driverId } = await tx.db
+      .selectFrom("memberships")
+      .select("userId as driverId")
+      .where("channelId", "=", row.channelId)
+      .executeTakeFirstOrThrow();
+    await appendToFeed(tx, "message.posted", { ...toMessage(row), driverId }, now);
+  }
+}
+
+export function createPosting({ write, now }: Pick<Services, "write" | "now">): PostMessage {
+  const flood = new FloodLimit();
+  return sharedCommit<Post, Message>(write, async (tx, posts) => {
+    await lockChat(tx);
+    const batch = await openBatch(tx, posts, flood, now());
+    const results: (Message | Refusal)[] = [];
+    for (const post of posts) results.push(await addToBatch(batch, post));
+    await saveBatch(batch);
+    return results;
+  });
+}

@@ -1,0 +1,39 @@
+import { DISPATCHER_ID } from "@haulpost/core";
+import { refuse } from "../http/refusal";
+import { deletePhoto } from "../photos/photos";
+import type { Services } from "../services";
+import { isOpenToDispatcher } from "./access";
+import { advanceHead, readHeads } from "./heads";
+import { lockChat } from "./lock";
+
+/**
+ * Erases a message's text and photo. The row stays, so the channel's numbers keep running without a hole
+ * and a late retry cannot bring the message back. `removerId` is its sender, or `DISPATCHER_ID`.
+ */
+export async function removeMessage(
+  { write, photos }: Services,
+  id: string,
+  removerId: string,
+): Promise<void> {
+  const fileKey = await write(async (tx) => {
+    const { db } = tx;
+    await lockChat(tx);
+    const message = await db.selectFrom("messages").selectAll().where("id", "=", id).executeTakeFirst();
+    const [head] = message ? await readHeads(db, [message.channelId]) : [];
+    if (!message || !head) throw refuse.notFound();
+    const mayRemove =
+      removerId === DISPATCHER_ID ? isOpenToDispatcher(head.scope) : removerId === message.senderId;
+    if (!mayRemove) throw refuse.notFound();
+    if (message.removalSeq !== null) return null;
+
+    const removalSeq = head.lastRemovalSeq + 1;
+    await db
+      .updateTable("messages")
+      .set({ text: "", photoId: null, photoWidth: null, photoHeight: null, removalSeq })
+      .where("id", "=", id)
+      .execute();
+    await advanceHead(tx, { ...head, lastRemovalSeq: removalSeq });
+    return message.photoId === null ? null : deletePhoto(tx, message.photoId);
+  });
+  if (fileKey !== null) await photos.files.remove(fileKey);
+}

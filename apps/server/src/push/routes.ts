@@ -1,0 +1,26 @@
+import { pushRegistrationSchema } from "@haulpost/core";
+import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
+import type { Guards } from "../http/guards";
+import { doneSchema } from "../http/schemas";
+import type { ServerPushGateway } from "./gateway";
+
+export const pushRoutes: FastifyPluginAsyncZod<{ guards: Guards; push: ServerPushGateway }> = async (
+  app,
+  { guards, push },
+) => {
+  app.post(
+    "/push/register",
+    {
+      onRequest: guards.approved,
+      schema: {
+        summary: "Register this session's push token",
+        body: pushRegistrationSchema,
+        response: { 200: doneSchema },
+      },
+    },
+    async ({ session, body }) => {
+      await push.register({ sessionId: session.id, token: body.token });
+      return {};
+    },
+  );
+};
