@@ -7,17 +7,26 @@ const nodeProject = (displayName, folder) => ({
   transform: { "\\.[cm]?[jt]s$": ["@swc/jest", { jsc: { target: "es2022" } }] },
   // These ship only as ES modules, which Jest 29 cannot require.
   transformIgnorePatterns: [
-    "/node_modules/(?!(fastify-type-provider-zod|kdbush|geokdbush|tinyqueue|content-disposition)/)",
+    "/node_modules/(?!(fastify-type-provider-zod|flatbush|geoflatbush|flatqueue|content-disposition)/)",
   ],
   modulePathIgnorePatterns: ["<rootDir>/dist", "<rootDir>/bench"],
 });
+
+const serverProject = nodeProject("server", "apps/server");
+const postgresProject = {
+  ...serverProject,
+  displayName: "postgres",
+  testMatch: ["<rootDir>/apps/server/__tests__/postgres/*.test.ts"],
+};
 
 module.exports = {
   testTimeout: 60_000,
   projects: [
     nodeProject("core", "packages/core"),
     nodeProject("client", "packages/client"),
-    nodeProject("server", "apps/server"),
+    { ...serverProject, testPathIgnorePatterns: ["/__tests__/postgres/"] },
+    // `npm run test:postgres` sets this, so that `npm test` needs no PostgreSQL.
+    ...(process.env.TEST_DATABASE_URL ? [postgresProject] : []),
     nodeProject("driver", "apps/driver"),
     phoneProject("android"),
     phoneProject("ios"),

@@ -1,19 +1,19 @@
 // Neither database has a nearest-first index that the other shares, so positions are indexed in memory.
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import { type Coordinates, type PlaceCategory, placeCategorySchema } from "@haulpost/core";
-import { around } from "geokdbush";
-import KDBush from "kdbush";
+import Flatbush from "flatbush";
+import { around } from "geoflatbush";
 import type { Db } from "../db/store";
 import type { PlaceRow } from "./tables";
 
 type Point = Pick<PlaceRow, "placeId" | "category" | "lat" | "lng">;
 
 interface Tree {
-  positions: KDBush;
+  positions: Flatbush;
   placeIds: string[];
 }
 
-/** A tree per category, so that a rare one is found as fast as a common one, and one tree of all. */
+/** An R-tree per category, so that a rare one is found as fast as a common one, and one tree of all. */
 export type PlaceIndex = ReadonlyMap<PlaceCategory | undefined, Tree>;
 
 const PAGE_SIZE = 5000;
@@ -35,17 +35,19 @@ async function readPoints(db: Db): Promise<Point[]> {
 }
 
 function treeOf(points: readonly Point[]): Tree {
-  const positions = new KDBush(points.length);
+  const positions = new Flatbush(points.length);
   for (const { lat, lng } of points) positions.add(lng, lat);
-  return { positions: positions.finish(), placeIds: points.map(({ placeId }) => placeId) };
+  positions.finish();
+  return { positions, placeIds: points.map(({ placeId }) => placeId) };
 }
 
 export async function buildPlaceIndex(db: Db): Promise<PlaceIndex> {
   const points = await readPoints(db);
-  const index = new Map<PlaceCategory | undefined, Tree>([[undefined, treeOf(points)]]);
-  for (const category of placeCategorySchema.options) {
+  const index = new Map<PlaceCategory | undefined, Tree>();
+  for (const category of [undefined, ...placeCategorySchema.options]) {
+    const members = category ? points.filter((point) => point.category === category) : points;
+    if (members.length > 0) index.set(category, treeOf(members));
     await letOthersRun();
-    index.set(category, treeOf(points.filter((point) => point.category === category)));
   }
   return index;
 }
