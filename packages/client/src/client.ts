@@ -1,4 +1,7 @@
+import type { PushGateway } from "@haulpost/core";
 import type { AxiosAdapter } from "axios";
+import { createChat } from "./chat/chat";
+import type { Chat } from "./chat/types";
 import { type Connection, createConnection } from "./connection";
 import type { ClientContext } from "./context";
 import type { Device } from "./device";
@@ -14,10 +17,12 @@ import { createOutbox } from "./outbox/outbox";
 import type { Outbox } from "./outbox/types";
 import { sweepOncePerLaunch } from "./photos/sweep";
 import { type Places, createPlaces } from "./places/places";
+import { createPushGateway, followPushes } from "./push/push";
 import { createRegistration } from "./registration/registration";
 import type { RegistrationAssistant } from "./registration/types";
 import { createSession } from "./session/session";
 import type { Session } from "./session/types";
+import { createSocket } from "./socket/socket";
 import { phoneRecords } from "./storage/records";
 import { createTasks } from "./tasks/tasks";
 import type { Tasks } from "./tasks/types";
@@ -41,6 +46,8 @@ export interface Client {
   drafts: Drafts;
   tracker: Tracker;
   incidents: Incidents;
+  chat: Chat;
+  push: PushGateway;
   places: Places;
   registration: RegistrationAssistant;
   /** Call with the app's state at start and on each change. Location sharing can start only in front. */
@@ -69,6 +76,9 @@ export function createClient({ device, adapter, ...options }: ClientOptions): Cl
   const tracking = createTracker(context, driver, tasks);
   keepInSync(context, driver);
   sweepOncePerLaunch(context);
+  const socket = createSocket(context);
+  const push = createPushGateway(context, socket);
+  followPushes(context, socket, push, tasks);
 
   return {
     connection,
@@ -78,6 +88,8 @@ export function createClient({ device, adapter, ...options }: ClientOptions): Cl
     drafts: createDrafts(driver),
     tracker: tracking.tracker,
     incidents: createIncidents(driver),
+    chat: createChat(context, socket),
+    push,
     places: createPlaces(context),
     registration: createRegistration(context),
     ready: session.open(),

@@ -1,3 +1,4 @@
+export type * from "./chat/types";
 export type { ConnectionState } from "./connection";
 export type * from "./device";
 export { draftOf } from "./drafts/form";

@@ -2,9 +2,7 @@
 import type { Channel, DriverName, Message } from "@haulpost/core";
 import type { StoreApi } from "zustand/vanilla";
 import type { LocalPhoto } from "../device";
-
-/** `connecting` is only the first attempt after opening the app. Later ones stay `offline` until they succeed. */
-export type Connection = "connecting" | "online" | "offline";
+import type { SocketState } from "../socket/live-socket";
 
 export interface Conversation {
   /**
@@ -38,7 +36,7 @@ export interface UnsentMessage {
 }
 
 export interface ChatState {
-  connection: Connection;
+  connection: SocketState;
   /** False until a list has come from the server or from the phone's store. */
   hasChannelList: boolean;
   /**
