@@ -18,6 +18,7 @@ const postgresProject = {
   displayName: "postgres",
   testMatch: ["<rootDir>/apps/server/__tests__/postgres/*.test.ts"],
 };
+const dataProject = { ...serverProject, displayName: "data", testMatch: ["<rootDir>/data-tests/*.test.ts"] };
 
 module.exports = {
   testTimeout: 60_000,
@@ -27,6 +28,8 @@ module.exports = {
     { ...serverProject, testPathIgnorePatterns: ["/__tests__/postgres/"] },
     // `npm run test:postgres` sets this, so that `npm test` needs no PostgreSQL.
     ...(process.env.TEST_DATABASE_URL ? [postgresProject] : []),
+    // Likewise set by `npm run test:data`.
+    ...(process.env.HAULPOST_TEST_DATA ? [dataProject] : []),
     nodeProject("driver", "apps/driver"),
     phoneProject("android"),
     phoneProject("ios"),
