@@ -1,6 +1,7 @@
 // Neither database has a nearest-first index that the other shares, so positions are indexed in memory.
 import { setImmediate as letOthersRun } from "node:timers/promises";
 import { type Coordinates, type PlaceCategory, placeCategorySchema } from "@haulpost/core";
+// Pinned: geoflatbush reads a private field that later versions of flatbush have dropped.
 import Flatbush from "flatbush";
 import { around } from "geoflatbush";
 import type { Db } from "../db/store";
