@@ -8,6 +8,11 @@ const VIEWS = [
   { colorScheme: "light", width: 390, height: 844 },
 ] as const;
 
+/** The app hears of a new size or theme in one frame, and draws it in a later one. */
+async function afterRedraw(): Promise<void> {
+  for (let frame = 0; frame < 4; frame++) await new Promise(requestAnimationFrame);
+}
+
 async function seriousAccessFaults(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page }).analyze();
   return violations
@@ -23,6 +28,7 @@ export async function inspectScreen(page: Page, name: string): Promise<void> {
   for (const { colorScheme, width, height } of VIEWS) {
     await page.setViewportSize({ width, height });
     await page.emulateMedia({ colorScheme });
+    await page.evaluate(afterRedraw);
     await page.screenshot({
       path: test.info().outputPath(`${name}-${width}-${colorScheme}.png`),
       animations: "disabled",

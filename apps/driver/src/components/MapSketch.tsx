@@ -92,7 +92,7 @@ function Drawing({ scene, frame }: { scene: MapScene; frame: Frame }): ReactElem
         const { x, y } = projection.spotOf(pin);
         const isSelected = pin.id === selectedPinId;
         const place = [styles.pin, { left: x, top: y }, isSelected && themed.selected];
-        const disc = <PinDisc fill={pin.fill} mark={pin.mark} />;
+        const disc = <PinDisc fill={pin.fill} mark={pin.mark} isDone={pin.isDone} />;
         return onPinPress ? (
           <Pressable
             key={pin.id}

@@ -30,7 +30,7 @@ export function PhotoTile({ photoId, number, side }: Props): ReactElement {
       testID="photo-tile"
     >
       <Glyph icon={ImageIcon} ink="quiet" />
-      <Image source={source} alt="" contentFit="cover" style={StyleSheet.absoluteFill} />
+      <Image source={source} accessibilityLabel="" contentFit="cover" style={StyleSheet.absoluteFill} />
     </Pressable>
   );
 }

@@ -3,18 +3,14 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { corner, size, themedStyles } from "../theme";
 import { AppText, Glyph } from "../ui";
+import type { MapPin } from "./map-scene";
 
-interface Props {
-  fill: string;
-  mark?: string;
-  /** Shows a tick in place of the mark. */
-  isDone?: boolean;
-}
+export type PinLook = Pick<MapPin, "fill" | "mark" | "isDone">;
 
-export const PIN_DIAMETER = 32;
+const PIN_DIAMETER = 32;
 
 /** A place's disc, the same on the map and in the list beside it. */
-export function PinDisc({ fill, mark, isDone }: Props): ReactElement {
+export function PinDisc({ fill, mark, isDone }: PinLook): ReactElement {
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.disc, { backgroundColor: fill }]}>

@@ -9,6 +9,8 @@ export interface MapPin extends Coordinates {
   fill: string;
   /** A few characters drawn inside the pin, such as its number. */
   mark?: string;
+  /** Draws a tick in place of the mark. */
+  isDone?: boolean;
 }
 
 export interface MapScene {

@@ -38,9 +38,13 @@ export function Outbox({ navigation }: StackProps<"Outbox">): ReactElement {
       {failed.map((item) => (
         <QueuedPanel key={item.id} item={item} now={now} />
       ))}
-      {unreadable.map(({ id, kind }) => (
+      {unreadable.map(({ id, kind, refusal }) => (
         <Panel key={id} testID="unreadable-item">
-          <ReportSummary title={words.unreadable[kind]} syncState="failed" details={[words.unreadable.hint]}>
+          <ReportSummary
+            title={words.unreadable[refusal === null ? kind : "refusedPings"]}
+            syncState="failed"
+            details={[refusal ?? words.unreadable.hint]}
+          >
             <LastResorts itemId={id} message={words.unreadable.message} />
           </ReportSummary>
         </Panel>

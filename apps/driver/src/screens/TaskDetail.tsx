@@ -2,6 +2,7 @@
 import { stepKey, text } from "@haulpost/core";
 import PackageX from "lucide-react-native/icons/package-x";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { useStore } from "zustand";
 import { client } from "../client";
 import { LocationBanner } from "../components/LocationBanner";
@@ -58,9 +59,17 @@ export function TaskDetail({ navigation, route }: StackProps<"TaskDetail">): Rea
       {task.stage === "active" && <LocationBanner />}
       <RouteCard task={task} />
       <Panel>
-        {stopsOf(task).map((stop) => (
-          <StopLine key={stop.id} task={task} stop={stop} now={now} />
-        ))}
+        <View>
+          {stopsOf(task).map((stop) => (
+            <StopLine
+              key={stop.id}
+              task={task}
+              stop={stop}
+              now={now}
+              leadsOn={stop.number < task.points.length}
+            />
+          ))}
+        </View>
       </Panel>
       <CargoPanel task={task} now={now} />
       <TaskHistory task={task} now={now} />

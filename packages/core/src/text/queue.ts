@@ -49,9 +49,10 @@ export const queue = {
   unreadable: {
     report: "A report can’t be read",
     pings: "Some positions can’t be read",
+    refusedPings: "Some positions were refused",
     hint: "The phone’s storage damaged this record, so it can’t be sent. Everything else is sent as usual.",
     message:
-      "My phone has a saved record that it can’t read, so a report or part of my track may be missing.",
+      "My phone has a saved record that it can’t send, so a report or part of my track may be missing.",
   },
 
   dismiss: {

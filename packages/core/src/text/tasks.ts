@@ -41,8 +41,8 @@ export const tasks = {
 
   map: {
     label: (number: string): string => `Map of task ${number}`,
-    route: (km: number): string => `${formatKm(km)} by the dispatcher’s route`,
-    straightLines: (km: number): string => `${formatKm(km)} in straight lines`,
+    route: (km: number): string => `Dispatcher’s route · ${formatKm(km)}`,
+    straightLines: (km: number): string => `Straight lines, not roads · ${formatKm(km)}`,
     nextStop: "Next stop",
     currentStop: "You are at",
     stop: (number: number): string => `Stop ${number}`,

@@ -3,16 +3,16 @@ import { directionsLink, text } from "@haulpost/core";
 import { useIsFocused } from "@react-navigation/native";
 import Navigation from "lucide-react-native/icons/navigation";
 import { type ReactElement, useState } from "react";
-import { Linking, Platform, StyleSheet, View } from "react-native";
+import { Linking, Platform, View } from "react-native";
 import { useStore } from "zustand";
 import { client } from "../../client";
 import { MapCanvas } from "../../platform/MapCanvas";
 import { useOwnPosition } from "../../platform/position";
-import { gap, usePalette } from "../../theme";
+import { gap, size, themedStyles, usePalette } from "../../theme";
 import { AppText, ErrorNote, Panel, PillButton } from "../../ui";
-import { type Stop, currentStop, stopsOf } from "./stops";
+import { type Stop, currentStop, pinLookOf, stopsOf } from "./stops";
 
-const MAP_HEIGHT = 190;
+const MAP_HEIGHT = 176;
 const NARROWEST_ADDRESS = 160;
 
 function headingOf(stop: Stop, isCurrent: boolean): string {
@@ -22,12 +22,14 @@ function headingOf(stop: Stop, isCurrent: boolean): string {
 
 /** The map, over the stop to drive to. A tap on another pin offers that stop instead. */
 export function RouteCard({ task }: { task: TaskView }): ReactElement {
+  const styles = useStyles();
   const palette = usePalette();
   const mayLocate = useStore(
     client.tracker.store,
     ({ access }) => access === "always" || access === "approximate" || access === "foreground",
   );
-  const ownPosition = useOwnPosition(useIsFocused() && mayLocate && task.stage !== "ended");
+  const showsPosition = mayLocate && task.stage !== "ended";
+  const ownPosition = useOwnPosition(useIsFocused() && showsPosition);
   const [chosenId, setChosenId] = useState<string | null>(null);
   const [hasNoMapApp, setHasNoMapApp] = useState(false);
   const words = text.tasks.map;
@@ -38,14 +40,15 @@ export function RouteCard({ task }: { task: TaskView }): ReactElement {
   // A depot is often both the first and the last stop, and then the one still ahead must lie on top.
   const pins = [...stops]
     .sort((a, b) => Number(a.progress === "done") - Number(b.progress === "done"))
-    .map(({ id, lat, lng, kind, number, address }) => ({
-      id,
-      lat,
-      lng,
-      title: `${words.stop(number)}, ${address}`,
-      fill: palette.pin[kind],
-      mark: String(number),
+    .map((stop) => ({
+      ...stop,
+      ...pinLookOf(stop, palette),
+      title: `${words.stop(stop.number)}, ${stop.address}`,
     }));
+
+  function navigateTo(stop: Stop): void {
+    Linking.openURL(directionsLink(stop, Platform.OS)).catch(() => setHasNoMapApp(true));
+  }
 
   return (
     <Panel flush testID="route-card">
@@ -54,46 +57,59 @@ export function RouteCard({ task }: { task: TaskView }): ReactElement {
           label={words.label(task.number)}
           pins={pins}
           line={task.route ?? stops}
-          ownPosition={ownPosition}
+          ownPosition={showsPosition ? ownPosition : null}
           selectedPinId={chosenId}
           onPinPress={setChosenId}
         />
       </View>
-      <View style={styles.below}>
-        {shown && (
-          <View style={styles.stop}>
-            <View style={styles.address}>
-              <AppText variant="capitals" ink="quiet">
-                {headingOf(shown, shown.id === current?.id)}
-              </AppText>
-              <AppText variant="heading" numberOfLines={3}>
-                {shown.address}
-              </AppText>
-            </View>
+      <AppText variant="small" ink="quiet" style={styles.caption}>
+        {task.route ? words.route(task.distanceKm) : words.straightLines(task.distanceKm)}
+      </AppText>
+      {shown && (
+        <View style={styles.stop}>
+          <View style={styles.address}>
+            <AppText variant="capitals" ink="quiet">
+              {headingOf(shown, shown.id === current?.id)}
+            </AppText>
+            <AppText variant="strong" numberOfLines={3}>
+              {shown.address}
+            </AppText>
+            {hasNoMapApp && <ErrorNote message={words.noMapApp} />}
+          </View>
+          <View style={styles.navigate}>
             <PillButton
               look="outlined"
               compact
               icon={Navigation}
               label={words.navigate}
-              onPress={() =>
-                void Linking.openURL(directionsLink(shown, Platform.OS)).catch(() => setHasNoMapApp(true))
-              }
+              onPress={() => navigateTo(shown)}
               testID="navigate"
             />
           </View>
-        )}
-        {hasNoMapApp && <ErrorNote message={words.noMapApp} />}
-        <AppText variant="detail" ink="quiet">
-          {task.route ? words.route(task.distanceKm) : words.straightLines(task.distanceKm)}
-        </AppText>
-      </View>
+        </View>
+      )}
     </Panel>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   map: { height: MAP_HEIGHT },
-  below: { gap: gap.xs, paddingHorizontal: gap.lg, paddingVertical: gap.md },
-  stop: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: gap.sm },
-  address: { flexGrow: 1, flexShrink: 1, flexBasis: NARROWEST_ADDRESS },
-});
+  caption: {
+    paddingHorizontal: gap.md,
+    paddingVertical: gap.sm,
+    borderTopWidth: size.line,
+    borderTopColor: palette.line,
+    backgroundColor: palette.soft,
+  },
+  stop: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: gap.sm,
+    paddingHorizontal: gap.lg,
+    paddingVertical: gap.md,
+  },
+  // The address takes the spare room, until a narrow phone wraps the button onto a full line of its own.
+  address: { flexGrow: 100, flexShrink: 1, flexBasis: NARROWEST_ADDRESS },
+  navigate: { flexGrow: 1 },
+}));

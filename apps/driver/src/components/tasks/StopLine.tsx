@@ -1,16 +1,18 @@
 import type { TaskView } from "@haulpost/client";
 import { formatMoment, text, windowFlag } from "@haulpost/core";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { gap, usePalette } from "../../theme";
+import { View } from "react-native";
+import { gap, size, themedStyles, usePalette } from "../../theme";
 import { AppText, StateTag } from "../../ui";
 import { PinDisc } from "../PinDisc";
-import { type Stop, windowOf } from "./stops";
+import { type Stop, pinLookOf, windowOf } from "./stops";
 
 interface Props {
   task: TaskView;
   stop: Stop;
   now: number;
+  /** Draws the line down to the next stop. */
+  leadsOn?: boolean;
 }
 
 function StopState({ task, stop, now }: Props): ReactElement | null {
@@ -35,14 +37,18 @@ function StopState({ task, stop, now }: Props): ReactElement | null {
 }
 
 /** A stop with its time window, and whether the driver is late for it, at it or done with it. */
-export function StopLine({ task, stop, now }: Props): ReactElement {
-  const { pin } = usePalette();
+export function StopLine({ task, stop, now, leadsOn }: Props): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
   const isDone = stop.progress === "done";
   const window = windowOf(stop, now);
   return (
     <View style={styles.stop} testID={`stop-${stop.number}`}>
-      <PinDisc fill={pin[stop.kind]} mark={String(stop.number)} isDone={isDone} />
-      <View style={styles.words}>
+      <View style={styles.rail}>
+        <PinDisc {...pinLookOf(stop, palette)} />
+        {leadsOn && <View style={styles.link} />}
+      </View>
+      <View style={[styles.words, leadsOn && styles.wordsBeforeNext]}>
         <View style={styles.top}>
           <AppText variant="capitals" ink="quiet">
             {text.tasks.pointKinds[stop.kind]}
@@ -62,9 +68,12 @@ export function StopLine({ task, stop, now }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((palette) => ({
   stop: { flexDirection: "row", gap: gap.md },
-  words: { flex: 1 },
+  rail: { alignItems: "center" },
+  link: { flex: 1, width: size.outline, backgroundColor: palette.line },
+  words: { flex: 1, gap: gap.hair },
+  wordsBeforeNext: { paddingBottom: gap.lg },
   top: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -72,4 +81,4 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: gap.sm,
   },
-});
+}));

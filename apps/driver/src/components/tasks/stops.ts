@@ -10,6 +10,8 @@ import {
   pointProgress,
   text,
 } from "@haulpost/core";
+import type { Palette } from "../../theme";
+import type { PinLook } from "../PinDisc";
 
 export interface Stop extends TaskPoint {
   number: number;
@@ -24,6 +26,12 @@ export const stopsOf = (task: TaskView): Stop[] =>
 /** Where the driver is, or is heading. */
 export const currentStop = (task: TaskView): Stop | undefined =>
   task.stage === "ended" ? undefined : stopsOf(task).find((stop) => stop.progress !== "done");
+
+/** Any stop turns green once it is done: a red tick would read as a fault. */
+export function pinLookOf({ kind, number, progress }: Stop, { pin }: Palette): PinLook {
+  const isDone = progress === "done";
+  return { fill: isDone ? pin.load : pin[kind], mark: String(number), isDone };
+}
 
 export const addressOf = (task: TaskView, pointId?: string | null): string | undefined =>
   task.points.find((point) => point.id === pointId)?.address;
