@@ -26,7 +26,7 @@ function findOwner() {
   return { uid: idOf("-u"), gid: idOf("-g") };
 }
 
-async function findFreePort(): Promise<number> {
+export async function findFreePort(): Promise<number> {
   const probe = createServer().listen(0, "127.0.0.1");
   await once(probe, "listening");
   const { port } = probe.address() as AddressInfo;

@@ -18,7 +18,7 @@ Settings, from the environment:
   HAULPOST_DISPATCH_KEY  the dispatch system's key (default: made at first start, kept in the data folder)
   DATABASE_URL           a PostgreSQL database to use in place of the embedded one
   HAULPOST_TRUST_PROXY   addresses of the reverse proxies whose X-Forwarded-For is believed
-  HAULPOST_LOG_LEVEL     error, warn (default), info or debug
+  HAULPOST_LOG_LEVEL     error, warn (default) or info
   HAULPOST_WEB_DIR       another web build to serve at /app/`;
 
 const program = new Command("haulpost")
@@ -46,7 +46,7 @@ serverCommand("serve", REAL_FOLDER)
 serverCommand("demo", DEMO_FOLDER)
   .description("run the server with sample drivers and a scripted dispatcher")
   .option("--no-dispatcher", "leave the dispatching to you")
-  .action((flags: DemoFlags) => demo(flags, settings()));
+  .action((flags: DemoFlags) => demo(flags, readSettings({ ...process.env, DATABASE_URL: undefined })));
 
 program
   .command("places")

@@ -12,7 +12,7 @@ const proxySchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
   error: "must list the proxies' addresses, like 127.0.0.1,10.0.0.0/8",
 });
 
-const LOG_LEVELS = ["debug", "info", "warn", "error"] as const;
+const LOG_LEVELS = ["info", "warn", "error"] as const;
 
 const settingsSchema = z.object({
   DATABASE_URL: z
