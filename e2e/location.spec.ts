@@ -41,6 +41,8 @@ test.describe("without location permission", () => {
     context,
     dispatch,
   }) => {
+    // An empty list denies, and only clearing it leaves the browser unasked.
+    await context.clearPermissions();
     const { task } = await openTask(page, dispatch);
     await openNextStatus(page, "Task accepted");
     await expect(page.getByTestId("location-primer")).toContainText("from Task accepted until Completed");
@@ -65,8 +67,6 @@ test.describe("without location permission", () => {
   });
 
   test("once it is denied, the banner says where to allow it", async ({ page, context, dispatch }) => {
-    // Granting nothing denies everything.
-    await context.grantPermissions([]);
     await openTask(page, dispatch, { at: "accepted" });
 
     const banner = page.getByTestId("task-detail").getByTestId("location-banner");

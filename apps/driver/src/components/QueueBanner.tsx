@@ -8,6 +8,7 @@ import { useStore } from "zustand";
 import { client } from "../client";
 import type { StackNavigation } from "../navigation/routes";
 import { Banner } from "../ui";
+import { canGo } from "./queue/can-go";
 import { useHasLasted } from "./use-has-lasted";
 
 // A report on a good connection is gone sooner, and so never makes the page jump.
@@ -20,7 +21,8 @@ export function QueueBanner(): ReactElement {
   const pendingCount = useStore(client.outbox.store, (state) => state.pendingCount);
   const failedCount = useStore(client.outbox.store, (state) => state.failedCount + state.unreadable.length);
   const hasPings = useStore(client.outbox.store, (state) => state.pingCount > 0);
-  const isSlow = useHasLasted(pendingCount > 0, USUAL_SEND_MS);
+  const isTrying = useStore(client.outbox.store, (state) => state.items.some(canGo));
+  const isSlow = useHasLasted(isTrying, USUAL_SEND_MS);
   const words = text.queue.banner;
   const open = { label: words.open, onPress: () => navigation.navigate("Outbox") };
 

@@ -15,13 +15,19 @@ const LOOKS: Record<SyncState, { icon: LucideIcon; ink: Ink }> = {
 };
 
 /** Whether something saved on the phone has reached the dispatcher. */
-export function SyncMark({ state }: { state: SyncState }): ReactElement {
+export function SyncMark({
+  state,
+  label = text.queue.marks[state],
+}: {
+  state: SyncState;
+  label?: string;
+}): ReactElement {
   const { icon, ink } = LOOKS[state];
   return (
     <View style={styles.mark} testID="sync-mark">
       <Glyph icon={icon} ink={ink} scale="smallIcon" />
       <AppText variant="detail" ink={ink}>
-        {text.queue.marks[state]}
+        {label}
       </AppText>
     </View>
   );

@@ -4,6 +4,7 @@ import CheckCheck from "lucide-react-native/icons/check-check";
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 import { client } from "../client";
+import { canGo } from "../components/queue/can-go";
 import { LastResorts } from "../components/queue/LastResorts";
 import { QueuedPanel } from "../components/queue/QueuedPanel";
 import { SendNowDock } from "../components/queue/SendNowDock";
@@ -29,7 +30,7 @@ export function Outbox({ navigation }: StackProps<"Outbox">): ReactElement {
       title={words.title}
       subtitle={isOnline ? undefined : text.common.offline}
       onBack={navigation.goBack}
-      footer={hasPending && <SendNowDock />}
+      footer={(items.some(canGo) || pingCount > 0) && <SendNowDock />}
       testID="outbox"
     >
       {!hasFailed && !hasPending && <EmptyHint icon={CheckCheck} {...words.empty} />}

@@ -7,6 +7,12 @@ const reportsAre = (count: number): string => countOf(count, "report is", "repor
 
 export const queue = {
   marks: { pending: "Pending", sent: "Sent", failed: "Failed" } satisfies Record<SyncState, string>,
+  /** For all the reports of a task. */
+  tally: {
+    pending: (count: number): string => `${count} pending`,
+    sent: (): string => "All sent",
+    failed: (count: number): string => `${count} failed`,
+  },
 
   banner: {
     offline: "Offline.",
@@ -34,7 +40,7 @@ export const queue = {
   positionsHint: "Your track, each point with its own time.",
   madeAt: ({ lat, lng }: Coordinates): string => `Position ${lat.toFixed(5)}, ${lng.toFixed(5)}`,
   waitsFor: {
-    correction: "Waits until you correct the failed report before it.",
+    correction: "Waits until you correct the failed report.",
     missing_step: "Waits until you report an earlier step of this task.",
   },
 

@@ -38,21 +38,21 @@ export const report = {
       .filter(Boolean)
       .join(" · "),
 
-  /** What sending means, for the statuses that have no fields. */
-  meanings: {
-    accepted: "You take this task. The dispatcher sees your position from now until it is completed.",
-    en_route_to_loading: "You are on your way to load.",
-    en_route_to_unloading: "All the cargo is aboard, and you are on your way to unload.",
-    returning: "All the cargo is delivered, and you are on your way back.",
-    completed: "The task is finished, and your position is no longer shared for it.",
-  } as Partial<Record<ReportStatus, string>>,
-  final: "Only the dispatcher can undo a status once it is sent.",
+  /** What is being confirmed, for the statuses that have no fields. */
+  questions: {
+    accepted: { title: "Take this task?", hint: "The dispatcher sees your position until it is completed." },
+    en_route_to_loading: { title: "Setting off to load?", hint: "Report again when you arrive." },
+    en_route_to_unloading: { title: "Setting off to unload?", hint: "All the cargo is aboard." },
+    returning: { title: "Heading back?", hint: "All the cargo is delivered." },
+    completed: { title: "Finish this task?", hint: "Your position is then no longer shared for it." },
+  } as Partial<Record<ReportStatus, { title: string; hint: string }>>,
+  final: "Only the dispatcher can undo a status.",
 
   send: (status: string): string => `Send “${status}”`,
   resend: "Send again",
   correcting: {
     title: "This report was not accepted.",
-    keepsTime: (time: string): string => `It keeps its original time, ${time}.`,
+    keepsTime: (time: string): string => `This report keeps its original time, ${time}.`,
   },
   notSent: "Not sent.",
   draftUnsaved: "The phone can’t save this form as you type. Keep the app open until you have sent it.",

@@ -41,8 +41,8 @@ export const tasks = {
 
   map: {
     label: (number: string): string => `Map of task ${number}`,
-    route: (km: number): string => `Dispatcher’s route · ${formatKm(km)}`,
-    straightLines: (km: number): string => `Straight lines, not roads · ${formatKm(km)}`,
+    route: (km: number): string => `Planned route · ${formatKm(km)}`,
+    straightLines: (km: number): string => `Straight lines · ${formatKm(km)}`,
     nextStop: "Next stop",
     currentStop: "You are at",
     stop: (number: number): string => `Stop ${number}`,
@@ -63,7 +63,7 @@ export const tasks = {
     done: (time: string): string => `Done ${time}`,
   },
 
-  facts: { cargo: "Cargo", plannedMass: "Planned mass", start: "Start" },
+  facts: { cargo: "Cargo", start: "Start" },
   history: {
     title: "History",
     empty: "Each status you send is listed here.",

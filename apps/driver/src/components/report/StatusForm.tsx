@@ -44,6 +44,7 @@ export function StatusForm({ subject, sending, onSend, onBack }: Props): ReactEl
   const hasFields = fields.length > 0;
   const isSettled = useHasLasted(!hasFields, DOUBLE_TAP_MS);
   const status = text.statuses[step.status];
+  const refusal = corrects?.failure?.message;
   const words = text.report;
 
   function checkAndSend(): void {
@@ -83,13 +84,8 @@ export function StatusForm({ subject, sending, onSend, onBack }: Props): ReactEl
       scrollRef={page}
       testID="status-confirm"
     >
-      {corrects?.failure && (
-        <Banner
-          tone="danger"
-          icon={CircleAlert}
-          title={words.correcting.title}
-          message={corrects.failure.message}
-        />
+      {refusal !== undefined && !Object.values(form.problems).includes(refusal) && (
+        <Banner tone="danger" icon={CircleAlert} title={words.correcting.title} message={refusal} />
       )}
       {hasFields ? <ReportFields ref={inputs} subject={subject} form={form} /> : <StepSummary {...subject} />}
       {hasFields && isDraftUnsaved && (

@@ -1,5 +1,5 @@
 import type { TaskView } from "@haulpost/client";
-import { formatDayAndTime, formatKg, text } from "@haulpost/core";
+import { formatDayAndTime, text } from "@haulpost/core";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { gap } from "../../theme";
@@ -8,11 +8,10 @@ import { Fact } from "./Fact";
 
 /** What is carried, and between which times. */
 export function CargoPanel({ task, now }: { task: TaskView; now: number }): ReactElement {
-  const { facts, deadline } = text.tasks;
+  const { cargo, facts, deadline } = text.tasks;
   return (
     <Panel testID="cargo">
-      <Fact name={facts.cargo} value={task.cargoDescription} />
-      <Fact name={facts.plannedMass} value={formatKg(task.plannedMassKg)} />
+      <Fact name={facts.cargo} value={cargo(task.cargoDescription, task.plannedMassKg)} />
       <View style={styles.times}>
         <Fact name={facts.start} value={formatDayAndTime(task.windowStart, now)} />
         <Fact name={deadline} value={formatDayAndTime(task.windowEnd, now)} />

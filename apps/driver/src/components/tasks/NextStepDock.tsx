@@ -15,21 +15,14 @@ interface Props {
 /** The driver's two answers, always in view: did it all reach the dispatcher, and what do I press next? */
 export function NextStepDock({ task, step, onPress }: Props): ReactElement {
   const number = task.steps.findIndex((other) => stepKey(other) === stepKey(step)) + 1;
-  const latest = task.history.findLast((entry) => entry.syncState === task.syncState);
+  const count = task.history.filter((entry) => entry.syncState === task.syncState).length;
   return (
     <>
       <View style={styles.progress} testID="task-progress">
-        {latest && (
-          <View style={styles.latest}>
-            <AppText variant="detail" ink="quiet" numberOfLines={1} style={styles.status}>
-              {text.statuses[latest.status]}
-            </AppText>
-            <SyncMark state={latest.syncState} />
-          </View>
-        )}
         <AppText variant="detail" ink="quiet">
           {text.tasks.step(number, task.steps.length)}
         </AppText>
+        {count > 0 && <SyncMark state={task.syncState} label={text.queue.tally[task.syncState](count)} />}
       </View>
       <PillButton label={text.statuses[step.status]} onPress={onPress} testID="next-status" />
     </>
@@ -37,7 +30,5 @@ export function NextStepDock({ task, step, onPress }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  progress: { flexDirection: "row", justifyContent: "center", gap: gap.md, paddingHorizontal: gap.xs },
-  latest: { flex: 1, flexDirection: "row", gap: gap.sm },
-  status: { flexShrink: 1 },
+  progress: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: gap.lg },
 });

@@ -3,14 +3,15 @@ import { directionsLink, text } from "@haulpost/core";
 import { useIsFocused } from "@react-navigation/native";
 import Navigation from "lucide-react-native/icons/navigation";
 import { type ReactElement, useState } from "react";
-import { Linking, Platform, View } from "react-native";
+import { Linking, Platform, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { client } from "../../client";
 import { MapCanvas } from "../../platform/MapCanvas";
 import { useOwnPosition } from "../../platform/position";
-import { gap, size, themedStyles, usePalette } from "../../theme";
+import { gap, usePalette } from "../../theme";
 import { AppText, ErrorNote, Panel, PillButton } from "../../ui";
 import { type Stop, currentStop, pinLookOf, stopsOf } from "./stops";
+import { TaskTag } from "./TaskTag";
 
 const MAP_HEIGHT = 176;
 const NARROWEST_ADDRESS = 160;
@@ -22,7 +23,6 @@ function headingOf(stop: Stop, isCurrent: boolean): string {
 
 /** The map, over the stop to drive to. A tap on another pin offers that stop instead. */
 export function RouteCard({ task }: { task: TaskView }): ReactElement {
-  const styles = useStyles();
   const palette = usePalette();
   const mayLocate = useStore(
     client.tracker.store,
@@ -52,6 +52,12 @@ export function RouteCard({ task }: { task: TaskView }): ReactElement {
 
   return (
     <Panel flush testID="route-card">
+      <View style={styles.caption}>
+        <TaskTag task={task} />
+        <AppText variant="small" ink="quiet">
+          {task.route ? words.route(task.distanceKm) : words.straightLines(task.distanceKm)}
+        </AppText>
+      </View>
       <View style={styles.map}>
         <MapCanvas
           label={words.label(task.number)}
@@ -62,9 +68,6 @@ export function RouteCard({ task }: { task: TaskView }): ReactElement {
           onPinPress={setChosenId}
         />
       </View>
-      <AppText variant="small" ink="quiet" style={styles.caption}>
-        {task.route ? words.route(task.distanceKm) : words.straightLines(task.distanceKm)}
-      </AppText>
       {shown && (
         <View style={styles.stop}>
           <View style={styles.address}>
@@ -92,14 +95,16 @@ export function RouteCard({ task }: { task: TaskView }): ReactElement {
   );
 }
 
-const useStyles = themedStyles((palette) => ({
+const styles = StyleSheet.create({
   map: { height: MAP_HEIGHT },
   caption: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: gap.xs,
     paddingHorizontal: gap.md,
     paddingVertical: gap.sm,
-    borderTopWidth: size.line,
-    borderTopColor: palette.line,
-    backgroundColor: palette.soft,
   },
   stop: {
     flexDirection: "row",
@@ -112,4 +117,4 @@ const useStyles = themedStyles((palette) => ({
   // The address takes the spare room, until a narrow phone wraps the button onto a full line of its own.
   address: { flexGrow: 100, flexShrink: 1, flexBasis: NARROWEST_ADDRESS },
   navigate: { flexGrow: 1 },
-}));
+});
