@@ -1,0 +1,109 @@
+import type { Page } from "@playwright/test";
+import type { TestDispatcher } from "../apps/server/__tests__/support/dispatcher";
+import { START_POSITION, expect, inspectScreen, test } from "./support/fixtures";
+import { addPhoto, openTask } from "./support/reporting";
+
+const COMMENT = "Hit by a van at the lights. Nobody is hurt, but the left mirror is gone.";
+
+async function startWithActiveTask(page: Page, dispatch: TestDispatcher) {
+  const { task } = await openTask(page, dispatch, { at: "accepted" });
+  await page.getByRole("button", { name: "Back", exact: true }).click();
+  return task;
+}
+
+const openForm = (page: Page) => page.getByRole("button", { name: "Report an incident" }).click();
+const send = (page: Page) => page.getByRole("button", { name: "Send the incident" }).click();
+const incidentsInFeed = async (dispatch: TestDispatcher) =>
+  (await dispatch.feed("incident.reported")).map(({ data }) => data);
+
+async function describeAccident(page: Page) {
+  await openForm(page);
+  await page.getByRole("radio", { name: "Accident" }).click();
+  await page.getByLabel("Comment").fill(COMMENT);
+  await addPhoto(page);
+  await expect(page.getByTestId("position-line")).toContainText("Position found");
+}
+
+test("acceptance 9: incident report", async ({ page, dispatch }) => {
+  const task = await startWithActiveTask(page, dispatch);
+  await describeAccident(page);
+  await inspectScreen(page, "form");
+  await send(page);
+
+  const incident = page.getByTestId("incident");
+  await expect(incident.getByTestId("sync-mark")).toHaveText("Sent");
+  for (const words of ["Accident", "Task T-1001", "52.04000, 21.02000", COMMENT])
+    await expect(incident).toContainText(words);
+  await inspectScreen(page, "sent");
+  const { latitude: lat, longitude: lng } = START_POSITION;
+  expect(await incidentsInFeed(dispatch)).toMatchObject([
+    { type: "accident", comment: COMMENT, taskId: task.id, lat, lng, photoIds: [expect.any(String)] },
+  ]);
+
+  await page.getByRole("button", { name: "Back", exact: true }).click();
+  await openForm(page);
+  await expect(page.getByLabel("Comment")).toHaveValue("");
+});
+
+test("what is typed and photographed survives leaving the form, and a restart", async ({
+  page,
+  dispatch,
+}) => {
+  await startWithActiveTask(page, dispatch);
+  await describeAccident(page);
+  await page.getByRole("radio", { name: "No task" }).click();
+  await page.getByRole("button", { name: "Incident history" }).click();
+  await expect(page.getByTestId("no-incidents")).toBeVisible();
+  await inspectScreen(page, "empty");
+
+  await page.goto("/app/");
+  await openForm(page);
+  await expect(page.getByLabel("Comment")).toHaveValue(COMMENT);
+  await send(page);
+  await expect
+    .poll(() => incidentsInFeed(dispatch))
+    .toMatchObject([{ type: "accident", taskId: null, photoIds: [expect.any(String)] }]);
+});
+
+test("an unsent incident says so, and one whose task was cancelled goes without it", async ({
+  page,
+  dispatch,
+  network,
+}) => {
+  const task = await startWithActiveTask(page, dispatch);
+  await network.goOffline();
+  await describeAccident(page);
+  await send(page);
+  const incident = page.getByTestId("incident");
+  await expect(incident).toContainText("The dispatcher does not have this yet.");
+  await inspectScreen(page, "unsent");
+
+  await dispatch.cancelTask(task.id);
+  await network.goOnline();
+  await expect(incident).toContainText("Task changed by dispatcher");
+  await inspectScreen(page, "failed");
+
+  await page.getByRole("button", { name: "Send without the task" }).click();
+  await expect(incident.getByTestId("sync-mark")).toHaveText("Sent");
+  expect(await incidentsInFeed(dispatch)).toMatchObject([
+    { taskId: null, comment: COMMENT, photoIds: [expect.any(String)] },
+  ]);
+});
+
+test.describe("with no location", () => {
+  test.use({ permissions: [] });
+
+  test("an incident needs only its type", async ({ page, dispatch, driver }) => {
+    await openForm(page);
+    await send(page);
+    await expect(page.getByTestId("send-error")).toHaveText("Choose what happened.");
+    await inspectScreen(page, "type-missing");
+
+    await page.getByRole("radio", { name: "Delay" }).click();
+    await send(page);
+    await expect(page.getByTestId("incident")).toContainText("No position");
+    await expect
+      .poll(() => incidentsInFeed(dispatch))
+      .toMatchObject([{ driverId: driver.id, type: "delay", lat: null }]);
+  });
+});
