@@ -2,23 +2,28 @@ import { text } from "@haulpost/core";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import Truck from "lucide-react-native/icons/truck";
 import X from "lucide-react-native/icons/x";
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { useStore } from "zustand";
+import { client } from "../client";
 import { inAppNotices } from "../platform/in-app-notices";
 import { corner, elevation, gap, size, themedStyles } from "../theme";
 import { AppText, Avatar, RoundButton } from "../ui";
 
+const dismissAll = (): void => inAppNotices.getState().notices.forEach(({ dismiss }) => dismiss());
+
 /** The browser's stand-in for a notification: the latest one, over the top of the page. */
 export function NoticeToasts(): ReactElement {
   const styles = useStyles();
-  const notices = useStore(inAppNotices, (state) => state.notices);
-  const notice = notices.at(-1);
-  const dismissAll = (): void => notices.forEach(({ dismiss }) => dismiss());
+  const isSignedIn = useStore(client.session.store, (session) => session.user !== null);
+  const notice = useStore(inAppNotices, ({ notices }) => notices.at(-1));
+
+  // One driver's notices are not for the next, and Sign in says for itself that a session has ended.
+  useEffect(() => (isSignedIn ? undefined : dismissAll), [isSignedIn]);
 
   return (
     <View role="status" style={styles.layer}>
-      {notice && (
+      {isSignedIn && notice && (
         <View style={styles.toast} testID="notice">
           <Pressable
             role="button"

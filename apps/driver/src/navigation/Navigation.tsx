@@ -26,7 +26,7 @@ function openNotice(target: NoticeTarget): void {
 
 /** Android may kill the app while its camera is open. The form comes back, and then collects the shot. */
 function reopenForm(form: FormRef): void {
-  if (form.kind === "incident") return navigator.navigate("IncidentReport");
+  if (form.kind === "incident") return navigator.navigate("IncidentReport", { correctsId: form.correctsId });
   const { taskId, stepKey, correctsId } = form;
   navigator.navigate("TaskDetail", { taskId });
   navigator.navigate("StatusConfirm", { taskId, stepKey, correctsId });

@@ -43,7 +43,7 @@ const useStyles = themedStyles((palette) => ({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: corner.pill,
-    backgroundColor: palette.soft,
+    backgroundColor: palette.bubble,
   },
   plain: { backgroundColor: "transparent" },
   pressed: { backgroundColor: palette.softPressed },

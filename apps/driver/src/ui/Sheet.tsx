@@ -20,7 +20,6 @@ interface Props {
 export function Sheet({ visible, title, onClose, children, testID }: Props): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  // Unmounted at once: iOS cannot present the next sheet while this one is still fading out.
   if (!visible) return null;
   return (
     <Modal

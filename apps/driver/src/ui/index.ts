@@ -5,7 +5,7 @@ export { Banner } from "./Banner";
 export { Bubble } from "./Bubble";
 export { ChoiceChips, type Choice } from "./ChoiceChips";
 export { Composer } from "./Composer";
-export { ConfirmDialog } from "./ConfirmDialog";
+export { ConfirmDialog, Question } from "./ConfirmDialog";
 export { CountBadge } from "./CountBadge";
 export { EmptyHint } from "./EmptyHint";
 export { ErrorNote } from "./ErrorNote";

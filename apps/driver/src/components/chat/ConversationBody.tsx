@@ -56,7 +56,7 @@ export function ConversationBody({ channel, conversation, attempt }: Props): Rea
       <MessageList
         channel={channel}
         rows={rows}
-        loading={loading}
+        conversation={conversation}
         onOptions={(message) => setChosenId(message.id)}
         onPhoto={(photoId) => navigation.navigate("PhotoViewer", { photoId })}
       />

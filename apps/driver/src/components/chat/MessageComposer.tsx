@@ -3,14 +3,15 @@ import { LIMITS, text } from "@haulpost/core";
 import Camera from "lucide-react-native/icons/camera";
 import CameraOff from "lucide-react-native/icons/camera-off";
 import Images from "lucide-react-native/icons/images";
+import X from "lucide-react-native/icons/x";
 import { useEffect, useState, type ReactElement } from "react";
+import { Keyboard, View } from "react-native";
 import { client } from "../../client";
 import { pickPhoto, recoverPhoto, takePhoto, type PhotoOutcome } from "../../platform/camera";
 import { canOpenSettings, openSettings } from "../../platform/permissions";
-import { Banner, Composer, ErrorNote, RoundButton } from "../../ui";
+import { Avatar, Banner, Composer, ErrorNote, ListRow, RoundButton } from "../../ui";
 import { useAttempt } from "../use-attempt";
 import { AttachedPhoto } from "./AttachedPhoto";
-import { OptionSheet } from "./OptionSheet";
 import { useChat } from "./use-chat";
 
 const { composer } = text.chat;
@@ -30,6 +31,7 @@ export function MessageComposer({ channelId }: { channelId: string }): ReactElem
 
   const attach = (source: () => Promise<PhotoOutcome>): void =>
     attempt.run(async () => {
+      setChoosing(false);
       const outcome = await source();
       setLastPick(outcome.kind);
       if (outcome.kind === "taken") setPhoto(outcome.photo);
@@ -40,6 +42,11 @@ export function MessageComposer({ channelId }: { channelId: string }): ReactElem
       setPhoto(null);
       setLastPick(null);
     });
+
+  const toggleChoices = (): void => {
+    Keyboard.dismiss();
+    setChoosing(!isChoosing);
+  };
 
   const { length } = draft.trim();
   const isTooLong = length > LIMITS.messageChars;
@@ -58,6 +65,23 @@ export function MessageComposer({ channelId }: { channelId: string }): ReactElem
       {isTooLong && <ErrorNote message={composer.tooLong(length)} />}
       {attempt.problem !== null && <ErrorNote message={attempt.problem} />}
       {photo && <AttachedPhoto photoId={photo.id} onRemove={() => setPhoto(null)} />}
+      {/* Not a sheet: iOS cannot open its camera while one is closing. */}
+      {isChoosing && (
+        <View>
+          <ListRow
+            title={composer.takePhoto}
+            leading={<Avatar icon={Camera} />}
+            onPress={() => attach(takePhoto)}
+            testID="take-photo"
+          />
+          <ListRow
+            title={composer.pickPhoto}
+            leading={<Avatar icon={Images} />}
+            onPress={() => attach(pickPhoto)}
+            testID="pick-photo"
+          />
+        </View>
+      )}
       <Composer
         multiline
         label={composer.label}
@@ -66,25 +90,16 @@ export function MessageComposer({ channelId }: { channelId: string }): ReactElem
         onChangeText={(typed) => client.chat.setDraft(channelId, typed)}
         canSend={(length > 0 || photo !== null) && !isTooLong && !attempt.busy}
         onSend={send}
+        onFocus={() => setChoosing(false)}
         leading={
           <RoundButton
-            icon={Camera}
-            label={composer.addPhoto}
-            onPress={() => setChoosing(true)}
+            icon={isChoosing ? X : Camera}
+            label={isChoosing ? text.common.cancel : composer.addPhoto}
+            onPress={toggleChoices}
             testID="add-photo"
           />
         }
       />
-      {isChoosing && (
-        <OptionSheet
-          title={composer.addPhoto}
-          onClose={() => setChoosing(false)}
-          options={[
-            { label: composer.takePhoto, icon: Camera, run: () => attach(takePhoto) },
-            { label: composer.pickPhoto, icon: Images, run: () => attach(pickPhoto) },
-          ]}
-        />
-      )}
     </>
   );
 }

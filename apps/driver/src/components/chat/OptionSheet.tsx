@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { ConfirmDialog, Glyph, ListRow, Sheet } from "../../ui";
+import { Glyph, ListRow, Question, Sheet } from "../../ui";
 
 export interface Option {
   label: string;
@@ -29,7 +29,11 @@ export function OptionSheet({ title, options, onClose }: Props): ReactElement {
   };
 
   if (asked?.question) {
-    return <ConfirmDialog visible {...asked.question} onConfirm={() => choose(asked)} onCancel={onClose} />;
+    return (
+      <Sheet visible title={asked.question.title} onClose={onClose} testID="option-sheet">
+        <Question {...asked.question} onConfirm={() => choose(asked)} onCancel={onClose} />
+      </Sheet>
+    );
   }
   return (
     <Sheet visible title={title} onClose={onClose} testID="option-sheet">
