@@ -2,6 +2,7 @@
 import { retryDelayMs } from "@haulpost/core";
 import type { ClientContext } from "./context";
 import type { DriverData, OpenDriver } from "./driver-data";
+import type { Events } from "./events";
 import { isIncident } from "./outbox/report-record";
 
 /** Sends what waits and fetches what is new. Resolves when all of that has been tried. */
@@ -29,8 +30,46 @@ export async function runInBackground(context: ClientContext, { current }: OpenD
   await data.sender.sendDue();
 }
 
+/** Fetches the tasks again after a failure, which is also how an idle app finds out that it is back online. */
+function retryRefreshes(
+  { connection, device }: ClientContext,
+  events: Events,
+  { sender, tasks }: DriverData,
+): () => void {
+  let failures = 0;
+  let cancelRetry = (): void => {};
+
+  function retryLater(): void {
+    cancelRetry();
+    cancelRetry = device.clock.after(retryDelayMs(Math.max(1, failures)), () => {
+      const isStillNeeded = failures > 0 || !connection.store.getState().isOnline;
+      // While the queue has retries of its own, those find out when the network is back.
+      if (isStillNeeded && !sender.isWaitingForNetwork()) void tasks.refresh();
+    });
+  }
+
+  function afterRefresh(): void {
+    const { isRefreshing, refreshProblem } = tasks.refreshState();
+    if (isRefreshing) return;
+    failures = refreshProblem ? failures + 1 : 0;
+    if (refreshProblem) retryLater();
+    // The network works, and a changed task may release a status that was out of order.
+    else void sender.sendNew();
+  }
+
+  events.on("tasks", afterRefresh);
+  const unsubscribe = connection.store.subscribe(({ isOnline }, before) => {
+    if (before.isOnline && !isOnline) retryLater();
+  });
+  return () => {
+    events.off("tasks", afterRefresh);
+    unsubscribe();
+    cancelRetry();
+  };
+}
+
 export function keepInSync(context: ClientContext, { events, current }: OpenDriver): void {
-  const { connection, device, session } = context;
+  const { connection, session } = context;
 
   context.onWake(() => {
     const data = current();
@@ -41,33 +80,12 @@ export function keepInSync(context: ClientContext, { events, current }: OpenDriv
   context.onSignIn(() => {
     const data = current();
     if (!data) return () => {};
-    const { sender, tasks } = data;
-    let failures = 0;
-    let cancelRetry = (): void => {};
-
-    function afterRefresh(): void {
-      const { isRefreshing, refreshProblem } = tasks.refreshState();
-      if (isRefreshing) return;
-      cancelRetry();
-      failures = refreshProblem ? failures + 1 : 0;
-      // A changed task may release a status that was out of order.
-      if (!refreshProblem) void sender.sendNew();
-      else cancelRetry = device.clock.after(retryDelayMs(failures), retryRefresh);
-    }
-
-    /** While the queue has retries of its own, those find out when the network is back. */
-    function retryRefresh(): void {
-      if (!sender.isWaitingForNetwork()) void tasks.refresh();
-    }
-
-    events.on("tasks", afterRefresh);
-    sender.start();
+    data.sender.start();
+    const stopRetrying = retryRefreshes(context, events, data);
     if (connection.store.getState().isForeground) void syncNow(context, data);
-
     return () => {
-      events.off("tasks", afterRefresh);
-      cancelRetry();
-      sender.stop();
+      stopRetrying();
+      data.sender.stop();
     };
   });
 

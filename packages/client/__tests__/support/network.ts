@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import axios, {
   type AxiosAdapter,
   AxiosError,
@@ -38,6 +39,9 @@ export class FaultyNetwork {
   readonly inFlight = new Set<Promise<unknown>>();
   fault: (request: SeenRequest) => Fault | null = () => null;
 
+  /** Makes requests reach the server in the order they were made, so that a run can be repeated. */
+  isOneAtATime = false;
+
   constructor(private readonly clock: Clock) {}
 
   failAll(fault: Fault) {
@@ -59,7 +63,8 @@ export class FaultyNetwork {
     this.requests.filter((request) => request.route === route).map(({ body }) => body);
 
   private async forward(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
-    const call = realAdapter({ ...config, proxy: false, maxRedirects: 0, timeout: 0 });
+    const turn = Promise.allSettled(this.isOneAtATime ? this.inFlight : []).then(() => setImmediate());
+    const call = turn.then(() => realAdapter({ ...config, proxy: false, maxRedirects: 0, timeout: 0 }));
     this.inFlight.add(call);
     return { ...(await call.finally(() => this.inFlight.delete(call))), config };
   }

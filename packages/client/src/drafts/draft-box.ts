@@ -84,7 +84,7 @@ export async function openDraftBox(
     },
     discard: async (key) => (edited.has(key) ? store(key, null) : undefined),
     async setCameraForm(form) {
-      interrupted = null;
+      interrupted = form;
       events.emit("drafts");
       await succeeds(form ? records.write(CAMERA, form) : records.remove(CAMERA));
     },

@@ -20,7 +20,7 @@ export interface Draft {
 export interface DraftsState {
   /** Read with `draftOf(state, form)`. A failed report's correction is here from the start, filled in. */
   drafts: Record<string, Draft>;
-  /** The form that was waiting for the camera when the app was killed, for the app to return to. */
+  /** The form waiting for the camera. If it is set as the screens mount, Android destroyed them meanwhile. */
   interrupted: FormRef | null;
   /** The last change is on screen but not in storage. */
   isUnsaved: boolean;
