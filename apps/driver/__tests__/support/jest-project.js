@@ -10,8 +10,8 @@ module.exports = function phoneProject(platform) {
     haste: preset.haste,
     transform: preset.transform,
     moduleFileExtensions: preset.moduleFileExtensions,
-    resolver: "react-native-reanimated/jest/resolver",
-    setupFiles: [`${here}/support/keep-node-fetch.js`, ...preset.setupFiles],
+    resolver: preset.resolver,
+    setupFiles: [`${here}/support/before-preset.js`, ...preset.setupFiles],
     setupFilesAfterEnv: [`${here}/support/native-views.tsx`],
     moduleNameMapper: {
       ...preset.moduleNameMapper,

@@ -1,11 +1,21 @@
 // Libraries that draw natively, as their own test doubles or as plain views.
-import "react-native-gesture-handler/jestSetup";
-
+jest.mock("react-native-gesture-handler", () => ({ GestureHandlerRootView: "GestureRoot" }));
+jest.mock("react-native-zoom-toolkit", () => ({ ResumableZoom: "Zoom" }));
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("react-native-maps", () => {
+  const { View } = require("react-native");
+  return {
+    __esModule: true,
+    default: (props) => <View {...props} testID="google-map" />,
+    Marker: (props) => <View {...props} testID="google-marker" />,
+    Polyline: View,
+  };
+});
+jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
 jest.mock("expo-image", () => ({ Image: "ExpoImage" }));
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const window = () => ({ x: 0, y: 0, width: 390, height: 844 });

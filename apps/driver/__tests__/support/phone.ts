@@ -1,0 +1,104 @@
+// One phone: all that outlives the app's process, and what a person or the OS can do to it.
+import { EventEmitter } from "node:events";
+import { mkdirSync, readdirSync } from "node:fs";
+import { join } from "node:path";
+import { makeTempDir, removeDir } from "../../../server/__tests__/support/cli";
+
+export type LocationGrant = "unasked" | "denied" | "foreground" | "always";
+type TaskRunner = (body: { data: unknown; error: null }) => Promise<unknown>;
+
+const METRES_PER_DEGREE = 111_195;
+
+export class Phone {
+  private readonly root = makeTempDir();
+  readonly documents = join(this.root, "documents");
+  readonly cache = join(this.root, "cache");
+  readonly storage = new Map<string, string>();
+  readonly keychain = new Map<string, string>();
+
+  /** Carries "appState", "network" and "tap" to the running app. */
+  readonly events = new EventEmitter();
+  appState = "background";
+  isConnected = true;
+  /** The origin of every request and socket the app has opened. */
+  readonly contacted = new Set<string>();
+  settingsOpened = 0;
+  /** Whether the installed build was given a Google Maps key. */
+  hasMapKey = true;
+
+  location: LocationGrant = "always";
+  isLocationOn = true;
+  isLocationPrecise = true;
+  position = { lat: 52.2, lng: 21.0 };
+
+  isCameraAllowed = true;
+  /** A shot that Android holds for an activity it destroyed. */
+  heldShot: string | null = null;
+  /** Set to make Android destroy the activity during the next shot. */
+  losesActivityInCamera = false;
+
+  notificationsGrant: "unasked" | "granted" = "granted";
+  readonly notifications: { title: string; body: string; data: object }[] = [];
+  lastTap: object | null = null;
+
+  /** What the OS has been asked to run, by name. It survives the process. */
+  readonly osTasks = new Map<string, { kind: "location" | "periodic"; options: object }>();
+  /** What the running process has defined. */
+  readonly runners = new Map<string, TaskRunner>();
+
+  constructor() {
+    mkdirSync(this.documents);
+    mkdirSync(this.cache);
+  }
+
+  setAppState(state: "active" | "background") {
+    this.appState = state;
+    this.events.emit("appState", state);
+  }
+
+  setAirplaneMode(isOn: boolean) {
+    this.isConnected = !isOn;
+    this.events.emit("network", { isConnected: this.isConnected });
+  }
+
+  get isSharingLocation() {
+    return [...this.osTasks.values()].some(({ kind }) => kind === "location");
+  }
+
+  get currentLocation() {
+    const { lat, lng } = this.position;
+    return { coords: { latitude: lat, longitude: lng, accuracy: 8, speed: 20 }, timestamp: Date.now() };
+  }
+
+  /** Resolves when the app's background handler has, if the OS has one to call. */
+  async driveNorth(metres: number) {
+    this.position = { ...this.position, lat: this.position.lat + metres / METRES_PER_DEGREE };
+    await this.runOsTasks("location", { locations: [this.currentLocation] });
+  }
+
+  runPeriodicTask = () => this.runOsTasks("periodic", null);
+
+  tapNotification(content: object) {
+    this.lastTap = { notification: { request: { content } } };
+    this.events.emit("tap", this.lastTap);
+  }
+
+  filesIn = (folder: string) =>
+    readdirSync(folder, { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile());
+
+  purgeCache() {
+    removeDir(this.cache);
+    mkdirSync(this.cache);
+  }
+
+  discard = () => removeDir(this.root);
+
+  private async runOsTasks(wanted: string, data: unknown) {
+    for (const [name, { kind }] of [...this.osTasks]) {
+      if (kind !== wanted) continue;
+      const run = this.runners.get(name);
+      if (!run) throw new Error(`The OS called ${name}, which the app did not define while loading.`);
+      await run({ data, error: null });
+    }
+  }
+}
