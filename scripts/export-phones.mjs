@@ -6,7 +6,10 @@ import { APP, EXPO_ENV, expoCli, runNode } from "./tools.mjs";
 const ANDROID_BUDGET_MB = 5.5;
 const OUTPUT = join(APP, "dist", "phones");
 
-runNode([expoCli(), "export", "--platform", "android", "--platform", "ios", "--output-dir", OUTPUT], {
+// As in Gradle's release build, line numbers go to a source map beside the bytecode instead of into it.
+const FLAGS = ["--platform", "android", "--platform", "ios", "--source-maps", "--output-dir", OUTPUT];
+
+runNode([expoCli(), "export", ...FLAGS], {
   cwd: APP,
   stdio: "inherit",
   env: EXPO_ENV,
