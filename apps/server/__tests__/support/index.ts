@@ -5,3 +5,4 @@ export * from "./driver";
 export * from "./samples";
 export * from "./server";
 export * from "./socket";
+export * from "./chat";

@@ -15,7 +15,7 @@ export class TestSocket {
   constructor(url: string, token: string) {
     this.raw = new WebSocket(`${url.replace("http", "ws")}/ws?token=${token}`);
     this.raw.on("message", (data) => this.frames.push(JSON.parse(String(data))));
-    this.raw.on("error", () => {});
+    this.raw.on("error", () => {}).setMaxListeners(0);
     this.closed = new Promise((resolve) => this.raw.on("close", resolve));
   }
 

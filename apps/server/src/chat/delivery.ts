@@ -9,6 +9,8 @@ import { type ChannelHead, readHeads } from "./heads";
 import { readMessages, readRemovals } from "./history";
 
 const RETRY_MS = 1000;
+/** Writing to a whole fleet in one go would keep its reports and pings waiting. */
+const LINES_PER_TURN = 500;
 
 interface Progress {
   delivered: { seq: number; removalSeq: number };
@@ -91,11 +93,11 @@ export class Delivery {
       frames = page.map((removal) => ({ type: "message.removed", ...removal }));
       delivered.removalSeq = page.at(-1)?.removalSeq ?? lastRemovalSeq;
     }
-    broadcast(
-      audience.filter(({ session }) => isOpenTo(session.approval, wanted.scope)),
-      frames,
-    );
-    await nextTurn();
+    const listeners = audience.filter(({ session }) => isOpenTo(session.approval, wanted.scope));
+    for (let done = 0; done < listeners.length; done += LINES_PER_TURN) {
+      broadcast(listeners.slice(done, done + LINES_PER_TURN), frames);
+      await nextTurn();
+    }
   }
 
   private async audienceOf({ id, scope }: ChannelHead): Promise<Line[]> {

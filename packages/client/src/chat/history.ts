@@ -75,8 +75,14 @@ export function createHistory(scope: ChatScope): History {
     account.http.get(`/channels/${channelId}/messages`, z.array(messageSchema), query);
 
   async function startAgain({ id, lastRemovalSeq }: Channel): Promise<void> {
+    const heldBefore = newestSeq(timelineOf(id));
     const page = await fetchPage(id, {});
-    change(id, (timeline) => ({ ...withRun(timeline, page), removalSeq: lastRemovalSeq }), page);
+    const overtaking = timelineOf(id).messages.filter(({ seq }) => seq > heldBefore);
+    change(
+      id,
+      (timeline) => withNewer(withRun({ ...timeline, removalSeq: lastRemovalSeq }, page), overtaking),
+      page,
+    );
   }
 
   async function fetchMissedMessages(channel: Channel): Promise<void> {

@@ -1,0 +1,205 @@
+import { LIMITS, text } from "@haulpost/core";
+import { eventually, pageOf, regionalChannel } from "../../../apps/server/__tests__/support";
+import { serverForSuite } from "../../../apps/server/__tests__/support/suite";
+import { twoPhones } from "./support/chat-phone";
+
+const suite = serverForSuite();
+
+async function inThread() {
+  const phones = await twoPhones(suite.server);
+  await Promise.all([phones.olga.enter(phones.threadId), phones.marek.enter(phones.threadId)]);
+  return { ...phones, stored: () => pageOf(phones.marek.driver, phones.threadId) };
+}
+
+test("a message is on the sender's screen exactly once at every moment, and reaches the other", async () => {
+  const { olga, marek, threadId } = await inThread();
+  olga.chat.setDraft(threadId, " Hello ");
+  const shown = new Set<string>();
+  olga.chat.store.subscribe(({ unsent }) =>
+    shown.add(`${unsent.length} unsent, ${olga.messages(threadId).length} sent`),
+  );
+
+  await olga.say(threadId, " Hello ");
+  await marek.hears(threadId, 1);
+  expect([...shown]).toEqual(["1 unsent, 0 sent", "0 unsent, 1 sent"]);
+  expect(marek.messages(threadId)).toMatchObject([{ text: "Hello", senderName: "Olga Petrova" }]);
+  expect(olga.state.drafts).toEqual({});
+  expect(olga.storage.keysWith("unsent/")).toEqual([]);
+});
+
+test("the ack is lost and the driver retries: one message, shown as sent", async () => {
+  const { olga, threadId, stored } = await inThread();
+  olga.radio.goesSilentAt = ({ type }) => type === "message.ack";
+  await olga.say(threadId, "Once");
+  olga.radio.goesSilentAt = () => false;
+  await olga.loseSignal();
+  await olga.wait(15_000);
+  const [failed] = olga.state.unsent;
+  expect(failed).toMatchObject({ deliveryState: "failed" });
+
+  olga.radio.hasSignal = true;
+  olga.chat.retry(String(failed?.id));
+  await olga.settle();
+  expect(olga.radio.sent.filter(({ type }) => type === "message.send")).toHaveLength(2);
+  expect(olga.state.unsent).toEqual([]);
+  expect(olga.texts(threadId)).toEqual(["Once"]);
+  expect(await stored()).toHaveLength(1);
+});
+
+test("a failed message that the server has after all turns to sent without a retry", async () => {
+  const { olga, threadId } = await inThread();
+  olga.radio.goesSilentAt = ({ type }) => type === "message.ack";
+  await olga.say(threadId, "Got through");
+  await olga.launch();
+  await olga.enter(threadId);
+  expect(olga.state.unsent).toEqual([]);
+  expect(olga.texts(threadId)).toEqual(["Got through"]);
+});
+
+test("messages go by themselves, in order, if the socket returns within 15 s", async () => {
+  const { olga, threadId, stored } = await inThread();
+  await olga.loseSignal();
+  for (const words of ["One", "Two"]) await olga.say(threadId, words);
+  await olga.wait(14_000);
+  expect(olga.state).toMatchObject({ connection: "offline", unsent: [{ deliveryState: "sending" }, {}] });
+  await olga.regainSignal();
+  expect(await stored()).toMatchObject([{ text: "One" }, { text: "Two" }]);
+});
+
+test("a message written into a silent socket goes on the next one before it can fail", async () => {
+  const { olga, threadId } = await inThread();
+  olga.radio.silence();
+  await olga.say(threadId, "Anyone?");
+  await olga.wait(14_000);
+  expect(olga.state.unsent).toEqual([]);
+  expect(olga.texts(threadId)).toEqual(["Anyone?"]);
+});
+
+test.each(["wait", "sleep"])(
+  "after 15 s (%s) it has failed, and is never sent later unasked",
+  async (how) => {
+    const { olga, threadId, stored } = await inThread();
+    await olga.loseSignal();
+    await olga.say(threadId, "Too late");
+    if (how === "wait") await olga.wait(15_000);
+    else olga.clock.sleep(60_000);
+    await olga.regainSignal();
+    expect(olga.state.unsent).toMatchObject([
+      { deliveryState: "failed", problem: text.chatDelivery.noConnection },
+    ]);
+    expect(await stored()).toEqual([]);
+  },
+);
+
+test("unsent messages, their photos and drafts survive restarts, and wait to be retried or discarded", async () => {
+  const { olga, threadId, stored } = await inThread();
+  await olga.loseSignal();
+  const photo = await olga.takePhoto();
+  await olga.say(threadId, "First");
+  olga.clock.jump(-60_000);
+  await olga.say(threadId, "Second", photo);
+  olga.chat.setDraft(threadId, "Half a thou");
+  await olga.settle();
+  for (let launches = 0; launches < 3; launches++) await olga.launch();
+  await olga.regainSignal();
+
+  const { unsent, drafts } = olga.state;
+  expect(drafts).toEqual({ [threadId]: "Half a thou" });
+  expect(unsent).toMatchObject([
+    { text: "First", deliveryState: "failed" },
+    { text: "Second", photo },
+  ]);
+  expect(await olga.photoFiles.listIds()).toEqual([photo.id]);
+  expect(await stored()).toEqual([]);
+
+  olga.chat.retry(String(unsent[0]?.id));
+  olga.chat.discard(String(unsent[1]?.id));
+  await olga.settle();
+  expect(await stored()).toMatchObject([{ text: "First" }]);
+  expect(await olga.photoFiles.listIds()).toEqual([]);
+  expect((await olga.launch()).state.unsent).toEqual([]);
+});
+
+test("another driver on the same phone sees none of it, and the first gets their unsent messages back", async () => {
+  const { olga, marek, threadId } = await inThread();
+  await olga.loseSignal();
+  await olga.say(threadId, "Private");
+  olga.chat.setDraft(threadId, "Also private");
+  await olga.client.session.signOut();
+  await olga.regainSignal();
+  expect(olga.storage.keysWith("chat/cache")).toEqual([]);
+
+  await olga.signIn(marek.driver.login);
+  expect(olga.state).toMatchObject({ unsent: [], drafts: {}, conversations: {} });
+  await olga.signIn(olga.driver.login);
+  expect(olga.state.unsent).toMatchObject([{ text: "Private", deliveryState: "failed" }]);
+});
+
+describe("photos", () => {
+  test("a photo crosses with its size and caption, shows progress, and then leaves the phone", async () => {
+    const { olga, marek, threadId } = await inThread();
+    const photo = await olga.takePhoto();
+    const progress: unknown[] = [];
+    olga.chat.store.subscribe(({ unsent }) => progress.push(unsent[0]?.uploadProgress));
+    await olga.say(threadId, "The gate", photo);
+    await marek.hears(threadId, 1);
+
+    expect(progress).toEqual(expect.arrayContaining([0, 1]));
+    expect(marek.messages(threadId)).toMatchObject([
+      { text: "The gate", photoId: photo.id, photoWidth: 16, photoHeight: 12 },
+    ]);
+    expect((await marek.driver.get(`/photos/${photo.id}`)).status).toBe(200);
+    expect(await olga.photoFiles.listIds()).toEqual([]);
+  });
+
+  test("a slow upload is not failed at 15 s", async () => {
+    const { olga, threadId, stored } = await inThread();
+    let finish = () => {};
+    olga.network.fail("POST /photos", { replyAfter: new Promise<void>((resolve) => (finish = resolve)) });
+    await olga.say(threadId, "", await olga.takePhoto());
+    await olga.wait(60_000);
+    expect(olga.state.unsent).toMatchObject([{ deliveryState: "sending" }]);
+    finish();
+    await eventually(async () => expect(await stored()).toHaveLength(1));
+  });
+
+  test("an upload that fails is retried with the same photo, and a lost file says so", async () => {
+    const { olga, threadId, stored } = await inThread();
+    olga.network.fail("POST /photos", "lost_reply", 1);
+    await olga.say(threadId, "", await olga.takePhoto());
+    await olga.wait(15_000);
+    olga.chat.retry(String(olga.state.unsent[0]?.id));
+    await olga.settle();
+    expect(await stored()).toHaveLength(1);
+
+    const lost = await olga.takePhoto();
+    await olga.photoFiles.remove(lost.id);
+    await olga.say(threadId, "", lost);
+    expect(olga.state.unsent).toMatchObject([{ deliveryState: "failed", problem: text.sync.photoLost }]);
+  });
+});
+
+describe("bad input", () => {
+  test("an empty or overlong message, or a full phone, is refused with the draft kept", async () => {
+    const { olga, threadId } = await inThread();
+    olga.chat.setDraft(threadId, "Keep me");
+    await expect(olga.say(threadId, "  ")).rejects.toThrow(text.chatDelivery.emptyMessage);
+    await expect(olga.say(threadId, "x".repeat(LIMITS.messageChars + 1))).rejects.toThrow("at most 4,000");
+    olga.storage.isFull = true;
+    await expect(olga.say(threadId, "Keep me")).rejects.toThrow(text.sync.notSaved);
+    expect(olga.state).toMatchObject({ unsent: [], drafts: { [threadId]: "Keep me" } });
+  });
+
+  test("the server's refusal shows on the message: a channel not joined, a block, a flood", async () => {
+    const { olga, marek, threadId } = await inThread();
+    await olga.say(await regionalChannel(suite.server), "Let me in");
+    await marek.chat.setBlocked(olga.driver.id, true);
+    await olga.say(threadId, "Hello?");
+    await marek.chat.setBlocked(olga.driver.id, false);
+    await Promise.all(Array.from({ length: LIMITS.messagesPerWindow + 1 }, () => olga.say(threadId, "Spam")));
+
+    const { notMember, blockedByPeer, tooFast } = text.chatDelivery;
+    expect(olga.state.unsent.map(({ problem }) => problem)).toEqual([notMember, blockedByPeer, tooFast]);
+    expect(olga.state.connection).toBe("online");
+  });
+});
