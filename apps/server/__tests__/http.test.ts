@@ -28,3 +28,13 @@ test.each([
 ])("the address %s gets %s", async (path, expected) => {
   expect(await outcome(suite.server.dispatch.get(path))).toBe(expected);
 });
+
+test("a type other than JSON is refused only when there is a body", async () => {
+  const driver = await suite.server.dispatch.addDriver();
+  const signOut = (body: string) =>
+    outcome(
+      driver.send("POST", "/auth/logout", body, { "content-type": "application/x-www-form-urlencoded" }),
+    );
+  expect(await signOut("a=1")).toBe("415 bad_request");
+  expect(await signOut("")).toBe("200");
+});

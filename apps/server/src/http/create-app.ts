@@ -5,6 +5,7 @@ import Fastify, {
   type FastifySchemaCompiler,
   type FastifySerializerCompiler,
   LogController,
+  errorCodes,
 } from "fastify";
 import { z } from "zod";
 import { SocketAwareRequest } from "../socket/request";
@@ -40,11 +41,14 @@ const serializeWithZod: FastifySerializerCompiler<z.ZodType> = ({ schema }) => {
   return (answer) => JSON.stringify(compiled.parse(answer));
 };
 
-/** Many HTTP clients declare JSON on every call, also one without a body. */
-function acceptEmptyJson(app: FastifyInstance): void {
+/** Many HTTP clients declare a content type on every call, also one without a body. */
+function acceptEmptyBodies(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser("error", "error");
   app.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, body, done) =>
     body === "" ? done(null, undefined) : parseJson(request, body, done),
+  );
+  app.addContentTypeParser<string>("*", { parseAs: "string" }, (_request, body, done) =>
+    done(body === "" ? null : new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE()),
   );
 }
 
@@ -74,7 +78,7 @@ export function createApp({ logger, trustProxy }: HttpOptions): FastifyInstance 
   app.setSerializerCompiler(serializeWithZod);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => answerError(refuse.notFound(), request, reply));
-  acceptEmptyJson(app);
+  acceptEmptyBodies(app);
   closeConnectionsAsTheyFinish(app);
   return app;
 }
