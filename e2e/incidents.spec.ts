@@ -96,7 +96,7 @@ test.describe("with no location", () => {
   test("an incident needs only its type", async ({ page, dispatch, driver }) => {
     await openForm(page);
     await send(page);
-    await expect(page.getByTestId("send-error")).toHaveText("Choose what happened.");
+    await expect(page.getByTestId("incident-type-error")).toHaveText("Choose what happened.");
     await inspectScreen(page, "type-missing");
 
     await page.getByRole("radio", { name: "Delay" }).click();

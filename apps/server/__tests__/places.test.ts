@@ -62,13 +62,11 @@ test("gives exactly the 50 that a full scan finds, from anywhere on Earth", asyn
     fc.tuple(fc.constantFrom(-90, 0, 90), fc.constantFrom(-180, 0, 180)),
   );
   // More than one page of the index. Repair shops are rare, and there is a single car park.
-  const places = fc
-    .sample(position, { seed: 5, numRuns: 6000 })
-    .map(([lat, lng], n) =>
-      place(`p${n}`, lat, lng, {
-        category: n === 0 ? "parking" : n % 90 === 0 ? "repair" : n % 2 ? "fuel" : "tyres",
-      }),
-    );
+  const places = fc.sample(position, { seed: 5, numRuns: 6000 }).map(([lat, lng], n) =>
+    place(`p${n}`, lat, lng, {
+      category: n === 0 ? "parking" : n % 90 === 0 ? "repair" : n % 2 ? "fuel" : "tyres",
+    }),
+  );
   await store(places);
 
   const category = fc.constantFrom("", ...placeCategorySchema.options);

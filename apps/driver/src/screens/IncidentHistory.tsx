@@ -45,7 +45,7 @@ export function IncidentHistory({ navigation }: StackProps<"IncidentHistory">): 
         ListHeaderComponent={
           isPartial ? (
             <Banner tone="neutral" icon={trouble.icon} message={words.partial} action={retry} />
-          ) : null
+          ) : undefined
         }
         ListEmptyComponent={nothingToList()}
         contentContainerStyle={styles.list}

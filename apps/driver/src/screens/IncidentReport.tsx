@@ -1,13 +1,14 @@
 // Reports a breakdown, accident, hazard or delay. Only its type is required, since it is made in a hurry.
-import { incidentTypeSchema, text } from "@haulpost/core";
+import { text } from "@haulpost/core";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import History from "lucide-react-native/icons/rotate-ccw-clock";
-import Siren from "lucide-react-native/icons/siren";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import type { ReactElement } from "react";
+import { type ReactElement, useRef } from "react";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 import { client } from "../client";
 import { IncidentPosition } from "../components/incidents/IncidentPosition";
+import { IncidentTypeField } from "../components/incidents/IncidentTypeField";
 import { useIncidentForm } from "../components/incidents/use-incident-form";
 import { PhotoField } from "../components/PhotoField";
 import type { StackProps } from "../navigation/routes";
@@ -22,16 +23,17 @@ import {
   TextField,
 } from "../ui";
 
-const { form: words, types, history } = text.incidents;
-const TYPES = incidentTypeSchema.options.map((value) => ({ value, label: types[value] }));
+const { form: words, history } = text.incidents;
 const NO_TASK = "none";
 
 export function IncidentReport({ navigation, route }: StackProps<"IncidentReport">): ReactElement {
   const correctsId = route.params?.correctsId;
   const isOnline = useStore(client.connection.store, (connection) => connection.isOnline);
   const isDraftUnsaved = useStore(client.drafts.store, (drafts) => drafts.isUnsaved);
-  const form = useIncidentForm(correctsId, () => {
-    if (navigation.isFocused()) navigation.popTo("IncidentHistory");
+  const page = useRef<KeyboardAwareScrollViewRef>(null);
+  const form = useIncidentForm(correctsId, {
+    onInvalid: () => page.current?.scrollTo({ y: 0 }),
+    onSaved: () => navigation.isFocused() && navigation.popTo("IncidentHistory"),
   });
   const { draft } = form;
   const taskChoices = form.linkable.map(({ id, number }) => ({ value: id, label: number }));
@@ -40,6 +42,7 @@ export function IncidentReport({ navigation, route }: StackProps<"IncidentReport
     <PageFrame
       title={words.title}
       onBack={navigation.goBack}
+      scrollRef={page}
       testID="incident-report-screen"
       actions={
         <RoundButton
@@ -59,16 +62,11 @@ export function IncidentReport({ navigation, route }: StackProps<"IncidentReport
       {!isOnline && (
         <Banner tone="warning" icon={CloudOff} title={`${text.common.offline}.`} message={words.offline} />
       )}
-      <AppText variant="label">{words.type}</AppText>
-      <ChoiceChips
-        label={words.type}
-        choices={TYPES}
-        value={draft.incidentType}
+      <IncidentTypeField
+        type={draft.incidentType}
+        problem={form.typeProblem}
         onChange={(incidentType) => form.edit({ incidentType })}
-        testID="incident-type"
       />
-      {draft.incidentType === "accident" && <Banner tone="danger" icon={Siren} message={words.emergency} />}
-
       <TextField
         label={words.comment}
         placeholder={words.commentPlaceholder}

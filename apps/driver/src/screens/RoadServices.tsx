@@ -1,5 +1,5 @@
 // The Road services tab: the nearest fuel, repair, tyres and parking, on a map and in a list.
-import { placeCategorySchema, text } from "@haulpost/core";
+import { text } from "@haulpost/core";
 import { useFocusEffect } from "@react-navigation/native";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
@@ -7,14 +7,11 @@ import { type ReactElement, useCallback } from "react";
 import { useStore } from "zustand";
 import { client } from "../client";
 import { NearbyPlaces } from "../components/places/NearbyPlaces";
+import { PlaceFilter } from "../components/places/PlaceFilter";
 import { PlacesHint } from "../components/places/PlacesHint";
-import { Banner, ChoiceChips, Loading, PageFrame, RoundButton } from "../ui";
+import { Banner, Loading, PageFrame, RoundButton } from "../ui";
 
 const words = text.places;
-const FILTERS = (["all", ...placeCategorySchema.options] as const).map((value) => ({
-  value,
-  label: words.filters[value],
-}));
 
 export function RoadServices(): ReactElement {
   const { category, outcome, isSearching } = useStore(client.places.store);
@@ -54,13 +51,7 @@ export function RoadServices(): ReactElement {
         />
       }
     >
-      <ChoiceChips
-        label={words.filter}
-        choices={FILTERS}
-        value={category ?? "all"}
-        onChange={(value) => void client.places.filterBy(value === "all" ? null : value)}
-        testID="place-filter"
-      />
+      <PlaceFilter category={category} onChange={client.places.filterBy} />
       {found && <NearbyPlaces places={found.places} from={found.from} />}
       {!found &&
         (outcome === null || isSearching ? (

@@ -10,7 +10,7 @@ export const incidents = {
   } satisfies Record<IncidentType, string>,
   task: (number: string): string => `Task ${number}`,
   form: {
-    title: "Report an incident",
+    title: "Incident report",
     type: "What happened?",
     typeMissing: "Choose what happened.",
     emergency: "If anyone is hurt, call the emergency services first.",

@@ -17,6 +17,7 @@ export function IncidentCard({ incident, now }: { incident: IncidentView; now: n
   return (
     <Panel testID="incident">
       <ReportSummary title={types[type]} syncState={syncState} details={details} photoIds={photoIds}>
+        {!!comment && <AppText selectable>{comment}</AppText>}
         {syncState === "pending" && (
           <Banner
             tone="warning"
@@ -27,7 +28,6 @@ export function IncidentCard({ incident, now }: { incident: IncidentView; now: n
           />
         )}
         {queued && <QueuedState item={queued} />}
-        {!!comment && <AppText selectable>{comment}</AppText>}
       </ReportSummary>
     </Panel>
   );

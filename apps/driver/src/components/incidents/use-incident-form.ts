@@ -13,6 +13,7 @@ export interface IncidentForm {
   /** The tasks under way, and the one already chosen even if it has ended since. */
   linkable: TaskView[];
   taskId: string | null;
+  typeProblem: string | null;
   commentProblem: string | null;
   /** Why the last press of Send did not save the incident. */
   sendProblem: string | null;
@@ -20,8 +21,16 @@ export interface IncidentForm {
   send(): void;
 }
 
+interface SendOutcomes {
+  onInvalid(): void;
+  onSaved(): void;
+}
+
 /** The form's values live in the saved draft, so leaving the screen or a restart loses nothing. */
-export function useIncidentForm(correctsId: string | undefined, onSaved: () => void): IncidentForm {
+export function useIncidentForm(
+  correctsId: string | undefined,
+  { onInvalid, onSaved }: SendOutcomes,
+): IncidentForm {
   const formRef: FormRef = { kind: "incident", correctsId };
   const stored = useStore(client.drafts.store, (state) => draftOf(state, formRef));
   const tasks = useStore(client.tasks.store, (state) => state.tasks);
@@ -40,7 +49,10 @@ export function useIncidentForm(correctsId: string | undefined, onSaved: () => v
   function send(): void {
     const { incidentType: type, photos } = draft;
     setSendPressed(true);
-    if (type === null || !comment.ok) return haptics.error();
+    if (type === null || !comment.ok) {
+      haptics.error();
+      return onInvalid();
+    }
     setBeingSent(draft);
     attempt.run(async () => {
       await client.outbox.reportIncident({ type, comment: comment.value ?? "", taskId, photos, correctsId });
@@ -55,8 +67,9 @@ export function useIncidentForm(correctsId: string | undefined, onSaved: () => v
     edit: (change) => void client.drafts.edit(formRef, change),
     linkable,
     taskId,
+    typeProblem: isTypeMissing ? text.incidents.form.typeMissing : null,
     commentProblem: comment.ok ? null : comment.problem,
-    sendProblem: isTypeMissing ? text.incidents.form.typeMissing : attempt.problem,
+    sendProblem: attempt.problem,
     isSending: beingSent !== null && attempt.problem === null,
     send,
   };

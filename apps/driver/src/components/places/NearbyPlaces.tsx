@@ -1,6 +1,6 @@
 import { type Fix, type NearbyPlace, formatDistance, formatMoment, text } from "@haulpost/core";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { View, useWindowDimensions } from "react-native";
 import { MapCanvas } from "../../platform/MapCanvas";
 import { usePalette } from "../../theme";
 import { AppText, ListRow, Panel, useNow } from "../../ui";
@@ -8,19 +8,21 @@ import { PinDisc } from "../PinDisc";
 import { PlaceSheet } from "./PlaceSheet";
 
 const words = text.places;
-const MAP_HEIGHT = 220;
+const MAP_SHARE_OF_HEIGHT = 0.28;
 
 /** Fifty pins would frame the farthest place and heap up the near ones, which are the ones that matter. */
 const PLACES_ON_MAP = 10;
 
-function summaryOf({ category, openNow, source }: NearbyPlace): string {
+function summaryOf({ name, category, openNow, source }: NearbyPlace): string {
   const hours = openNow !== undefined && (openNow ? words.open : words.closed);
-  return [words.kinds[category], hours, source === "sample" && words.sample].filter(Boolean).join(" · ");
+  const kind = words.kinds[category];
+  return [kind !== name && kind, hours, source === "sample" && words.sample].filter(Boolean).join(" · ");
 }
 
 /** The map and the list, which share their numbers. A tap on either opens the place's details. */
 export function NearbyPlaces({ places, from }: { places: readonly NearbyPlace[]; from: Fix }): ReactElement {
   const palette = usePalette();
+  const { height } = useWindowDimensions();
   const now = useNow();
   const [chosen, setChosen] = useState<NearbyPlace | null>(null);
   const pins = places.map((place, index) => ({
@@ -33,7 +35,7 @@ export function NearbyPlaces({ places, from }: { places: readonly NearbyPlace[];
 
   return (
     <>
-      <Panel flush style={styles.map}>
+      <Panel flush style={{ height: height * MAP_SHARE_OF_HEIGHT }}>
         <MapCanvas
           label={words.map}
           pins={pins.slice(0, PLACES_ON_MAP)}
@@ -44,7 +46,7 @@ export function NearbyPlaces({ places, from }: { places: readonly NearbyPlace[];
       </Panel>
       <AppText variant="small" ink="quiet">
         {words.measuredFrom(formatMoment(from.at, now))}
-        {places.some(({ source }) => source === "openstreetmap") && ` ${words.credit}`}
+        {places.some(({ source }) => source === "openstreetmap") && `\n${words.credit}`}
       </AppText>
       <View>
         {pins.map((pin) => (
@@ -64,5 +66,3 @@ export function NearbyPlaces({ places, from }: { places: readonly NearbyPlace[];
     </>
   );
 }
-
-const styles = StyleSheet.create({ map: { height: MAP_HEIGHT } });
