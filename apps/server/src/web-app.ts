@@ -1,13 +1,15 @@
 // The driver's app, exported for a browser, at /app/.
-import { sep } from "node:path";
+import { relative } from "node:path";
 import helmet from "@fastify/helmet";
 import fastifyStatic from "@fastify/static";
 import type { FastifyInstance } from "fastify";
+import { refuse } from "./http/refusal";
 
-/** Expo puts a hash of the content in the name of every file under these. */
-const HASHED_FOLDERS = [`${sep}_expo${sep}static${sep}`, `${sep}assets${sep}`];
+const PREFIX = "/app";
+/** Expo's folders of scripts and assets. The name of each file in them holds a hash of its content. */
+const HASHED_FILE = /^[/\\]?(_expo|assets)[/\\]/;
 
-export async function webApp(app: FastifyInstance, { webDir }: { webDir: string }): Promise<void> {
+async function serveBuild(app: FastifyInstance, { webDir }: { webDir: string }): Promise<void> {
   await app.register(helmet, {
     contentSecurityPolicy: {
       directives: {
@@ -27,15 +29,22 @@ export async function webApp(app: FastifyInstance, { webDir }: { webDir: string 
 
   await app.register(fastifyStatic, {
     root: webDir,
-    prefix: "/app/",
-    decorateReply: false,
     cacheControl: false,
     setHeaders: (reply, path) => {
-      const isHashed = HASHED_FOLDERS.some((folder) => path.startsWith(webDir + folder));
+      const isHashed = HASHED_FILE.test(relative(webDir, path));
       reply.header("cache-control", isHashed ? "public, max-age=31536000, immutable" : "no-cache");
     },
   });
 
-  for (const path of ["/", "/app"])
-    app.get(path, { schema: { hide: true } }, (_request, reply) => reply.redirect("/app/"));
+  // Any other address names a screen, such as /app/tasks/ID, which the page itself opens.
+  app.setNotFoundHandler(({ method, url }, reply) => {
+    if (method !== "GET" || HASHED_FILE.test(url.slice(PREFIX.length))) throw refuse.notFound();
+    return reply.sendFile("index.html");
+  });
+}
+
+export async function webApp(app: FastifyInstance, { webDir }: { webDir: string }): Promise<void> {
+  await app.register(serveBuild, { webDir, prefix: PREFIX });
+  for (const path of ["/", PREFIX])
+    app.get(path, { schema: { hide: true } }, (_request, reply) => reply.redirect(`${PREFIX}/`));
 }

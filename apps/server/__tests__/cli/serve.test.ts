@@ -136,6 +136,9 @@ test("the web build is served at /app/, with headers that also work over plain h
   expect((await anonymous.get("/app/_expo/static/app-1f3a.js")).headers.get("cache-control")).toContain(
     "immutable",
   );
-  for (const path of ["/app/missing.js", "/app/..%2f..%2fdispatch-key", "/app/%00"])
+  const screen = await anonymous.get("/app/tasks/7a1e0c52?step=loaded");
+  expect([screen.status, String(screen.body)]).toEqual([200, "<title>Haulpost</title>"]);
+  expect(screen.headers.get("content-security-policy")).toBe(page.headers.get("content-security-policy"));
+  for (const path of ["/app/_expo/static/old-0000.js", "/app/assets/..%2f..%2fdispatch-key", "/app/%00"])
     expect(String((await anonymous.get(path)).status)).toMatch(/^40[034]$/);
 });
