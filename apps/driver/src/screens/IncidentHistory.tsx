@@ -42,7 +42,7 @@ export function IncidentHistory({ navigation }: StackProps<"IncidentHistory">): 
         data={incidents}
         tabIndex={0}
         renderItem={({ item }) => <IncidentCard incident={item} now={now} />}
-        ListHeaderComponent={
+        ListFooterComponent={
           isPartial ? (
             <Banner tone="neutral" icon={trouble.icon} message={words.partial} action={retry} />
           ) : undefined

@@ -16,17 +16,17 @@ export function IncidentCard({ incident, now }: { incident: IncidentView; now: n
   ];
   return (
     <Panel testID="incident">
+      {syncState === "pending" && (
+        <Banner
+          tone="warning"
+          icon={Clock}
+          title={words.unsent}
+          message={words.unsentHint}
+          testID="incident-unsent"
+        />
+      )}
       <ReportSummary title={types[type]} syncState={syncState} details={details} photoIds={photoIds}>
         {!!comment && <AppText selectable>{comment}</AppText>}
-        {syncState === "pending" && (
-          <Banner
-            tone="warning"
-            icon={Clock}
-            title={words.unsent}
-            message={words.unsentHint}
-            testID="incident-unsent"
-          />
-        )}
         {queued && <QueuedState item={queued} />}
       </ReportSummary>
     </Panel>

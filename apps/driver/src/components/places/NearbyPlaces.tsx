@@ -10,8 +10,14 @@ import { PlaceSheet } from "./PlaceSheet";
 const words = text.places;
 const MAP_SHARE_OF_HEIGHT = 0.28;
 
-/** Fifty pins would frame the farthest place and heap up the near ones, which are the ones that matter. */
-const PLACES_ON_MAP = 10;
+const MOST_PINS = 10;
+const MAP_REACH_M = 100_000;
+
+/** The map frames all of its pins, so many or far ones would heap up the near ones that matter. */
+function nearestOf<Place extends NearbyPlace>(places: readonly Place[]): Place[] {
+  const reachM = (places[0]?.distanceM ?? 0) + MAP_REACH_M;
+  return places.slice(0, MOST_PINS).filter(({ distanceM }) => distanceM <= reachM);
+}
 
 function summaryOf({ name, category, openNow, source }: NearbyPlace): string {
   const hours = openNow !== undefined && (openNow ? words.open : words.closed);
@@ -38,7 +44,7 @@ export function NearbyPlaces({ places, from }: { places: readonly NearbyPlace[];
       <Panel flush style={{ height: height * MAP_SHARE_OF_HEIGHT }}>
         <MapCanvas
           label={words.map}
-          pins={pins.slice(0, PLACES_ON_MAP)}
+          pins={nearestOf(pins)}
           ownPosition={from}
           selectedPinId={chosen?.placeId}
           onPinPress={(pinId) => setChosen(pins.find(({ id }) => id === pinId) ?? null)}
