@@ -14,7 +14,7 @@ export { inspectScreen } from "./inspect";
 export const START_POSITION = { latitude: 52.04, longitude: 21.02, accuracy: 8 };
 
 // The browser itself logs each request that is refused or lost, which tests bring about on purpose.
-const FAILED_REQUEST = /^Failed to load resource/;
+const FAILED_REQUEST = /^(Failed to load resource|WebSocket connection to .* failed)/;
 
 export interface Phone {
   page: Page;
