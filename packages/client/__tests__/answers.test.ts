@@ -99,6 +99,15 @@ describe("an answer that may change", () => {
     },
   );
 
+  test("pings go in smaller requests over a link too weak for a full one", async () => {
+    const { phone, dispatch, taskId } = await phoneOnTask(suite.server);
+    await reportNext(phone, taskId);
+    phone.network.fault = ({ body }) => (body?.length > 200 ? "lost_request" : null);
+    await driveFor(phone, 1000);
+    await phone.wait(5000);
+    expect(await dispatch.track(taskId)).toHaveLength(1000);
+  });
+
   test("a hung upload times out, and holds back only its task's later statuses", async () => {
     const { phone, dispatch, user, taskId } = await phoneOnTask(suite.server);
     const other = await dispatch.assignTask(user.id);

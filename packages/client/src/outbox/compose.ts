@@ -33,7 +33,7 @@ const DOUBLE_TAP_MS = 5000;
 const idsOf = (photos: LocalPhoto[]): string[] => photos.map(({ id }) => id);
 
 /** A second tap repeats the content too. The same step with other figures came from another phone. */
-const holds = (report: Record<string, unknown>, content: Record<string, unknown>): boolean =>
+const hasContent = (report: Record<string, unknown>, content: Record<string, unknown>): boolean =>
   Object.keys(content).every((field) => String(content[field] ?? "") === String(report[field] ?? ""));
 
 function checked<Report>(schema: z.ZodType<Report>, report: unknown): Report {
@@ -60,15 +60,10 @@ export function composeStatus({ queue, tasks }: DriverData, input: StatusInput, 
   const task = tasks.find(taskId);
   if (!task) throw new ClientError(text.sync.taskChanged);
   const records = queue.reports.all();
-  const made = [
-    ...records
-      .filter(isStatus)
-      .filter(stands)
-      .map(({ report }) => report),
-    ...task.events,
-  ];
+  const queued = records.filter(isStatus).filter(stands);
+  const made = [...queued.map(({ report }) => report), ...task.events];
   const content = { ...figures, taskId, photoIds: idsOf(photos) };
-  const repeat = made.find((other) => stepKey(other) === stepKey(step) && holds(other, content));
+  const repeat = made.find((other) => stepKey(other) === stepKey(step) && hasContent(other, content));
   if (repeat) return { repeatOf: repeat.id };
 
   if (task.withdrawn) throw new ClientError(text.sync.taskChanged);
@@ -92,14 +87,9 @@ export function composeIncident(
 
   const content = { type, comment: comment.trim(), taskId, photoIds: idsOf(photos) };
   const report = checked(incidentReportSchema, { ...content, ...stamp });
-  const made = [
-    ...queue.reports
-      .all()
-      .filter(isIncident)
-      .map((record) => record.report),
-    ...incidents.all(),
-  ];
+  const queued = queue.reports.all().filter(isIncident);
+  const made = [...queued.map((record) => record.report), ...incidents.all()];
   const isJustNow = (at: string): boolean => Math.abs(Date.parse(at) - Date.parse(stamp.at)) < DOUBLE_TAP_MS;
-  const repeat = made.find((other) => isJustNow(other.at) && holds(other, content));
+  const repeat = made.find((other) => isJustNow(other.at) && hasContent(other, content));
   return repeat ? { repeatOf: repeat.id } : { ...UNTRIED, kind: "incident", report, photos, taskNumber };
 }

@@ -83,8 +83,11 @@ export async function openSender(
       .chunks()
       .filter(({ seq, name }) => seq < (record?.seq ?? Infinity) && isReady(name));
     const [first] = earlier;
-    if (first) return pingJob(earlier.filter(({ taskId }) => taskId === first.taskId));
-    return record ? reportJob(record) : null;
+    if (!first) return record ? reportJob(record) : null;
+    // A chunk that has failed goes alone, since a weak link may never carry a full request in time.
+    return pingJob(
+      retries.has(first.name) ? [first] : earlier.filter(({ taskId }) => taskId === first.taskId),
+    );
   }
 
   /** Resolves with whether the server could be reached. */
