@@ -52,7 +52,7 @@ test("the list groups tasks, and a task shows its windows, route and figures", a
   await expect(page.getByTestId("stop-2")).toContainText(/\d+ min late/);
   await expect(page.getByTestId("stop-3")).toContainText(/\d+ min left/);
   await expect(page.getByTestId("stop-4")).not.toContainText(/left|late/);
-  await expect(page.getByTestId("route-card")).toContainText(/Straight lines.*km.*Next stop.*Depot 2/);
+  await expect(page.getByTestId("route-card")).toContainText(/km in straight lines.*Next stop.*Depot 2/);
   await expect(page.getByTestId("own-position")).toBeVisible();
   await expect(page.getByTestId(/^report-loaded/)).toContainText("20,000 kg · Waybill AB-12/7");
   await inspectScreen(page, "detail");

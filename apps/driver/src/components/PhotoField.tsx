@@ -17,6 +17,8 @@ interface Props {
   /** The photos are read from, and saved to, this form's draft. */
   form: FormRef;
   problem?: string | null;
+  /** True until a shot has been shrunk and saved. A report sent meanwhile would go without it. */
+  onBusyChange?: (isBusy: boolean) => void;
 }
 
 // Three fit across the narrowest phone.
@@ -32,7 +34,7 @@ async function collectInterruptedShot(): Promise<void> {
 }
 
 /** The photos of a report being written: tiles to preview or remove, then a dashed one for the camera. */
-export function PhotoField({ form, problem }: Props): ReactElement {
+export function PhotoField({ form, problem, onBusyChange }: Props): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const { photos } = useStore(client.drafts.store, (state) => draftOf(state, form));
@@ -44,10 +46,12 @@ export function PhotoField({ form, problem }: Props): ReactElement {
 
   async function addPhoto(): Promise<void> {
     setCamera("open");
+    onBusyChange?.(true);
     await client.drafts.cameraOpened(form);
     const outcome = await takePhoto();
     if (outcome.kind === "taken") await client.drafts.addPhoto(form, outcome.photo);
     setCamera(outcome.kind);
+    onBusyChange?.(false);
     await client.drafts.cameraClosed();
   }
 

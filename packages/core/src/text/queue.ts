@@ -21,9 +21,9 @@ export const queue = {
       `${reportsAre(count)} saved and will send by ${count === 1 ? "itself" : "themselves"}.`,
     waiting: (count: number): string => `${reportsAre(count)} saved and waiting to send.`,
     failed: (count: number): string => `${countOf(count, "report")} failed.`,
-    failedHint: "See why, and what to do.",
+    failedHint: "Nothing has been deleted.",
     open: "See what is waiting",
-    openFailed: "Review",
+    openFailed: "See why, and what to do",
   },
 
   title: "Waiting to send",

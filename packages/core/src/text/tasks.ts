@@ -41,8 +41,8 @@ export const tasks = {
 
   map: {
     label: (number: string): string => `Map of task ${number}`,
-    route: (km: number): string => `Planned route · ${formatKm(km)}`,
-    straightLines: (km: number): string => `Straight lines · ${formatKm(km)}`,
+    route: (km: number): string => `${formatKm(km)} as planned`,
+    straightLines: (km: number): string => `${formatKm(km)} in straight lines`,
     nextStop: "Next stop",
     currentStop: "You are at",
     stop: (number: number): string => `Stop ${number}`,

@@ -9,7 +9,7 @@ export function SendNowDock(): ReactElement {
   const isSending = useStore(client.outbox.store, (state) => state.isSending);
   const nextRetryAt = useStore(client.outbox.store, (state) => state.nextRetryAt);
   const now = useNow(1000);
-  const countdown = nextRetryAt && text.queue.nextRetry(Math.max(0, Math.ceil((nextRetryAt - now) / 1000)));
+  const countdown = nextRetryAt && text.queue.nextRetry(Math.max(0, Math.floor((nextRetryAt - now) / 1000)));
   const progress = isSending ? text.queue.sending : countdown;
   return (
     <>

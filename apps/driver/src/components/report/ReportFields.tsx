@@ -13,17 +13,20 @@ export interface ReportFieldsHandle {
 interface Props {
   subject: ReportSubject;
   form: ReportForm;
+  onPhotoBusyChange: (isBusy: boolean) => void;
   ref: Ref<ReportFieldsHandle>;
 }
 
 const isFigure = (field: ReportField): field is FigureField => field !== "photoIds";
 
 /** The fields that this step needs, and no others. */
-export function ReportFields({ subject: { task, step }, form, ref }: Props): ReactElement {
+export function ReportFields({ subject: { task, step }, form, onPhotoBusyChange, ref }: Props): ReactElement {
   const writeToDispatcher = useWriteToDispatcher();
   const inputs = useRef<Partial<Record<FigureField, InputHandle | null>>>({});
-  const focus = (field?: FigureField): void => field && inputs.current[field]?.focus();
+  const focus = (field: FigureField): void => inputs.current[field]?.focus();
   useImperativeHandle(ref, () => ({ focus }));
+
+  const goOnTo = (field?: FigureField): void => (field ? focus(field) : form.moveTo());
 
   const { lastOdometerKm } = form;
   const { weightKg = null, odometerKm = null, fuelLevelPct = null } = form.figures;
@@ -54,8 +57,8 @@ export function ReportFields({ subject: { task, step }, form, ref }: Props): Rea
             hint={echoes[field]}
             error={form.shownProblem(field)}
             onChangeText={(typed) => form.type(field, typed)}
-            onBlur={() => form.leave(field)}
-            onSubmitEditing={() => focus(figures[index + 1])}
+            onFocus={() => form.moveTo(field)}
+            onSubmitEditing={() => goOnTo(figures[index + 1])}
           />
           {field === "odometerKm" && odometerDispute !== null && (
             <PillButton
@@ -68,7 +71,11 @@ export function ReportFields({ subject: { task, step }, form, ref }: Props): Rea
         </Fragment>
       ))}
       {fields.includes("photoIds") && (
-        <PhotoField form={form.formRef} problem={form.shownProblem("photoIds")} />
+        <PhotoField
+          form={form.formRef}
+          problem={form.shownProblem("photoIds")}
+          onBusyChange={onPhotoBusyChange}
+        />
       )}
     </>
   );

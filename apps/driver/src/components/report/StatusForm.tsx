@@ -37,6 +37,7 @@ export function StatusForm({ subject, sending, onSend, onBack }: Props): ReactEl
   const mayCarryPosition = useStore(client.tracker.store, ({ access }) => allowsSharing(access));
   const [isAskingLocation, setAskingLocation] = useState(step.status === "accepted");
   const [isAskingLongRun, setAskingLongRun] = useState(false);
+  const [isPhotoBusy, setPhotoBusy] = useState(false);
   const inputs = useRef<ReportFieldsHandle>(null);
   const page = useRef<KeyboardAwareScrollViewRef>(null);
   const now = useNow();
@@ -68,7 +69,7 @@ export function StatusForm({ subject, sending, onSend, onBack }: Props): ReactEl
       <PillButton
         label={corrects ? words.resend : words.send(status)}
         busy={sending.busy}
-        disabled={!hasFields && !isSettled}
+        disabled={hasFields ? isPhotoBusy : !isSettled}
         onPress={checkAndSend}
         testID="send-status"
       />
@@ -87,7 +88,11 @@ export function StatusForm({ subject, sending, onSend, onBack }: Props): ReactEl
       {refusal !== undefined && !Object.values(form.problems).includes(refusal) && (
         <Banner tone="danger" icon={CircleAlert} title={words.correcting.title} message={refusal} />
       )}
-      {hasFields ? <ReportFields ref={inputs} subject={subject} form={form} /> : <StepSummary {...subject} />}
+      {hasFields ? (
+        <ReportFields ref={inputs} subject={subject} form={form} onPhotoBusyChange={setPhotoBusy} />
+      ) : (
+        <StepSummary {...subject} />
+      )}
       {hasFields && isDraftUnsaved && (
         <Banner tone="warning" icon={TriangleAlert} message={words.draftUnsaved} />
       )}

@@ -27,7 +27,8 @@ export interface ReportForm extends ReportFormReading {
   /** A field's problem, once it is fair to show it. */
   shownProblem(field: ReportField): string | undefined;
   type(field: FigureField, typed: string): void;
-  leave(field: FigureField): void;
+  /** The driver has gone on to this field, or with none has closed the keyboard. */
+  moveTo(field?: FigureField): void;
   showAllProblems(): void;
 }
 
@@ -44,7 +45,8 @@ export function useReportForm({ task, step, corrects }: ReportSubject, isSending
   // Sending clears the stored draft, which would empty the form as it slides away.
   const [draft, setDraft] = useState(stored);
   if (!isSending && draft !== stored) setDraft(stored);
-  // "20," is on its way to "20,000", so a field is judged only once the driver has left it.
+  // "20," is on its way to "20,000", so a field is judged only once the driver moves on.
+  // Not on blur: the message would shift the photo tile from under the very tap that caused it.
   const [judged, setJudged] = useState<readonly ReportField[]>(corrects ? fieldsFor(step.status) : []);
 
   const lastOdometerKm = corrects ? client.tasks.odometerBefore(corrects.id) : task.lastOdometerKm;
@@ -70,8 +72,11 @@ export function useReportForm({ task, step, corrects }: ReportSubject, isSending
       setJudged((fields) => fields.filter((other) => other !== field));
       void client.drafts.edit(formRef, { typed: { [field]: typed } });
     },
-    leave(field) {
-      if (draft.typed[field]) setJudged((fields) => [...fields, field]);
+    moveTo(field) {
+      const finished = fieldsFor(step.status).filter(
+        (other) => other !== field && other !== "photoIds" && draft.typed[other],
+      );
+      setJudged((fields) => [...new Set([...fields, ...finished])]);
     },
     showAllProblems: () => setJudged(fieldsFor(step.status)),
   };

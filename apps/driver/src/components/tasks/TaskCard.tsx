@@ -67,6 +67,7 @@ const useStyles = themedStyles((palette) => ({
   words: { flex: 1 },
   bottom: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     gap: gap.sm,
     paddingTop: gap.md,
