@@ -7,8 +7,8 @@ const ANSWERS = ["pong", "message.ack", "message.error"];
 /** A real socket to the server, behind the few members that the client uses. */
 class RadioSocket {
   onopen = () => {};
-  onmessage = (_event: { data: string }) => {};
-  onclose = (_event: { code: number }) => {};
+  onmessage: (event: { data: string }) => void = () => {};
+  onclose: (event: { code: number }) => void = () => {};
   /** Nothing passes either way, not even a close. */
   isSilent = false;
   private unanswered = 0;
@@ -28,13 +28,17 @@ class RadioSocket {
     });
   }
 
+  get readyState() {
+    return this.real.readyState;
+  }
+
   get isBusy() {
-    const { readyState } = this.real;
+    const { readyState } = this;
     return readyState === RealSocket.OPEN ? this.unanswered > 0 : readyState !== RealSocket.CLOSED;
   }
 
   send(data: string) {
-    if (this.isSilent || this.real.readyState !== RealSocket.OPEN) return;
+    if (this.isSilent) return;
     this.radio.sent.push(JSON.parse(data));
     this.unanswered++;
     this.real.send(data);
@@ -51,8 +55,8 @@ export class Radio {
   readonly sent: Json[] = [];
   /** While false, a new socket fails at once. */
   hasSignal = true;
-  loses = (_frame: Json) => false;
-  goesSilentAt = (_frame: Json) => false;
+  loses: (frame: Json) => boolean = () => false;
+  goesSilentAt: (frame: Json) => boolean = () => false;
 
   openSocket = (url: string) => {
     const socket = new RadioSocket(new RealSocket(url), this);

@@ -13,7 +13,7 @@ export type ChatRequests = Pick<
 export function createRequests({ account, model }: ChatScope, sync: Sync): ChatRequests {
   const { http, userId } = account;
 
-  async function change(method: "put" | "delete", url: string, data: MembershipChange = {}): Promise<void> {
+  async function change(method: "put" | "delete", url: string, data?: MembershipChange): Promise<void> {
     await http.request({ method, url, data }, z.object({}));
     await sync.refresh();
   }

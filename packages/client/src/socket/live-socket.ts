@@ -19,6 +19,7 @@ export interface LiveSocket {
   close(): void;
 }
 
+const OPEN = 1;
 const CONNECT_WITHIN_MS = 10_000;
 /** Silence is noticed after these two together. */
 const PING_AFTER_MS = 20_000;
@@ -82,7 +83,7 @@ export function createLiveSocket(
   function sendExpectingAnswer(frame: AppFrame, withinMs: number): void {
     if (!isAwaitingAnswer) waitThen(withinMs, fail);
     isAwaitingAnswer = true;
-    current?.socket?.send(JSON.stringify(frame));
+    if (current?.socket?.readyState === OPEN) current.socket.send(JSON.stringify(frame));
   }
 
   /** An open socket proves nothing: the server accepts a bad token too, and then closes. */
