@@ -29,7 +29,7 @@ export interface Sender {
 }
 
 /** One report, or one request's pings. `keys` name its entries in the retries. */
-interface Job {
+interface Parcel {
   keys: string[];
   send(): Promise<void>;
 }
@@ -56,7 +56,7 @@ export async function openSender(
     events.emit("sending");
   }
 
-  const reportJob = (record: ReportRecord): Job => ({
+  const reportParcel = (record: ReportRecord): Parcel => ({
     keys: [record.report.id],
     async send() {
       const taskVersion = versionOf(tasks.find(record.report.taskId ?? ""));
@@ -66,7 +66,7 @@ export async function openSender(
     },
   });
 
-  async function pingJob(neighbours: Chunk[]): Promise<Job> {
+  async function pingParcel(neighbours: Chunk[]): Promise<Parcel> {
     const batch = await pings.gather(neighbours);
     return {
       keys: batch.chunks.map(({ name }) => name),
@@ -76,29 +76,31 @@ export async function openSender(
     };
   }
 
-  async function nextJob(failedKeys: Set<string>): Promise<Job | null> {
+  async function nextParcel(failedKeys: Set<string>): Promise<Parcel | null> {
     const isReady = (key: string): boolean => !failedKeys.has(key) && retries.isDue(key);
     const record = sendableReports(reports.all(), tasks.find).find(({ report }) => isReady(report.id));
     const earlier = pings
       .chunks()
       .filter(({ seq, name }) => seq < (record?.seq ?? Infinity) && isReady(name));
     const [first] = earlier;
-    if (!first) return record ? reportJob(record) : null;
+    if (!first) return record ? reportParcel(record) : null;
     // A chunk that has failed goes alone, since a weak link may never carry a full request in time.
-    return pingJob(
+    return pingParcel(
       retries.has(first.name) ? [first] : earlier.filter(({ taskId }) => taskId === first.taskId),
     );
   }
 
   /** Resolves with whether the server could be reached. */
-  async function sendJobs(): Promise<boolean> {
+  async function sendParcels(): Promise<boolean> {
     const failedKeys = new Set<string>();
-    for (let job = await nextJob(failedKeys); job && isStarted; job = await nextJob(failedKeys)) {
-      const { keys } = job;
+    while (isStarted) {
+      const parcel = await nextParcel(failedKeys);
+      if (!parcel) break;
+      const { keys } = parcel;
       isSending = true;
       events.emit("sending");
       try {
-        await job.send();
+        await parcel.send();
         await retries.clear((key) => key === NETWORK || keys.includes(key));
       } catch (error) {
         if (error instanceof SignedOut || (error instanceof Refusal && error.status === 401)) break;
@@ -121,7 +123,7 @@ export async function openSender(
 
   async function sendRound(): Promise<void> {
     const wasNetworkDead = retries.has(NETWORK);
-    if (await sendJobs()) {
+    if (await sendParcels()) {
       await clearIdleWaits();
       if (wasNetworkDead && tasks.refreshState().refreshProblem) staleLists.add(tasks);
       // Once per round rather than once per report, which would double the round trips of a backlog.
