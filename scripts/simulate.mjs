@@ -28,10 +28,17 @@ function stop(message) {
   process.exit(2);
 }
 
-function readOptions() {
+function readArguments() {
   const text = { type: "string" };
-  const options = { seeds: text, first: text, processes: text, sabotage: text };
-  const { sabotage, ...given } = parseArgs({ options }).values;
+  try {
+    return parseArgs({ options: { seeds: text, first: text, processes: text, sabotage: text } }).values;
+  } catch (error) {
+    stop(error.message);
+  }
+}
+
+function readOptions() {
+  const { sabotage, ...given } = readArguments();
   const counts = { seeds: 200, first: 1, processes: Math.min(4, availableParallelism()) };
   for (const [name, value] of Object.entries(given)) {
     if (!/^[1-9]\d*$/.test(value)) stop(`--${name} takes a whole number from 1 up.`);
