@@ -1,4 +1,4 @@
-import { readdirSync, writeFileSync } from "node:fs";
+import { mkdirSync, readdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { TestDispatcher, succeeded } from "../support";
 import { runCli } from "../support/cli";
@@ -58,4 +58,11 @@ test("it overwrites nothing, and never passes off an empty or partial store as a
   expect(await runCli(["backup", folder(), "--data", folder()])).toEqual(failureSaying("holds no database"));
   const onPostgres = { DATABASE_URL: "postgres://localhost/fleet" };
   expect(await runCli(["backup", folder(), "--data", dataDir], onPostgres)).toEqual(failureSaying("pg_dump"));
+});
+
+test("a backup that fails half way cannot be served", async () => {
+  const [{ dataDir }, destination] = [await start(), folder()];
+  mkdirSync(join(dataDir, "photos", "unreadable.jpg"), { recursive: true });
+  expect(await runCli(["backup", destination, "--data", dataDir])).toEqual(failureSaying("EISDIR"));
+  expect(await runCli(["serve", "--port", "0", "--data", destination])).toEqual(failureSaying("cut short"));
 });

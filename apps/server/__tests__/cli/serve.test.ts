@@ -4,7 +4,7 @@ import { request } from "node:http";
 import { join } from "node:path";
 import { version } from "../../../../package.json";
 import { Caller, PASSWORD, TestDispatcher, TestSocket, channelOf, pingBody } from "../support";
-import { runCli } from "../support/cli";
+import { removeDir, runCli } from "../support/cli";
 import { cliForSuite, failureSaying } from "../support/cli-suite";
 import { eventually } from "../support/eventually";
 
@@ -118,6 +118,17 @@ test("the fullest log holds no token, key, password, message or position", async
   expect(stdout).toContain('"level":30');
   for (const secret of [driver.token, dispatchKey, PASSWORD, "private words", "51.987654", "20.123456"])
     expect(stdout + stderr).not.toContain(secret);
+});
+
+test("a log that can no longer be written does not end the server", async () => {
+  const { dataDir, dispatch, child } = await start();
+  const driver = await dispatch.addDriver();
+  child.stdout?.destroy();
+  // With a file where its photos go, each upload fails and is logged.
+  removeDir(join(dataDir, "photos"));
+  writeFileSync(join(dataDir, "photos"), "");
+  for (let upload = 0; upload < 3; upload++) await expect(driver.uploadPhoto()).rejects.toThrow("500");
+  expect((await driver.get("/health")).status).toBe(200);
 });
 
 test("the web build is served at /app/, with headers that also work over plain http", async () => {

@@ -4,7 +4,7 @@ import { dirname, join } from "node:path";
 import Sqlite from "better-sqlite3";
 import { SQLITE_FILE } from "../db/sqlite";
 import { PHOTO_FOLDER } from "../photos/files";
-import { DEMO_MARK_FILE, makeWritableFolder, storeIn } from "./data-folder";
+import { DEMO_MARK_FILE, UNFINISHED_BACKUP_FILE, makeWritableFolder, storeIn } from "./data-folder";
 import { DISPATCH_KEY_FILE } from "./dispatch-key";
 import type { Settings } from "./settings";
 import { print } from "./terminal";
@@ -51,7 +51,7 @@ export async function backUp(destination: string, dataDir: string, settings: Set
 
   // A photo is on disk before its record, so copying the database first misses no photo it names.
   // The database gets its real name last, so a backup that was cut short cannot pass for a whole one.
-  const unfinished = join(destination, `${SQLITE_FILE}.unfinished`);
+  const unfinished = join(destination, UNFINISHED_BACKUP_FILE);
   copyDatabase(join(dataDir, SQLITE_FILE), unfinished);
   for (const name of [DEMO_MARK_FILE, DISPATCH_KEY_FILE, ...(await listPhotoFiles(dataDir))])
     await copyIfThere(join(dataDir, name), join(destination, name));

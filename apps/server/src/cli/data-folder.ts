@@ -10,6 +10,8 @@ import { orFail } from "./failure";
 import type { Settings } from "./settings";
 
 export const DEMO_MARK_FILE = "DEMO.txt";
+/** The name of a backup's database until the rest is copied. */
+export const UNFINISHED_BACKUP_FILE = `${SQLITE_FILE}.unfinished`;
 
 const isDemoFolder = (dataDir: string): boolean => existsSync(join(dataDir, DEMO_MARK_FILE));
 
@@ -31,6 +33,8 @@ export const makeWritableFolder = (path: string): Promise<void> =>
 export async function prepareRealFolder(dataDir: string): Promise<void> {
   if (isDemoFolder(dataDir))
     throw new Error(`${dataDir} holds a demo's data. Choose another folder with --data.`);
+  if (existsSync(join(dataDir, UNFINISHED_BACKUP_FILE)))
+    throw new Error(`${dataDir} holds a backup that was cut short. Restore from another.`);
   await makeWritableFolder(dataDir);
 }
 

@@ -66,5 +66,7 @@ program
 
 // Every file and folder this program makes is for its owner's eyes only.
 process.umask(0o077);
+// A full disk under the log, or a closed pipe, must not end the server.
+process.stdout.on("error", () => {});
 
 program.parseAsync().catch((error: unknown) => program.error(asOneLine(`error: ${reasonOf(error)}`)));

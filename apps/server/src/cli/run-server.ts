@@ -62,7 +62,7 @@ export async function runServer(
       dispatchKey,
       standInSignIn,
       trustProxy: settings.HAULPOST_TRUST_PROXY,
-      logger: { level: settings.HAULPOST_LOG_LEVEL },
+      logger: { level: settings.HAULPOST_LOG_LEVEL, stream: process.stdout },
     }),
   );
   if (webDir !== null) await app.register(webApp, { webDir });
