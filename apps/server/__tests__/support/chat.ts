@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { setTimeout as pause } from "node:timers/promises";
 import type { Message } from "@haulpost/core";
 import { type Caller, succeeded } from "./caller";
 import type { TestDriver } from "./driver";
@@ -30,17 +29,3 @@ export const seqsOf = (messages: readonly { seq: number }[]) => messages.map(({ 
 
 export const range = (first: number, last: number) =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index);
-
-/** Repeats a check until it passes, for what arrives by itself. */
-export async function eventually(check: () => unknown): Promise<void> {
-  const giveUpAt = Date.now() + 20_000;
-  for (;;) {
-    try {
-      await check();
-      return;
-    } catch (error) {
-      if (Date.now() > giveUpAt) throw error;
-      await pause(10);
-    }
-  }
-}

@@ -6,3 +6,4 @@ export * from "./samples";
 export * from "./server";
 export * from "./socket";
 export * from "./chat";
+export * from "./eventually";
