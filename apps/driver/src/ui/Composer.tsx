@@ -20,6 +20,8 @@ interface Props extends Omit<BareInputProps, "style"> {
 }
 
 const MAX_HEIGHT = 132;
+// Between two buttons on a narrow phone, larger text would leave room for less than a word.
+const TEXT_GROWTH = 1.4;
 // A phone's multiline input grows with its text by itself; a browser's must be told to.
 const GROWS = Platform.select<object>({ web: { fieldSizing: "content" } });
 
@@ -48,6 +50,7 @@ export function Composer({
         <BareInput
           aria-label={label}
           placeholder={label}
+          maxFontSizeMultiplier={TEXT_GROWTH}
           {...(!input.multiline && sendsOnReturn)}
           {...input}
           style={[styles.input, input.multiline && GROWS]}

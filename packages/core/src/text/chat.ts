@@ -8,7 +8,7 @@ export const chat = {
   muted: "Muted",
   unread: (count: number): string => `${formatNumber(count)} unread`,
   members: (count: number): string => countOf(count, "driver"),
-  offline: { title: "Offline.", message: "New messages arrive when the connection is back." },
+  offline: { title: "Offline.", message: "Trying to reconnect…" },
   list: {
     channels: "Channels",
     direct: "Direct",
@@ -33,7 +33,7 @@ export const chat = {
   newThread: {
     title: "New message",
     open: "Write to a driver",
-    search: "Search drivers by name",
+    search: "Search by name",
     prompt: "Who do you want to write to?",
     promptHint: "Type the start of a first or last name.",
     noMatch: "No such driver",

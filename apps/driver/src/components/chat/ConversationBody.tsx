@@ -3,7 +3,7 @@ import { text, type Channel } from "@haulpost/core";
 import { useNavigation } from "@react-navigation/native";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
-import { useMemo, useState, type ReactElement } from "react";
+import { useCallback, useMemo, useState, type ReactElement } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { client } from "../../client";
 import type { StackNavigation } from "../../navigation/routes";
@@ -30,17 +30,23 @@ export function ConversationBody({ channel, conversation, attempt }: Props): Rea
     useShallow((chat) => chat.unsent.filter(({ channelId }) => channelId === channel.id)),
   );
   const [chosenId, setChosenId] = useState<string | null>(null);
-  const { messages, hasOlder, firstUnread, loading } = conversation;
+  const showPhoto = useCallback(
+    (photoId: string) => navigation.navigate("PhotoViewer", { photoId }),
+    [navigation],
+  );
+  const { messages, hasOlder, loading } = conversation;
+
+  // The unread line is placed once. Coming back from a photo enters the conversation again, and must not move it.
+  const [opened, setOpened] = useState<Conversation | null>(null);
+  if (opened === null && loading !== "opening") setOpened(conversation);
+  const firstUnread = opened?.firstUnread ?? null;
+
   const rows = useMemo(
     () => messageRows({ messages, hasOlder, firstUnread }, unsent, ownId, channel.peerReadSeq),
     [messages, hasOlder, firstUnread, unsent, ownId, channel.peerReadSeq],
   );
 
-  // The list is placed once. Coming back from a photo opens the conversation again, and must not move it.
-  const [isPlaced, setPlaced] = useState(false);
-  if (!isPlaced && loading !== "opening") setPlaced(true);
-  if (!isPlaced) return <Loading />;
-
+  if (rows.length === 0 && loading === "opening") return <Loading />;
   if (rows.length === 0 && loading === "failed") {
     const action = { label: text.common.retry, onPress: () => void client.chat.loadOlder(channel.id) };
     return <EmptyHint icon={CloudOff} title={words.notLoaded} hint={words.notLoadedHint} action={action} />;
@@ -53,12 +59,14 @@ export function ConversationBody({ channel, conversation, attempt }: Props): Rea
   const chosen = chosenId === null ? undefined : rows.find(({ message }) => message.id === chosenId);
   return (
     <>
+      {/* On a slow network the phone's own history shows first, and the list starts again at the unread line. */}
       <MessageList
+        key={firstUnread?.seq}
         channel={channel}
         rows={rows}
         conversation={conversation}
-        onOptions={(message) => setChosenId(message.id)}
-        onPhoto={(photoId) => navigation.navigate("PhotoViewer", { photoId })}
+        onOptions={setChosenId}
+        onPhoto={showPhoto}
       />
       {chosen && (
         <MessageOptions

@@ -1,29 +1,29 @@
 import { formatDay, text } from "@haulpost/core";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { corner, gap, size, themedStyles } from "../../theme";
 import { AppText, Bubble } from "../../ui";
 import { DeliveryNote } from "./DeliveryNote";
 import { LinkedText } from "./LinkedText";
-import type { MessageRow, ShownMessage } from "./message-rows";
+import type { MessageRow } from "./message-rows";
 import { MessagePhoto } from "./MessagePhoto";
 
 interface Props extends MessageRow {
   /** In a thread of two, the title already says who writes. */
   namesSenders: boolean;
   now: number;
-  onOptions: (message: ShownMessage) => void;
+  onOptions: (messageId: string) => void;
   onPhoto: (photoId: string) => void;
 }
 
 /** One row of a conversation: a bubble, with the dividers and name above it and the time below. */
-export function MessageItem(props: Props): ReactElement {
+export const MessageItem = memo(function MessageItem(props: Props): ReactElement {
   const { message, startsDay, unreadFromHere, startsRun, endsRun, namesSenders, now, onOptions, onPhoto } =
     props;
   const { sender, photo, removed } = message;
   const styles = useStyles();
   const own = sender === null;
-  const showOptions = (): void => onOptions(message);
+  const showOptions = (): void => onOptions(message.id);
 
   return (
     <View style={[styles.row, startsRun && styles.runStart]} testID="message">
@@ -35,7 +35,7 @@ export function MessageItem(props: Props): ReactElement {
       {unreadFromHere > 0 && (
         <View style={styles.unread} testID="unread-divider">
           <View style={styles.rule} />
-          <AppText variant="small" ink="brandText">
+          <AppText variant="small" ink="brandText" centered style={styles.count}>
             {text.chat.conversation.newMessages(unreadFromHere)}
           </AppText>
           <View style={styles.rule} />
@@ -74,13 +74,14 @@ export function MessageItem(props: Props): ReactElement {
       {endsRun && <DeliveryNote message={message} />}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   row: { paddingHorizontal: gap.gutter, paddingTop: gap.xs },
   runStart: { paddingTop: gap.md },
   day: { paddingTop: gap.xs, paddingBottom: gap.md },
   unread: { flexDirection: "row", alignItems: "center", gap: gap.md, paddingBottom: gap.md },
+  count: { flexShrink: 1 },
   rule: { flex: 1, height: size.line, backgroundColor: palette.brandText, opacity: 0.4 },
   sender: { alignSelf: "flex-start", maxWidth: "75%", paddingVertical: gap.xs },
   pressed: { opacity: 0.6 },

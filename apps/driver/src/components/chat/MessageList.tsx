@@ -7,7 +7,7 @@ import { ActivityIndicator, View } from "react-native";
 import { client } from "../../client";
 import { corner, elevation, gap, size, themedStyles, usePalette } from "../../theme";
 import { CountBadge, PillButton, RoundButton, useNow } from "../../ui";
-import type { MessageRow, ShownMessage } from "./message-rows";
+import type { MessageRow } from "./message-rows";
 import { MessageItem } from "./MessageItem";
 import { useChat } from "./use-chat";
 import { useListPosition } from "./use-list-position";
@@ -17,7 +17,7 @@ interface Props {
   channel: Channel;
   conversation: Conversation;
   rows: MessageRow[];
-  onOptions: (message: ShownMessage) => void;
+  onOptions: (messageId: string) => void;
   onPhoto: (photoId: string) => void;
 }
 
@@ -35,7 +35,7 @@ export function MessageList({ channel, conversation, rows, onOptions, onPhoto }:
   const now = useNow(60_000);
   const isOnline = useChat((chat) => chat.connection !== "offline");
   const { list, isLaidOut, isAtTop, isReadingBack, toLatest, listProps } = useListPosition(rows);
-  const onViewable = useReadMarks(id);
+  const onViewable = useReadMarks(id, loading !== "opening");
 
   const loadAhead = useCallback(() => {
     if (!list.current || !isLaidOut || !isOnline || !hasOlder) return;

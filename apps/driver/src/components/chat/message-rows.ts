@@ -34,19 +34,17 @@ export interface MessageRow {
 
 const RUN_GAP_MS = 5 * 60_000;
 
-function fromSent(message: Message, ownId: string, peerReadSeq: number): ShownMessage {
+function fromSent(message: Message, delivery: Delivery | null): ShownMessage {
   const { id, seq, senderId, senderName, text, photoId, photoWidth, photoHeight, sentAt, removed } = message;
-  const isOwn = senderId === ownId;
-  const ownDelivery = seq <= peerReadSeq ? "read" : "sent";
   return {
     id,
     seq,
-    sender: isOwn ? null : { id: senderId, name: senderName },
+    sender: delivery === null ? { id: senderId, name: senderName } : null,
     text,
     photo: photoId === null ? null : { id: photoId, width: photoWidth, height: photoHeight },
     at: sentAt,
     removed,
-    delivery: isOwn ? ownDelivery : null,
+    delivery,
     uploadProgress: null,
     problem: null,
   };
@@ -68,16 +66,24 @@ function fromUnsent(message: UnsentMessage): ShownMessage {
   };
 }
 
-// Parsing dates is most of the cost of a long conversation's rows, and a message's date never changes.
-const daysByMessage = new WeakMap<Message, { ms: number; day: number }>();
+interface Prepared {
+  shown: ShownMessage;
+  ms: number;
+  day: number;
+}
 
-function timeOf(message: Message): { ms: number; day: number } {
-  const known = daysByMessage.get(message);
-  if (known) return known;
+// Each message is prepared once, so that a new one in a long conversation redraws only itself and its neighbour.
+const preparedMessages = new WeakMap<Message, Prepared>();
+
+function prepare(message: Message, ownId: string, peerReadSeq: number): Prepared {
+  const ownDelivery = message.seq <= peerReadSeq ? "read" : "sent";
+  const delivery = message.senderId === ownId ? ownDelivery : null;
+  const known = preparedMessages.get(message);
+  if (known?.shown.delivery === delivery) return known;
   const at = dayjs(message.sentAt);
-  const time = { ms: at.valueOf(), day: at.startOf("day").valueOf() };
-  daysByMessage.set(message, time);
-  return time;
+  const prepared = { shown: fromSent(message, delivery), ms: at.valueOf(), day: at.startOf("day").valueOf() };
+  preparedMessages.set(message, prepared);
+  return prepared;
 }
 
 export function messageRows(
@@ -88,13 +94,14 @@ export function messageRows(
 ): MessageRow[] {
   const unreadIndex = firstUnread ? messages.findIndex(({ seq }) => seq >= firstUnread.seq) : -1;
 
-  const rows = messages.map((message, index): MessageRow => {
-    const before = messages[index - 1];
-    const startsDay = !before || timeOf(before).day !== timeOf(message).day;
+  const sent = messages.map((message) => prepare(message, ownId, peerReadSeq ?? 0));
+  const rows = sent.map(({ shown, ms, day }, index): MessageRow => {
+    const before = sent[index - 1];
+    const startsDay = before?.day !== day;
     const continuesRun =
-      before?.senderId === message.senderId && timeOf(message).ms - timeOf(before).ms < RUN_GAP_MS;
+      before && before.shown.sender?.id === shown.sender?.id && ms - before.ms < RUN_GAP_MS;
     return {
-      message: fromSent(message, ownId, peerReadSeq ?? 0),
+      message: shown,
       startsDay,
       unreadFromHere: index === unreadIndex ? (firstUnread?.count ?? 0) : 0,
       startsRun: startsDay || index === unreadIndex || !continuesRun,

@@ -23,6 +23,8 @@ interface ListPosition {
 
 /** This close to an end of the list counts as being there. */
 const SLACK = size.target;
+/** Leaving the end takes less, or the list would snap back under a slow finger. */
+const NUDGE = 4;
 
 /**
  * Opens the list at the first unread message, and keeps it at its end unless the driver scrolls up.
@@ -36,7 +38,7 @@ export function useListPosition(rows: MessageRow[]): ListPosition {
   const [isReadingBack, setReadingBack] = useState(false);
   // Refs, because scroll and size events come faster than renders.
   const follows = useRef(false);
-  const lastOffset = useRef(0);
+  const lastScroll = useRef({ offset: 0, height: 0 });
 
   const setFollowing = useCallback((isFollowing: boolean) => {
     follows.current = isFollowing;
@@ -53,8 +55,12 @@ export function useListPosition(rows: MessageRow[]): ListPosition {
   }, []);
 
   const toLatest = useCallback(() => {
-    setFollowing(true);
-    stayAtEnd();
+    if (follows.current || !list.current) return;
+    const index = (list.current.props.data?.length ?? 0) - 1;
+    void list.current.scrollToIndex({ index, animated: false }).then(() => {
+      setFollowing(true);
+      stayAtEnd();
+    });
   }, [setFollowing, stayAtEnd]);
 
   // Writing a message brings it into view, wherever the driver was reading.
@@ -74,10 +80,16 @@ export function useListPosition(rows: MessageRow[]): ListPosition {
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const isAtEnd = contentSize.height - contentOffset.y - layoutMeasurement.height < SLACK;
-    if (isLaidOut && (isAtEnd || contentOffset.y < lastOffset.current)) setFollowing(isAtEnd);
-    setAtTop(contentOffset.y < SLACK);
-    lastOffset.current = contentOffset.y;
+    const now = { offset: contentOffset.y, height: contentSize.height };
+    const before = lastScroll.current;
+    lastScroll.current = now;
+    setAtTop(now.offset < SLACK);
+    if (!isLaidOut) return;
+
+    const hiddenBelow = now.height - now.offset - layoutMeasurement.height;
+    if (now.offset > before.offset && hiddenBelow < SLACK) setFollowing(true);
+    // The list also moves itself when rows above change size, and that is not the driver scrolling.
+    if (now.offset < before.offset && now.height === before.height) setFollowing(hiddenBelow <= NUDGE);
   }
 
   return {

@@ -8,19 +8,19 @@ import type { MessageRow } from "./message-rows";
 type OnViewable = (info: { viewableItems: ViewToken<MessageRow>[] }) => void;
 
 /** Marks as read what has been on the screen, but not while the screen is covered or the app is behind. */
-export function useReadMarks(channelId: string): OnViewable {
+export function useReadMarks(channelId: string, isOpen: boolean): OnViewable {
   const isFocused = useIsFocused();
   const [seenSeq, setSeenSeq] = useState(0);
 
   useEffect(() => {
-    if (!isFocused || seenSeq === 0) return;
+    if (!isOpen || !isFocused || seenSeq === 0) return;
     const mark = (): void => {
       if (AppState.currentState !== "background") client.chat.markRead(channelId, seenSeq);
     };
     mark();
     const appState = AppState.addEventListener("change", mark);
     return () => appState.remove();
-  }, [channelId, isFocused, seenSeq]);
+  }, [channelId, isOpen, isFocused, seenSeq]);
 
   return useCallback(({ viewableItems }) => {
     const seqs = viewableItems.map(({ item }) => item.message.seq ?? 0);
