@@ -3,7 +3,7 @@ import { text } from "@haulpost/core";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import History from "lucide-react-native/icons/rotate-ccw-clock";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { type ReactElement, useRef } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 import { client } from "../client";
@@ -30,6 +30,7 @@ export function IncidentReport({ navigation, route }: StackProps<"IncidentReport
   const correctsId = route.params?.correctsId;
   const isOnline = useStore(client.connection.store, (connection) => connection.isOnline);
   const isDraftUnsaved = useStore(client.drafts.store, (drafts) => drafts.isUnsaved);
+  const [isAddingPhoto, setAddingPhoto] = useState(false);
   const page = useRef<KeyboardAwareScrollViewRef>(null);
   const form = useIncidentForm(correctsId, {
     onInvalid: () => page.current?.scrollTo({ y: 0 }),
@@ -55,7 +56,13 @@ export function IncidentReport({ navigation, route }: StackProps<"IncidentReport
       footer={
         <>
           {form.sendProblem !== null && <ErrorNote message={form.sendProblem} testID="send-error" />}
-          <PillButton label={words.send} busy={form.isSending} onPress={form.send} testID="send-incident" />
+          <PillButton
+            label={words.send}
+            busy={form.isSending}
+            disabled={isAddingPhoto}
+            onPress={form.send}
+            testID="send-incident"
+          />
         </>
       }
     >
@@ -76,7 +83,7 @@ export function IncidentReport({ navigation, route }: StackProps<"IncidentReport
         onChangeText={(comment) => form.edit({ comment })}
         testID="incident-comment"
       />
-      <PhotoField form={form.formRef} />
+      <PhotoField form={form.formRef} onBusyChange={setAddingPhoto} />
 
       {taskChoices.length > 0 && (
         <>
