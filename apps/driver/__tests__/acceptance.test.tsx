@@ -206,7 +206,7 @@ test("acceptance 11: Road services", async () => {
   await screen.findByText("Tyre Stop");
   await tap("place-filter-fuel");
 
-  await waitFor(() => expect(screen.getAllByTestId("place-row")).toHaveLength(2));
+  await waitFor(() => expect(screen.queryAllByTestId("place-row").length).toBe(2));
   const [nearest, next] = screen.getAllByTestId("place-row");
   expect(nearest).toHaveTextContent(/Near Fuel/);
   expect(next).toHaveTextContent(/Far Fuel/);

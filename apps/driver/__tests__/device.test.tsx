@@ -10,6 +10,7 @@ import {
   openApp,
   openTaskAt,
   receivedReport,
+  seeGone,
   seeIn,
   sendNextStatus,
   signIn,
@@ -142,7 +143,7 @@ describe("location access", () => {
       phone.location = "always";
       phone.setAppState("active");
       await expectSharing(true);
-      await waitFor(() => expect(screen.queryByTestId("location-banner")).toBeNull());
+      await seeGone("location-banner");
     },
   );
 

@@ -60,15 +60,20 @@ export function startHeadless(serverUrl = world.server.url) {
 export const openApp = (serverUrl?: string) => startHeadless(serverUrl).showScreen();
 
 export async function tap(testID: string) {
-  await waitFor(() => expect(screen.getByTestId(testID)).toBeEnabled());
-  await userEvent.press(screen.getByTestId(testID));
+  const control = await screen.findByTestId(testID);
+  await waitFor(() => expect(control).toBeEnabled());
+  await userEvent.press(control);
 }
 
 export const fill = async (testID: string, typed: string) =>
   userEvent.paste(await screen.findByTestId(testID), typed);
 
 export const seeIn = (testID: string, words: string) =>
-  waitFor(() => expect(screen.getByTestId(testID)).toHaveTextContent(words, { exact: false }));
+  waitFor(() => expect(screen.queryByTestId(testID)).toHaveTextContent(words, { exact: false }));
+
+// Counts, because a failed match on the element itself prints its whole tree at every retry.
+export const seeGone = (testID: string) =>
+  waitFor(() => expect(screen.queryAllByTestId(testID).length).toBe(0));
 
 export async function signIn() {
   openApp();
@@ -91,7 +96,7 @@ export async function openTaskAt(status) {
 export async function sendNextStatus() {
   await tap("next-status");
   await tap("send-status");
-  await waitFor(() => expect(screen.queryByTestId("status-confirm")).toBeNull());
+  await seeGone("status-confirm");
 }
 
 export async function addPhoto() {
