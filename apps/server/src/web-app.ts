@@ -21,7 +21,7 @@ async function serveBuild(app: FastifyInstance, { webDir }: { webDir: string }):
         upgradeInsecureRequests: null,
       },
     },
-    // TLS is the reverse proxy's job. Over plain http on a LAN, these only break the page or log errors.
+    // TLS is the reverse proxy's job. Over plain http on a LAN, these only log errors.
     strictTransportSecurity: false,
     crossOriginOpenerPolicy: false,
     originAgentCluster: false,
