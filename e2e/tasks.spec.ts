@@ -61,6 +61,8 @@ test("the list groups tasks, and a task shows its windows, route and figures", a
   await page.evaluate(() => (window.open = (url) => ((document.title = String(url)), null)));
   await page.getByRole("button", { name: "Navigate" }).click();
   await expect(page).toHaveTitle(/destination=52\.300000%2C21\.300000/);
+  await report(page, { label: "Arrived at unloading", typed: { Odometer: "150100", "Fuel level": "50" } });
+  await expect(page.getByTestId("route-card")).toContainText(/You are at.*Depot 2/);
 
   await page.getByTestId("go-back").click();
   await dispatch.cancelTask((await dispatch.assignTask(driver.id, { number: "T-0999" })).id);

@@ -21,7 +21,9 @@ export async function controlNetwork(context: BrowserContext): Promise<Network> 
 
   await context.routeWebSocket(/\/ws\b/, (socket) => {
     if (isOffline) return socket.close();
-    sockets.push(socket, socket.connectToServer());
+    const server = socket.connectToServer();
+    socket.onMessage((frame) => isOffline || server.send(frame));
+    sockets.push(socket, server);
   });
 
   return {

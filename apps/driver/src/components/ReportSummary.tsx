@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { gap } from "../theme";
 import { AppText } from "../ui";
 import { PhotoStrip } from "./PhotoStrip";
+import { SplitLine } from "./SplitLine";
 import { SyncMark } from "./SyncMark";
 
 interface Props {
@@ -28,12 +29,12 @@ export function ReportSummary({
   return (
     <View style={styles.report} testID={testID}>
       <View>
-        <View style={styles.top}>
+        <SplitLine>
           <AppText variant="strong" style={styles.title}>
             {title}
           </AppText>
           <SyncMark state={syncState} />
-        </View>
+        </SplitLine>
         <AppText variant="detail" ink="quiet">
           {details.filter(Boolean).join("\n")}
         </AppText>
@@ -46,12 +47,5 @@ export function ReportSummary({
 
 const styles = StyleSheet.create({
   report: { gap: gap.sm },
-  top: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: gap.sm,
-  },
   title: { flexShrink: 1 },
 });

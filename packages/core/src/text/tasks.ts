@@ -17,7 +17,8 @@ export const tasks = {
     action: "Allow notifications",
   },
 
-  cargo: (description: string, massKg: number): string => `${description} · ${formatKg(massKg)}`,
+  // The mass leads, so that a long description can't push it off the line.
+  cargo: (description: string, massKg: number): string => `${formatKg(massKg)} · ${description}`,
   deadline: "Deadline",
   withdrawn: {
     cancelled: { tag: "Cancelled", message: "It was cancelled, so there is nothing more to report." },

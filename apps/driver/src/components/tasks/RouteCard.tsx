@@ -10,6 +10,7 @@ import { MapCanvas } from "../../platform/MapCanvas";
 import { useOwnPosition } from "../../platform/position";
 import { gap, usePalette } from "../../theme";
 import { AppText, ErrorNote, Panel, PillButton } from "../../ui";
+import { SplitLine } from "../SplitLine";
 import { type Stop, currentStop, pinLookOf, stopsOf } from "./stops";
 import { TaskTag } from "./TaskTag";
 
@@ -30,7 +31,9 @@ export function RouteCard({ task }: { task: TaskView }): ReactElement {
   );
   const showsPosition = mayLocate && task.stage !== "ended";
   const ownPosition = useOwnPosition(useIsFocused() && showsPosition);
-  const [chosenId, setChosenId] = useState<string | null>(null);
+  // A choice lasts until the next report, so that Navigate never lags behind the task.
+  const [choice, setChoice] = useState<{ stopId: string; atReport: number } | null>(null);
+  const chosenId = choice?.atReport === task.reported.length ? choice.stopId : null;
   const [hasNoMapApp, setHasNoMapApp] = useState(false);
   const words = text.tasks.map;
 
@@ -52,12 +55,12 @@ export function RouteCard({ task }: { task: TaskView }): ReactElement {
 
   return (
     <Panel flush testID="route-card">
-      <View style={styles.caption}>
+      <SplitLine style={styles.caption}>
         <TaskTag task={task} />
         <AppText variant="small" ink="quiet">
           {task.route ? words.route(task.distanceKm) : words.straightLines(task.distanceKm)}
         </AppText>
-      </View>
+      </SplitLine>
       <View style={styles.map}>
         <MapCanvas
           label={words.label(task.number)}
@@ -65,7 +68,7 @@ export function RouteCard({ task }: { task: TaskView }): ReactElement {
           line={task.route ?? stops}
           ownPosition={showsPosition ? ownPosition : null}
           selectedPinId={chosenId}
-          onPinPress={setChosenId}
+          onPinPress={(stopId) => setChoice({ stopId, atReport: task.reported.length })}
         />
       </View>
       {shown && (
@@ -97,15 +100,7 @@ export function RouteCard({ task }: { task: TaskView }): ReactElement {
 
 const styles = StyleSheet.create({
   map: { height: MAP_HEIGHT },
-  caption: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    gap: gap.xs,
-    paddingHorizontal: gap.md,
-    paddingVertical: gap.sm,
-  },
+  caption: { paddingHorizontal: gap.md, paddingVertical: gap.sm },
   stop: {
     flexDirection: "row",
     flexWrap: "wrap",

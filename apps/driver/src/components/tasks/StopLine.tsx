@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { gap, size, themedStyles, usePalette } from "../../theme";
 import { AppText, StateTag } from "../../ui";
 import { PinDisc } from "../PinDisc";
+import { SplitLine } from "../SplitLine";
 import { type Stop, pinLookOf, windowOf } from "./stops";
 
 interface Props {
@@ -49,12 +50,12 @@ export function StopLine({ task, stop, now, leadsOn }: Props): ReactElement {
         {leadsOn && <View style={styles.link} />}
       </View>
       <View style={[styles.words, leadsOn && styles.wordsBeforeNext]}>
-        <View style={styles.top}>
+        <SplitLine>
           <AppText variant="capitals" ink="quiet">
             {text.tasks.pointKinds[stop.kind]}
           </AppText>
           <StopState task={task} stop={stop} now={now} />
-        </View>
+        </SplitLine>
         <AppText variant="strong" ink={isDone ? "quiet" : "text"} selectable>
           {stop.address}
         </AppText>
@@ -74,11 +75,4 @@ const useStyles = themedStyles((palette) => ({
   link: { flex: 1, width: size.outline, backgroundColor: palette.line },
   words: { flex: 1, gap: gap.hair },
   wordsBeforeNext: { paddingBottom: gap.lg },
-  top: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: gap.sm,
-  },
 }));

@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { gap, size, themedStyles } from "../../theme";
 import { AppText, Glyph, Panel } from "../../ui";
+import { SplitLine } from "../SplitLine";
 import { SyncMark } from "../SyncMark";
 import { Fact } from "./Fact";
 import { stopsOf } from "./stops";
@@ -24,12 +25,12 @@ export function TaskCard({ task, now, onPress }: Props): ReactElement {
   const isSent = task.syncState === "sent";
   return (
     <Panel onPress={onPress} testID={`task-card-${task.number}`}>
-      <View style={styles.top}>
+      <SplitLine>
         <AppText variant="heading" ink={hasEnded ? "quiet" : "text"} style={styles.number}>
           {task.number}
         </AppText>
         <TaskTag task={task} />
-      </View>
+      </SplitLine>
       <View style={styles.place}>
         <Glyph icon={MapPin} ink={hasEnded ? "quiet" : "brandText"} />
         <View style={styles.words}>
@@ -55,13 +56,6 @@ export function TaskCard({ task, now, onPress }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
-  top: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    gap: gap.sm,
-  },
   number: { flexShrink: 1 },
   place: { flexDirection: "row", gap: gap.sm },
   words: { flex: 1 },
