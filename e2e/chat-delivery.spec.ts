@@ -1,6 +1,6 @@
 import { succeeded } from "../apps/server/__tests__/support/caller";
 import { bubble, button, generalOf, goBack, openChannel, say, shown, test, write } from "./chat-support";
-import { expect, inspectScreen } from "./support/fixtures";
+import { expect, inspectScreen, signIn } from "./support/fixtures";
 
 test("offline, history stays, and a message fails, survives a restart and goes once on retry", async ({
   page,
@@ -112,4 +112,23 @@ test("a sender's name leads to a thread, where they can be blocked and unblocked
   await goBack(page);
   await openChannel(page, "General");
   await expect(bubble(page, "Cheap tyres")).toBeVisible();
+});
+
+test("a phone that has never had the list shows it loading, then offline, then there", async ({
+  dispatch,
+  newPhone,
+}) => {
+  const { page, network } = await newPhone();
+  await page.context().route("**/channels", () => undefined);
+  await signIn(page, (await dispatch.issueDriver()).login);
+  await page.getByRole("tab", { name: "Chat" }).click();
+  await expect(shown(page, "loading")).toBeVisible();
+
+  await network.goOffline();
+  await expect(page.getByRole("heading", { name: "Offline" })).toBeVisible();
+  await inspectScreen(page, "chat-never-loaded");
+
+  await page.context().unroute("**/channels");
+  await network.goOnline();
+  await expect(page.getByTestId("channel-general")).toBeVisible({ timeout: 45_000 });
 });

@@ -95,3 +95,11 @@ test("an address that needs a session leads to Sign in", async ({ page }) => {
   await page.goto("/app/chat/new");
   await expect(page.getByRole("heading", { name: "Sign in" })).toBeVisible();
 });
+
+test("data stored by a newer version is left alone", async ({ page }) => {
+  await page.addInitScript(() => localStorage.setItem("haulpost/format", "999"));
+  await page.goto("/app/");
+  await expect(page.getByRole("heading", { name: "Update Haulpost" })).toBeVisible();
+  await inspectScreen(page, "store-too-new");
+  expect(await page.evaluate(() => ({ ...localStorage }))).toEqual({ "haulpost/format": "999" });
+});

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { splitAtLinks } from "../src/components/chat/links";
 
 const linksIn = (message) => splitAtLinks(message).flatMap(({ href }) => href ?? []);

@@ -13,7 +13,7 @@ const light = {
   /** Bubbles and discs, which at night are lighter than `soft` so that they show on a sheet too. */
   bubble: "#F4F4F4",
   line: "#E5E7EB",
-  fieldLine: "#C9CDD4",
+  fieldLine: "#8D94A0",
   text: "#111111",
   quiet: "#626976",
   brand: "#D62828",
@@ -43,7 +43,7 @@ const dark: Palette = {
   softPressed: "#3A3A3C",
   bubble: "#2C2C2E",
   line: "#2C2C2E",
-  fieldLine: "#48484C",
+  fieldLine: "#66666D",
   text: "#FFFFFF",
   quiet: "#A1A1AA",
   brandText: "#FCA5A5",

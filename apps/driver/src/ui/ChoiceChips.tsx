@@ -5,7 +5,7 @@ import { corner, gap, size, themedStyles } from "../theme";
 import { AppText } from "./AppText";
 import { Glyph } from "./Glyph";
 
-export interface Choice<Value> {
+interface Choice<Value> {
   value: Value;
   label: string;
   icon?: LucideIcon;

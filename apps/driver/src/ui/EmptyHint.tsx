@@ -23,7 +23,7 @@ export function EmptyHint({ icon, title, hint, action, testID }: Props): ReactEl
       <View style={styles.ring}>
         <Glyph icon={icon} ink="quiet" scale="largeIcon" />
       </View>
-      <AppText variant="title" centered>
+      <AppText role="heading" aria-level={2} variant="title" centered>
         {title}
       </AppText>
       <AppText ink="quiet" centered>

@@ -3,7 +3,7 @@ export { AppText, type Ink } from "./AppText";
 export { Avatar } from "./Avatar";
 export { Banner } from "./Banner";
 export { Bubble } from "./Bubble";
-export { ChoiceChips, type Choice } from "./ChoiceChips";
+export { ChoiceChips } from "./ChoiceChips";
 export { Composer } from "./Composer";
 export { ConfirmDialog, Question } from "./ConfirmDialog";
 export { CountBadge } from "./CountBadge";

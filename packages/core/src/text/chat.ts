@@ -103,7 +103,7 @@ export const chat = {
       message: "It has not been confirmed as sent, and this phone will not try again.",
       confirmLabel: "Delete",
     },
-    block: (name: string) => ({
+    block: (name: string): { title: string; message: string; confirmLabel: string } => ({
       title: `Block ${name}?`,
       message: "They can’t write to you, and their channel messages are hidden. Undo it under New message.",
       confirmLabel: "Block",
@@ -111,7 +111,6 @@ export const chat = {
   },
   photo: {
     label: "Photo",
-    open: "Open the photo",
     zoomIn: "Zoom in",
     zoomOut: "Zoom out",
     failed: "The photo did not load. Check the connection.",

@@ -23,21 +23,22 @@ export function MessageComposer({ channelId }: { channelId: string }): ReactElem
   const [photo, setPhoto] = useState<LocalPhoto | null>(null);
   const [lastPick, setLastPick] = useState<PhotoOutcome["kind"] | null>(null);
   const [isChoosing, setChoosing] = useState(false);
-  const attempt = useAttempt();
+  const picking = useAttempt();
+  const sending = useAttempt();
 
   useEffect(() => {
     void recoverPhoto().then((shot) => shot && setPhoto(shot));
   }, []);
 
   const attach = (source: () => Promise<PhotoOutcome>): void =>
-    attempt.run(async () => {
+    picking.run(async () => {
       setChoosing(false);
       const outcome = await source();
       setLastPick(outcome.kind);
       if (outcome.kind === "taken") setPhoto(outcome.photo);
     });
   const send = (): void =>
-    attempt.run(async () => {
+    sending.run(async () => {
       await client.chat.send(channelId, { text: draft, photo });
       setPhoto(null);
       setLastPick(null);
@@ -61,9 +62,9 @@ export function MessageComposer({ channelId }: { channelId: string }): ReactElem
           testID="camera-refused"
         />
       )}
-      {lastPick === "failed" && <ErrorNote message={composer.photoFailed} />}
+      {(lastPick === "failed" || picking.problem !== null) && <ErrorNote message={composer.photoFailed} />}
       {isTooLong && <ErrorNote message={composer.tooLong(length)} />}
-      {attempt.problem !== null && <ErrorNote message={attempt.problem} />}
+      {sending.problem !== null && <ErrorNote message={sending.problem} />}
       {photo && <AttachedPhoto photoId={photo.id} onRemove={() => setPhoto(null)} />}
       {/* Not a sheet: iOS cannot open its camera while one is closing. */}
       {isChoosing && (
@@ -88,7 +89,7 @@ export function MessageComposer({ channelId }: { channelId: string }): ReactElem
         placeholder={photo ? composer.caption : composer.label}
         value={draft}
         onChangeText={(typed) => client.chat.setDraft(channelId, typed)}
-        canSend={(length > 0 || photo !== null) && !isTooLong && !attempt.busy}
+        canSend={(length > 0 || photo !== null) && !isTooLong && !sending.busy}
         onSend={send}
         onFocus={() => setChoosing(false)}
         leading={

@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { setStringAsync } from "expo-clipboard";
 import Copy from "lucide-react-native/icons/copy";
 import ExternalLink from "lucide-react-native/icons/external-link";
+import ImageIcon from "lucide-react-native/icons/image";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Trash from "lucide-react-native/icons/trash";
@@ -29,7 +30,7 @@ const MOST_LINKS = 3;
 /** What can be done with one message, or about its sender. */
 export function MessageOptions({ message, channel, attempt, onClose }: Props): ReactElement {
   const navigation = useNavigation<StackNavigation>();
-  const { id, sender, delivery } = message;
+  const { id, sender, photo, delivery } = message;
   const driver = channel.kind === "group" && sender?.id !== DISPATCHER_ID ? sender : null;
 
   // A link inside a line of text is too small for a glove, and out of a screen reader's reach.
@@ -56,6 +57,11 @@ export function MessageOptions({ message, channel, attempt, onClose }: Props): R
           label: actions.copy,
           icon: Copy,
           run: () => void setStringAsync(message.text),
+        },
+        photo && {
+          label: actions.viewPhoto,
+          icon: ImageIcon,
+          run: () => navigation.navigate("PhotoViewer", { photoId: photo.id }),
         },
         ...links.slice(0, MOST_LINKS),
         delivery === "failed" && {

@@ -1,0 +1,27 @@
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { Text } from "react-native";
+import { CrashGuard } from "../src/components/CrashGuard";
+
+test("a screen that crashes offers a way back, and another try", () => {
+  // React logs each error that a boundary catches.
+  jest.spyOn(console, "error").mockImplementation(() => undefined);
+  let isBroken = true;
+  function Fragile() {
+    if (isBroken) throw new Error("Broken screen");
+    return <Text>Working again</Text>;
+  }
+  const onBack = jest.fn();
+  render(
+    <CrashGuard onBack={onBack}>
+      <Fragile />
+    </CrashGuard>,
+  );
+  expect(screen.getByText("This screen stopped working")).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByRole("button", { name: "Back" }));
+  expect(onBack).toHaveBeenCalledTimes(1);
+
+  isBroken = false;
+  fireEvent.press(screen.getByRole("button", { name: "Try again" }));
+  expect(screen.getByText("Working again")).toBeOnTheScreen();
+});
