@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { DISPATCHER_ID } from "@haulpost/core";
 import { TestDriver, driverDetails } from "./support";
 import { outcome, serverForSuite } from "./support/suite";
 
@@ -39,4 +40,9 @@ test("approving clears the reason for a rejection, and an unknown driver is not 
   expect((await dispatch.setApproval(id, "approved")).rejectionReason).toBeNull();
   const unknown = dispatch.post(`/dispatch/drivers/${randomUUID()}/approval`, { approval: "approved" });
   expect(await outcome(unknown)).toBe("404 not_found");
+});
+
+test("no driver can have the id that the dispatcher writes under", async () => {
+  const answer = suite.server.dispatch.put(`/dispatch/drivers/${DISPATCHER_ID}`, driverDetails());
+  expect(await outcome(answer)).toBe("422 invalid id");
 });

@@ -9,7 +9,6 @@ export interface Session {
   /** What a `session-ended` signal names. It cannot be used as a token. */
   id: string;
   userId: string;
-  fullName: string;
   approval: Approval;
   lastUsedAt: number;
 }
@@ -38,7 +37,6 @@ export class Sessions {
     });
     signals.on("session-ended", ({ userId }) => this.forget(userId));
     signals.on("approval-changed", ({ userId }) => this.forget(userId));
-    signals.on("driver-saved", ({ userId }) => this.forget(userId));
     signals.on("resync", () => this.forget(null));
   }
 
@@ -78,7 +76,7 @@ export class Sessions {
     const session = await db
       .selectFrom("sessions")
       .innerJoin("users", "users.id", "sessions.userId")
-      .select(["sessions.id", "userId", "fullName", "approval", "lastUsedAt"])
+      .select(["sessions.id", "userId", "approval", "lastUsedAt"])
       .where("sessions.id", "=", id)
       .where("lastUsedAt", ">", now() - IDLE_LIMIT_MS)
       .executeTakeFirst();

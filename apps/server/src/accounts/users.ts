@@ -1,5 +1,6 @@
 import { type Approval, type User, text } from "@haulpost/core";
 import { enrolInChat } from "../chat/enrol";
+import { lockChat } from "../chat/lock";
 import { toIso } from "../db/columns";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
@@ -42,16 +43,17 @@ export async function lockUser(tx: Tx, id: string): Promise<UserRow | undefined>
   return findUserRow(tx.db, "id", id);
 }
 
-/** The one place where a user is added or their details are changed. */
+/** The one place where a user is added or changed. */
 export async function saveUser(tx: Tx, user: UserRow): Promise<void> {
   await tx.lock(`login ${user.login}`);
   const holder = await findUserRow(tx.db, "login", user.login);
   if (holder && holder.id !== user.id) throw refuse.rule("login_taken", "login", text.refusals.loginTaken);
+  // Before the row is locked: a chat write that refers to this user waits for the row while holding this lock.
+  await lockChat(tx);
   await tx.db
     .insertInto("users")
     .values(user)
     .onConflict((conflict) => conflict.column("id").doUpdateSet(user))
     .execute();
-  await enrolInChat(tx, user);
-  tx.publish("driver-saved", { userId: user.id });
+  await enrolInChat(tx.db, user);
 }

@@ -1,21 +1,18 @@
 import type { UserRow } from "../accounts/tables";
-import type { Tx } from "../db/write";
-import { lockChat } from "./lock";
+import type { Db } from "../db/store";
 import { setJoined } from "./membership";
 import { indexName } from "./name-search";
 import { ensureThread } from "./threads";
 
 /**
  * Brings a driver's chat in line with their account. Everyone has a dispatcher thread;
- * only the approved are in General or any other group, and can be found by name.
+ * only the approved are in General or any other group, and can be found by name. Needs the chat lock.
  */
 export async function enrolInChat(
-  tx: Tx,
+  db: Db,
   user: Pick<UserRow, "id" | "fullName" | "approval">,
 ): Promise<void> {
-  const { db } = tx;
   const isApproved = user.approval === "approved";
-  await lockChat(tx);
   await ensureThread(db, user.id);
   await indexName(db, user.id, isApproved ? user.fullName : null);
   const groups = await db

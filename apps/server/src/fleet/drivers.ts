@@ -1,7 +1,6 @@
-import type { ApprovalDecision, DriverInput, User } from "@haulpost/core";
+import { type ApprovalDecision, DISPATCHER_ID, type DriverInput, type User } from "@haulpost/core";
 import { hash, verify } from "@node-rs/argon2";
 import { findUserRow, lockUser, readUser, saveUser } from "../accounts/users";
-import { enrolInChat } from "../chat/enrol";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
 import { refuse } from "../http/refusal";
@@ -16,6 +15,7 @@ async function hashIfNew(db: Db, id: string, password: string): Promise<string |
 
 export async function saveDriver(services: Services, id: string, input: DriverInput): Promise<User> {
   const { db, write, sessions, now } = services;
+  if (id === DISPATCHER_ID) throw refuse.invalid("id", "The all-zero id stands for the dispatcher.");
   const { password, vehicleId, ...details } = input;
   const newHash = password == null ? null : await hashIfNew(db, id, password);
 
@@ -49,8 +49,7 @@ export async function decideApproval(
   if (!stored) throw refuse.notFound();
   const rejectionReason = (approval === "rejected" && reason) || null;
   if (approval !== stored.approval || rejectionReason !== stored.rejectionReason) {
-    await tx.db.updateTable("users").set({ approval, rejectionReason }).where("id", "=", id).execute();
-    await enrolInChat(tx, { ...stored, approval });
+    await saveUser(tx, { ...stored, approval, rejectionReason });
     tx.publish("approval-changed", { userId: id, approval });
   }
   return readUser(tx.db, id);

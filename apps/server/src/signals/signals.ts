@@ -12,8 +12,6 @@ export type TaskChange = "assigned" | "updated" | "corrected" | "cancelled" | "r
 export interface SignalPayloads {
   "task-changed": { driverId: string; taskId: string; taskNumber: string; kind: TaskChange };
   "approval-changed": { userId: string; approval: Approval };
-  /** A driver was added, or their details were edited. */
-  "driver-saved": { userId: string };
   /** A null `sessionId` means all of that user's sessions. */
   "session-ended": { userId: string; sessionId: string | null };
   "feed-appended": null;
