@@ -38,3 +38,13 @@ test("a type other than JSON is refused only when there is a body", async () => 
   expect(await signOut("a=1")).toBe("415 bad_request");
   expect(await signOut("")).toBe("200");
 });
+
+test.each([
+  "/dispatch/feed?after=&limit=&wait=",
+  "/dispatch/drivers?approval=",
+  "/dispatch/tasks?before=&limit=",
+])("an empty parameter counts as left out in %s", async (path) => {
+  const { dispatch } = suite.server;
+  const [bare] = path.split("?");
+  expect(await dispatch.get(path)).toMatchObject({ status: 200, body: (await dispatch.get(bare)).body });
+});

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { taskInputSchema } from "@haulpost/core";
 import { TestDriver, pointsOf, taskBody } from "./support";
 import { DAY_MS, atOnce, driverOnTask, outcome, serverForSuite } from "./support/suite";
 
@@ -33,6 +34,22 @@ test("a new task reaches its driver alone, with their vehicle, ordered points an
     },
   ]);
   expect(await (await dispatch.addDriver()).tasks()).toEqual([]);
+});
+
+test.each(["08:00+02:00", "06:00Z", "08:00:00+0200", "01:00:00.0000000-05", "11:30+0530"])(
+  "a time written as %s is read",
+  async (time) => {
+    const windowStart = `2020-01-06T${time}`;
+    const { task } = await driverOnTask(suite.server, { windowStart });
+    expect(task.windowStart).toBe("2020-01-06T06:00:00.000Z");
+  },
+);
+
+test("a line of junk is read no further than its first mistake", () => {
+  const route = [{ lat: 52, lng: 21 }, ...Array(100_000).fill({ lat: 91, lng: 21 })];
+  expect(taskInputSchema.safeParse(taskBody(randomUUID(), { route })).error.issues).toMatchObject([
+    { path: ["route", 1, "lat"] },
+  ]);
 });
 
 test("the distance follows the dispatcher's line where there is one", async () => {

@@ -24,12 +24,16 @@ export interface HttpOptions {
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
 const IDLE_CHECK_MS = 20;
 
+/** Clients write an unset parameter as `before=`, which must not be read as 0. */
+const withoutBlanks = (query: object): object =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => String(value).trim() !== ""));
+
 const validateWithZod: FastifySchemaCompiler<z.ZodType> = ({ schema, httpPart, method }) => {
   // Only a PUT chooses the id in its path. Elsewhere, one that is no id names nothing.
   const isLookup = httpPart === "params" && method !== "PUT";
   const compiled = z.compile(schema);
   return (input) => {
-    const result = compiled.safeParse(input);
+    const result = compiled.safeParse(httpPart === "querystring" ? withoutBlanks(input) : input);
     if (result.success) return { value: result.data };
     return { error: isLookup ? refuse.notFound() : refuse.failedSchema(result.error) };
   };

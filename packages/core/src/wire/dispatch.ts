@@ -64,6 +64,15 @@ const pointsInputSchema = z
     if (problem !== null) context.addIssue(problem);
   });
 
+/** Only the body's size bounds a line, and describing every mistake in a megabyte of junk takes seconds. */
+function upToFirstMistake(line: unknown): unknown {
+  if (!Array.isArray(line)) return line;
+  const mistake = line.findIndex((position) => !coordinatesSchema.safeParse(position).success);
+  return mistake === -1 ? line : line.slice(0, mistake + 1);
+}
+
+const routeInputSchema = z.preprocess(upToFirstMistake, z.array(coordinatesSchema).min(2));
+
 export const taskInputSchema = z
   .object({
     number: filledText(50),
@@ -73,11 +82,7 @@ export const taskInputSchema = z
     plannedMassKg: z.number().min(0).max(MAX_MASS_KG),
     windowStart: timeSchema,
     windowEnd: timeSchema,
-    route: z
-      .array(coordinatesSchema)
-      .min(2)
-      .nullish()
-      .describe("The line to draw; straight lines by default."),
+    route: routeInputSchema.nullish().describe("The line to draw; straight lines by default."),
     points: pointsInputSchema,
   })
   .refine((task) => isInOrder(task.windowStart, task.windowEnd), {

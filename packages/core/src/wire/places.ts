@@ -20,16 +20,9 @@ export const nearbyPlaceSchema = placeSchema.extend({
 });
 export type NearbyPlace = z.infer<typeof nearbyPlaceSchema>;
 
-// Not `z.coerce`, which would read an empty parameter as the equator.
-const fromQuery = (degrees: z.ZodNumber): z.ZodType<number> =>
-  z.preprocess(
-    (value) => (typeof value === "string" && value.trim() !== "" ? Number(value) : value),
-    degrees,
-  );
-
 export const placesQuerySchema = z.object({
-  lat: fromQuery(latSchema),
-  lng: fromQuery(lngSchema),
-  category: z.preprocess((value) => value || undefined, placeCategorySchema.optional()),
+  lat: z.coerce.number().pipe(latSchema),
+  lng: z.coerce.number().pipe(lngSchema),
+  category: placeCategorySchema.optional(),
 });
 export type PlacesQuery = z.infer<typeof placesQuerySchema>;

@@ -8,10 +8,21 @@ export const isStorableTime = (ms: number): boolean => ms >= 0 && ms < YEAR_1000
 
 export const idSchema = z.guid("Expected a UUID.").toLowerCase();
 
-export const isoTimeSchema = z.iso.datetime({
-  offset: true,
-  error: "Expected an ISO 8601 time with an offset, like 2027-01-06T14:30:00Z.",
-});
+/** ISO 8601 also allows 08:00+01:00, as Java writes it, and the offsets +0100 and +01. */
+const spelledInFull = (at: string): string =>
+  at
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, "$1:00")
+    .replace(/(:[\d.]+[+-]\d\d)(\d\d)?$/, (_all, upToHours, minutes = "00") => `${upToHours}:${minutes}`);
+
+export const isoTimeSchema = z
+  .string()
+  .overwrite(spelledInFull)
+  .check(
+    z.iso.datetime({
+      offset: true,
+      error: "Expected an ISO 8601 time with an offset, like 2027-01-06T14:30:00Z.",
+    }),
+  );
 export const timeSchema = isoTimeSchema.refine(
   (at) => isStorableTime(Date.parse(at)),
   "Expected a time from 1970 on.",
