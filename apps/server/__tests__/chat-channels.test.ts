@@ -199,6 +199,15 @@ describe("read marks", () => {
     expect(await channelOf(olga, id)).toMatchObject({ unread: 1, readSeq: 6 });
   });
 
+  test("unread leaves out own and blocked drivers' messages however far back they lie", async () => {
+    const { server, olga, marek } = await pair();
+    const id = await regionalChannel(server, olga, marek);
+    await succeeded(olga.put(`/blocks/${marek.id}`));
+    for (const driver of [olga, marek]) await (await TestSocket.open(driver)).say(id, "Long ago");
+    await announceMany(server, id, 1000);
+    expect((await channelOf(olga, id)).unread).toBe(1000);
+  });
+
   test("a mark reaches the driver's other phones, and the other driver only in a direct thread", async () => {
     const { server, olga, marek } = await pair();
     const [threadId, groupId] = [

@@ -194,6 +194,16 @@ describe("removal", () => {
     expect(await channelOf(marek, channelId)).toMatchObject({ unread: 0, lastMessage: { text: "" } });
     expect((await olga.get(`/photos/${photoId}`)).status).toBe(404);
   });
+
+  test("a message removed from a dispatcher thread is erased from its feed entry too", async () => {
+    const { server, olga, olgas } = await room();
+    const thread = await channelOf(olga, "support");
+    const { id } = await olgas.say(thread.id, "Fuel card PIN 4821", { photoId: await olga.uploadPhoto() });
+    const [entry] = await feedAbout(server, id);
+    await olga.delete(`/messages/${id}`);
+    const erased = { text: "", photoId: null, photoWidth: null, photoHeight: null, removed: true };
+    expect(await feedAbout(server, id)).toEqual([{ ...entry, data: { ...entry.data, ...erased } }]);
+  });
 });
 
 describe("the dispatcher", () => {

@@ -6,7 +6,7 @@ import { FEATURES } from "./features";
 import { type HttpOptions, createApp } from "./http/create-app";
 import { createGuards } from "./http/guards";
 import { addOpenApi } from "./openapi";
-import { Photos } from "./photos/photos";
+import { PhotoFiles } from "./photos/files";
 import type { Services, StandInSignIn } from "./services";
 import { Signals } from "./signals/signals";
 
@@ -34,8 +34,8 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
   const write = createWrite(store, signals);
   const sessions = new Sessions({ db, write, signals, now });
   const guards = createGuards(sessions, dispatchKey);
-  const photos = new Photos(dataDir);
-  const services: Services = { db, write, signals, now, sessions, guards, photos, standInSignIn };
+  const photoFiles = new PhotoFiles(dataDir);
+  const services: Services = { db, write, signals, now, sessions, guards, photoFiles, standInSignIn };
   app.decorate("services", services);
 
   try {

@@ -4,7 +4,7 @@ import type { Sessions } from "./accounts/sessions";
 import type { Db } from "./db/store";
 import type { Write } from "./db/write";
 import type { Guards } from "./http/guards";
-import type { Photos } from "./photos/photos";
+import type { PhotoFiles } from "./photos/files";
 import type { Signals } from "./signals/signals";
 
 /** The demo's way in: the fixed token for credentials that need no password check, or null. */
@@ -20,7 +20,7 @@ export interface Services {
   now: () => number;
   sessions: Sessions;
   guards: Guards;
-  photos: Photos;
+  photoFiles: PhotoFiles;
   standInSignIn?: StandInSignIn;
 }
 

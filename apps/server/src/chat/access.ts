@@ -3,7 +3,6 @@ import { type Approval, type ChannelScope, text } from "@haulpost/core";
 import type { Session } from "../accounts/sessions";
 import type { Db } from "../db/store";
 import { type Refusal, refuse } from "../http/refusal";
-import type { MessageAudience } from "../photos/photos";
 
 export type Reader = Pick<Session, "userId" | "approval">;
 
@@ -54,7 +53,7 @@ export async function findSeats(
   return (userId, channelId) => seats.get(userId + channelId);
 }
 
-const findSeat = async (db: Db, userId: string, channelId: string): Promise<Seat | undefined> =>
+export const findSeat = async (db: Db, userId: string, channelId: string): Promise<Seat | undefined> =>
   (await findSeats(db, [{ userId, channelId }]))(userId, channelId);
 
 /** Says the same whether or not the channel exists, so that an id cannot be probed. */
@@ -70,24 +69,4 @@ export async function requireSeat(db: Db, { userId, approval }: Reader, channelI
 export async function requireDispatcherChannel(db: Db, id: string): Promise<void> {
   const channel = await db.selectFrom("channels").select("scope").where("id", "=", id).executeTakeFirst();
   if (!channel || !isOpenToDispatcher(channel.scope)) throw refuse.notFound();
-}
-
-export function messageAudience(db: Db): MessageAudience {
-  const channelOf = (messageId: string) =>
-    db
-      .selectFrom("messages")
-      .innerJoin("channels", "channels.id", "channelId")
-      .select(["channelId", "scope"])
-      .where("messages.id", "=", messageId)
-      .executeTakeFirst();
-  return {
-    async includesDriver(messageId, userId) {
-      const channel = await channelOf(messageId);
-      return channel !== undefined && (await findSeat(db, userId, channel.channelId)) !== undefined;
-    },
-    async includesDispatcher(messageId) {
-      const channel = await channelOf(messageId);
-      return channel !== undefined && isOpenToDispatcher(channel.scope);
-    },
-  };
 }

@@ -7,9 +7,6 @@ import { type Reader, isOpenTo } from "./access";
 import { toMessage } from "./history";
 import type { MessageRow } from "./tables";
 
-/** Further back than this, an own or blocked driver's message that lies after the read mark counts as unread. */
-const SENDERS_CHECKED_BACK = 1000;
-
 /** Everything after the read mark, less the few messages that do not count. */
 const unreadCount = sql<number>`channels."lastSeq" - own."readSeq"
   - (select count(*) from messages m
@@ -17,8 +14,7 @@ const unreadCount = sql<number>`channels."lastSeq" - own."readSeq"
   - (select count(*) from messages m
      where m."channelId" = channels.id and m."removalSeq" is null
        and m."senderId" in (select own."userId" union all select "blockedId" from blocks b where b."userId" = own."userId")
-       and m.seq > case when own."readSeq" > channels."lastSeq" - ${sql.lit(SENDERS_CHECKED_BACK)}
-         then own."readSeq" else channels."lastSeq" - ${sql.lit(SENDERS_CHECKED_BACK)} end)`;
+       and m.seq > own."readSeq")`;
 
 /** One statement, so that the counts and the last message are of the same moment. */
 async function joinedChannels(db: Db, userId: string): Promise<Channel[]> {

@@ -6,7 +6,6 @@ import { createAnswering } from "../socket/answer";
 import { Lines } from "../socket/lines";
 import { relaySignals } from "../socket/relay";
 import { serveSockets } from "../socket/route";
-import { messageAudience } from "./access";
 import { channelRoutes } from "./channel-routes";
 import { Delivery } from "./delivery";
 import { dispatchChatRoutes } from "./dispatch-routes";
@@ -15,14 +14,13 @@ import { peopleRoutes } from "./people-routes";
 import { createPosting } from "./posting";
 
 export const chatFeature: Feature = async (app, services) => {
-  const { db, sessions, guards, photos } = services;
+  const { db, sessions, guards } = services;
   const onError = (error: unknown): void => app.log.error({ err: error }, "Chat failed");
   const post = createPosting(services);
   const push = createPushGateway(services);
   const lines = new Lines(sessions);
   const delivery = new Delivery(db, lines, onError);
 
-  photos.messageAudience = messageAudience(db);
   await delivery.start();
   relaySignals(app, services, { lines, delivery, push, onError });
 

@@ -1,4 +1,5 @@
 import { DISPATCHER_ID } from "@haulpost/core";
+import { amendFeed } from "../feed/amend";
 import { refuse } from "../http/refusal";
 import { deletePhoto } from "../photos/photos";
 import type { Services } from "../services";
@@ -6,12 +7,14 @@ import { isOpenToDispatcher } from "./access";
 import { advanceHead, readHeads } from "./heads";
 import { lockChat } from "./lock";
 
+const ERASED = { text: "", photoId: null, photoWidth: null, photoHeight: null };
+
 /**
  * Erases a message's text and photo. The row stays, so the channel's numbers keep running without a hole
  * and a late retry cannot bring the message back. `removerId` is its sender, or `DISPATCHER_ID`.
  */
 export async function removeMessage(
-  { write, photos }: Services,
+  { write, photoFiles }: Services,
   id: string,
   removerId: string,
 ): Promise<void> {
@@ -29,11 +32,12 @@ export async function removeMessage(
     const removalSeq = head.lastRemovalSeq + 1;
     await db
       .updateTable("messages")
-      .set({ text: "", photoId: null, photoWidth: null, photoHeight: null, removalSeq })
+      .set({ ...ERASED, removalSeq })
       .where("id", "=", id)
       .execute();
+    await amendFeed(tx, "message.posted", id, { ...ERASED, removed: true });
     await advanceHead(tx, { ...head, lastRemovalSeq: removalSeq });
     return message.photoId === null ? null : deletePhoto(tx, message.photoId);
   });
-  if (fileKey !== null) await photos.files.remove(fileKey);
+  if (fileKey !== null) await photoFiles.remove(fileKey);
 }

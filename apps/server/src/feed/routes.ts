@@ -6,7 +6,7 @@ import type { Feature } from "../services";
 async function readEntries(db: Db, after: number, limit: number): Promise<FeedEntry[]> {
   const rows = await db
     .selectFrom("feed")
-    .selectAll()
+    .select(["seq", "type", "receivedAt", "data"])
     .where("seq", ">", after)
     .orderBy("seq")
     .limit(limit)

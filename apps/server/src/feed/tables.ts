@@ -6,6 +6,7 @@ export interface FeedRow {
   seq: number;
   type: FeedType;
   receivedAt: number;
+  recordId: string;
   /** The record, as JSON. */
   data: string;
 }
@@ -16,6 +17,8 @@ export async function createFeedTable(db: Db): Promise<void> {
     .addColumn("seq", "bigint", primaryKey)
     .addColumn("type", "text", required)
     .addColumn("receivedAt", "bigint", required)
+    .addColumn("recordId", "text", required)
     .addColumn("data", "text", required)
     .execute();
+  await db.schema.createIndex("feedByRecord").on("feed").column("recordId").execute();
 }

@@ -1,8 +1,7 @@
-// Who a photo belongs to, and who may see it.
+// Who a photo belongs to.
 import { text } from "@haulpost/core";
 import type { Tx } from "../db/write";
 import { type Refusal, refuse } from "../http/refusal";
-import { PhotoFiles } from "./files";
 import type { PhotoOwnerType, PhotoRow } from "./tables";
 
 export interface PhotoOwner {
@@ -10,33 +9,6 @@ export interface PhotoOwner {
   id: string;
   /** A driver can attach only what they uploaded. */
   uploaderId: string;
-}
-
-/** Chat's say on who may see a photo that was posted in a message. */
-export interface MessageAudience {
-  includesDriver(messageId: string, userId: string): Promise<boolean>;
-  includesDispatcher(messageId: string): Promise<boolean>;
-}
-
-export class Photos {
-  readonly files: PhotoFiles;
-  /** Set by chat. Without it, a message's photo is seen only by its uploader. */
-  messageAudience: MessageAudience | null = null;
-
-  constructor(dataDir: string) {
-    this.files = new PhotoFiles(dataDir);
-  }
-
-  async isVisibleToDriver({ uploaderId, ownerType, ownerId }: PhotoRow, userId: string): Promise<boolean> {
-    if (uploaderId === userId) return true;
-    if (ownerType !== "message" || ownerId === null) return false;
-    return this.messageAudience?.includesDriver(ownerId, userId) ?? false;
-  }
-
-  async isVisibleToDispatcher({ ownerType, ownerId }: PhotoRow): Promise<boolean> {
-    if (ownerType !== "message" || ownerId === null) return true;
-    return this.messageAudience?.includesDispatcher(ownerId) ?? false;
-  }
 }
 
 /** Gives the owner those of the photos that are free, or already its own, and returns them. */
@@ -72,7 +44,7 @@ export async function requirePhotos(tx: Tx, ids: readonly string[], owner: Photo
   if (leftOut !== undefined) throw await claimRefusal(tx, leftOut, owner);
 }
 
-/** Nobody can see the photo from the commit on. After the commit, give the key to `photos.files.remove`. */
+/** Nobody can see the photo from the commit on. After the commit, give the key to `photoFiles.remove`. */
 export async function deletePhoto({ db }: Tx, id: string): Promise<string | null> {
   const photo = await db.deleteFrom("photos").where("id", "=", id).returning("fileKey").executeTakeFirst();
   return photo?.fileKey ?? null;

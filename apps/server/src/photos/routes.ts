@@ -10,6 +10,7 @@ import { photoFormSchema, readPhotoForm } from "./read-form";
 import { scheduleSweeps } from "./sweep";
 import type { PhotoRow } from "./tables";
 import { uploadPhoto } from "./upload";
+import { isVisibleToDispatcher, isVisibleToDriver } from "./visibility";
 
 const imageRequest = {
   params: idParamsSchema,
@@ -31,7 +32,7 @@ const IMAGE_HEADERS = {
 };
 
 export const photoRoutes: Feature = async (app, services) => {
-  const { db, guards, photos } = services;
+  const { db, guards, photoFiles } = services;
   await app.register(multipart);
   scheduleSweeps(app, services);
 
@@ -43,7 +44,7 @@ export const photoRoutes: Feature = async (app, services) => {
   ): Promise<Buffer> {
     const photo = await db.selectFrom("photos").selectAll().where("id", "=", id).executeTakeFirst();
     if (!photo || !(await isVisible(photo))) throw refuse.notFound();
-    const image = await photos.files.read(photo.fileKey, size);
+    const image = await photoFiles.read(photo.fileKey, size);
     reply.headers(IMAGE_HEADERS);
     return image;
   }
@@ -70,7 +71,7 @@ export const photoRoutes: Feature = async (app, services) => {
       schema: { summary: "A photo the driver uploaded, or one posted in their chats", ...imageRequest },
     },
     ({ session, params, query }, reply) =>
-      serve(reply, params.id, query.size, (photo) => photos.isVisibleToDriver(photo, session.userId)),
+      serve(reply, params.id, query.size, (photo) => isVisibleToDriver(db, photo, session.userId)),
   );
 
   app.get(
@@ -80,6 +81,6 @@ export const photoRoutes: Feature = async (app, services) => {
       schema: { summary: "A photo, unless it was posted only between drivers", ...imageRequest },
     },
     ({ params, query }, reply) =>
-      serve(reply, params.id, query.size, (photo) => photos.isVisibleToDispatcher(photo)),
+      serve(reply, params.id, query.size, (photo) => isVisibleToDispatcher(db, photo)),
   );
 };

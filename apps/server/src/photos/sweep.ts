@@ -6,7 +6,7 @@ const HOUR_MS = 3_600_000;
 const UNCLAIMED_KEPT_MS = 30 * 24 * HOUR_MS;
 
 /** Deletes the photos that no report, incident or message ever claimed. */
-export async function sweepPhotos({ write, photos, now }: Services): Promise<void> {
+export async function sweepPhotos({ write, photoFiles, now }: Services): Promise<void> {
   const swept = await write(({ db }) =>
     db
       .deleteFrom("photos")
@@ -15,9 +15,9 @@ export async function sweepPhotos({ write, photos, now }: Services): Promise<voi
       .returning("fileKey")
       .execute(),
   );
-  for (const { fileKey } of swept) await photos.files.remove(fileKey);
+  for (const { fileKey } of swept) await photoFiles.remove(fileKey);
   // File times are the machine's own.
-  await photos.files.removeUnfinished(Date.now() - HOUR_MS);
+  await photoFiles.removeUnfinished(Date.now() - HOUR_MS);
 }
 
 /** At the start, and then every hour. */

@@ -28,14 +28,14 @@ async function isWanted(db: Db, id: string, { userId, approval }: Session): Prom
 
 /** Resolves with the photo's id once its files, and then its row, are durable. */
 export async function uploadPhoto(
-  { db, write, photos, now }: Services,
+  { db, write, photoFiles, now }: Services,
   session: Session,
   form: PhotoForm,
 ): Promise<string> {
   const id = form.id ?? randomUUID();
   if (!(await isWanted(db, id, session))) return id;
   const { images, width, height } = await renderPhoto(form.file);
-  const fileKey = await photos.files.write(images);
+  const fileKey = await photoFiles.write(images);
   const takenAt = form.takenAt ? Date.parse(form.takenAt) : null;
 
   // Once the row is on its way, the files stay: a commit that seems to fail may still have happened.
@@ -52,7 +52,7 @@ export async function uploadPhoto(
       isInserted = true;
     });
   } finally {
-    if (!isInserted) await photos.files.remove(fileKey);
+    if (!isInserted) await photoFiles.remove(fileKey);
   }
   return id;
 }
