@@ -72,3 +72,12 @@ test("with no vehicle on record, only the task's own readings count", async () =
   await trip.driver.reportUntil(trip.taskId, "en_route_to_unloading");
   expect(await arrive(trip, 4999)).toBe("422 invalid odometerKm");
 });
+
+test("a reading dated years ahead counts from its arrival, and does not stay the last", async () => {
+  const vehicleId = await suite.server.dispatch.addVehicle();
+  const [wrongClock, next] = [await aboutToArrive(vehicleId), await aboutToArrive(vehicleId)];
+  await arrive(wrongClock, 1000, Date.now() + 3650 * DAY_MS);
+  expect(await arrive(next, 999)).toBe("422 invalid odometerKm");
+  expect(await arrive(next, 1500)).toBe("200");
+  expect(await next.driver.tasks()).toMatchObject([{ lastOdometerKm: 1500 }]);
+});

@@ -140,3 +140,18 @@ describe.each(["cancelled", "reassigned"])("after the task is %s", (reason) => {
     expect((await dispatch.task(task.id)).status).toBe("arrived_at_loading");
   });
 });
+
+test("a report at a point that the dispatcher has removed is refused, and the dispatcher gets it once", async () => {
+  const points = pointsOf("load", "load", "unload");
+  const { dispatch, driver, task } = await driverOnTask(suite.server, { points });
+  await driver.reportUntil(task.id, "loaded");
+  const report = await driver.draft(task.id, { status: "loaded", pointId: task.points[1].id });
+  const mistaken = { ...report, id: randomUUID(), pointId: randomUUID() };
+  await dispatch.editTask(task.id, { points: [task.points[0], task.points[2]] });
+
+  for (const sent of [mistaken, report, report]) expect(await send(driver, sent)).toBe("422 invalid pointId");
+  expect(await feedAbout(suite.server, report.id)).toMatchObject([
+    { type: "report.refused", data: { ...report, kind: "status", reason: "rerouted" } },
+  ]);
+  expect(await feedAbout(suite.server, mistaken.id)).toEqual([]);
+});

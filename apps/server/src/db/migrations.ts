@@ -6,7 +6,6 @@ import { createIncidentTable } from "../incidents/tables";
 import { createPhotoTable } from "../photos/tables";
 import { createPingTable } from "../pings/tables";
 import { createPlaceTables } from "../places/tables";
-import { createPushTable } from "../push/tables";
 import { createReportTables } from "../reports/tables";
 import { createTaskTables } from "../tasks/tables";
 import type { Db, Engine } from "./store";
@@ -23,5 +22,4 @@ export const MIGRATIONS: readonly ((db: Db, engine: Engine) => Promise<void>)[] 
   createIncidentTable,
   createPlaceTables,
   createChatTables,
-  createPushTable,
 ];

@@ -6,9 +6,8 @@ import type { IncidentRow } from "../incidents/tables";
 import type { PhotoRow } from "../photos/tables";
 import type { PingRow } from "../pings/tables";
 import type { PlaceRow, PlacesRevisionRow } from "../places/tables";
-import type { PushTokenRow } from "../push/tables";
 import type { CorrectionRow, RefusedReportRow, StatusEventRow } from "../reports/tables";
-import type { HandoverRow, TaskRow } from "../tasks/tables";
+import type { DroppedStepRow, HandoverRow, TaskRow } from "../tasks/tables";
 
 export interface Tables {
   storeFormat: { version: number };
@@ -19,6 +18,7 @@ export interface Tables {
   feed: FeedRow;
   tasks: TaskRow;
   handovers: HandoverRow;
+  droppedSteps: DroppedStepRow;
   photos: PhotoRow;
   statusEvents: StatusEventRow;
   corrections: CorrectionRow;
@@ -32,5 +32,4 @@ export interface Tables {
   messages: MessageRow;
   blocks: BlockRow;
   nameWords: NameWordRow;
-  pushTokens: PushTokenRow;
 }

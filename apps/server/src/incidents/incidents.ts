@@ -2,6 +2,7 @@ import type { Incident, IncidentReport } from "@haulpost/core";
 import { toIso } from "../db/columns";
 import type { Db } from "../db/store";
 import { appendToFeed } from "../feed/append";
+import { refuse } from "../http/refusal";
 import { requirePhotos } from "../photos/photos";
 import { type ReportKey, acceptOnce, keepRefused } from "../reports/intake";
 import type { Services } from "../services";
@@ -38,7 +39,10 @@ export function reportIncident(
     };
     const incident = toIncident(row);
     const withdrawal = task && (await withdrawalFrom(tx.db, task, driverId));
-    if (withdrawal) return keepRefused(tx, key, incident, withdrawal, services.now());
+    if (withdrawal) {
+      await keepRefused(tx, key, incident, withdrawal.reason, services.now());
+      return refuse.taskChanged();
+    }
 
     await requirePhotos(tx, incident.photoIds, { type: "incident", id: row.id, uploaderId: driverId });
     await tx.db.insertInto("incidents").values(row).execute();

@@ -1,10 +1,8 @@
 import { type Push, type PushGateway, text } from "@haulpost/core";
-import { sharedCommit } from "../db/shared-commit";
 import type { Services } from "../services";
 import type { TaskChange } from "../signals/signals";
-import type { PushTokenRow } from "./tables";
 
-export type ServerPushGateway = PushGateway<PushTokenRow, Push & { userId: string }>;
+export type ServerPushGateway = PushGateway<{ userId: string; token: string }, Push & { userId: string }>;
 
 const { notices } = text.sync;
 
@@ -23,24 +21,10 @@ const APPROVAL_WORDING = {
 };
 
 /** Makes a push of each change to a driver's tasks or approval, on whichever node it was made. */
-export function createPushGateway({ write, signals }: Services): ServerPushGateway {
+export function createPushGateway({ signals }: Services): ServerPushGateway {
   return {
-    register: sharedCommit(write, async ({ db }, registrations: PushTokenRow[]) => {
-      for (const { sessionId, token } of registrations) {
-        // Read from the sessions, so that one which has just ended is skipped and fails nobody else.
-        const row = db
-          .selectFrom("sessions")
-          .select((value) => ["id", value.val(token).as("token")])
-          .where("id", "=", sessionId);
-        await db
-          .insertInto("pushTokens")
-          .columns(["sessionId", "token"])
-          .expression(row)
-          .onConflict((conflict) => conflict.column("sessionId").doUpdateSet({ token }))
-          .execute();
-      }
-      return registrations.map(({ token }) => token);
-    }),
+    // A socket already says whose phone it is, so there is no token to keep.
+    register: async ({ token }) => token,
 
     onMessage(listener) {
       const subscriptions = [

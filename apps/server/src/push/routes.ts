@@ -13,13 +13,13 @@ export const pushRoutes: FastifyPluginAsyncZod<{ guards: Guards; push: ServerPus
     {
       onRequest: guards.approved,
       schema: {
-        summary: "Register this session's push token",
+        summary: "Register this phone's push token",
         body: pushRegistrationSchema,
         response: { 200: doneSchema },
       },
     },
     async ({ session, body }) => {
-      await push.register({ sessionId: session.id, token: body.token });
+      await push.register({ userId: session.userId, token: body.token });
       return {};
     },
   );

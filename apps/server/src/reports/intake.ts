@@ -57,9 +57,9 @@ export async function keepRefused(
   tx: Tx,
   { type, id, driverId }: ReportKey,
   record: StatusEvent | Incident,
-  { reason }: Withdrawal,
+  reason: Withdrawal["reason"] | "rerouted",
   now: number,
-): Promise<Refusal> {
+): Promise<void> {
   const isFirst = await tx.db
     .insertInto("refusedReports")
     .values({ id, driverId })
@@ -71,5 +71,4 @@ export async function keepRefused(
     const photoIds = record.photoIds.filter((photoId) => photos.some((photo) => photo.id === photoId));
     await appendToFeed(tx, "report.refused", { ...record, photoIds, kind: type, reason }, now);
   }
-  return refuse.taskChanged();
 }

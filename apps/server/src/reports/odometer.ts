@@ -15,14 +15,14 @@ export async function lastReading(db: Db, task: TaskRow, upTo?: number): Promise
   const { vehicleId } = task;
   let readings = db
     .selectFrom("statusEvents")
-    .select(["odometerKm as km", "at"])
+    .select(["odometerKm as km", "readingAt as at"])
     .where("odometerKm", "is not", null)
     .where("undoneAt", "is", null)
     // With no vehicle on record, only this driver's own readings on this task are known to be of one truck.
     .where((is) => is.and(vehicleId ? { vehicleId } : { taskId: task.id, driverId: task.driverId }));
-  if (upTo !== undefined) readings = readings.where("at", "<=", upTo);
+  if (upTo !== undefined) readings = readings.where("readingAt", "<=", upTo);
   const reported = await readings
-    .orderBy("at", "desc")
+    .orderBy("readingAt", "desc")
     .orderBy("receivedAt", "desc")
     .orderBy("taskVersion", "desc")
     .limit(1)

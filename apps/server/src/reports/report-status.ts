@@ -8,9 +8,10 @@ import {
 } from "@haulpost/core";
 import type { Db } from "../db/store";
 import { appendToFeed } from "../feed/append";
-import { refuse } from "../http/refusal";
+import { type Refusal, refuse } from "../http/refusal";
 import { requirePhotos } from "../photos/photos";
 import type { Services } from "../services";
+import { wasDropped } from "../tasks/dropped-steps";
 import type { TaskRow } from "../tasks/tables";
 import { lockTask, requireTask, reviseTask, stepsOfRow, withdrawalFrom } from "../tasks/task-rows";
 import { progressOf, readHistory, toStatusEvent } from "./history";
@@ -33,6 +34,7 @@ const toRow = (
   status: report.status,
   at: Date.parse(report.at),
   receivedAt,
+  readingAt: Math.min(Date.parse(report.at), receivedAt),
   lat: report.lat ?? null,
   lng: report.lng ?? null,
   odometerKm: report.odometerKm ?? null,
@@ -44,20 +46,19 @@ const toRow = (
   undoneAt: null,
 });
 
-function requireNextStep(verdict: StepVerdict, { pointId }: StatusEventRow): void {
-  if (verdict === "already_reported") throw refuse.rule(verdict, "status", text.refusals.alreadyReported);
-  if (verdict === "out_of_order") throw refuse.rule(verdict, "status", text.refusals.outOfOrder);
-  if (verdict === "not_in_task")
-    throw refuse.invalid(pointId ? "pointId" : "status", text.refusals.notInTask);
+function stepRefusal(verdict: Exclude<StepVerdict, "next">, { pointId }: StatusEventRow): Refusal {
+  if (verdict === "already_reported") return refuse.rule(verdict, "status", text.refusals.alreadyReported);
+  if (verdict === "out_of_order") return refuse.rule(verdict, "status", text.refusals.outOfOrder);
+  return refuse.invalid(pointId ? "pointId" : "status", text.refusals.notInTask);
 }
 
 async function requireSoundOdometer(
   db: Db,
   task: TaskRow,
-  { odometerKm, at }: StatusEventRow,
+  { odometerKm, readingAt }: StatusEventRow,
 ): Promise<void> {
   if (odometerKm === null) return;
-  const problem = odometerProblem(odometerKm, (await lastReading(db, task, at)).km);
+  const problem = odometerProblem(odometerKm, (await lastReading(db, task, readingAt)).km);
   if (problem !== null) throw refuse.invalid("odometerKm", problem);
 }
 
@@ -73,10 +74,16 @@ export function reportStatus(
     const row = toRow(report, task, driverId, now);
     const event = toStatusEvent(row);
     const withdrawal = await withdrawalFrom(tx.db, task, driverId);
-    if (withdrawal) return keepRefused(tx, key, event, withdrawal, now);
+    if (withdrawal) {
+      await keepRefused(tx, key, event, withdrawal.reason, now);
+      return refuse.taskChanged();
+    }
 
     const history = await readHistory(tx.db, task);
-    requireNextStep(judgeStep(stepsOfRow(task), history, row), row);
+    const verdict = judgeStep(stepsOfRow(task), history, row);
+    if (verdict === "not_in_task" && (await wasDropped(tx.db, task.id, row)))
+      await keepRefused(tx, key, event, "rerouted", now);
+    if (verdict !== "next") return stepRefusal(verdict, row);
     await requireSoundOdometer(tx.db, task, row);
     await requirePhotos(tx, event.photoIds, { type: "status", id: row.id, uploaderId: driverId });
 

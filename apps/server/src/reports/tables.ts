@@ -14,6 +14,8 @@ export interface StatusEventRow {
   status: ReportStatus;
   at: number;
   receivedAt: number;
+  /** `at`, but never after the arrival: dated years ahead, an odometer reading would stay the last for good. */
+  readingAt: number;
   lat: number | null;
   lng: number | null;
   odometerKm: number | null;
@@ -33,7 +35,7 @@ export interface CorrectionRow {
   record: string;
 }
 
-/** A status or incident that came after its task was withdrawn. The record itself is in the feed. */
+/** A status or incident that came after its task was withdrawn or rerouted. The record itself is in the feed. */
 export interface RefusedReportRow {
   id: string;
   driverId: string;
@@ -51,6 +53,7 @@ export async function createReportTables({ schema }: Db): Promise<void> {
     .addColumn("status", "text", required)
     .addColumn("at", "bigint", required)
     .addColumn("receivedAt", "bigint", required)
+    .addColumn("readingAt", "bigint", required)
     .addColumn("lat", "double precision")
     .addColumn("lng", "double precision")
     .addColumn("odometerKm", "integer")
@@ -65,7 +68,7 @@ export async function createReportTables({ schema }: Db): Promise<void> {
   await schema
     .createIndex("odometerReadings")
     .on("statusEvents")
-    .columns(["vehicleId", "at", "receivedAt", "taskVersion", "odometerKm"])
+    .columns(["vehicleId", "readingAt", "receivedAt", "taskVersion", "odometerKm"])
     .where("odometerKm", "is not", null)
     .execute();
 

@@ -7,6 +7,7 @@ import type { Tx } from "../db/write";
 import { requireVehicle } from "../fleet/vehicles";
 import { refuse } from "../http/refusal";
 import { readHistory } from "../reports/history";
+import { noteDroppedSteps } from "./dropped-steps";
 import { planPoints, requireHistoryKept } from "./route-plan";
 import type { TaskPlan, TaskRow } from "./tables";
 import { lockTask, pointsOfRow, requireTask, reviseTask, tellDriver } from "./task-rows";
@@ -86,6 +87,7 @@ export async function saveTask(tx: Tx, id: string, input: TaskInput, now: number
   const isReassigned = plan.driverId !== stored.driverId;
   if (isReassigned) await handOver(tx, stored, plan.driverId, now);
   const task = await reviseTask(tx, stored, plan, now);
+  await noteDroppedSteps(tx.db, stored, task);
   tellDriver(tx, task, isReassigned ? "assigned" : "updated");
   return task;
 }

@@ -41,6 +41,12 @@ export interface HandoverRow {
   task: string;
 }
 
+/** A step that an edit took out of a task, and that a driver with no signal may still have done. */
+export interface DroppedStepRow {
+  taskId: string;
+  stepKey: string;
+}
+
 export async function createTaskTables({ schema }: Db): Promise<void> {
   await schema
     .createTable("tasks")
@@ -77,4 +83,11 @@ export async function createTaskTables({ schema }: Db): Promise<void> {
     .addPrimaryKeyConstraint("handoversKey", ["taskId", "driverId"])
     .execute();
   await schema.createIndex("handoversByDriver").on("handovers").columns(["driverId", "at"]).execute();
+
+  await schema
+    .createTable("droppedSteps")
+    .addColumn("taskId", "text", (column) => column.notNull().references("tasks.id"))
+    .addColumn("stepKey", "text", required)
+    .addPrimaryKeyConstraint("droppedStepsKey", ["taskId", "stepKey"])
+    .execute();
 }
