@@ -6,7 +6,8 @@ module.exports = function phoneProject(platform) {
     displayName: platform,
     testMatch: [`${here}/**/*.test.tsx`],
     testEnvironment: preset.testEnvironment,
-    testEnvironmentOptions: preset.testEnvironmentOptions,
+    // A timer left by a killed app may fire once more after its test file, and must still find the globals.
+    testEnvironmentOptions: { ...preset.testEnvironmentOptions, globalsCleanup: "off" },
     haste: preset.haste,
     transform: preset.transform,
     moduleFileExtensions: preset.moduleFileExtensions,
