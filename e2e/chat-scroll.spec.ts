@@ -47,6 +47,7 @@ test.describe("with unread messages", () => {
     await expect(notice(page, 121)).toBeInViewport();
     await expect(page.getByTestId("unread-below")).toHaveText(/^[67]\d$/);
     await inspectScreen(page, "conversation-unread");
+    await expect(notice(page, 121), "after changes of width").toBeInViewport();
 
     await button(page, "Go to the latest message").click();
     await expect(notice(page, 200)).toBeInViewport({ ratio: 1 });

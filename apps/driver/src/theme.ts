@@ -1,5 +1,6 @@
 // Every colour, size and type style of the app. Screens take them from here and hold none of their own.
-import { StyleSheet, useColorScheme, type ImageStyle, type TextStyle, type ViewStyle } from "react-native";
+import { useSyncExternalStore } from "react";
+import { Appearance, StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from "react-native";
 
 /** The meaning of a tag or banner. `neutral` is grey, and the rest are blue, amber, red and green. */
 export type Tone = "neutral" | "info" | "warning" | "danger" | "success";
@@ -108,8 +109,15 @@ export const textStyles = {
   },
 } as const satisfies Record<string, TextStyle>;
 
-/** The colours of the system's current theme. */
-export const usePalette = (): Palette => (useColorScheme() === "dark" ? dark : light);
+const currentPalette = (): Palette => (Appearance.getColorScheme() === "dark" ? dark : light);
+
+function onThemeChange(redraw: () => void): () => void {
+  const subscription = Appearance.addChangeListener(redraw);
+  return () => subscription.remove();
+}
+
+/** The system's current colours. In a browser, `useColorScheme` misses a change that comes during a render. */
+export const usePalette = (): Palette => useSyncExternalStore(onThemeChange, currentPalette);
 
 /**
  * Declares styles once for both themes, and gives the hook that picks the current ones:

@@ -21,4 +21,5 @@ export { SectionLabel } from "./SectionLabel";
 export { Sheet } from "./Sheet";
 export { StateTag } from "./StateTag";
 export { TextField } from "./TextField";
+export { useColumnWidth } from "./use-column-width";
 export { useNow } from "./use-now";

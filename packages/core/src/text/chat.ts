@@ -43,7 +43,7 @@ export const chat = {
   },
   conversation: {
     empty: "No messages yet",
-    emptyHint: "Write the first one below.",
+    emptyHint: "Messages and photos appear here.",
     emptyDispatcherHint: "Ask about a task, a correction or your account. Only the dispatcher reads this.",
     notLoaded: "Messages did not load",
     notLoadedHint: "They appear as soon as the connection is back.",

@@ -7,7 +7,7 @@ import { useCallback, useMemo, useState, type ReactElement } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { client } from "../../client";
 import type { StackNavigation } from "../../navigation/routes";
-import { EmptyHint, Loading } from "../../ui";
+import { EmptyHint, Loading, useColumnWidth } from "../../ui";
 import type { Attempt } from "../use-attempt";
 import { messageRows } from "./message-rows";
 import { MessageList } from "./MessageList";
@@ -26,6 +26,7 @@ const words = text.chat.conversation;
 export function ConversationBody({ channel, conversation, attempt }: Props): ReactElement {
   const navigation = useNavigation<StackNavigation>();
   const ownId = useOwnId();
+  const width = useColumnWidth();
   const unsent = useChat(
     useShallow((chat) => chat.unsent.filter(({ channelId }) => channelId === channel.id)),
   );
@@ -56,12 +57,14 @@ export function ConversationBody({ channel, conversation, attempt }: Props): Rea
     return <EmptyHint icon={MessagesSquare} title={words.empty} hint={hint} testID="conversation-empty" />;
   }
 
+  // The list starts again at the unread line once that is known, since on a slow network the phone's own
+  // history shows first. Also at a new width, where FlashList would lose its place and skip unread messages.
+  const listKey = `${firstUnread?.seq}-${width}`;
   const chosen = chosenId === null ? undefined : rows.find(({ message }) => message.id === chosenId);
   return (
     <>
-      {/* On a slow network the phone's own history shows first, and the list starts again at the unread line. */}
       <MessageList
-        key={firstUnread?.seq}
+        key={listKey}
         channel={channel}
         rows={rows}
         conversation={conversation}

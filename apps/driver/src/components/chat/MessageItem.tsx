@@ -26,7 +26,7 @@ export const MessageItem = memo(function MessageItem(props: Props): ReactElement
   const showOptions = (): void => onOptions(message.id);
 
   return (
-    <View style={[styles.row, startsRun && styles.runStart]} testID="message">
+    <View style={[styles.row, endsRun && styles.runEnd]} testID="message">
       {startsDay && (
         <AppText variant="small" ink="quiet" centered style={styles.day} testID="day-divider">
           {formatDay(message.at, now)}
@@ -78,7 +78,7 @@ export const MessageItem = memo(function MessageItem(props: Props): ReactElement
 
 const useStyles = themedStyles((palette) => ({
   row: { paddingHorizontal: gap.gutter, paddingTop: gap.xs },
-  runStart: { paddingTop: gap.md },
+  runEnd: { paddingBottom: gap.sm },
   day: { paddingTop: gap.xs, paddingBottom: gap.md },
   unread: { flexDirection: "row", alignItems: "center", gap: gap.md, paddingBottom: gap.md },
   count: { flexShrink: 1 },

@@ -68,7 +68,6 @@ export function MessageList({ channel, conversation, rows, onOptions, onPhoto }:
         onStartReachedThreshold={SCREENS_LOADED_AHEAD}
         onViewableItemsChanged={onViewable}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
       />
       {/* Laid over the list: as its header, it would push the rows about as it comes and goes. */}
       {isAtTop && hasOlder && isOnline && (
@@ -105,7 +104,6 @@ export function MessageList({ channel, conversation, rows, onOptions, onPhoto }:
 
 const useStyles = themedStyles((palette) => ({
   fill: { flex: 1 },
-  content: { paddingBottom: gap.md },
   floating: {
     position: "absolute",
     borderWidth: size.line,

@@ -2,11 +2,11 @@ import { text } from "@haulpost/core";
 import { Image } from "expo-image";
 import ImageIcon from "lucide-react-native/icons/image";
 import { useCallback, useEffect, useState, type ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { client } from "../../client";
 import { usePhotoSource } from "../../platform/remote-photo";
-import { corner, gap, size, themedStyles } from "../../theme";
-import { AppText, Glyph } from "../../ui";
+import { corner, gap, themedStyles } from "../../theme";
+import { AppText, Glyph, useColumnWidth } from "../../ui";
 import type { ShownMessage } from "./message-rows";
 
 interface Props {
@@ -21,7 +21,7 @@ const SHAPE = { tallest: 3 / 4, usual: 4 / 3, widest: 2 };
 export function MessagePhoto({ photo, uploadProgress }: Props): ReactElement {
   const styles = useStyles();
   const source = usePhotoSource(photo.id, "thumb");
-  const width = Math.round(Math.min(useWindowDimensions().width, size.column) * SHARE_OF_WIDTH);
+  const width = Math.round(useColumnWidth() * SHARE_OF_WIDTH);
   const shape = photo.width && photo.height ? photo.width / photo.height : SHAPE.usual;
   const height = Math.round(width / Math.min(Math.max(shape, SHAPE.tallest), SHAPE.widest));
   const { attempt, onError } = useRetryWhenOnline();

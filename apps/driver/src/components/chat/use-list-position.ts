@@ -1,5 +1,5 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { useCallback, useEffect, useRef, useState, type RefObject } from "react";
+import { useCallback, useEffect, useLayoutEffect, useRef, useState, type RefObject } from "react";
 import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
 import { client } from "../../client";
 import { size } from "../../theme";
@@ -9,7 +9,6 @@ interface ListPosition {
   list: RefObject<FlashListRef<MessageRow> | null>;
   isLaidOut: boolean;
   isAtTop: boolean;
-  /** True while the driver reads further up. The list then holds still, and otherwise follows its end. */
   isReadingBack: boolean;
   toLatest(): void;
   listProps: {
@@ -21,10 +20,19 @@ interface ListPosition {
   };
 }
 
-/** This close to an end of the list counts as being there. */
-const SLACK = size.target;
-/** Leaving the end takes less, or the list would snap back under a slow finger. */
-const NUDGE = 4;
+/**
+ * At the `end`, the list stays there whatever changes. `near` it, only a new message or the keyboard pulls
+ * it down, so it never snaps back under a slow finger. `away`, it holds still.
+ */
+type Place = "end" | "near" | "away";
+
+const AT_END = 4;
+const NEAR = size.target;
+
+function placeOf(hiddenBelow: number): Place {
+  if (hiddenBelow <= AT_END) return "end";
+  return hiddenBelow < NEAR ? "near" : "away";
+}
 
 /**
  * Opens the list at the first unread message, and keeps it at its end unless the driver scrolls up.
@@ -37,31 +45,36 @@ export function useListPosition(rows: MessageRow[]): ListPosition {
   const [isAtTop, setAtTop] = useState(false);
   const [isReadingBack, setReadingBack] = useState(false);
   // Refs, because scroll and size events come faster than renders.
-  const follows = useRef(false);
+  const place = useRef<Place>("away");
   const lastScroll = useRef({ offset: 0, height: 0 });
 
-  const setFollowing = useCallback((isFollowing: boolean) => {
-    follows.current = isFollowing;
-    setReadingBack(!isFollowing);
+  const setPlace = useCallback((next: Place) => {
+    place.current = next;
+    setReadingBack(next === "away");
   }, []);
 
   const stayAtEnd = useCallback(() => {
+    if (place.current !== "end" || !list.current) return;
     // Past the end, where the scroll view stops by itself. FlashList's `scrollToEnd` takes several frames.
-    if (follows.current)
-      list.current?.scrollToOffset({
-        offset: list.current.getChildContainerDimensions().height,
-        animated: false,
-      });
+    const offset = list.current.getChildContainerDimensions().height + list.current.getWindowSize().height;
+    list.current.scrollToOffset({ offset, animated: false });
   }, []);
 
+  const pullToEnd = useCallback(() => {
+    if (place.current === "near") place.current = "end";
+    stayAtEnd();
+  }, [stayAtEnd]);
+  const lastId = rows.at(-1)?.message.id;
+  useLayoutEffect(pullToEnd, [pullToEnd, lastId]);
+
   const toLatest = useCallback(() => {
-    if (follows.current || !list.current) return;
+    if (place.current !== "away" || !list.current) return;
     const index = (list.current.props.data?.length ?? 0) - 1;
     void list.current.scrollToIndex({ index, animated: false }).then(() => {
-      setFollowing(true);
+      setPlace("end");
       stayAtEnd();
     });
-  }, [setFollowing, stayAtEnd]);
+  }, [setPlace, stayAtEnd]);
 
   // Writing a message brings it into view, wherever the driver was reading.
   useEffect(
@@ -74,7 +87,7 @@ export function useListPosition(rows: MessageRow[]): ListPosition {
     if (!list.current) return;
     const unreadTop = unreadIndex === -1 ? Infinity : (list.current.getLayout(unreadIndex)?.y ?? 0);
     const unreadHeight = list.current.getChildContainerDimensions().height - unreadTop;
-    setFollowing(unreadHeight <= list.current.getWindowSize().height);
+    setPlace(unreadHeight <= list.current.getWindowSize().height ? "end" : "away");
     setLaidOut(true);
   }
 
@@ -83,13 +96,13 @@ export function useListPosition(rows: MessageRow[]): ListPosition {
     const now = { offset: contentOffset.y, height: contentSize.height };
     const before = lastScroll.current;
     lastScroll.current = now;
-    setAtTop(now.offset < SLACK);
+    setAtTop(now.offset < NEAR);
     if (!isLaidOut) return;
 
-    const hiddenBelow = now.height - now.offset - layoutMeasurement.height;
-    if (now.offset > before.offset && hiddenBelow < SLACK) setFollowing(true);
-    // The list also moves itself when rows above change size, and that is not the driver scrolling.
-    if (now.offset < before.offset && now.height === before.height) setFollowing(hiddenBelow <= NUDGE);
+    // The list also moves itself when rows change size, and only the driver's own scroll may leave the end.
+    const isScrollUp = now.offset < before.offset && now.height === before.height;
+    if (place.current !== "end" || isScrollUp)
+      setPlace(placeOf(now.height - now.offset - layoutMeasurement.height));
   }
 
   return {
@@ -102,7 +115,7 @@ export function useListPosition(rows: MessageRow[]): ListPosition {
       initialScrollIndex: unreadIndex === -1 ? undefined : unreadIndex,
       onLoad,
       onScroll,
-      onLayout: stayAtEnd,
+      onLayout: pullToEnd,
       onContentSizeChange: stayAtEnd,
     },
   };
