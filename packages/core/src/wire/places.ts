@@ -21,8 +21,8 @@ export const nearbyPlaceSchema = placeSchema.extend({
 export type NearbyPlace = z.infer<typeof nearbyPlaceSchema>;
 
 export const placesQuerySchema = z.object({
-  lat: z.coerce.number().pipe(latSchema),
-  lng: z.coerce.number().pipe(lngSchema),
+  lat: z.preprocess(Number, latSchema),
+  lng: z.preprocess(Number, lngSchema),
   category: placeCategorySchema.optional(),
 });
 export type PlacesQuery = z.infer<typeof placesQuerySchema>;
