@@ -1,6 +1,6 @@
 // Every colour, size and type style of the app. Screens take them from here and hold none of their own.
-import { useSyncExternalStore } from "react";
 import { Appearance, StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from "react-native";
+import { createStore, useStore } from "zustand";
 
 /** The meaning of a tag or banner. `neutral` is grey, and the rest are blue, amber, red and green. */
 export type Tone = "neutral" | "info" | "warning" | "danger" | "success";
@@ -109,15 +109,13 @@ export const textStyles = {
   },
 } as const satisfies Record<string, TextStyle>;
 
-const currentPalette = (): Palette => (Appearance.getColorScheme() === "dark" ? dark : light);
+// One listener for the whole app, in place of `useColorScheme`. That hook asks the browser at every render,
+// and Chromium drops its change event when it is asked between the change and the event.
+const isNight = createStore(() => Appearance.getColorScheme() === "dark");
+Appearance.addChangeListener(({ colorScheme }) => isNight.setState(colorScheme === "dark"));
 
-function onThemeChange(redraw: () => void): () => void {
-  const subscription = Appearance.addChangeListener(redraw);
-  return () => subscription.remove();
-}
-
-/** The system's current colours. In a browser, `useColorScheme` misses a change that comes during a render. */
-export const usePalette = (): Palette => useSyncExternalStore(onThemeChange, currentPalette);
+/** The colours of the system's current theme. */
+export const usePalette = (): Palette => (useStore(isNight) ? dark : light);
 
 /**
  * Declares styles once for both themes, and gives the hook that picks the current ones:
