@@ -147,6 +147,32 @@ test("a lost reply is also made good after a restart", async () => {
   expect(phone.session.user?.login).toBe(login);
 });
 
+test("an answer edited after a lost reply is never passed off as saved", async () => {
+  const { login, plate } = await answerAll();
+  phone.network.fail("POST /auth/register", "lost_reply", 1);
+  await assistant().submit();
+  await assistant().edit("plate");
+  await assistant().answer("WX 9000A");
+
+  await assistant().submit();
+  expect(phone.session.user).toBeNull();
+  expect(state()).toMatchObject({ answers: { plate }, submitProblem: expect.stringContaining("earlier") });
+
+  await assistant().submit();
+  expect(phone.session.user).toMatchObject({ login, vehicle: { plate } });
+});
+
+test("an answer edited after a lost request is the one saved", async () => {
+  await answerAll();
+  phone.network.fail("POST /auth/register", "lost_request", 1);
+  await assistant().submit();
+  await assistant().edit("plate");
+  await assistant().answer("WX 9000A");
+
+  await assistant().submit();
+  expect(phone.session.user?.vehicle?.plate).toBe("WX 9000A");
+});
+
 test("a full phone says that the draft is not saved, and still registers", async () => {
   phone.storage.isFull = true;
   const { login } = await answerAll();

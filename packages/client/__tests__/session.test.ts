@@ -53,6 +53,19 @@ test("signing out ends the session on the server", async () => {
   expect((await new Caller(suite.server.url, token).get("/me")).status).toBe(401);
 });
 
+test("a session that expires while signing out stays signed out, and shares no location", async () => {
+  const { phone } = await phoneOnTask(suite.server);
+  phone.vault.token = null;
+  await phone.launch({ inForeground: false });
+
+  await phone.client.session.signOut();
+  await phone.settle();
+
+  await phone.launch();
+  expect(phone.session).toEqual({ phase: "signed_out", user: null, expired: null });
+  expect(phone.locator.isSharing).toBe(false);
+});
+
 test("signing out works offline and keeps the items, which another driver neither sees nor sends", async () => {
   const { phone, dispatch, user, taskId } = await phoneOnTask(suite.server);
   phone.goOffline();

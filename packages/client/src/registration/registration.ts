@@ -21,12 +21,15 @@ export const REGISTRATION_FIELDS: readonly RegistrationField[] = registrationSch
 
 const DRAFT = "registration";
 
+/** Parsing with this is what leaves the password out. */
+const keptAnswersSchema = registrationSchema.omit({ password: true });
+type KeptAnswers = z.infer<typeof keptAnswersSchema>;
+
 const draftSchema = z.object({
   stepIndex: z.number(),
-  /** Parsing with this is what leaves the password out. */
-  answers: registrationSchema.omit({ password: true }).partial(),
-  /** A login that was submitted and not refused, so its account may exist even if no reply came. */
-  submittedLogin: z.string().nullable(),
+  answers: keptAnswersSchema.partial(),
+  /** What was submitted and not refused, so its account may exist even if no reply came. */
+  submitted: keptAnswersSchema.nullable(),
   updatedAt: z.string(),
 });
 
@@ -45,7 +48,7 @@ const firstUnanswered = (answers: RegistrationAnswers): RegistrationField | null
 
 export function createRegistration({ device, http, records, session }: ClientContext): RegistrationAssistant {
   const store = createStore<RegistrationState>(() => CLOSED);
-  let submittedLogin: string | null = null;
+  let submitted: KeptAnswers | null = null;
 
   async function change(changes: Partial<RegistrationState>): Promise<void> {
     // A reply to a submit can come after the driver has left.
@@ -55,15 +58,19 @@ export function createRegistration({ device, http, records, session }: ClientCon
     const draft = draftSchema.parse({
       stepIndex: asking === null ? REGISTRATION_FIELDS.length : REGISTRATION_FIELDS.indexOf(asking),
       answers,
-      submittedLogin,
+      submitted,
       updatedAt: new Date(device.clock.now()).toISOString(),
     });
     store.setState({ isUnsaved: !(await succeeds(records.write(DRAFT, draft))) });
   }
 
+  const isAsSubmitted = (answers: RegistrationAnswers): boolean =>
+    keptAnswersSchema.keyof().options.every((field) => answers[field] === submitted?.[field]);
+
   async function registerAndSignIn(registration: Registration): Promise<void> {
     const { login, password } = registration;
-    if (submittedLogin === login) {
+    // Signing in with answers edited since would pass them off as saved.
+    if (isAsSubmitted(registration)) {
       try {
         return await session.signIn({ login, password });
       } catch (error) {
@@ -71,17 +78,23 @@ export function createRegistration({ device, http, records, session }: ClientCon
         if (!(error instanceof Refusal && error.status === 401)) throw error;
       }
     }
-    submittedLogin = login;
+    const answers = keptAnswersSchema.parse(registration);
+    if (submitted?.login !== login) submitted = answers;
     await change({});
     await http.post("/auth/register", registration, registrationReceiptSchema);
+    submitted = answers;
     await session.signIn({ login, password });
   }
 
   function explain(error: unknown): Promise<void> {
     const { answers } = store.getState();
     const refusal = error instanceof Refusal && !error.isTemporary ? error : null;
-    if (refusal) submittedLogin = null;
     const isTaken = refusal?.code === "login_taken";
+    if (isTaken && !isAsSubmitted(answers)) {
+      const submitProblem = text.account.registration.earlierSubmitStands;
+      return change({ isSubmitting: false, answers: { ...answers, ...submitted }, submitProblem });
+    }
+    if (refusal) submitted = null;
     const field = isTaken ? "login" : REGISTRATION_FIELDS.find((name) => name === refusal?.field);
     if (!field) return change({ isSubmitting: false, submitProblem: describeError(error) });
     const problem = isTaken ? text.account.registration.loginTaken : describeError(error);
@@ -99,7 +112,7 @@ export function createRegistration({ device, http, records, session }: ClientCon
     async open() {
       const draft = await records.readCached(DRAFT, draftSchema);
       const answers = draft?.answers ?? {};
-      submittedLogin = draft?.submittedLogin ?? null;
+      submitted = draft?.submitted ?? null;
       const asking = REGISTRATION_FIELDS[draft?.stepIndex ?? 0] ?? firstUnanswered(answers);
       store.setState({ ...CLOSED, isOpen: true, answers, asking });
     },

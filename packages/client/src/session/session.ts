@@ -66,13 +66,15 @@ export function createSession({ device, records, httpOptions, driver }: SessionO
   function expire(ended: Visit): void {
     const { user } = store.getState();
     if (visit !== ended || user === null) return;
-    const at = clock.now();
+    const expired = { user, at: clock.now() };
     visit = null;
-    store.setState({ phase: "signed_out", user: null, expired: { user, at } });
+    store.setState({ phase: "signed_out", user: null, expired });
     const { sessionExpired, sessionExpiredBody } = text.sync.notices;
     device.notify({ title: sessionExpired, body: sessionExpiredBody, target: null });
     void inTurn(async () => {
-      await succeeds(records.write(SESSION, { user, expiredAt: at }));
+      // A sign-out or sign-in that was already under way has the last word.
+      if (store.getState().expired !== expired) return;
+      await succeeds(records.write(SESSION, { user, expiredAt: expired.at }));
       await succeeds(tokenVault.clear());
     });
   }

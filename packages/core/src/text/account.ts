@@ -33,6 +33,8 @@ export const account = {
     } satisfies Record<keyof Registration, string>,
     maskedPassword: "••••••••",
     loginTaken: "That login is taken. If it is yours, go back and sign in.",
+    earlierSubmitStands:
+      "Your earlier try seems to have arrived, so its answers are back. Submit to sign in, then send the dispatcher any change in Chat.",
     summary: "That’s everything. Tap an answer to edit it, or submit.",
     edit: "Edit",
     submit: "Submit",
