@@ -6,6 +6,11 @@ test("health needs no token", async () => {
   expect((await suite.server.anonymous.get("/health")).body).toEqual({ status: "ok" });
 });
 
+test("a phone may not cache a driver's answers", async () => {
+  const driver = await suite.server.dispatch.addDriver();
+  expect((await driver.get("/tasks")).headers.get("cache-control")).toBe("no-store");
+});
+
 test.each([
   ["cut-off JSON", '{"id":', "400 bad_request"],
   ["a poisoned prototype", '{"__proto__":{"id":1}}', "400 bad_request"],

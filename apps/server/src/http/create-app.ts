@@ -65,6 +65,14 @@ function closeConnectionsAsTheyFinish(app: FastifyInstance): void {
   app.addHook("onClose", async () => clearInterval(timer));
 }
 
+/** A phone's HTTP stack would otherwise keep answers on disk past a sign-out, and may serve them stale. */
+function forbidCachingByDefault(app: FastifyInstance): void {
+  app.addHook("onRequest", (request, reply, done) => {
+    if (request.method === "GET") reply.header("cache-control", "no-store");
+    done();
+  });
+}
+
 export function createApp({ logger, trustProxy }: HttpOptions): FastifyInstance {
   const app = Fastify({
     logger: loggerSettings(logger),
@@ -83,6 +91,7 @@ export function createApp({ logger, trustProxy }: HttpOptions): FastifyInstance 
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => answerError(refuse.notFound(), request, reply));
   acceptEmptyBodies(app);
+  forbidCachingByDefault(app);
   closeConnectionsAsTheyFinish(app);
   return app;
 }
