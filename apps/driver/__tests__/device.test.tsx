@@ -66,6 +66,20 @@ describe("in the background", () => {
     await expectTrackLength(task.id, 0);
   });
 
+  test("a signal that only grows stronger or weaker is no regained connection", async () => {
+    const { phone } = world;
+    const { client } = startHeadless();
+    const setConnected = jest.spyOn(client, "setConnected");
+    const cellular = { type: "CELLULAR", isConnected: true, isInternetReachable: true };
+
+    for (let event = 0; event < 5; event++) phone.events.emit("network", { ...cellular });
+    expect(setConnected).toHaveBeenCalledTimes(1);
+
+    phone.events.emit("network", { ...cellular, type: "WIFI", isInternetReachable: false });
+    phone.events.emit("network", { ...cellular, type: "WIFI" });
+    expect(setConnected.mock.calls).toEqual([[true], [true], [true]]);
+  });
+
   test("sharing never starts behind a paused activity, and starts again on each return", async () => {
     const { phone } = world;
     await openTaskAt("accepted");
@@ -187,6 +201,32 @@ describe("the camera", () => {
     expect((await world.dispatcher.task(task.id)).status).toBe("arrived_at_loading");
   });
 
+  test("a permission prompt that fails leaves the form usable", async () => {
+    world.phone.isCameraPromptBroken = true;
+    await openLoadedForm();
+    await tap("add-photo");
+    await seeIn("photos-error", text.report.photos.failed);
+
+    world.phone.isCameraPromptBroken = false;
+    await addPhoto();
+  });
+
+  test("a form that closed while the app was dead behind the camera is reopened only once", async () => {
+    const { phone } = world;
+    phone.losesActivityInCamera = true;
+    const task = await openLoadedForm();
+    await tap("add-photo");
+    await waitFor(() => expect(phone.heldShot).not.toBeNull());
+    await world.dispatcher.cancelTask(task.id);
+    startHeadless();
+    await phone.runPeriodicTask();
+
+    openApp();
+    await screen.findByTestId("form-closed");
+
+    expect(world.app.client.drafts.store.getState().interrupted).toBeNull();
+  });
+
   test.each([
     ["the activity", () => world.app.showScreen()],
     ["the whole process", () => openApp()],
@@ -209,6 +249,16 @@ describe("the camera", () => {
 });
 
 describe("the build", () => {
+  test("with a Google key the map's pins carry the stops' numbers", async () => {
+    await openTaskAt("accepted");
+
+    const pins = await screen.findAllByTestId("google-marker");
+    const marks = pins.map(
+      (pin) => within(pin).getByText(/./, { includeHiddenElements: true }).props.children,
+    );
+    expect(marks.sort()).toEqual(["1", "2"]);
+  });
+
   test("with no Google key it draws the sketch, and mounts no map", async () => {
     world.phone.hasMapKey = false;
     await openTaskAt("accepted");

@@ -32,6 +32,7 @@ export class Phone {
   position = { lat: 52.2, lng: 21.0 };
 
   isCameraAllowed = true;
+  isCameraPromptBroken = false;
   /** A shot that Android holds for an activity it destroyed. */
   heldShot: string | null = null;
   /** Set to make Android destroy the activity during the next shot. */

@@ -65,6 +65,7 @@ export function startProcess(phone: Phone, serverUrl: string) {
 
   let hasScreen = false;
   return {
+    client,
     /** A second call is a new activity in the same process. */
     showScreen() {
       if (hasScreen) screen.unmount();

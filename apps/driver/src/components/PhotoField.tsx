@@ -3,11 +3,11 @@ import { LIMITS, text } from "@haulpost/core";
 import Camera from "lucide-react-native/icons/camera";
 import CameraOff from "lucide-react-native/icons/camera-off";
 import X from "lucide-react-native/icons/x";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { ActivityIndicator, Pressable, View } from "react-native";
 import { useStore } from "zustand";
 import { client } from "../client";
-import { type PhotoOutcome, recoverPhoto, takePhoto } from "../platform/camera";
+import { type PhotoOutcome, takePhoto } from "../platform/camera";
 import { openSettings } from "../platform/permissions";
 import { corner, gap, size, themedStyles, usePalette } from "../theme";
 import { AppText, Banner, ErrorNote, Glyph } from "../ui";
@@ -24,15 +24,6 @@ interface Props {
 // Three fit across the narrowest phone.
 const TILE_SIDE = 90;
 
-/** Android may have killed the app while the camera was open. The shot then goes to the form that asked. */
-async function collectInterruptedShot(): Promise<void> {
-  const { interrupted } = client.drafts.store.getState();
-  if (!interrupted) return;
-  const shot = await recoverPhoto();
-  if (shot) await client.drafts.addPhoto(interrupted, shot);
-  await client.drafts.cameraClosed();
-}
-
 /** The photos of a report being written: tiles to preview or remove, then a dashed one for the camera. */
 export function PhotoField({ form, problem, onBusyChange }: Props): ReactElement {
   const styles = useStyles();
@@ -41,8 +32,6 @@ export function PhotoField({ form, problem, onBusyChange }: Props): ReactElement
   const [camera, setCamera] = useState<PhotoOutcome["kind"] | "open">("cancelled");
   const words = text.report.photos;
   const error = camera === "failed" ? words.failed : problem;
-
-  useEffect(() => void collectInterruptedShot(), []);
 
   async function addPhoto(): Promise<void> {
     setCamera("open");

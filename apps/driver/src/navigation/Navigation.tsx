@@ -9,6 +9,7 @@ import {
 import { useEffect, useMemo, useState, type ReactElement } from "react";
 import { useStore } from "zustand";
 import { client } from "../client";
+import { recoverPhoto } from "../platform/camera";
 import { onNoticeTap } from "../platform/notifications";
 import { usePalette } from "../theme";
 import { addresses } from "./addresses";
@@ -24,12 +25,21 @@ function openNotice(target: NoticeTarget): void {
   else navigator.navigate("TaskDetail", target);
 }
 
-/** Android may kill the app while its camera is open. The form comes back, and then collects the shot. */
 function reopenForm(form: FormRef): void {
   if (form.kind === "incident") return navigator.navigate("IncidentReport", { correctsId: form.correctsId });
   const { taskId, stepKey, correctsId } = form;
   navigator.navigate("TaskDetail", { taskId });
   navigator.navigate("StatusConfirm", { taskId, stepKey, correctsId });
+}
+
+/** Android may kill the app while its camera is open. The form comes back once, with the shot. */
+async function resumeAfterCamera(): Promise<void> {
+  const { interrupted } = client.drafts.store.getState();
+  if (!interrupted) return;
+  const shot = await recoverPhoto();
+  if (shot) await client.drafts.addPhoto(interrupted, shot);
+  await client.drafts.cameraClosed();
+  reopenForm(interrupted);
 }
 
 export function Navigation(): ReactElement {
@@ -43,8 +53,7 @@ export function Navigation(): ReactElement {
 
   useEffect(() => {
     if (!isReady || !isSignedIn) return;
-    const { interrupted } = client.drafts.store.getState();
-    if (interrupted) reopenForm(interrupted);
+    void resumeAfterCamera();
     return onNoticeTap(openNotice);
   }, [isReady, isSignedIn]);
 

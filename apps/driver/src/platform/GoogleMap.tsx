@@ -2,16 +2,44 @@ import type { Coordinates } from "@haulpost/core";
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import MapView, { type LatLng, Marker, Polyline, PROVIDER_GOOGLE } from "react-native-maps";
-import type { MapScene } from "../components/map-scene";
+import type { MapPin, MapScene } from "../components/map-scene";
+import { PinDisc } from "../components/PinDisc";
+import { useHasLasted } from "../components/use-has-lasted";
 import { gap, size, usePalette } from "../theme";
 
 const EDGE_PADDING = { top: size.target, right: gap.xxl, bottom: gap.xxl, left: gap.xxl };
 // A lone pin would otherwise be framed at the closest zoom.
 const CLOSEST_ZOOM = 17;
+const CENTRE = { x: 0.5, y: 0.5 };
+const PIN_DRAWN_MS = 1000;
 
 const toLatLng = ({ lat, lng }: Coordinates): LatLng => ({ latitude: lat, longitude: lng });
 
-/** Uses Google's plain pins, since custom marker views redraw on every frame. */
+interface DiscMarkerProps {
+  pin: MapPin;
+  isMapReady: boolean;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** Google's own pins have no number, and on Android no colour but a hue, so black would show as red. */
+function DiscMarker({ pin, isMapReady, isSelected, onPress }: DiscMarkerProps): ReactElement {
+  // The map copies a tracked view on every frame, so tracking ends once the disc is drawn.
+  const isDrawn = useHasLasted(isMapReady, PIN_DRAWN_MS);
+  return (
+    <Marker
+      coordinate={toLatLng(pin)}
+      anchor={CENTRE}
+      title={pin.title}
+      zIndex={isSelected ? 1 : 0}
+      tracksViewChanges={!isDrawn}
+      onPress={onPress}
+    >
+      <PinDisc fill={pin.fill} mark={pin.mark} isDone={pin.isDone} />
+    </Marker>
+  );
+}
+
 export function GoogleMap({
   label,
   pins,
@@ -55,12 +83,12 @@ export function GoogleMap({
     >
       {path.length > 1 && <Polyline coordinates={path} strokeColor={palette.brand} strokeWidth={gap.xs} />}
       {pins.map((pin) => (
-        <Marker
-          key={pin.id}
-          coordinate={toLatLng(pin)}
-          title={pin.title}
-          pinColor={pin.fill}
-          zIndex={pin.id === selectedPinId ? 1 : 0}
+        <DiscMarker
+          // A disc that looks different is a new marker, to be drawn afresh.
+          key={[pin.id, pin.fill, pin.mark, pin.isDone].join()}
+          pin={pin}
+          isMapReady={isReady}
+          isSelected={pin.id === selectedPinId}
           onPress={() => onPinPress?.(pin.id)}
         />
       ))}

@@ -43,8 +43,9 @@ async function outcomeOf(picking: Promise<ImagePicker.ImagePickerResult>): Promi
 
 /** Opens the camera. Save the form first: Android may destroy the activity meanwhile. */
 export async function takePhoto(): Promise<PhotoOutcome> {
-  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-  return granted ? outcomeOf(ImagePicker.launchCameraAsync(PICKER_OPTIONS)) : { kind: "refused" };
+  const permission = await ImagePicker.requestCameraPermissionsAsync().catch(() => null);
+  if (!permission) return { kind: "failed" };
+  return permission.granted ? outcomeOf(ImagePicker.launchCameraAsync(PICKER_OPTIONS)) : { kind: "refused" };
 }
 
 /** Opens the system's photo picker, which needs no permission. */
@@ -54,7 +55,7 @@ export function pickPhoto(): Promise<PhotoOutcome> {
 
 /** The shot taken while Android had destroyed the activity, handed over once. Null everywhere else. */
 export async function recoverPhoto(): Promise<LocalPhoto | null> {
-  const pending = await ImagePicker.getPendingResultAsync();
+  const pending = await ImagePicker.getPendingResultAsync().catch(() => null);
   if (!pending || !("assets" in pending)) return null;
   const outcome = await outcomeOf(Promise.resolve(pending));
   return outcome.kind === "taken" ? outcome.photo : null;

@@ -64,7 +64,10 @@ export function photoModules(phone: Phone) {
       },
     },
     "expo-image-picker": {
-      requestCameraPermissionsAsync: async () => ({ granted: phone.isCameraAllowed }),
+      async requestCameraPermissionsAsync() {
+        if (phone.isCameraPromptBroken) throw new Error("The current activity is no longer available");
+        return { granted: phone.isCameraAllowed };
+      },
       launchImageLibraryAsync: async () => resultOf(await shoot()),
       async launchCameraAsync() {
         if (!phone.isCameraAllowed) throw new Error("User rejected permissions");
