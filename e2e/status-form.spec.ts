@@ -156,3 +156,22 @@ test("a form whose task is cancelled meanwhile says so", async ({ page, dispatch
   await expect(page.getByTestId("task-notice")).toContainText("cancelled");
   await expect(page.getByTestId("next-status")).toHaveCount(0);
 });
+
+test("what was entered for a task that is cancelled meanwhile stays in sight", async ({ page, dispatch }) => {
+  const { task } = await openTask(page, dispatch, { at: "arrived_at_loading" });
+  await openNextStatus(page, "Loaded");
+  await fillIn(page, { Weight: "20 000" });
+  await addPhoto(page);
+  await dispatch.cancelTask(task.id);
+
+  const unsent = page.getByTestId("unsent-form").filter({ visible: true });
+  await expect(unsent).toContainText("Weight: 20 000");
+  await page.getByRole("button", { name: "Back to the task" }).click();
+  await expect(page.getByTestId("form-closed")).toHaveCount(0);
+  await page.reload();
+  await expect(unsent.getByRole("button", { name: "Open photo 1" })).toBeVisible();
+  await inspectScreen(page, "unsent-form");
+
+  await unsent.getByRole("button", { name: "Write to the dispatcher" }).click();
+  await expect(page.getByLabel("Message", { exact: true })).toHaveValue(/“Loaded”\.\nWeight: 20 000/);
+});

@@ -5,6 +5,7 @@ import Ban from "lucide-react-native/icons/ban";
 import { type ReactElement, useState } from "react";
 import { client } from "../client";
 import { StatusForm } from "../components/report/StatusForm";
+import { UnsentForm } from "../components/report/UnsentForm";
 import type { ReportForm, ReportSubject } from "../components/report/use-report-form";
 import { useTask } from "../components/tasks/use-task";
 import { useAttempt } from "../components/use-attempt";
@@ -37,6 +38,7 @@ export function StatusConfirm({ navigation, route: { params } }: StackProps<"Sta
   const subject = beingSent ?? (task && subjectOf(task, params));
 
   if (!subject) {
+    const withdrawnStep = task?.withdrawn && task.steps.find((step) => stepKey(step) === params.stepKey);
     return (
       <PageFrame title={task?.number ?? text.tasks.title} onBack={navigation.goBack}>
         <EmptyHint
@@ -46,6 +48,7 @@ export function StatusConfirm({ navigation, route: { params } }: StackProps<"Sta
           action={{ label: text.report.closed.back, onPress: navigation.goBack }}
           testID="form-closed"
         />
+        {task && withdrawnStep && <UnsentForm task={task} step={withdrawnStep} />}
       </PageFrame>
     );
   }

@@ -7,6 +7,7 @@ import { useStore } from "zustand";
 import { client } from "../client";
 import { LocationBanner } from "../components/LocationBanner";
 import { QueueBanner } from "../components/QueueBanner";
+import { UnsentForm } from "../components/report/UnsentForm";
 import { CargoPanel } from "../components/tasks/CargoPanel";
 import { NextStepDock } from "../components/tasks/NextStepDock";
 import { RouteCard } from "../components/tasks/RouteCard";
@@ -55,6 +56,7 @@ export function TaskDetail({ navigation, route }: StackProps<"TaskDetail">): Rea
       testID="task-detail"
     >
       <TaskNotice task={task} />
+      {task.withdrawn && task.steps.map((step) => <UnsentForm key={stepKey(step)} task={task} step={step} />)}
       <QueueBanner />
       {task.stage === "active" && <LocationBanner />}
       <RouteCard task={task} />

@@ -57,6 +57,12 @@ export const report = {
   notSent: "Not sent.",
   draftUnsaved: "The phone can’t save this form as you type. Keep the app open until you have sent it.",
   closed: { title: "This status can’t be sent", back: "Back to the task" },
+  unsentForm: {
+    title: (status: string): string => `“${status}” was not sent`,
+    hint: "The dispatcher does not have what you entered.",
+    message: (taskNumber: string, status: string, entries: string[]): string =>
+      [`Task ${taskNumber} was withdrawn while I was reporting “${status}”.`, ...entries].join("\n"),
+  },
 
   longRun: {
     title: (km: number): string => `${formatKm(km)} since the last reading?`,
