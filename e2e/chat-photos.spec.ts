@@ -101,3 +101,17 @@ test("a thumbnail holds its space, and loads when the connection returns", async
   await expect.poll(async () => (await pixelsOf(photo.locator("img")))[0]).toBeGreaterThan(0);
   await expect.poll(() => photo.boundingBox()).toEqual(before);
 });
+
+test("leaving with a photo attached asks first", async ({ page, driver: _driver }) => {
+  await openChannel(page, "General");
+  await attach(page, "Take a photo", await makeJpeg(400, 300));
+  await expect(page.getByTestId("attached-photo")).toBeVisible();
+
+  await button(page, "Back").click();
+  await button(page, "Stay").click();
+  await expect(page.getByTestId("attached-photo")).toBeVisible();
+
+  await button(page, "Back").click();
+  await button(page, "Leave").click();
+  await expect(page.getByTestId("conversation-screen")).toHaveCount(0);
+});

@@ -103,6 +103,12 @@ export const chat = {
       message: "It has not been confirmed as sent, and this phone will not try again.",
       confirmLabel: "Delete",
     },
+    leavePhoto: {
+      title: "Leave without sending the photo?",
+      message: "The attached photo is not kept.",
+      confirmLabel: "Leave",
+      cancelLabel: "Stay",
+    },
     block: (name: string): { title: string; message: string; confirmLabel: string } => ({
       title: `Block ${name}?`,
       message: "They can’t write to you, and their channel messages are hidden. Undo it under New message.",

@@ -12,6 +12,7 @@ import { canOpenSettings, openSettings } from "../../platform/permissions";
 import { Avatar, Banner, Composer, ErrorNote, ListRow, RoundButton } from "../../ui";
 import { useAttempt } from "../use-attempt";
 import { AttachedPhoto } from "./AttachedPhoto";
+import { LeaveGuard } from "./LeaveGuard";
 import { useChat } from "./use-chat";
 
 const { composer } = text.chat;
@@ -66,6 +67,7 @@ export function MessageComposer({ channelId }: { channelId: string }): ReactElem
       {isTooLong && <ErrorNote message={composer.tooLong(length)} />}
       {sending.problem !== null && <ErrorNote message={sending.problem} />}
       {photo && <AttachedPhoto photoId={photo.id} onRemove={() => setPhoto(null)} />}
+      <LeaveGuard hasPhoto={photo !== null} />
       {/* Not a sheet: iOS cannot open its camera while one is closing. */}
       {isChoosing && (
         <View>
