@@ -107,3 +107,15 @@ test.describe("with no location", () => {
       .toMatchObject([{ driverId: driver.id, type: "delay", lat: null }]);
   });
 });
+
+test("a history that did not load is not taken for an empty one", async ({ page, driver: _driver }) => {
+  await page.route("/incidents", (route) => route.abort());
+  await page.getByRole("tab", { name: "Profile" }).click();
+  await page.getByRole("button", { name: "Incident history" }).click();
+  await expect(page.getByTestId("history-problem")).toBeVisible();
+  await inspectScreen(page, "history-failed");
+
+  await page.unroute("/incidents");
+  await page.getByRole("button", { name: "Try again" }).click();
+  await expect(page.getByText("No incidents")).toBeVisible();
+});

@@ -59,7 +59,7 @@ test("a whole task worked offline, across restarts, reaches the feed whole", asy
 
   await page.getByRole("button", { name: "13 reports are saved" }).click();
   await expect(page.getByTestId("queued-item")).toHaveCount(13);
-  await expect(page.getByTestId("next-retry")).toContainText("Next try in");
+  await expect(page.getByTestId("next-retry")).toContainText("Sends when the connection returns");
   await inspectScreen(page, "outbox");
   expect(await dispatch.feed()).toEqual([]);
 

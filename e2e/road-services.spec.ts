@@ -78,7 +78,7 @@ test("a failed search says so and can be tried again", async ({ page }) => {
     { times: 1 },
   );
   await openTab(page);
-  await expect(page.getByTestId("places-hint")).toContainText("Places didn’t load");
+  await expect(page.getByTestId("places-hint")).toContainText("Places did not load");
 
   await page.getByRole("button", { name: "Try again" }).click();
   await expect(page.getByTestId("place-row")).toHaveCount(4);

@@ -48,6 +48,8 @@ test("an ended session returns to Sign in and says so", async ({ page, dispatch,
 
   await signIn(page, driver.login, `new-${PASSWORD}`);
   await expect(page.getByText("No tasks yet")).toBeVisible();
+  // Counted at once, since a notice goes by itself after a while.
+  expect(await page.getByTestId("notice").count()).toBe(0);
 });
 
 test("a pending driver reaches only the dispatcher thread, and approval opens the rest", async ({

@@ -93,7 +93,7 @@ test("a list that is loading, has failed or is offline does not look empty", asy
   await signIn(page, driver.login);
   await expect(page.getByText("Loading your tasks…")).toBeVisible();
   answer();
-  await expect(page.getByText("Your tasks could not be loaded")).toBeVisible();
+  await expect(page.getByText("Your tasks did not load")).toBeVisible();
   await inspectScreen(page, "failed");
 
   await network.goOffline();

@@ -18,6 +18,7 @@ const MARGIN = 36;
 const WIDEST_GRID_SQUARE = 80;
 const OWN_RADIUS = 8;
 const OWN_HALO_RADIUS = 18;
+const SCALE_CLEARANCE = 44;
 const FARTHEST_FRAMED = 4;
 
 /** A driver far from the route would shrink it to a dot, and is shown at the edge instead. */
@@ -42,8 +43,9 @@ function OwnPosition(props: { place: Coordinates; frame: Frame; projection: Proj
   const palette = usePalette();
   const { x, y } = props.projection.spotOf(props.place);
   const within = (value: number, side: number): number => Math.min(Math.max(value, gap.lg), side - gap.lg);
-  const centre = { cx: within(x, props.frame.width), cy: within(y, props.frame.height) };
-  const isOffMap = centre.cx !== x || centre.cy !== y;
+  const [cx, cy] = [within(x, props.frame.width), within(y, props.frame.height)];
+  const isOffMap = cx !== x || cy !== y;
+  const centre = { cx, cy: isOffMap ? Math.min(cy, props.frame.height - SCALE_CLEARANCE) : cy };
   return (
     <Svg {...props.frame} style={styles.layer} aria-hidden testID="own-position">
       {!isOffMap && <Circle {...centre} r={OWN_HALO_RADIUS} fill={palette.pin.own} opacity={0.2} />}

@@ -1,7 +1,7 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
-import { corner, gap, size, themedStyles } from "../theme";
+import { gap, size, themedStyles } from "../theme";
 import { AppText } from "./AppText";
 import { Glyph } from "./Glyph";
 
@@ -60,8 +60,10 @@ const useStyles = themedStyles((palette) => ({
     alignItems: "center",
     justifyContent: "center",
     gap: gap.sm,
-    paddingHorizontal: gap.lg,
-    borderRadius: corner.pill,
+    paddingHorizontal: gap.md,
+    paddingVertical: gap.xs,
+    // A full pill would cut the corners of a label that runs to several lines.
+    borderRadius: size.target / 2,
     backgroundColor: palette.soft,
   },
   pressed: { backgroundColor: palette.softPressed },

@@ -42,9 +42,9 @@ export const account = {
   },
   approval: {
     pending: "Awaiting approval",
-    pendingHint: "The dispatcher is checking your details. You can take orders as soon as they approve you.",
+    pendingHint: "The dispatcher is checking your details. You can take tasks as soon as they approve you.",
     rejected: "Not approved",
-    rejectedHint: "You can’t take orders. If you think this is a mistake, write to the dispatcher.",
+    rejectedHint: "You can’t take tasks. If you think this is a mistake, write to the dispatcher.",
     reason: "Reason",
     noReason: "The dispatcher gave no reason.",
     offline: "You’ll see the dispatcher’s decision once you have a connection.",

@@ -25,7 +25,7 @@ export const incidents = {
     title: "Incident history",
     empty: "No incidents",
     emptyHint: "Breakdowns, accidents, hazards and delays that you report show here.",
-    failed: "History didn’t load",
+    failed: "Your incidents did not load",
     partial: "Incidents sent earlier may be missing here.",
     unsent: "The dispatcher does not have this yet.",
     unsentHint: "It is saved and sends by itself. If it is urgent, call them.",

@@ -12,7 +12,7 @@ export const places = {
   open: "Open now",
   closed: "Closed",
   hoursUnknown: "Opening hours not known",
-  sample: "Sample data",
+  sample: "Sample",
   sampleHint: "This place is made up for the demo. Don’t drive to it.",
   credit: "Places © OpenStreetMap contributors (ODbL)",
   navigate: "Navigate",
@@ -29,6 +29,7 @@ export const places = {
     switched_off: { title: "Location is switched off", hint: "Switch it on to see what is near you." },
     no_position: { title: "No position yet", hint: "Your phone can’t tell where it is. Try under open sky." },
   },
-  failed: "Places didn’t load",
+  deniedInBrowser: "To see what is near you, allow location in this site’s browser settings.",
+  failed: "Places did not load",
   allowLocation: "Allow location",
 };

@@ -31,6 +31,7 @@ export const queue = {
   sections: { failed: "Needs your attention", pending: "Saved on this phone" },
   sendNow: "Send now",
   sending: "Sending…",
+  onceOnline: "Sends when the connection returns",
   nextRetry(seconds: number): string {
     const secondsPart = String(seconds % 60).padStart(2, "0");
     return `Next try in ${Math.floor(seconds / 60)}:${secondsPart}`;

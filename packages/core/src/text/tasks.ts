@@ -9,7 +9,7 @@ export const tasks = {
   stages: { active: "Active", upcoming: "Upcoming", ended: "Recently ended" },
   empty: { title: "No tasks yet", hint: "A task appears here as soon as the dispatcher assigns it to you." },
   offline: "This phone has not had your tasks yet. They load when the connection returns.",
-  failed: "Your tasks could not be loaded",
+  failed: "Your tasks did not load",
   stale: "This list may be out of date.",
   notifications: {
     title: "Hear of new tasks.",

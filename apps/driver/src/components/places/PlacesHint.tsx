@@ -11,7 +11,7 @@ import { canOpenSettings, openLocationSwitch, openSettings } from "../../platfor
 import { EmptyHint } from "../../ui";
 import { allowForegroundLocation } from "../allow-foreground-location";
 
-const { hints, failed, allowLocation } = text.places;
+const { hints, deniedInBrowser, failed, allowLocation } = text.places;
 
 async function askAndSearch(): Promise<void> {
   await allowForegroundLocation();
@@ -31,8 +31,10 @@ function hintFor(outcome: PlacesOutcome): ComponentProps<typeof EmptyHint> {
       return { icon: CircleAlert, title: failed, hint: outcome.problem, action: retry };
     case "unasked":
       return { icon: Locate, ...hints.unasked, action: { label: allowLocation, onPress: askAndSearch } };
-    case "denied":
-      return { icon: LocateOff, ...hints.denied, action: settings(openSettings) };
+    case "denied": {
+      const hint = canOpenSettings ? hints.denied.hint : deniedInBrowser;
+      return { icon: LocateOff, title: hints.denied.title, hint, action: settings(openSettings) };
+    }
     case "switched_off":
       return { icon: LocateOff, ...hints.switched_off, action: settings(openLocationSwitch) };
     case "no_position":

@@ -8,9 +8,12 @@ import { AppText, PillButton, useNow } from "../../ui";
 export function SendNowDock(): ReactElement {
   const isSending = useStore(client.outbox.store, (state) => state.isSending);
   const nextRetryAt = useStore(client.outbox.store, (state) => state.nextRetryAt);
+  const isOnline = useStore(client.connection.store, (state) => state.isOnline);
   const now = useNow(1000);
   const countdown = nextRetryAt && text.queue.nextRetry(Math.max(0, Math.floor((nextRetryAt - now) / 1000)));
-  const progress = isSending ? text.queue.sending : countdown;
+  // Offline, a countdown of minutes would suggest a wait that does not happen.
+  const waiting = isOnline ? countdown : text.queue.onceOnline;
+  const progress = isSending ? text.queue.sending : waiting;
   return (
     <>
       {!!progress && (
