@@ -102,7 +102,8 @@ test("a thumbnail holds its space, and loads when the connection returns", async
   await expect.poll(() => photo.boundingBox()).toEqual(before);
 });
 
-test("leaving with a photo attached asks first", async ({ page, driver: _driver }) => {
+test("leaving with a photo attached asks first", async ({ page, dispatch }) => {
+  await signIn(page, (await dispatch.issueDriver()).login);
   await openChannel(page, "General");
   await attach(page, "Take a photo", await makeJpeg(400, 300));
   await expect(page.getByTestId("attached-photo")).toBeVisible();

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import type { TestDispatcher } from "../apps/server/__tests__/support/dispatcher";
-import { START_POSITION, expect, inspectScreen, test } from "./support/fixtures";
+import { START_POSITION, expect, inspectScreen, signIn, test } from "./support/fixtures";
 import { addPhoto, openTask } from "./support/reporting";
 
 const COMMENT = "Hit by a van at the lights. Nobody is hurt, but the left mirror is gone.";
@@ -108,7 +108,8 @@ test.describe("with no location", () => {
   });
 });
 
-test("a history that did not load is not taken for an empty one", async ({ page, driver: _driver }) => {
+test("a history that did not load is not taken for an empty one", async ({ page, dispatch }) => {
+  await signIn(page, (await dispatch.issueDriver()).login);
   await page.route("/incidents", (route) => route.abort());
   await page.getByRole("tab", { name: "Profile" }).click();
   await page.getByRole("button", { name: "Incident history" }).click();
