@@ -102,8 +102,7 @@ test("a thumbnail holds its space, and loads when the connection returns", async
   await expect.poll(() => photo.boundingBox()).toEqual(before);
 });
 
-test("leaving with a photo attached asks first", async ({ page, dispatch }) => {
-  await signIn(page, (await dispatch.issueDriver()).login);
+test("leaving with a photo attached asks first", async ({ page }) => {
   await openChannel(page, "General");
   await attach(page, "Take a photo", await makeJpeg(400, 300));
   await expect(page.getByTestId("attached-photo")).toBeVisible();
