@@ -167,6 +167,20 @@ test("a kill at any write while a report with a photo is saved and sent loses no
   }
 });
 
+test("a photo lost from the phone needs no retake when the server already has it", async () => {
+  const { phone, dispatch, taskId } = await phoneOnTask(suite.server);
+  await reportUntil(phone, taskId, "arrived_at_loading");
+  phone.network.fail("POST /photos", "lost_reply", 1);
+  const id = await reportNext(phone, taskId);
+  const photoIds = [...phone.photoFiles.files.keys()];
+  phone.photoFiles.files.clear();
+
+  await phone.wait(HOUR_MS);
+
+  expect(phone.outbox.items).toEqual([]);
+  expect((await dispatch.task(taskId)).events.at(-1)).toMatchObject({ id, photoIds });
+});
+
 test.each([
   ["lost from the phone", null],
   ["that the server cannot read", Buffer.from("not an image")],

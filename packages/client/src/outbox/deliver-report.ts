@@ -73,14 +73,15 @@ async function uploadPhotos(
 async function offer(delivery: Delivery, isRepeat = false): Promise<Partial<Progress>> {
   const { kind, report } = delivery.record;
   const photoFailure = await uploadPhotos(delivery, isRepeat ? [] : delivery.record.uploadedIds);
-  if (photoFailure) return photoFailure;
   try {
+    // Offered even with a photo lost: the server may hold it, or the whole report, from an answer that never came.
     const acknowledgement = acknowledgementSchema.refine(({ id }) => id === report.id);
     await delivery.account.http.post(ROUTES[kind], report, acknowledgement);
     return { syncState: "sent" };
   } catch (error) {
     if (!isFinalRefusal(error)) throw error;
     if (error.code !== "photo_missing") return meaningOf(error, delivery);
+    if (photoFailure) return photoFailure;
     // The server has lost or swept an upload. Twice in a row is its own fault, and waits for the next retry.
     if (isRepeat) throw error;
     return offer(delivery, true);
