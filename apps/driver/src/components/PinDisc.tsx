@@ -1,5 +1,5 @@
 import Check from "lucide-react-native/icons/check";
-import type { ReactElement } from "react";
+import { type ReactElement, memo } from "react";
 import { View } from "react-native";
 import { corner, size, themedStyles } from "../theme";
 import { AppText, Glyph } from "../ui";
@@ -10,7 +10,7 @@ export type PinLook = Pick<MapPin, "fill" | "mark" | "isDone">;
 const PIN_DIAMETER = 32;
 
 /** A place's disc, the same on the map and in the list beside it. */
-export function PinDisc({ fill, mark, isDone }: PinLook): ReactElement {
+export const PinDisc = memo(function PinDisc({ fill, mark, isDone }: PinLook): ReactElement {
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.disc, { backgroundColor: fill }]}>
@@ -23,7 +23,7 @@ export function PinDisc({ fill, mark, isDone }: PinLook): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   disc: {

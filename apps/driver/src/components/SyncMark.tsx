@@ -3,7 +3,7 @@ import type { LucideIcon } from "lucide-react-native";
 import Check from "lucide-react-native/icons/check";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Clock from "lucide-react-native/icons/clock";
-import type { ReactElement } from "react";
+import { type ReactElement, memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { gap } from "../theme";
 import { AppText, Glyph, type Ink } from "../ui";
@@ -15,7 +15,7 @@ const LOOKS: Record<SyncState, { icon: LucideIcon; ink: Ink }> = {
 };
 
 /** Whether something saved on the phone has reached the dispatcher. */
-export function SyncMark({
+export const SyncMark = memo(function SyncMark({
   state,
   label = text.queue.marks[state],
 }: {
@@ -31,6 +31,6 @@ export function SyncMark({
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ mark: { flexDirection: "row", alignItems: "center", gap: gap.xs } });

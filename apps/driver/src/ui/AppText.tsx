@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, memo } from "react";
 import { Text, type TextProps } from "react-native";
 import { textStyles, usePalette, type Palette, type Tone } from "../theme";
 
@@ -18,7 +18,8 @@ interface Props extends TextProps {
 }
 
 /** All text in the app. It follows the system's text size up to double, past which no layout holds. */
-export function AppText({ variant = "body", ink = "text", centered, style, ...rest }: Props): ReactElement {
+export const AppText = memo(function AppText(props: Props): ReactElement {
+  const { variant = "body", ink = "text", centered, style, ...rest } = props;
   const color = inkColor(usePalette(), ink);
   return (
     <Text
@@ -27,4 +28,4 @@ export function AppText({ variant = "body", ink = "text", centered, style, ...re
       {...rest}
     />
   );
-}
+});

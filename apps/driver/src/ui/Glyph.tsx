@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactElement } from "react";
+import { type ReactElement, memo } from "react";
 import { View } from "react-native";
 import { size, usePalette } from "../theme";
 import { inkColor, type Ink } from "./AppText";
@@ -12,11 +12,11 @@ interface Props {
 }
 
 /** An icon. It is decoration, so the words beside it or the control around it must carry its meaning. */
-export function Glyph({ icon: Icon, ink = "text", scale = "icon" }: Props): ReactElement {
+export const Glyph = memo(function Glyph({ icon: Icon, ink = "text", scale = "icon" }: Props): ReactElement {
   const color = inkColor(usePalette(), ink);
   return (
     <View aria-hidden>
       <Icon color={color} size={size[scale]} />
     </View>
   );
-}
+});

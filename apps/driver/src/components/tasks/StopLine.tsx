@@ -1,6 +1,7 @@
 import type { TaskView } from "@haulpost/client";
 import { formatMoment, text, windowFlag } from "@haulpost/core";
-import type { ReactElement } from "react";
+import isEqual from "fast-deep-equal";
+import { type ReactElement, memo } from "react";
 import { View } from "react-native";
 import { gap, size, themedStyles, usePalette } from "../../theme";
 import { AppText, StateTag } from "../../ui";
@@ -16,9 +17,15 @@ interface Props {
   leadsOn?: boolean;
 }
 
-function StopState({ task, stop, now }: Props): ReactElement | null {
+/** All that the line shows of its task, so that a report redraws only its own stop. */
+interface LineProps extends Omit<Props, "task"> {
+  hasTaskEnded: boolean;
+  reportedAt: string | undefined;
+}
+
+function StopState({ stop, now, hasTaskEnded, reportedAt }: LineProps): ReactElement | null {
   if (stop.progress === "ahead") {
-    const flag = task.stage === "ended" ? null : windowFlag(stop, stop.progress, now);
+    const flag = hasTaskEnded ? null : windowFlag(stop, stop.progress, now);
     return (
       flag && (
         <StateTag
@@ -28,17 +35,15 @@ function StopState({ task, stop, now }: Props): ReactElement | null {
       )
     );
   }
-  const reports = task.history.filter((entry) => stop.kind === "return" || entry.pointId === stop.id);
-  const latest = reports.at(-1);
-  return latest ? (
+  return reportedAt ? (
     <AppText variant="detail" ink="quiet">
-      {text.tasks.progress[stop.progress](formatMoment(latest.at, now))}
+      {text.tasks.progress[stop.progress](formatMoment(reportedAt, now))}
     </AppText>
   ) : null;
 }
 
-/** A stop with its time window, and whether the driver is late for it, at it or done with it. */
-export function StopLine({ task, stop, now, leadsOn }: Props): ReactElement {
+const Line = memo(function Line(props: LineProps): ReactElement {
+  const { stop, now, leadsOn } = props;
   const styles = useStyles();
   const palette = usePalette();
   const isDone = stop.progress === "done";
@@ -54,7 +59,7 @@ export function StopLine({ task, stop, now, leadsOn }: Props): ReactElement {
           <AppText variant="capitals" ink="quiet">
             {text.tasks.pointKinds[stop.kind]}
           </AppText>
-          <StopState task={task} stop={stop} now={now} />
+          <StopState {...props} />
         </SplitLine>
         <AppText variant="strong" ink={isDone ? "quiet" : "text"} selectable>
           {stop.address}
@@ -67,6 +72,13 @@ export function StopLine({ task, stop, now, leadsOn }: Props): ReactElement {
       </View>
     </View>
   );
+}, isEqual);
+
+/** A stop with its time window, and whether the driver is late for it, at it or done with it. */
+export function StopLine({ task, ...line }: Props): ReactElement {
+  const { kind, id } = line.stop;
+  const reports = task.history.filter((entry) => kind === "return" || entry.pointId === id);
+  return <Line {...line} hasTaskEnded={task.stage === "ended"} reportedAt={reports.at(-1)?.at} />;
 }
 
 const useStyles = themedStyles((palette) => ({
