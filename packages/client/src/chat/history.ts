@@ -29,7 +29,7 @@ const KEPT = { visited: 20_000, unvisited: MESSAGE_PAGE.largest };
 
 export interface History {
   isCurrent(channel: Channel): boolean;
-  /** Both reject as any request does. */
+  /** Both reject like every request. */
   catchUp(channelId: string): Promise<void>;
   loadOlder(channelId: string, count: number): Promise<void>;
   receive(message: Message): void;

@@ -12,7 +12,7 @@ import { type ReadMarks, createReadMarks } from "./read-marks";
 export interface Sync {
   list: ChannelList;
   marks: ReadMarks;
-  /** Rejects as any request does. */
+  /** Rejects like every request. */
   fetchList(): Promise<void>;
   /** The list, then what was missed. Never rejects: a failure is tried again while the socket is up. */
   refresh(): Promise<void>;

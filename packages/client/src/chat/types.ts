@@ -58,7 +58,7 @@ export interface ChatState {
   blocked: readonly DriverName[];
 }
 
-/** Actions that return a promise need the server, unless they say otherwise, and reject as any request does. */
+/** Actions that return a promise need the server, unless they say otherwise, and reject like every request. */
 export interface Chat {
   store: StoreApi<ChatState>;
   /** Fetches the list and what was missed, and reconnects at once if offline. Never rejects. */

@@ -18,7 +18,7 @@ export class PhotoLost extends ClientError {
   }
 }
 
-/** Safe to repeat. Progress runs from 0 to 1. Rejects with `PhotoLost`, or as any request does. */
+/** Safe to repeat. Progress runs from 0 to 1. Rejects with `PhotoLost`, or like every request. */
 export type UploadPhoto = (photo: LocalPhoto, onProgress?: (fraction: number) => void) => Promise<void>;
 
 const UPLOAD_TIMEOUT_MS = 120_000;
