@@ -31,10 +31,10 @@ function whyClosed(task: TaskView | undefined, isCorrection: boolean): string {
 }
 
 export function StatusConfirm({ navigation, route: { params } }: StackProps<"StatusConfirm">): ReactElement {
-  const task = useTask(params.taskId);
   const { run, problem } = useAttempt();
   // Saving moves the task on, and the form must stay as it is while it slides away.
   const [beingSent, setBeingSent] = useState<ReportSubject | null>(null);
+  const task = useTask(params.taskId, beingSent?.task);
   const subject = beingSent ?? (task && subjectOf(task, params));
 
   if (!subject) {
