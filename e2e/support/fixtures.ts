@@ -15,6 +15,8 @@ export const START_POSITION = { latitude: 52.04, longitude: 21.02, accuracy: 8 }
 
 // The browser itself logs each request that is refused or lost, which tests bring about on purpose.
 const FAILED_REQUEST = /^(Failed to load resource|WebSocket connection to .* failed)/;
+// The network switch relays frames a moment late, by when the server may have closed the socket behind it.
+const LATE_RELAY = "WebSocket is already in CLOSING or CLOSED state.";
 
 export interface Phone {
   page: Page;
@@ -38,7 +40,8 @@ function watchConsole(context: BrowserContext, faults: string[]): void {
   context.on("weberror", (fault) => faults.push(String(fault.error())));
   context.on("console", (message) => {
     const isFault = message.type() === "error" || message.type() === "warning";
-    if (isFault && !FAILED_REQUEST.test(message.text())) faults.push(message.text());
+    if (isFault && !FAILED_REQUEST.test(message.text()) && message.text() !== LATE_RELAY)
+      faults.push(message.text());
   });
 }
 
