@@ -35,11 +35,16 @@ export function sharedCommit<Item, Result>(
     }
   }
 
+  /** Waits only while items keep arriving, so a lone one loses next to nothing. */
+  async function letOthersJoin(): Promise<void> {
+    for (let seen = 0; seen < waiting.length && seen < ITEMS_PER_COMMIT; await nextTurn())
+      seen = waiting.length;
+  }
+
   async function drain(): Promise<void> {
     isDraining = true;
     while (waiting.length > 0) {
-      // Lets every request that the network has already delivered join in.
-      await nextTurn();
+      await letOthersJoin();
       await commit(waiting.splice(0, ITEMS_PER_COMMIT));
     }
     isDraining = false;
