@@ -12,7 +12,7 @@ import { ROOT } from "./tools.mjs";
 /** Faults put into the bundled copy of the code, to show that the checks can fail. */
 const SABOTAGE = {
   "no-repeat-check": {
-    file: /reports[\\/]intake\.ts$/,
+    file: /reports[\\/]accept-once\.ts$/,
     find: "return row?.driverId;",
     put: "return undefined;",
   },

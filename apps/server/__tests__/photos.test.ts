@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { readdir } from "node:fs/promises";
 import { join } from "node:path";
 import sharp from "sharp";
-import { PHOTO_FOLDER } from "../src/photos/files";
+import { PHOTO_FOLDER } from "../src/services/photo-files";
 import { TestDriver, makeJpeg, photoForm, plainImage } from "./support";
 import { DAY_MS, atOnce, driverOnTask, outcome, serverForSuite } from "./support/suite";
 

@@ -189,17 +189,17 @@ describe("push", () => {
   });
 });
 
-describe("lost signals", () => {
+describe("lost events", () => {
   test("a resync delivers what was committed unheard, in order, and tells phones to refresh", async () => {
     const { server, socket, channelId } = await connected();
-    const { signals } = server.app.services;
-    const deaf = jest.spyOn(signals, "deliver").mockImplementation(() => {});
+    const { eventBus } = server.app.services;
+    const deaf = jest.spyOn(eventBus, "deliver").mockImplementation(() => {});
     const { id } = await socket.say(channelId, "One");
     await socket.say(channelId, "Two");
     await server.dispatch.delete(`/dispatch/messages/${id}`);
     deaf.mockRestore();
 
-    signals.resume();
+    eventBus.resume();
     await socket.next("resync");
     await socket.next("message.removed", { id });
     expect(socket.frames.filter(({ type }) => /new|removed/.test(type))).toMatchObject([

@@ -3,7 +3,7 @@ import { join } from "node:path";
 import { sql } from "kysely";
 import { NewerFormatError } from "../src/db/migrate";
 import { sharedCommit } from "../src/db/shared-commit";
-import { INCOMING_FOLDER, PHOTO_FOLDER } from "../src/photos/files";
+import { INCOMING_FOLDER, PHOTO_FOLDER } from "../src/services/photo-files";
 import {
   PASSWORD,
   POSTGRES_URL,
@@ -75,10 +75,10 @@ test("a database in a newer format is refused, and stays as it was", async () =>
   await expect(server.start()).rejects.toThrow("version 999");
 });
 
-test("a signal is delivered after its commit, and never for a rollback", async () => {
-  const { write, signals } = server.app.services;
+test("an event is delivered after its commit, and never for a rollback", async () => {
+  const { write, eventBus } = server.app.services;
   const heard = jest.fn();
-  signals.on("feed-appended", heard);
+  eventBus.on("feed-appended", heard);
   const failing = write(async (tx) => {
     tx.publish("feed-appended", null);
     throw new Error("rolled back");

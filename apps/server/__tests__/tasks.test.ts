@@ -8,7 +8,7 @@ const putTask = (id: string, body: object) => suite.server.dispatch.put(`/dispat
 
 function watchChanges(taskId: string) {
   const changes: string[][] = [];
-  suite.server.app.services.signals.on("task-changed", (change) => {
+  suite.server.app.services.eventBus.on("task-changed", (change) => {
     if (change.taskId === taskId) changes.push([change.kind, change.driverId]);
   });
   return changes;

@@ -1,14 +1,14 @@
 import type { FastifyInstance } from "fastify";
-import { Sessions } from "./accounts/sessions";
 import { type StoreLocation, openStore } from "./db/open-store";
 import { createWrite } from "./db/write";
+import { EventBus } from "./events/event-bus";
 import { FEATURES } from "./features";
 import { type HttpOptions, createApp } from "./http/create-app";
-import { createGuards } from "./http/guards";
 import { addOpenApi } from "./openapi";
-import { PhotoFiles } from "./photos/files";
 import type { Services, StandInSignIn } from "./services";
-import { Signals } from "./signals/signals";
+import { createGuards } from "./services/guards";
+import { PhotoFiles } from "./services/photo-files";
+import { Sessions } from "./services/sessions";
 
 declare module "fastify" {
   interface FastifyInstance {
@@ -26,16 +26,16 @@ export interface ServerOptions extends StoreLocation, HttpOptions {
 export async function buildServer(options: ServerOptions): Promise<FastifyInstance> {
   const { dataDir, dispatchKey, now = Date.now, standInSignIn } = options;
   const app = createApp(options);
-  const signals = new Signals((error) => app.log.error({ err: error }, "A signal listener failed"));
-  const store = await openStore(options, signals);
+  const eventBus = new EventBus((error) => app.log.error({ err: error }, "An event listener failed"));
+  const store = await openStore(options, eventBus);
   app.addHook("onClose", () => store.close());
 
   const { db } = store;
-  const write = createWrite(store, signals);
-  const sessions = new Sessions({ db, write, signals, now });
+  const write = createWrite(store, eventBus);
+  const sessions = new Sessions({ db, write, eventBus, now });
   const guards = createGuards(sessions, dispatchKey);
   const photoFiles = new PhotoFiles(dataDir);
-  const services: Services = { db, write, signals, now, sessions, guards, photoFiles, standInSignIn };
+  const services: Services = { db, write, eventBus, now, sessions, guards, photoFiles, standInSignIn };
   app.decorate("services", services);
 
   try {

@@ -1,14 +1,15 @@
 import { accountRoutes } from "./accounts/routes";
-import { chatFeature } from "./chat/feature";
+import { isVisibleToDispatcher, isVisibleToDriver } from "./chat/photo-visibility";
 import { feedRoutes } from "./feed/routes";
 import { fleetRoutes } from "./fleet/routes";
-import { healthRoutes } from "./http/health-routes";
-import { placeRoutes } from "./places/routes";
+import { healthRoutes } from "./health-routes";
 import { incidentRoutes } from "./incidents/routes";
 import { photoRoutes } from "./photos/routes";
 import { pingRoutes } from "./pings/routes";
+import { placeRoutes } from "./places/routes";
 import { reportRoutes } from "./reports/routes";
 import type { Feature } from "./services";
+import { chatFeature } from "./socket/feature";
 import { taskRoutes } from "./tasks/routes";
 
 export const FEATURES: readonly Feature[] = [
@@ -16,7 +17,7 @@ export const FEATURES: readonly Feature[] = [
   accountRoutes,
   fleetRoutes,
   taskRoutes,
-  photoRoutes,
+  (app, services) => photoRoutes(app, { ...services, isVisibleToDriver, isVisibleToDispatcher }),
   reportRoutes,
   pingRoutes,
   incidentRoutes,

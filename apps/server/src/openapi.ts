@@ -4,7 +4,7 @@ import { refusalSchema } from "@haulpost/core";
 import type { FastifyInstance, FastifySchema, RouteOptions } from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import { version } from "../../../package.json";
-import type { Guards } from "./http/guards";
+import type { Guards } from "./services/guards";
 
 const DESCRIPTION =
   "Routes under /dispatch are for the dispatch system, and the others for the driver's app. " +

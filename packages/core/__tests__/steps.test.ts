@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import {
   historyFits,
-  judgeStep,
+  checkStepOrder,
   nextStep,
   pointProgress,
   routeProblem,
@@ -58,7 +58,7 @@ test("at every moment of any route exactly one step may be reported", () => {
     const steps = stepsOf(points);
     for (let done = 0; done <= steps.length; done++) {
       const reported = steps.slice(0, done);
-      expect(steps.map((step) => judgeStep(steps, reported, step))).toEqual(
+      expect(steps.map((step) => checkStepOrder(steps, reported, step))).toEqual(
         steps.map((_, index) =>
           index < done ? "already_reported" : index === done ? "next" : "out_of_order",
         ),
@@ -71,8 +71,8 @@ test("at every moment of any route exactly one step may be reported", () => {
 
 test("a step that the route lacks is told apart from an early one", () => {
   const steps = stepsOf(pointsOf(["load", "unload"]));
-  expect(judgeStep(steps, [], { status: "returning" })).toBe("not_in_task");
-  expect(judgeStep(steps, [], { status: "loaded", pointId: "p1" })).toBe("not_in_task");
+  expect(checkStepOrder(steps, [], { status: "returning" })).toBe("not_in_task");
+  expect(checkStepOrder(steps, [], { status: "loaded", pointId: "p1" })).toBe("not_in_task");
 });
 
 test("an undone step comes next, ahead of the reports that wait behind it", () => {

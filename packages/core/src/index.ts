@@ -6,7 +6,7 @@ export * from "./rules/map-link";
 export * from "./rules/odometer";
 export * from "./rules/pings";
 export * from "./rules/points";
-export * from "./rules/reading";
+export * from "./rules/parsed";
 export * from "./rules/report-fields";
 export * from "./rules/report-form";
 export * from "./rules/steps";

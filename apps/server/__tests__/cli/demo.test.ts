@@ -1,8 +1,8 @@
 import { join } from "node:path";
 import { type Channel, type Place, type Task, windowFlag } from "@haulpost/core";
-import { Bookmark } from "../../src/demo/bookmark";
 import { DispatchApi } from "../../src/demo/dispatch-api";
 import { ScriptedDispatcher } from "../../src/demo/dispatcher";
+import { FeedCursor } from "../../src/demo/feed-cursor";
 import {
   Caller,
   DISPATCH_KEY,
@@ -112,7 +112,7 @@ test("it approves a registration that is half a minute old, and gives that drive
   lagMs = 30_000;
   const waiting = await TestDriver.register(server.url);
   lagMs = 0;
-  const bookmark = new Bookmark(join(folder(), "bookmark"));
+  const bookmark = new FeedCursor(join(folder(), "bookmark"));
   const dispatcher = new ScriptedDispatcher(new DispatchApi(server.url, DISPATCH_KEY), bookmark, () => {});
   try {
     expect(await openTaskOf(waiting)).toMatchObject({ status: "assigned" });

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { lockChat } from "../../src/chat/lock";
+import { lockChat } from "../../src/chat/access";
 import { openThread } from "../../src/chat/threads";
 import { eventually } from "../support/eventually";
 import { atOnce, outcome, serverForSuite } from "../support/suite";

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Registration } from "@haulpost/core";
 import { hash } from "@node-rs/argon2";
-import { appendToFeed } from "../feed/append";
+import { appendToFeed } from "../feed/entries";
 import type { Services } from "../services";
 import { registrationLimit, spendAttempt } from "./attempts";
 import { readUser, saveUser } from "./users";

@@ -1,10 +1,10 @@
 import { type Credentials, type SessionGrant, text } from "@haulpost/core";
 import { hash, verify } from "@node-rs/argon2";
+import type { UserRow } from "../db/schema/accounts";
 import { refuse } from "../http/refusal";
 import type { Services } from "../services";
+import { newToken } from "../services/sessions";
 import { clearAttempts, requireAttemptLeft, signInLimit, spendAttempt } from "./attempts";
-import { newToken } from "./sessions";
-import type { UserRow } from "./tables";
 import { findUserRow, lockUser, readUser } from "./users";
 
 async function isPasswordOf(user: UserRow | undefined, password: string): Promise<boolean> {

@@ -1,11 +1,11 @@
 import { type Approval, type User, text } from "@haulpost/core";
+import { lockChat } from "../chat/access";
 import { enrolInChat } from "../chat/enrol";
-import { lockChat } from "../chat/lock";
 import { toIso } from "../db/columns";
+import type { UserRow } from "../db/schema/accounts";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
 import { refuse } from "../http/refusal";
-import type { UserRow } from "./tables";
 
 export async function listUsers(db: Db, filter: { id?: string; approval?: Approval }): Promise<User[]> {
   let query = db

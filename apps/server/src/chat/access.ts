@@ -1,13 +1,14 @@
 // Who may read and write a channel.
 import { type Approval, type ChannelScope, text } from "@haulpost/core";
-import type { Session } from "../accounts/sessions";
 import type { Db } from "../db/store";
+import type { Tx } from "../db/write";
 import { type Refusal, refuse } from "../http/refusal";
+import type { Session } from "../services/sessions";
 
 export type Reader = Pick<Session, "userId" | "approval">;
 
-/** A driver's place in a channel they have joined. */
-export interface Seat {
+/** A driver, in a channel they have joined. */
+export interface Member {
   userId: string;
   channelId: string;
   fullName: string;
@@ -26,10 +27,10 @@ export const isOpenTo = (approval: Approval, scope: ChannelScope | null): boolea
 export const isOpenToDispatcher = (scope: ChannelScope | null): boolean => scope !== null;
 
 /** Looks up many at once. The lookup gives nothing for a channel that the driver may not use. */
-export async function findSeats(
+export async function findMembers(
   db: Db,
   wanted: readonly { userId: string; channelId: string }[],
-): Promise<(userId: string, channelId: string) => Seat | undefined> {
+): Promise<(userId: string, channelId: string) => Member | undefined> {
   const rows = await db
     .selectFrom("memberships")
     .innerJoin("channels", "channels.id", "channelId")
@@ -49,24 +50,34 @@ export async function findSeats(
     .where("channelId", "in", [...new Set(wanted.map(({ channelId }) => channelId))])
     .execute();
   const open = rows.filter(({ joined, approval, scope }) => joined && isOpenTo(approval, scope));
-  const seats = new Map(open.map((seat) => [seat.userId + seat.channelId, seat]));
-  return (userId, channelId) => seats.get(userId + channelId);
+  const members = new Map(open.map((member) => [member.userId + member.channelId, member]));
+  return (userId, channelId) => members.get(userId + channelId);
 }
 
-export const findSeat = async (db: Db, userId: string, channelId: string): Promise<Seat | undefined> =>
-  (await findSeats(db, [{ userId, channelId }]))(userId, channelId);
+export const findMember = async (db: Db, userId: string, channelId: string): Promise<Member | undefined> =>
+  (await findMembers(db, [{ userId, channelId }]))(userId, channelId);
 
 /** Says the same whether or not the channel exists, so that an id cannot be probed. */
-export const noSeat = (approval: Approval): Refusal =>
+export const notMemberRefusal = (approval: Approval): Refusal =>
   approval === "approved" ? refuse.notFound(text.chatDelivery.notMember) : refuse.notApproved();
 
-export async function requireSeat(db: Db, { userId, approval }: Reader, channelId: string): Promise<Seat> {
-  const seat = await findSeat(db, userId, channelId);
-  if (!seat) throw noSeat(approval);
-  return seat;
+export async function requireMember(
+  db: Db,
+  { userId, approval }: Reader,
+  channelId: string,
+): Promise<Member> {
+  const member = await findMember(db, userId, channelId);
+  if (!member) throw notMemberRefusal(approval);
+  return member;
 }
 
 export async function requireDispatcherChannel(db: Db, id: string): Promise<void> {
   const channel = await db.selectFrom("channels").select("scope").where("id", "=", id).executeTakeFirst();
   if (!channel || !isOpenToDispatcher(channel.scope)) throw refuse.notFound();
 }
+
+/**
+ * Every write to the chat takes this one lock, after an account's locks and before the feed's.
+ * It gives messages one order on all nodes, and costs little because they share commits.
+ */
+export const lockChat = (tx: Tx): Promise<void> => tx.lock("chat");

@@ -1,11 +1,11 @@
 // A driver's channels. The cost grows with neither the history nor the number of members.
 import { type Channel, DISPATCHER_ID, byListOrder } from "@haulpost/core";
 import { sql } from "kysely";
+import type { MessageRow } from "../db/schema/chat";
 import type { Db } from "../db/store";
 import { refuse } from "../http/refusal";
 import { type Reader, isOpenTo } from "./access";
 import { toMessage } from "./history";
-import type { MessageRow } from "./tables";
 
 /** Everything after the read mark, less the few messages that do not count. */
 const unreadCount = sql<number>`channels."lastSeq" - own."readSeq"

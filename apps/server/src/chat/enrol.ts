@@ -1,4 +1,4 @@
-import type { UserRow } from "../accounts/tables";
+import type { UserRow } from "../db/schema/accounts";
 import type { Db } from "../db/store";
 import { setJoined } from "./membership";
 import { indexName } from "./name-search";

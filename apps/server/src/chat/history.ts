@@ -1,8 +1,8 @@
 // Reading a channel's messages and removals. Each query is one range of an index.
 import { MESSAGE_PAGE, type Message, type MessagePageQuery, type Removal } from "@haulpost/core";
 import { toIso } from "../db/columns";
+import type { MessageRow } from "../db/schema/chat";
 import type { Db } from "../db/store";
-import type { MessageRow } from "./tables";
 
 export const toMessage = ({ removalSeq, sentAt, ...message }: MessageRow): Message => ({
   ...message,

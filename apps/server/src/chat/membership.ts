@@ -2,8 +2,7 @@ import { type MembershipChange, text } from "@haulpost/core";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
 import { refuse } from "../http/refusal";
-import { type Reader, requireSeat } from "./access";
-import { lockChat } from "./lock";
+import { type Reader, lockChat, requireMember } from "./access";
 
 /** What was written before a driver joined is there to read, but is not unread. Needs the chat lock. */
 export async function setJoined(db: Db, userId: string, channelId: string, isJoined: boolean): Promise<void> {
@@ -54,7 +53,7 @@ export async function changeMembership(
   if (channel?.scope === "regional" && approval === "approved") {
     if (joined != null) await setJoined(db, userId, channelId, joined);
   } else {
-    await requireSeat(db, reader, channelId);
+    await requireMember(db, reader, channelId);
     if (joined === false) throw refuse.invalid("joined", text.chatDelivery.cannotLeave);
   }
   if (muted != null) await saveMembership(db, userId, channelId, { muted: Number(muted) });

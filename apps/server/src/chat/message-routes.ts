@@ -8,7 +8,7 @@ import {
 import { z } from "zod";
 import { doneSchema, idParamsSchema } from "../http/schemas";
 import type { Feature } from "../services";
-import { requireSeat } from "./access";
+import { requireMember } from "./access";
 import { readMessages, readRemovals } from "./history";
 import { createReadMarking } from "./read-marks";
 import { removeMessage } from "./removal";
@@ -29,7 +29,7 @@ export const messageRoutes: Feature = async (app, services) => {
       },
     },
     async ({ session, params, query }) => {
-      await requireSeat(db, session, params.id);
+      await requireMember(db, session, params.id);
       return readMessages(db, params.id, query);
     },
   );
@@ -46,7 +46,7 @@ export const messageRoutes: Feature = async (app, services) => {
       },
     },
     async ({ session, params, query }) => {
-      await requireSeat(db, session, params.id);
+      await requireMember(db, session, params.id);
       return readRemovals(db, params.id, query.after);
     },
   );

@@ -1,18 +1,18 @@
-// Storing messages. Those that arrive together share a commit, and each is judged alone.
+// Storing messages. Those that arrive together share a commit, and each is checked alone.
 import { type Approval, DISPATCHER_ID, type Message, text } from "@haulpost/core";
+import type { MessageRow } from "../db/schema/chat";
 import { sharedCommit } from "../db/shared-commit";
 import type { Tx } from "../db/write";
-import { appendToFeed } from "../feed/append";
+import type { ChannelCounters } from "../events/event-bus";
+import { appendToFeed } from "../feed/entries";
 import { Refusal, refuse } from "../http/refusal";
 import { claimPhotos, claimRefusal } from "../photos/photos";
 import type { Services } from "../services";
-import { type Seat, findSeats, isOpenToDispatcher, noSeat } from "./access";
+import { type Member, findMembers, isOpenToDispatcher, lockChat, notMemberRefusal } from "./access";
 import { blockRefusal } from "./blocks";
+import { readCounters, saveCounters } from "./counters";
 import { FloodLimit } from "./flood-limit";
-import { type ChannelHead, advanceHead, readHeads } from "./heads";
 import { toMessage } from "./history";
-import { lockChat } from "./lock";
-import type { MessageRow } from "./tables";
 
 export interface Post {
   id: string;
@@ -27,14 +27,14 @@ export interface Post {
 /** Resolves once the message is durable, and answers the same for a repeat. Rejects with a `Refusal`. */
 export type PostMessage = (post: Post) => Promise<Message>;
 
-/** One commit's messages, and what was read to judge them. */
+/** One commit's messages, and what was read to check them. */
 interface Batch {
   tx: Tx;
   now: number;
   flood: FloodLimit;
   stored: Map<string, MessageRow>;
-  heads: Map<string, ChannelHead>;
-  seatOf(userId: string, channelId: string): Seat | undefined;
+  channels: Map<string, ChannelCounters>;
+  memberOf(userId: string, channelId: string): Member | undefined;
   added: MessageRow[];
 }
 
@@ -42,28 +42,28 @@ async function openBatch(tx: Tx, posts: readonly Post[], flood: FloodLimit, now:
   const { db } = tx;
   const ids = posts.map(({ id }) => id);
   const stored = await db.selectFrom("messages").selectAll().where("id", "in", ids).execute();
-  const heads = await readHeads(db, [...new Set(posts.map(({ channelId }) => channelId))]);
+  const channels = await readCounters(db, [...new Set(posts.map(({ channelId }) => channelId))]);
   return {
     tx,
     now,
     flood,
     stored: new Map(stored.map((row) => [row.id, row])),
-    heads: new Map(heads.map((head) => [head.id, head])),
-    seatOf: await findSeats(db, posts),
+    channels: new Map(channels.map((channel) => [channel.id, channel])),
+    memberOf: await findMembers(db, posts),
     added: [],
   };
 }
 
 /** The name to post under, if the sender may post there now. */
-async function admitSender(batch: Batch, post: Post, head: ChannelHead): Promise<string | Refusal> {
+async function admitSender(batch: Batch, post: Post, channel: ChannelCounters): Promise<string | Refusal> {
   const { userId, approval } = post;
   if (userId === DISPATCHER_ID)
-    return isOpenToDispatcher(head.scope) ? text.chatDelivery.dispatcher : refuse.notFound();
-  const seat = batch.seatOf(userId, head.id);
-  if (!seat) return noSeat(approval);
+    return isOpenToDispatcher(channel.scope) ? text.chatDelivery.dispatcher : refuse.notFound();
+  const member = batch.memberOf(userId, channel.id);
+  if (!member) return notMemberRefusal(approval);
   const waitMs = batch.flood.waitMs(userId, batch.now);
   if (waitMs > 0) return refuse.tooOften(waitMs, text.chatDelivery.tooFast);
-  return (seat.peerId && (await blockRefusal(batch.tx.db, userId, seat.peerId))) || seat.fullName;
+  return (member.peerId && (await blockRefusal(batch.tx.db, userId, member.peerId))) || member.fullName;
 }
 
 async function addToBatch(batch: Batch, post: Post): Promise<Message | Refusal> {
@@ -72,20 +72,20 @@ async function addToBatch(batch: Batch, post: Post): Promise<Message | Refusal> 
   if (earlier)
     return earlier.senderId === userId ? toMessage(earlier) : refuse.invalid("id", text.refusals.idTaken);
 
-  const head = batch.heads.get(channelId);
-  if (!head) return noSeat(post.approval);
-  const senderName = await admitSender(batch, post, head);
+  const channel = batch.channels.get(channelId);
+  if (!channel) return notMemberRefusal(post.approval);
+  const senderName = await admitSender(batch, post, channel);
   if (senderName instanceof Refusal) return senderName;
 
   const owner = { type: "message", id, uploaderId: userId } as const;
   const [photo] = photoId === null ? [] : await claimPhotos(batch.tx, [photoId], owner);
   if (photoId !== null && !photo) return claimRefusal(batch.tx, photoId, owner);
 
-  head.lastSeq += 1;
+  channel.lastSeq += 1;
   const row: MessageRow = {
     id,
     channelId,
-    seq: head.lastSeq,
+    seq: channel.lastSeq,
     senderId: userId,
     senderName,
     text: post.text,
@@ -101,13 +101,13 @@ async function addToBatch(batch: Batch, post: Post): Promise<Message | Refusal> 
   return toMessage(row);
 }
 
-async function saveBatch({ tx, now, heads, added }: Batch): Promise<void> {
+async function saveBatch({ tx, now, channels, added }: Batch): Promise<void> {
   if (added.length === 0) return;
   await tx.db.insertInto("messages").values(added).execute();
   const channelIds = new Set(added.map(({ channelId }) => channelId));
-  for (const head of heads.values()) if (channelIds.has(head.id)) await advanceHead(tx, head);
+  for (const channel of channels.values()) if (channelIds.has(channel.id)) await saveCounters(tx, channel);
 
-  for (const row of added.filter(({ channelId }) => heads.get(channelId)?.scope === "support")) {
+  for (const row of added.filter(({ channelId }) => channels.get(channelId)?.scope === "support")) {
     const { driverId } = await tx.db
       .selectFrom("memberships")
       .select("userId as driverId")

@@ -1,8 +1,7 @@
 import { sharedCommit } from "../db/shared-commit";
 import type { Write } from "../db/write";
 import type { Refusal } from "../http/refusal";
-import { type Reader, findSeats, noSeat } from "./access";
-import { lockChat } from "./lock";
+import { type Reader, findMembers, lockChat, notMemberRefusal } from "./access";
 
 export interface ReadMark extends Reader {
   channelId: string;
@@ -13,21 +12,21 @@ export interface ReadMark extends Reader {
 export const createReadMarking = (write: Write): ((mark: ReadMark) => Promise<null>) =>
   sharedCommit<ReadMark, null>(write, async (tx, marks) => {
     await lockChat(tx);
-    const seatOf = await findSeats(tx.db, marks);
+    const memberOf = await findMembers(tx.db, marks);
 
     async function move({ userId, approval, channelId, seq: wanted }: ReadMark): Promise<Refusal | null> {
-      const seat = seatOf(userId, channelId);
-      if (!seat) return noSeat(approval);
-      const seq = Math.min(wanted, seat.lastSeq);
-      if (seq <= seat.readSeq) return null;
-      seat.readSeq = seq;
+      const member = memberOf(userId, channelId);
+      if (!member) return notMemberRefusal(approval);
+      const seq = Math.min(wanted, member.lastSeq);
+      if (seq <= member.readSeq) return null;
+      member.readSeq = seq;
       await tx.db
         .updateTable("memberships")
         .set({ readSeq: seq })
         .where("userId", "=", userId)
         .where("channelId", "=", channelId)
         .execute();
-      tx.publish("channel-read", { channelId, userId, peerId: seat.peerId, seq });
+      tx.publish("channel-read", { channelId, userId, peerId: member.peerId, seq });
       return null;
     }
 

@@ -1,11 +1,10 @@
 import { DISPATCHER_ID } from "@haulpost/core";
-import { amendFeed } from "../feed/amend";
+import { amendFeed } from "../feed/entries";
 import { refuse } from "../http/refusal";
 import { deletePhoto } from "../photos/photos";
 import type { Services } from "../services";
-import { isOpenToDispatcher } from "./access";
-import { advanceHead, readHeads } from "./heads";
-import { lockChat } from "./lock";
+import { isOpenToDispatcher, lockChat } from "./access";
+import { readCounters, saveCounters } from "./counters";
 
 const ERASED = { text: "", photoId: null, photoWidth: null, photoHeight: null };
 
@@ -22,21 +21,21 @@ export async function removeMessage(
     const { db } = tx;
     await lockChat(tx);
     const message = await db.selectFrom("messages").selectAll().where("id", "=", id).executeTakeFirst();
-    const [head] = message ? await readHeads(db, [message.channelId]) : [];
-    if (!message || !head) throw refuse.notFound();
+    const [channel] = message ? await readCounters(db, [message.channelId]) : [];
+    if (!message || !channel) throw refuse.notFound();
     const mayRemove =
-      removerId === DISPATCHER_ID ? isOpenToDispatcher(head.scope) : removerId === message.senderId;
+      removerId === DISPATCHER_ID ? isOpenToDispatcher(channel.scope) : removerId === message.senderId;
     if (!mayRemove) throw refuse.notFound();
     if (message.removalSeq !== null) return null;
 
-    const removalSeq = head.lastRemovalSeq + 1;
+    const removalSeq = channel.lastRemovalSeq + 1;
     await db
       .updateTable("messages")
       .set({ ...ERASED, removalSeq })
       .where("id", "=", id)
       .execute();
     await amendFeed(tx, "message.posted", id, { ...ERASED, removed: true });
-    await advanceHead(tx, { ...head, lastRemovalSeq: removalSeq });
+    await saveCounters(tx, { ...channel, lastRemovalSeq: removalSeq });
     return message.photoId === null ? null : deletePhoto(tx, message.photoId);
   });
   if (fileKey !== null) await photoFiles.remove(fileKey);

@@ -4,8 +4,8 @@ import { text } from "@haulpost/core";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
 import { refuse } from "../http/refusal";
+import { lockChat } from "./access";
 import { blockRefusal } from "./blocks";
-import { lockChat } from "./lock";
 
 const threadKeyOf = (driverIds: readonly string[]): string => [...driverIds].sort().join(" ");
 

@@ -3,7 +3,7 @@ import { mkdir, readFile, readdir, rename, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import Sqlite from "better-sqlite3";
 import { SQLITE_FILE } from "../db/sqlite";
-import { PHOTO_FOLDER } from "../photos/files";
+import { PHOTO_FOLDER } from "../services/photo-files";
 import { DEMO_MARK_FILE, UNFINISHED_BACKUP_FILE, makeWritableFolder, storeIn } from "./data-folder";
 import { DISPATCH_KEY_FILE } from "./dispatch-key";
 import type { Settings } from "./settings";

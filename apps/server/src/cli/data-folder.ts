@@ -4,10 +4,10 @@ import { access, mkdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import type { StoreLocation } from "../db/open-store";
 import { SQLITE_FILE } from "../db/sqlite";
-import { PHOTO_FOLDER } from "../photos/files";
+import { PHOTO_FOLDER } from "../services/photo-files";
 import { DISPATCH_KEY_FILE } from "./dispatch-key";
-import { orFail } from "./failure";
 import type { Settings } from "./settings";
+import { orFail } from "./terminal";
 
 export const DEMO_MARK_FILE = "DEMO.txt";
 /** The name of a backup's database until the rest is copied. */

@@ -1,18 +1,17 @@
 import { openStore } from "../db/open-store";
+import { EventBus } from "../events/event-bus";
 import { describeImport, readPlacesFile } from "../places/import/read-places";
 import { storePlaces } from "../places/store-places";
-import { Signals } from "../signals/signals";
 import { makeWritableFolder, storeIn } from "./data-folder";
-import { orFail } from "./failure";
 import type { Settings } from "./settings";
-import { print } from "./terminal";
+import { orFail, print } from "./terminal";
 
 /** It takes no folder lock, so it can run beside a server. */
 export async function importPlaces(path: string, dataDir: string, settings: Settings): Promise<void> {
   const file = await orFail(`Cannot read ${path}`, () => readPlacesFile(path));
   await makeWritableFolder(dataDir);
   const store = await orFail("Cannot open the database", () =>
-    openStore(storeIn(dataDir, settings), new Signals(console.error)),
+    openStore(storeIn(dataDir, settings), new EventBus(console.error)),
   );
   await storePlaces(store.db, file.places).finally(() => store.close());
 

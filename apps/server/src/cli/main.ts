@@ -3,12 +3,11 @@ import { Command, Option } from "commander";
 import { description, version } from "../../../../package.json";
 import { backUp } from "./backup";
 import { type DemoFlags, demo } from "./demo";
-import { reasonOf } from "./failure";
 import { importPlaces } from "./import-places";
 import type { ServerFlags } from "./run-server";
 import { serve } from "./serve";
 import { type Settings, readFilled, readPort, readSettings } from "./settings";
-import { asOneLine } from "./terminal";
+import { asOneLine, reasonOf } from "./terminal";
 
 const REAL_FOLDER = "haulpost-data";
 const DEMO_FOLDER = "haulpost-demo-data";

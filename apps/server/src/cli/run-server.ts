@@ -9,10 +9,9 @@ import type { StandInSignIn } from "../services";
 import { webApp } from "../web-app";
 import { storeIn } from "./data-folder";
 import { storedDispatchKey } from "./dispatch-key";
-import { orFail } from "./failure";
 import { lockFolder } from "./folder-lock";
 import type { Settings } from "./settings";
-import { print } from "./terminal";
+import { orFail, print } from "./terminal";
 
 export interface ServerFlags {
   host: string;

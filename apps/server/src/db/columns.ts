@@ -1,4 +1,9 @@
-import type { ColumnDefinitionBuilder } from "kysely";
+import type { ColumnDefinitionBuilder, Kysely } from "kysely";
+
+export type Engine = "sqlite" | "postgres";
+
+/** A migration meets the tables as they were in its day, so it names those it queries with `withTables`. */
+export type MigrationDb = Kysely<object>;
 
 export const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.notNull();
 

@@ -1,4 +1,5 @@
 // Kysely's own migrator uses no transaction on SQLite, where a kill would leave half a schema.
+import type { MigrationDb } from "./columns";
 import { MIGRATIONS } from "./migrations";
 import type { Store } from "./store";
 
@@ -23,7 +24,8 @@ export function migrate({ db, engine, lock }: Store): Promise<void> {
     if (version > MIGRATIONS.length) throw new NewerFormatError(version);
     if (version === MIGRATIONS.length) return;
 
-    for (const migration of MIGRATIONS.slice(version)) await migration(transaction, engine);
+    for (const migration of MIGRATIONS.slice(version))
+      await migration(transaction as unknown as MigrationDb, engine);
     await transaction.deleteFrom("storeFormat").execute();
     await transaction.insertInto("storeFormat").values({ version: MIGRATIONS.length }).execute();
   });

@@ -1,17 +1,17 @@
-import { createAccountTables } from "../accounts/tables";
-import { createChatTables } from "../chat/tables";
-import { createFeedTable } from "../feed/tables";
-import { createVehicleTable } from "../fleet/tables";
-import { createIncidentTable } from "../incidents/tables";
-import { createPhotoTable } from "../photos/tables";
-import { createPingTable } from "../pings/tables";
-import { createPlaceTables } from "../places/tables";
-import { createReportTables } from "../reports/tables";
-import { createTaskTables } from "../tasks/tables";
-import type { Db, Engine } from "./store";
+import type { Engine, MigrationDb } from "./columns";
+import { createAccountTables } from "./schema/accounts";
+import { createChatTables } from "./schema/chat";
+import { createFeedTable } from "./schema/feed";
+import { createVehicleTable } from "./schema/fleet";
+import { createIncidentTable } from "./schema/incidents";
+import { createPhotoTable } from "./schema/photos";
+import { createPingTable } from "./schema/pings";
+import { createPlaceTables } from "./schema/places";
+import { createReportTables } from "./schema/reports";
+import { createTaskTables } from "./schema/tasks";
 
 /** A database's format version is how many of these it has had, so a new one goes at the end. */
-export const MIGRATIONS: readonly ((db: Db, engine: Engine) => Promise<void>)[] = [
+export const MIGRATIONS: readonly ((db: MigrationDb, engine: Engine) => Promise<void>)[] = [
   createVehicleTable,
   createAccountTables,
   createFeedTable,

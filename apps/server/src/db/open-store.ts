@@ -1,6 +1,6 @@
 import { mkdir } from "node:fs/promises";
 import { join } from "node:path";
-import type { Signals } from "../signals/signals";
+import type { EventBus } from "../events/event-bus";
 import { migrate } from "./migrate";
 import { openPostgres } from "./postgres";
 import { SQLITE_FILE, openSqlite } from "./sqlite";
@@ -14,10 +14,10 @@ export interface StoreLocation {
 }
 
 /** Opens the database and brings it to this program's format. */
-export async function openStore({ dataDir, databaseUrl }: StoreLocation, signals: Signals): Promise<Store> {
+export async function openStore({ dataDir, databaseUrl }: StoreLocation, eventBus: EventBus): Promise<Store> {
   await mkdir(dataDir, { recursive: true, mode: 0o700 });
   const store = databaseUrl
-    ? await openPostgres(databaseUrl, signals)
+    ? await openPostgres(databaseUrl, eventBus)
     : openSqlite(join(dataDir, SQLITE_FILE));
   try {
     await migrate(store);

@@ -1,22 +1,22 @@
-// Hears the other nodes' signals on a connection of its own, and replaces that connection when it is lost.
+// Hears the other nodes' events on a connection of its own, and replaces that connection when it is lost.
 import pg from "pg";
-import type { Signal, Signals } from "../signals/signals";
+import type { BusEvent, EventBus } from "../events/event-bus";
 
-export const SIGNAL_CHANNEL = "haulpost";
+export const EVENT_CHANNEL = "haulpost";
 
-export interface SignalEnvelope {
+export interface EventEnvelope {
   node: string;
-  signal: Signal;
+  event: BusEvent;
 }
 
 const CHECK_INTERVAL_MS = 500;
 const ANSWER_WITHIN_MS = 5000;
 
 /** Resolves once it is listening, with the function that stops it. */
-export async function listenForSignals(
+export async function listenForEvents(
   settings: pg.ClientConfig,
   node: string,
-  signals: Signals,
+  eventBus: EventBus,
 ): Promise<() => Promise<void>> {
   let listener: pg.Client | null = null;
   let checking: Promise<void> | null = null;
@@ -24,7 +24,7 @@ export async function listenForSignals(
   async function drop(client: pg.Client): Promise<void> {
     if (client === listener) {
       listener = null;
-      signals.interrupt();
+      eventBus.interrupt();
     }
     await client.end();
   }
@@ -33,19 +33,19 @@ export async function listenForSignals(
     const client = new pg.Client({ ...settings, query_timeout: ANSWER_WITHIN_MS });
     client.on("error", () => void drop(client));
     client.on("notification", ({ payload = "" }) => {
-      const envelope = JSON.parse(payload) as SignalEnvelope;
-      // This node delivered its own signals when it committed them.
-      if (envelope.node !== node) signals.deliver(envelope.signal);
+      const envelope = JSON.parse(payload) as EventEnvelope;
+      // This node delivered its own events when it committed them.
+      if (envelope.node !== node) eventBus.deliver(envelope.event);
     });
     try {
       await client.connect();
-      await client.query(`listen ${SIGNAL_CHANNEL}`);
+      await client.query(`listen ${EVENT_CHANNEL}`);
     } catch (error) {
       await drop(client);
       throw error;
     }
     listener = client;
-    signals.resume();
+    eventBus.resume();
   }
 
   /** A connection can die without a word, so it is asked. */

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { Kysely, PostgresDialect, sql } from "kysely";
 import pg from "pg";
-import type { Signals } from "../signals/signals";
-import { SIGNAL_CHANNEL, type SignalEnvelope, listenForSignals } from "./postgres-listener";
+import type { EventBus } from "../events/event-bus";
+import { EVENT_CHANNEL, type EventEnvelope, listenForEvents } from "./postgres-listener";
 import type { Store } from "./store";
 import type { Tables } from "./tables";
 
@@ -21,10 +21,10 @@ function connectionSettings(url: string): pg.ClientConfig {
   };
 }
 
-export async function openPostgres(url: string, signals: Signals): Promise<Store> {
+export async function openPostgres(url: string, eventBus: EventBus): Promise<Store> {
   const settings = connectionSettings(url);
   const node = randomUUID();
-  const stopListening = await listenForSignals(settings, node, signals);
+  const stopListening = await listenForEvents(settings, node, eventBus);
 
   const pool = new pg.Pool(settings);
   // A lost connection also fails its query, which is where it is handled. Unheard, it would end the process.
@@ -39,8 +39,8 @@ export async function openPostgres(url: string, signals: Signals): Promise<Store
       await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(transaction);
     },
     broadcast: async (transaction, published) => {
-      const payloads = published.map((signal) => JSON.stringify({ node, signal } satisfies SignalEnvelope));
-      await sql`select pg_notify(${SIGNAL_CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(
+      const payloads = published.map((event) => JSON.stringify({ node, event } satisfies EventEnvelope));
+      await sql`select pg_notify(${EVENT_CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(
         transaction,
       );
     },

@@ -1,5 +1,6 @@
 import type { Kysely } from "kysely";
-import type { Signal } from "../signals/signals";
+import type { BusEvent } from "../events/event-bus";
+import type { Engine } from "./columns";
 import type { Tables } from "./tables";
 
 /**
@@ -8,8 +9,6 @@ import type { Tables } from "./tables";
  */
 export type Db = Kysely<Tables>;
 
-export type Engine = "sqlite" | "postgres";
-
 /** A database, and the little that differs between the two engines. */
 export interface Store {
   engine: Engine;
@@ -17,6 +16,6 @@ export interface Store {
   /** Holds a named lock until the transaction ends. */
   lock(transaction: Db, name: string): Promise<void>;
   /** Tells the other nodes, if and when the transaction commits. */
-  broadcast(transaction: Db, signals: readonly Signal[]): Promise<void>;
+  broadcast(transaction: Db, events: readonly BusEvent[]): Promise<void>;
   close(): Promise<void>;
 }

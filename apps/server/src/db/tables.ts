@@ -1,13 +1,13 @@
-import type { AttemptRow, SessionRow, UserRow } from "../accounts/tables";
-import type { BlockRow, ChannelRow, MembershipRow, MessageRow, NameWordRow } from "../chat/tables";
-import type { FeedRow } from "../feed/tables";
-import type { VehicleRow } from "../fleet/tables";
-import type { IncidentRow } from "../incidents/tables";
-import type { PhotoRow } from "../photos/tables";
-import type { PingRow } from "../pings/tables";
-import type { PlaceRow, PlacesRevisionRow } from "../places/tables";
-import type { CorrectionRow, RefusedReportRow, StatusEventRow } from "../reports/tables";
-import type { DroppedStepRow, HandoverRow, TaskRow } from "../tasks/tables";
+import type { AttemptRow, SessionRow, UserRow } from "./schema/accounts";
+import type { BlockRow, ChannelRow, MembershipRow, MessageRow, NameWordRow } from "./schema/chat";
+import type { FeedRow } from "./schema/feed";
+import type { VehicleRow } from "./schema/fleet";
+import type { IncidentRow } from "./schema/incidents";
+import type { PhotoRow } from "./schema/photos";
+import type { PingRow } from "./schema/pings";
+import type { PlaceRow, PlacesRevisionRow } from "./schema/places";
+import type { CorrectionRow, RefusedReportRow, StatusEventRow } from "./schema/reports";
+import type { DroppedStepRow, ReassignmentRow, TaskRow } from "./schema/tasks";
 
 export interface Tables {
   storeFormat: { version: number };
@@ -17,7 +17,7 @@ export interface Tables {
   attempts: AttemptRow;
   feed: FeedRow;
   tasks: TaskRow;
-  handovers: HandoverRow;
+  handovers: ReassignmentRow;
   droppedSteps: DroppedStepRow;
   photos: PhotoRow;
   statusEvents: StatusEventRow;

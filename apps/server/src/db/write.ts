@@ -1,4 +1,4 @@
-import type { Signal, SignalName, SignalPayloads, Signals } from "../signals/signals";
+import type { BusEvent, EventBus, EventName, EventPayloads } from "../events/event-bus";
 import type { Db, Store } from "./store";
 
 /** One transaction. Inside it, query only through its `db`: on SQLite the outer one would wait for ever. */
@@ -7,15 +7,15 @@ export interface Tx {
   /** Waits for, then holds, a lock across all nodes. Take one before reading what decides a write. */
   lock(name: string): Promise<void>;
   /** Delivered on every node after the commit; on this one, before `write` resolves. */
-  publish<Name extends SignalName>(name: Name, payload: SignalPayloads[Name]): void;
+  publish<Name extends EventName>(name: Name, payload: EventPayloads[Name]): void;
 }
 
 /** Runs `work` in a transaction and resolves once it is durable. A throw rolls everything back. */
 export type Write = <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>;
 
-export function createWrite(store: Store, signals: Signals): Write {
+export function createWrite(store: Store, eventBus: EventBus): Write {
   return async (work) => {
-    const published: Signal[] = [];
+    const published: BusEvent[] = [];
     let isAnnouncing = false;
     try {
       const result = await store.db.transaction().execute(async (db) => {
@@ -28,11 +28,11 @@ export function createWrite(store: Store, signals: Signals): Write {
         if (isAnnouncing) await store.broadcast(db, published);
         return outcome;
       });
-      for (const signal of published) signals.deliver(signal);
+      for (const event of published) eventBus.deliver(event);
       return result;
     } catch (error) {
       // A commit whose answer was lost may still have happened.
-      if (isAnnouncing) signals.deliver({ name: "resync", payload: null });
+      if (isAnnouncing) eventBus.deliver({ name: "resync", payload: null });
       throw error;
     }
   };

@@ -18,30 +18,30 @@ async function readEntries(db: Db, after: number, limit: number): Promise<FeedEn
   }));
 }
 
-export const feedRoutes: Feature = async (app, { db, guards, signals }) => {
-  const sleepers = new Set<() => void>();
+export const feedRoutes: Feature = async (app, { db, guards, eventBus }) => {
+  const waitingReaders = new Set<() => void>();
   let isClosing = false;
-  const wakeAll = (): void => sleepers.forEach((wake) => wake());
-  signals.on("feed-appended", wakeAll);
-  signals.on("resync", wakeAll);
+  const wakeAll = (): void => waitingReaders.forEach((wake) => wake());
+  eventBus.on("feed-appended", wakeAll);
+  eventBus.on("resync", wakeAll);
   app.addHook("preClose", async () => {
     isClosing = true;
     wakeAll();
   });
 
   async function readOrWait(after: number, limit: number, deadline: number): Promise<FeedEntry[]> {
-    // The alarm is set before reading, so that an entry committed during the read still rings it.
+    // It starts waiting before it reads, so that an entry committed during the read still wakes it.
     let wake = (): void => {};
     const woken = new Promise<void>((resolve) => (wake = resolve));
     const timer = setTimeout(wake, Math.max(0, deadline - performance.now()));
-    sleepers.add(wake);
+    waitingReaders.add(wake);
     try {
       const entries = await readEntries(db, after, limit);
       if (entries.length > 0 || isClosing || performance.now() >= deadline) return entries;
       await woken;
     } finally {
       clearTimeout(timer);
-      sleepers.delete(wake);
+      waitingReaders.delete(wake);
     }
     return isClosing ? [] : readOrWait(after, limit, deadline);
   }

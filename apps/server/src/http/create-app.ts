@@ -8,10 +8,10 @@ import Fastify, {
   errorCodes,
 } from "fastify";
 import { z } from "zod";
-import { SocketAwareRequest } from "../socket/request";
 import { answerError } from "./errors";
 import { type LogOptions, loggerSettings } from "./logging";
 import { refuse } from "./refusal";
+import { SocketAwareRequest } from "./upgrade-request";
 
 export interface HttpOptions {
   /** Nothing is logged without it. */

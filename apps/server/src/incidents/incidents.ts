@@ -1,13 +1,13 @@
 import type { Incident, IncidentReport } from "@haulpost/core";
 import { toIso } from "../db/columns";
+import type { IncidentRow } from "../db/schema/incidents";
 import type { Db } from "../db/store";
-import { appendToFeed } from "../feed/append";
+import { appendToFeed } from "../feed/entries";
 import { refuse } from "../http/refusal";
 import { requirePhotos } from "../photos/photos";
-import { type ReportKey, acceptOnce, keepRefused } from "../reports/intake";
+import { type ReportKey, acceptOnce, keepRefused } from "../reports/accept-once";
 import type { Services } from "../services";
 import { lockTask, requireTask, withdrawalFrom } from "../tasks/task-rows";
-import type { IncidentRow } from "./tables";
 
 const HISTORY_LENGTH = 200;
 

@@ -1,6 +1,6 @@
 import { acknowledgementSchema, incidentReportSchema, incidentSchema } from "@haulpost/core";
 import { z } from "zod";
-import { answerRepeats } from "../reports/intake";
+import { answerRepeats } from "../reports/accept-once";
 import type { Feature } from "../services";
 import { listIncidents, reportIncident } from "./incidents";
 

@@ -1,8 +1,8 @@
 // Who a photo belongs to.
 import { text } from "@haulpost/core";
+import type { PhotoOwnerType, PhotoRow } from "../db/schema/photos";
 import type { Tx } from "../db/write";
 import { type Refusal, refuse } from "../http/refusal";
-import type { PhotoOwnerType, PhotoRow } from "./tables";
 
 export interface PhotoOwner {
   type: PhotoOwnerType;

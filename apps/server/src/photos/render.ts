@@ -2,7 +2,7 @@
 import { LIMITS, text } from "@haulpost/core";
 import sharp from "sharp";
 import { refuse } from "../http/refusal";
-import type { PhotoSize } from "./files";
+import type { PhotoSize } from "../services/photo-files";
 
 export interface RenderedPhoto {
   images: Record<PhotoSize, Buffer>;

@@ -2,15 +2,21 @@ import multipart from "@fastify/multipart";
 import { photoReceiptSchema } from "@haulpost/core";
 import type { FastifyReply } from "fastify";
 import { z } from "zod";
+import type { PhotoRow } from "../db/schema/photos";
+import type { Db } from "../db/store";
 import { refuse } from "../http/refusal";
 import { idParamsSchema } from "../http/schemas";
 import type { Feature } from "../services";
-import type { PhotoSize } from "./files";
+import type { PhotoSize } from "../services/photo-files";
 import { photoFormSchema, readPhotoForm } from "./read-form";
 import { scheduleSweeps } from "./sweep";
-import type { PhotoRow } from "./tables";
 import { uploadPhoto } from "./upload";
-import { isVisibleToDispatcher, isVisibleToDriver } from "./visibility";
+
+/** Chat decides this, since a photo in a message is seen by whoever may read that message. */
+export interface PhotoVisibility {
+  isVisibleToDriver(db: Db, photo: PhotoRow, userId: string): Promise<boolean>;
+  isVisibleToDispatcher(db: Db, photo: PhotoRow): Promise<boolean>;
+}
 
 const imageRequest = {
   params: idParamsSchema,
@@ -31,8 +37,8 @@ const IMAGE_HEADERS = {
   vary: "authorization",
 };
 
-export const photoRoutes: Feature = async (app, services) => {
-  const { db, guards, photoFiles } = services;
+export const photoRoutes: Feature<PhotoVisibility> = async (app, services) => {
+  const { db, guards, photoFiles, isVisibleToDriver, isVisibleToDispatcher } = services;
   await app.register(multipart);
   scheduleSweeps(app, services);
 

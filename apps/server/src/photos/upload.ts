@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { LIMITS, text } from "@haulpost/core";
-import type { Session } from "../accounts/sessions";
 import type { Db } from "../db/store";
 import { refuse } from "../http/refusal";
 import type { Services } from "../services";
+import type { Session } from "../services/sessions";
 import type { PhotoForm } from "./read-form";
 import { renderPhoto } from "./render";
 

@@ -1,7 +1,7 @@
 import type { Position, TrackLine } from "@haulpost/core";
 import { toIso } from "../db/columns";
+import type { PingRow } from "../db/schema/pings";
 import type { Db } from "../db/store";
-import type { PingRow } from "./tables";
 
 const countedAt = (ping: PingRow): number => ping.redatedAt ?? ping.datedAt;
 

@@ -1,11 +1,11 @@
 // The busiest write in the product: however many requests share the commit, it reads once and inserts in bulk.
 import { type LocationPing, type PingReceipt, isPossibleFix, knownSpeed } from "@haulpost/core";
+import type { PingRow } from "../db/schema/pings";
+import type { TaskRow } from "../db/schema/tasks";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
 import { Refusal, refuse } from "../http/refusal";
-import type { TaskRow } from "../tasks/tables";
 import { requireTask, withdrawalFrom } from "../tasks/task-rows";
-import type { PingRow } from "./tables";
 
 /** One request. */
 export interface PingDelivery {
@@ -17,7 +17,7 @@ export interface PingDelivery {
 
 type TaskState = Pick<TaskRow, "id" | "driverId" | "cancelledAt" | "completedAt">;
 
-interface Verdict {
+interface CheckedRequest {
   rows: PingRow[];
   refusal: Refusal | null;
 }
@@ -37,7 +37,11 @@ function toRows({ taskId, driverId, pings, arrivedAt }: PingDelivery, latestAllo
   return rows;
 }
 
-async function judge(db: Db, delivery: PingDelivery, found: TaskState | undefined): Promise<Verdict> {
+async function checkRequest(
+  db: Db,
+  delivery: PingDelivery,
+  found: TaskState | undefined,
+): Promise<CheckedRequest> {
   try {
     const task = requireTask(found);
     const withdrawal = await withdrawalFrom(db, task, delivery.driverId);
@@ -76,14 +80,15 @@ export async function storePings({ db }: Tx, deliveries: PingDelivery[]): Promis
     )
     .execute();
   const tasksById = new Map(tasks.map((task) => [task.id, task]));
-  const verdicts: Verdict[] = [];
-  for (const delivery of deliveries) verdicts.push(await judge(db, delivery, tasksById.get(delivery.taskId)));
+  const checked: CheckedRequest[] = [];
+  for (const delivery of deliveries)
+    checked.push(await checkRequest(db, delivery, tasksById.get(delivery.taskId)));
 
   const inserted = await insertNew(
     db,
-    verdicts.flatMap(({ rows }) => rows),
+    checked.flatMap(({ rows }) => rows),
   );
-  return verdicts.map(({ rows, refusal }, index) => {
+  return checked.map(({ rows, refusal }, index) => {
     // Each new ping is credited once, to the first request that carried it.
     const stored = rows.filter(({ taskId, datedAt }) => inserted.get(taskId)?.delete(datedAt)).length;
     return refusal ?? { stored, skipped: (deliveries[index]?.pings.length ?? 0) - stored };

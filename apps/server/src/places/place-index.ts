@@ -4,8 +4,8 @@ import { type Coordinates, type PlaceCategory, placeCategorySchema } from "@haul
 // Pinned: geoflatbush reads a private field that later versions of flatbush have dropped.
 import Flatbush from "flatbush";
 import { around } from "geoflatbush";
+import type { PlaceRow } from "../db/schema/places";
 import type { Db } from "../db/store";
-import type { PlaceRow } from "./tables";
 
 type Point = Pick<PlaceRow, "placeId" | "category" | "lat" | "lng">;
 

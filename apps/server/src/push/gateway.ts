@@ -1,6 +1,6 @@
 import { type Push, type PushGateway, text } from "@haulpost/core";
+import type { TaskChange } from "../events/event-bus";
 import type { Services } from "../services";
-import type { TaskChange } from "../signals/signals";
 
 export type ServerPushGateway = PushGateway<{ userId: string; token: string }, Push & { userId: string }>;
 
@@ -21,18 +21,18 @@ const APPROVAL_WORDING = {
 };
 
 /** Makes a push of each change to a driver's tasks or approval, on whichever node it was made. */
-export function createPushGateway({ signals }: Services): ServerPushGateway {
+export function createPushGateway({ eventBus }: Services): ServerPushGateway {
   return {
     // A socket already says whose phone it is, so there is no token to keep.
     register: async ({ token }) => token,
 
     onMessage(listener) {
       const subscriptions = [
-        signals.on("task-changed", ({ driverId, taskId, taskNumber, kind }) => {
+        eventBus.on("task-changed", ({ driverId, taskId, taskNumber, kind }) => {
           const { title, body } = TASK_WORDING[kind];
           listener({ userId: driverId, kind: `task_${kind}`, title: title(taskNumber), body, taskId });
         }),
-        signals.on("approval-changed", ({ userId, approval }) =>
+        eventBus.on("approval-changed", ({ userId, approval }) =>
           listener({ userId, kind: "approval", ...APPROVAL_WORDING[approval] }),
         ),
       ];

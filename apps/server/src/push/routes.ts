@@ -1,7 +1,7 @@
 import { pushRegistrationSchema } from "@haulpost/core";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
-import type { Guards } from "../http/guards";
 import { doneSchema } from "../http/schemas";
+import type { Guards } from "../services/guards";
 import type { ServerPushGateway } from "./gateway";
 
 export const pushRoutes: FastifyPluginAsyncZod<{ guards: Guards; push: ServerPushGateway }> = async (

@@ -1,13 +1,13 @@
 // The dispatcher puts a figure right, or takes back the latest status. Sent twice, it changes nothing more.
 import { type Correction, type CorrectionInput, type FigureField, figuresSchema } from "@haulpost/core";
 import { toIso } from "../db/columns";
+import type { StatusEventRow } from "../db/schema/reports";
+import type { TaskRow } from "../db/schema/tasks";
 import type { Tx } from "../db/write";
-import { appendToFeed } from "../feed/append";
+import { appendToFeed } from "../feed/entries";
 import { refuse } from "../http/refusal";
-import type { TaskRow } from "../tasks/tables";
+import { progressOf, readHistory, toStatusEvent } from "../tasks/history";
 import { lockTask, requireTask, reviseTask, tellDriver } from "../tasks/task-rows";
-import { progressOf, readHistory, toStatusEvent } from "./history";
-import type { StatusEventRow } from "./tables";
 
 type Change = Partial<StatusEventRow>;
 

@@ -1,23 +1,23 @@
 import {
   type StatusReport,
-  type StepVerdict,
+  type StepOrder,
   isReportedAtPoint,
-  judgeStep,
+  checkStepOrder,
   odometerProblem,
   text,
 } from "@haulpost/core";
+import type { StatusEventRow } from "../db/schema/reports";
+import type { TaskRow } from "../db/schema/tasks";
 import type { Db } from "../db/store";
-import { appendToFeed } from "../feed/append";
+import { appendToFeed } from "../feed/entries";
 import { type Refusal, refuse } from "../http/refusal";
 import { requirePhotos } from "../photos/photos";
 import type { Services } from "../services";
 import { wasDropped } from "../tasks/dropped-steps";
-import type { TaskRow } from "../tasks/tables";
+import { progressOf, readHistory, toStatusEvent } from "../tasks/history";
+import { lastReading } from "../tasks/odometer";
 import { lockTask, requireTask, reviseTask, stepsOfRow, withdrawalFrom } from "../tasks/task-rows";
-import { progressOf, readHistory, toStatusEvent } from "./history";
-import { type ReportKey, acceptOnce, keepRefused } from "./intake";
-import { lastReading } from "./odometer";
-import type { StatusEventRow } from "./tables";
+import { type ReportKey, acceptOnce, keepRefused } from "./accept-once";
 
 const toRow = (
   report: StatusReport,
@@ -46,9 +46,9 @@ const toRow = (
   undoneAt: null,
 });
 
-function stepRefusal(verdict: Exclude<StepVerdict, "next">, { pointId }: StatusEventRow): Refusal {
-  if (verdict === "already_reported") return refuse.rule(verdict, "status", text.refusals.alreadyReported);
-  if (verdict === "out_of_order") return refuse.rule(verdict, "status", text.refusals.outOfOrder);
+function stepRefusal(order: Exclude<StepOrder, "next">, { pointId }: StatusEventRow): Refusal {
+  if (order === "already_reported") return refuse.rule(order, "status", text.refusals.alreadyReported);
+  if (order === "out_of_order") return refuse.rule(order, "status", text.refusals.outOfOrder);
   return refuse.invalid(pointId ? "pointId" : "status", text.refusals.notInTask);
 }
 
@@ -80,10 +80,10 @@ export function reportStatus(
     }
 
     const history = await readHistory(tx.db, task);
-    const verdict = judgeStep(stepsOfRow(task), history, row);
-    if (verdict === "not_in_task" && (await wasDropped(tx.db, task.id, row)))
+    const order = checkStepOrder(stepsOfRow(task), history, row);
+    if (order === "not_in_task" && (await wasDropped(tx.db, task.id, row)))
       await keepRefused(tx, key, event, "rerouted", now);
-    if (verdict !== "next") return stepRefusal(verdict, row);
+    if (order !== "next") return stepRefusal(order, row);
     await requireSoundOdometer(tx.db, task, row);
     await requirePhotos(tx, event.photoIds, { type: "status", id: row.id, uploaderId: driverId });
 

@@ -7,8 +7,8 @@ import {
 import { idParamsSchema } from "../http/schemas";
 import type { Feature } from "../services";
 import { toDispatchTask } from "../tasks/views";
+import { answerRepeats } from "./accept-once";
 import { correctReport } from "./correct";
-import { answerRepeats } from "./intake";
 import { reportStatus } from "./report-status";
 
 export const reportRoutes: Feature = async (app, services) => {

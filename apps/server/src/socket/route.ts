@@ -3,11 +3,11 @@ import type { Duplex } from "node:stream";
 import websocket, { type WebSocket } from "@fastify/websocket";
 import { LIMITS, SESSION_ENDED_CLOSE_CODE } from "@haulpost/core";
 import type { FastifyInstance } from "fastify";
-import type { Sessions } from "../accounts/sessions";
+import { SOCKET_PATH } from "../http/upgrade-request";
+import type { Sessions } from "../services/sessions";
 import type { AnswerFrame } from "./answer";
-import { Line, encodeFrame } from "./line";
-import type { Lines } from "./lines";
-import { SOCKET_PATH } from "./request";
+import { Connection, encodeFrame } from "./connection";
+import type { Connections } from "./connections";
 
 const GOING_AWAY = 1001;
 const TRY_AGAIN_LATER = 1013;
@@ -25,26 +25,26 @@ const SOCKET_OPTIONS = {
 
 interface SocketParts {
   sessions: Sessions;
-  lines: Lines;
+  connections: Connections;
   answer: AnswerFrame;
   onError(error: unknown): void;
 }
 
 export async function serveSockets(app: FastifyInstance, parts: SocketParts): Promise<void> {
-  const { sessions, lines, answer, onError } = parts;
+  const { sessions, connections, answer, onError } = parts;
   const answering = new Set<Promise<void>>();
   let isStopping = false;
 
   /** A bad token is accepted and then closed, because a phone cannot tell a refused handshake from no signal. */
-  async function admit(socket: WebSocket, transport: Duplex, token: string): Promise<Line | null> {
+  async function admit(socket: WebSocket, transport: Duplex, token: string): Promise<Connection | null> {
     const session = await sessions.find(token);
     if (session === null) socket.close(SESSION_ENDED_CLOSE_CODE);
     if (session === null || socket.readyState !== socket.OPEN) return null;
-    const line = new Line(socket, transport, token, session);
-    lines.add(line);
-    // The session may have ended while it was being read, when no signal could find this line.
-    await lines.recheck([line]);
-    return line;
+    const connection = new Connection(socket, transport, token, session);
+    connections.add(connection);
+    // The session may have ended while it was being read, when no event could find this connection.
+    await connections.recheck([connection]);
+    return connection;
   }
 
   function serve(socket: WebSocket, transport: Duplex, token: string): void {
@@ -57,9 +57,9 @@ export async function serveSockets(app: FastifyInstance, parts: SocketParts): Pr
 
     async function handle(data: Buffer): Promise<void> {
       if (++unanswered >= MOST_UNANSWERED) socket.pause();
-      const line = await admission;
-      if (line && socket.readyState === socket.OPEN)
-        line.write([encodeFrame(await answer(line.session, data))]);
+      const connection = await admission;
+      if (connection && socket.readyState === socket.OPEN)
+        connection.write([encodeFrame(await answer(connection.session, data))]);
       if (--unanswered < MOST_UNANSWERED && socket.isPaused) socket.resume();
     }
 

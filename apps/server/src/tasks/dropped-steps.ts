@@ -1,7 +1,7 @@
 // Tells a report of work that the dispatcher has since taken out of a task from a report that is simply wrong.
 import { type Step, stepKey } from "@haulpost/core";
+import type { TaskRow } from "../db/schema/tasks";
 import type { Db } from "../db/store";
-import type { TaskRow } from "./tables";
 import { stepsOfRow } from "./task-rows";
 
 export async function noteDroppedSteps(db: Db, before: TaskRow, after: TaskRow): Promise<void> {

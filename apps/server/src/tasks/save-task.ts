@@ -2,14 +2,14 @@
 import { type Task, type TaskInput, type TaskPoint, lineLengthM } from "@haulpost/core";
 import { findUserRow } from "../accounts/users";
 import { toIso } from "../db/columns";
+import type { TaskPlan, TaskRow } from "../db/schema/tasks";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
 import { requireVehicle } from "../fleet/vehicles";
 import { refuse } from "../http/refusal";
-import { readHistory } from "../reports/history";
 import { noteDroppedSteps } from "./dropped-steps";
+import { readHistory } from "./history";
 import { planPoints, requireHistoryKept } from "./route-plan";
-import type { TaskPlan, TaskRow } from "./tables";
 import { lockTask, pointsOfRow, requireTask, reviseTask, tellDriver } from "./task-rows";
 import { toTask } from "./views";
 
@@ -53,7 +53,7 @@ async function createTask(tx: Tx, id: string, plan: TaskPlan, now: number): Prom
 }
 
 /** The old driver keeps the task as it is now, and so sees nothing of the next driver's work. */
-async function handOver(tx: Tx, task: TaskRow, nextDriverId: string, now: number): Promise<void> {
+async function recordReassignment(tx: Tx, task: TaskRow, nextDriverId: string, now: number): Promise<void> {
   const lastSeen: Task = {
     ...(await toTask(tx.db, task)),
     withdrawn: "reassigned",
@@ -85,7 +85,7 @@ export async function saveTask(tx: Tx, id: string, input: TaskInput, now: number
   requireHistoryKept(storedPoints, points, await readHistory(tx.db, stored));
 
   const isReassigned = plan.driverId !== stored.driverId;
-  if (isReassigned) await handOver(tx, stored, plan.driverId, now);
+  if (isReassigned) await recordReassignment(tx, stored, plan.driverId, now);
   const task = await reviseTask(tx, stored, plan, now);
   await noteDroppedSteps(tx.db, stored, task);
   tellDriver(tx, task, isReassigned ? "assigned" : "updated");

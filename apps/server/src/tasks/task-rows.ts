@@ -1,9 +1,9 @@
 import { type Step, type Task, type TaskPoint, stepsOf, text } from "@haulpost/core";
+import type { TaskRow } from "../db/schema/tasks";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
+import type { TaskChange } from "../events/event-bus";
 import { refuse } from "../http/refusal";
-import type { TaskChange } from "../signals/signals";
-import type { TaskRow } from "./tables";
 
 export const pointsOfRow = (task: TaskRow): TaskPoint[] => JSON.parse(task.points) as TaskPoint[];
 
@@ -52,11 +52,11 @@ export async function withdrawalFrom(
 ): Promise<Withdrawal | null> {
   if (task.driverId === driverId)
     return task.cancelledAt === null ? null : { reason: "cancelled", at: task.cancelledAt };
-  const handover = await db
+  const reassignment = await db
     .selectFrom("handovers")
     .select("at")
     .where("taskId", "=", task.id)
     .where("driverId", "=", driverId)
     .executeTakeFirst();
-  return { reason: "reassigned", at: requireTask(handover).at };
+  return { reason: "reassigned", at: requireTask(reassignment).at };
 }

@@ -1,11 +1,11 @@
 // Tasks as drivers and the dispatch system read them.
 import type { Correction, DispatchTask, Task } from "@haulpost/core";
 import { toIso } from "../db/columns";
+import type { TaskRow } from "../db/schema/tasks";
 import type { Db } from "../db/store";
 import { refuse } from "../http/refusal";
-import { readHistories, toStatusEvent } from "../reports/history";
-import { lastReading } from "../reports/odometer";
-import type { TaskRow } from "./tables";
+import { readHistories, toStatusEvent } from "./history";
+import { lastReading } from "./odometer";
 import { findTaskRow, pointsOfRow } from "./task-rows";
 
 const ENDED_TASKS_SHOWN_MS = 7 * 24 * 3_600_000;
@@ -66,13 +66,13 @@ export async function listDriverTasks(db: Db, driverId: string, now: number): Pr
     .where("endedAt", "is", null)
     .unionAll(theirs.where("endedAt", ">=", since))
     .execute();
-  const handovers = await db
+  const reassigned = await db
     .selectFrom("handovers")
     .select("task")
     .where("driverId", "=", driverId)
     .where("at", ">=", since)
     .execute();
-  const tasks = [...(await toTasks(db, rows)), ...handovers.map(({ task }) => JSON.parse(task) as Task)];
+  const tasks = [...(await toTasks(db, rows)), ...reassigned.map(({ task }) => JSON.parse(task) as Task)];
   // A task reassigned between the two reads is in both.
   const distinct = [...new Map(tasks.map((task) => [task.id, task])).values()];
   return distinct.sort((a, b) => a.windowStart.localeCompare(b.windowStart) || a.id.localeCompare(b.id));

@@ -6,13 +6,13 @@ import type { ReportStatus } from "../wire/statuses";
 export type ReportField = FigureField | "photoIds";
 
 const ON_ARRIVAL = ["odometerKm", "fuelLevelPct"] as const;
-const ON_HANDOVER = ["weightKg", "waybillNo", "photoIds"] as const;
+const CARGO_FIELDS = ["weightKg", "waybillNo", "photoIds"] as const;
 
 const FIELDS_AT_POINT: Partial<Record<ReportStatus, readonly ReportField[]>> = {
   arrived_at_loading: ON_ARRIVAL,
-  loaded: ON_HANDOVER,
+  loaded: CARGO_FIELDS,
   arrived_at_unloading: ON_ARRIVAL,
-  unloaded: ON_HANDOVER,
+  unloaded: CARGO_FIELDS,
 };
 
 export const fieldsFor = (status: ReportStatus): readonly ReportField[] => FIELDS_AT_POINT[status] ?? [];

@@ -12,7 +12,7 @@ import {
 } from "../wire/figures";
 import type { ReportStatus } from "../wire/statuses";
 import { needsOdometerConfirmation, odometerProblem } from "./odometer";
-import { type Reading, readWith } from "./reading";
+import { type Parsed, readWith } from "./parsed";
 import { MISSING_FIELD_PROBLEMS, type ReportField, fieldsFor } from "./report-fields";
 import { readTypedNumber } from "./typed-number";
 
@@ -24,21 +24,21 @@ const NUMBER_FIELDS: Record<NumberField, { unit: RegExp; schema: z.ZodType<numbe
   fuelLevelPct: { unit: /^%|%$/, schema: fuelLevelPctSchema },
 };
 
-export function readNumberField(field: NumberField, typed: string): Reading<number> {
+export function readNumberField(field: NumberField, typed: string): Parsed<number> {
   const { unit, schema } = NUMBER_FIELDS[field];
   const digits = typed.trim().replace(unit, "");
   if (digits === "") return { ok: false, problem: MISSING_FIELD_PROBLEMS[field] };
-  const reading = readTypedNumber(digits);
-  return reading.ok ? readWith(schema, reading.value) : reading;
+  const parsed = readTypedNumber(digits);
+  return parsed.ok ? readWith(schema, parsed.value) : parsed;
 }
 
 /** Keyboards and pasted documents turn "-" into a dash that looks the same. */
-export const readWaybill = (typed: string): Reading<string> =>
+export const readWaybill = (typed: string): Parsed<string> =>
   readWith(waybillNoSchema, typed.replace(/[\u2010-\u2015\u2212]/g, "-").replace(/\p{Cf}/gu, ""));
 
 export type TypedFigures = Partial<Record<FigureField, string>>;
 
-export interface ReportFormReading {
+export interface ParsedReportForm {
   /** Every figure that could be read, so the form can echo it. */
   figures: Figures;
   /** Empty when the report may be sent. */
@@ -53,9 +53,9 @@ export function readReportForm(form: {
   typed: TypedFigures;
   photoCount: number;
   lastOdometerKm: number | null;
-}): ReportFormReading {
+}): ParsedReportForm {
   const figures: Figures = {};
-  const problems: ReportFormReading["problems"] = {};
+  const problems: ParsedReportForm["problems"] = {};
   for (const field of fieldsFor(form.status)) {
     if (field === "photoIds") {
       if (form.photoCount === 0) problems.photoIds = rules.photos.missing;
@@ -63,9 +63,9 @@ export function readReportForm(form: {
       continue;
     }
     const typed = form.typed[field] ?? "";
-    const reading = field === "waybillNo" ? readWaybill(typed) : readNumberField(field, typed);
-    if (reading.ok) Object.assign(figures, { [field]: reading.value });
-    else problems[field] = reading.problem;
+    const parsed = field === "waybillNo" ? readWaybill(typed) : readNumberField(field, typed);
+    if (parsed.ok) Object.assign(figures, { [field]: parsed.value });
+    else problems[field] = parsed.problem;
   }
 
   const km = figures.odometerKm;

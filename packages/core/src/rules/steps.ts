@@ -46,9 +46,9 @@ export function nextStep(steps: readonly Step[], reported: readonly Step[]): Ste
   return steps.find((step) => !done.has(stepKey(step))) ?? null;
 }
 
-export type StepVerdict = "next" | "already_reported" | "out_of_order" | "not_in_task";
+export type StepOrder = "next" | "already_reported" | "out_of_order" | "not_in_task";
 
-export function judgeStep(steps: readonly Step[], reported: readonly Step[], step: Step): StepVerdict {
+export function checkStepOrder(steps: readonly Step[], reported: readonly Step[], step: Step): StepOrder {
   const isThisStep = (other: Step): boolean => stepKey(other) === stepKey(step);
   if (reported.some(isThisStep)) return "already_reported";
   if (!steps.some(isThisStep)) return "not_in_task";

@@ -1,19 +1,19 @@
 // Numbers as people type them, in any country's habit. `parseFloat` would read "20,000" as 20.
 import { rules } from "../text/rules";
-import type { Reading } from "./reading";
+import type { Parsed } from "./parsed";
 
 // Arabic-Indic, Persian and full-width digits: each block starts at a multiple of 16.
 const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
 const STRAY = /[^\d.,' ]/u;
 const PLAIN_OR_GROUPED = /^(\d*|[1-9]\d*([.,' ])\d{3}(?:\2\d{3})*)(?:[.,](\d))?$/;
 
-const refuse = (problem: string): Reading<number> => ({ ok: false, problem });
+const refuse = (problem: string): Parsed<number> => ({ ok: false, problem });
 
 /**
  * A separator is grouping when exactly three digits follow it and the number does not start with 0.
  * Before one last digit it is the decimal mark. Anything else is refused, never guessed.
  */
-export function readTypedNumber(typed: string): Reading<number> {
+export function readTypedNumber(typed: string): Parsed<number> {
   const plain = typed
     .replace(OTHER_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/\p{Cf}/gu, "")

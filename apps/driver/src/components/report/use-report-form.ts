@@ -3,7 +3,7 @@ import { type Draft, type FormRef, type QueuedStatus, type TaskView, draftOf } f
 import {
   type FigureField,
   type ReportField,
-  type ReportFormReading,
+  type ParsedReportForm,
   type Step,
   fieldsFor,
   readReportForm,
@@ -20,7 +20,7 @@ export interface ReportSubject {
   corrects: QueuedStatus | null;
 }
 
-export interface ReportForm extends ReportFormReading {
+export interface ReportForm extends ParsedReportForm {
   formRef: FormRef;
   draft: Draft;
   lastOdometerKm: number | null;

@@ -1,0 +1,37 @@
+import type { FeedType } from "@haulpost/core";
+import { sql } from "kysely";
+import type { Tx } from "../db/write";
+
+/**
+ * Adds an entry for the dispatch system. Call it last, after the transaction's other locks.
+ *
+ * The lock is held to the commit, so entries become visible in the order of their numbers. With a database
+ * sequence, a reader could pass a number whose transaction has yet to commit, and never see that entry.
+ */
+export async function appendToFeed<Data extends { id: string }>(
+  tx: Tx,
+  type: FeedType,
+  data: Data,
+  receivedAt: number,
+): Promise<void> {
+  await tx.lock("feed");
+  const seq = sql<number>`(select coalesce(max(seq), 0) + 1 from feed)`;
+  await tx.db
+    .insertInto("feed")
+    .values({ seq, type, receivedAt, recordId: data.id, data: JSON.stringify(data) })
+    .execute();
+  tx.publish("feed-appended", null);
+}
+
+/** Overwrites fields of a record's entry, if it has one. The entry keeps its place, so nobody reads it twice. */
+export async function amendFeed({ db }: Tx, type: FeedType, recordId: string, fields: object): Promise<void> {
+  const entry = await db
+    .selectFrom("feed")
+    .select(["seq", "data"])
+    .where("recordId", "=", recordId)
+    .where("type", "=", type)
+    .executeTakeFirst();
+  if (!entry) return;
+  const data = JSON.stringify({ ...(JSON.parse(entry.data) as object), ...fields });
+  await db.updateTable("feed").set({ data }).where("seq", "=", entry.seq).execute();
+}

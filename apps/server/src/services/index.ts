@@ -1,0 +1,28 @@
+import type { Credentials } from "@haulpost/core";
+import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
+import type { Db } from "../db/store";
+import type { Write } from "../db/write";
+import type { EventBus } from "../events/event-bus";
+import type { Guards } from "./guards";
+import type { PhotoFiles } from "./photo-files";
+import type { Sessions } from "./sessions";
+
+/** The demo's way in: the fixed token for credentials that need no password check, or null. */
+export type StandInSignIn = (credentials: Credentials) => string | null;
+
+/** What every feature is handed. */
+export interface Services {
+  /** For reading. */
+  db: Db;
+  write: Write;
+  eventBus: EventBus;
+  /** Epoch milliseconds. */
+  now: () => number;
+  sessions: Sessions;
+  guards: Guards;
+  photoFiles: PhotoFiles;
+  standInSignIn?: StandInSignIn;
+}
+
+/** A feature's routes. */
+export type Feature<Extras = object> = FastifyPluginAsyncZod<Services & Extras>;

@@ -1,0 +1,46 @@
+import { SESSION_ENDED_CLOSE_CODE, type ServerFrame } from "@haulpost/core";
+import type { Sessions } from "../services/sessions";
+import { type Connection, encodeFrame } from "./connection";
+
+/** Each frame is serialised once, however many connections it goes to. */
+export function broadcast(connections: readonly Connection[], frames: readonly ServerFrame[]): void {
+  if (connections.length === 0) return;
+  const encoded = frames.map(encodeFrame);
+  for (const connection of connections) connection.write(encoded);
+}
+
+/** The sockets open on this node. */
+export class Connections {
+  private readonly byUser = new Map<string, readonly Connection[]>();
+
+  constructor(private readonly sessions: Sessions) {}
+
+  of(userId: string): readonly Connection[] {
+    return this.byUser.get(userId) ?? [];
+  }
+
+  all(): Connection[] {
+    return [...this.byUser.values()].flat();
+  }
+
+  add(connection: Connection): void {
+    const { userId } = connection.session;
+    this.byUser.set(userId, [...this.of(userId), connection]);
+    connection.socket.once("close", () => {
+      const others = this.of(userId).filter((other) => other !== connection);
+      if (others.length > 0) this.byUser.set(userId, others);
+      else this.byUser.delete(userId);
+    });
+  }
+
+  /** Reads the connections' sessions again, so that a changed approval applies and an ended session closes. */
+  async recheck(connections: readonly Connection[]): Promise<void> {
+    await Promise.all(
+      connections.map(async (connection) => {
+        const session = await this.sessions.find(connection.token);
+        if (session === null) connection.socket.close(SESSION_ENDED_CLOSE_CODE);
+        else connection.session = session;
+      }),
+    );
+  }
+}

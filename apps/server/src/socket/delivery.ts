@@ -1,0 +1,119 @@
+// Fans committed messages and removals out to this node's sockets.
+import { setTimeout as pause, setImmediate as nextTurn } from "node:timers/promises";
+import type { ServerFrame } from "@haulpost/core";
+import { isOpenTo } from "../chat/access";
+import { readCounters } from "../chat/counters";
+import { readMessages, readRemovals } from "../chat/history";
+import type { Db } from "../db/store";
+import type { ChannelCounters } from "../events/event-bus";
+import type { Connection } from "./connection";
+import { type Connections, broadcast } from "./connections";
+
+const RETRY_MS = 1000;
+/** Writing to a whole fleet in one go would keep its reports and pings waiting. */
+const SOCKETS_PER_BATCH = 500;
+
+interface Progress {
+  delivered: { seq: number; removalSeq: number };
+  wanted: ChannelCounters;
+  isRunning: boolean;
+}
+
+/**
+ * An event says only how far a channel has got, and the frames are read back from the store. So every node
+ * sends the same messages in the same order, even when events overtake each other or are lost.
+ */
+export class Delivery {
+  private readonly channels = new Map<string, Progress>();
+  private isStopped = false;
+
+  constructor(
+    private readonly db: Db,
+    private readonly connections: Connections,
+    private readonly onError: (error: unknown) => void,
+  ) {}
+
+  /** What was stored before now is history, which phones fetch themselves. */
+  async start(): Promise<void> {
+    for (const channel of await readCounters(this.db)) {
+      const delivered = { seq: channel.lastSeq, removalSeq: channel.lastRemovalSeq };
+      this.channels.set(channel.id, { delivered, wanted: channel, isRunning: false });
+    }
+  }
+
+  stop(): void {
+    this.isStopped = true;
+  }
+
+  advance(channel: ChannelCounters): void {
+    const progress = this.channels.get(channel.id) ?? {
+      delivered: { seq: 0, removalSeq: 0 },
+      wanted: channel,
+      isRunning: false,
+    };
+    this.channels.set(channel.id, progress);
+    const { wanted } = progress;
+    if (channel.lastSeq > wanted.lastSeq || channel.lastRemovalSeq > wanted.lastRemovalSeq)
+      progress.wanted = channel;
+    if (!progress.isRunning) void this.run(progress);
+  }
+
+  /** For when events may have been missed. */
+  async recover(): Promise<void> {
+    for (const channel of await readCounters(this.db)) this.advance(channel);
+  }
+
+  private async run(progress: Progress): Promise<void> {
+    progress.isRunning = true;
+    while (!this.isStopped && isBehind(progress)) {
+      try {
+        await this.deliverPage(progress);
+      } catch (error) {
+        this.onError(error);
+        await pause(RETRY_MS, null, { ref: false });
+      }
+    }
+    progress.isRunning = false;
+  }
+
+  /** Messages go first, so that nobody hears of a removal before its message. */
+  private async deliverPage({ delivered, wanted }: Progress): Promise<void> {
+    const { id, lastSeq, lastRemovalSeq } = wanted;
+    const audience = await this.audienceOf(wanted);
+    let frames: ServerFrame[];
+    if (delivered.seq < lastSeq) {
+      const page = await readMessages(this.db, id, { after: delivered.seq, limit: lastSeq - delivered.seq });
+      frames = page.map((message) => ({ type: "message.new", ...message }));
+      delivered.seq = page.at(-1)?.seq ?? lastSeq;
+    } else {
+      const page = await readRemovals(
+        this.db,
+        id,
+        delivered.removalSeq,
+        lastRemovalSeq - delivered.removalSeq,
+      );
+      frames = page.map((removal) => ({ type: "message.removed", ...removal }));
+      delivered.removalSeq = page.at(-1)?.removalSeq ?? lastRemovalSeq;
+    }
+    const listeners = audience.filter(({ session }) => isOpenTo(session.approval, wanted.scope));
+    for (let done = 0; done < listeners.length; done += SOCKETS_PER_BATCH) {
+      broadcast(listeners.slice(done, done + SOCKETS_PER_BATCH), frames);
+      await nextTurn();
+    }
+  }
+
+  private async audienceOf({ id, scope }: ChannelCounters): Promise<Connection[]> {
+    // Every approved driver is in General, which spares reading the whole fleet for each message.
+    if (scope === "general") return this.connections.all();
+    const members = await this.db
+      .selectFrom("memberships")
+      .select("userId")
+      .where("channelId", "=", id)
+      .where("joined", "=", 1)
+      .execute();
+    return members.flatMap(({ userId }) => this.connections.of(userId));
+  }
+}
+
+const isBehind = ({ delivered, wanted }: Progress): boolean =>
+  delivered.seq < wanted.lastSeq || delivered.removalSeq < wanted.lastRemovalSeq;
