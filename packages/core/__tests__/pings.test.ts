@@ -28,6 +28,10 @@ test("a clock set back does not silence tracking", () => {
   expect(isPingDue(fix({ seconds: 3600 }), fix({}), START)).toBe(true);
 });
 
+test("a clock behind the fixes does not make each of them a ping", () => {
+  expect(isPingDue(fix({ seconds: 120 }), fix({ seconds: 125 }), START)).toBe(false);
+});
+
 test("a fix stands for a report's place for two minutes", () => {
   expect([120, 121].map((seconds) => isFreshFix(fix({}), START + seconds * 1000))).toEqual([true, false]);
 });

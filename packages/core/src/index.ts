@@ -1,6 +1,7 @@
 export * from "./limits";
 export * from "./rules/backoff";
 export * from "./rules/channel-order";
+export * from "./rules/fixes";
 export * from "./rules/geo";
 export * from "./rules/map-link";
 export * from "./rules/odometer";
