@@ -13,7 +13,7 @@ test("shows the driver and the vehicle, and leads to Incident history", async ({
   await openProfile(page);
 
   for (const words of [fullName, "+48601234567", "PL-448120", "WX 4821K", type, "24,000 kg"])
-    await expect(page.getByTestId("profile-screen")).toContainText(words);
+    await expect(page.getByTestId("driver-account")).toContainText(words);
   await expect(page.getByTestId("sharing-state")).toHaveText("Off");
   await inspectScreen(page, "profile");
   await page.getByTestId("sign-out").scrollIntoViewIfNeeded();

@@ -9,11 +9,10 @@ import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
-import { CrashGuard } from "./components/CrashGuard";
+import { ErrorBoundary } from "./components/ErrorBoundary";
 import { NoticeToasts } from "./components/NoticeToasts";
-import { StoreGate } from "./components/StoreGate";
+import { StartupCheck } from "./components/StartupCheck";
 import { Navigation } from "./navigation/Navigation";
-import { StartGate } from "./platform/StartGate";
 import { size, themedStyles } from "./theme";
 
 void SplashScreen.preventAutoHideAsync();
@@ -35,14 +34,12 @@ export function App(): ReactElement | null {
       <View style={styles.column} role="main">
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
-            <CrashGuard>
-              <StartGate>
-                <StoreGate>
-                  <Navigation />
-                  <NoticeToasts />
-                </StoreGate>
-              </StartGate>
-            </CrashGuard>
+            <ErrorBoundary>
+              <StartupCheck>
+                <Navigation />
+                <NoticeToasts />
+              </StartupCheck>
+            </ErrorBoundary>
           </KeyboardProvider>
         </SafeAreaProvider>
       </View>

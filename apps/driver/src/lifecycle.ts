@@ -1,9 +1,21 @@
 // Tells the client what the OS does. It runs as the bundle loads, since Android can start it with no screen.
+import { addNetworkStateListener } from "expo-network";
 import { AppState } from "react-native";
 import { client } from "./client";
 import { onBackgroundRun } from "./platform/background-run";
 import { onSharedFixes } from "./platform/location-sharing";
-import { onNetworkChange } from "./platform/network";
+
+/** Android repeats the same state at each change of signal or bandwidth, which is no reason to sync again. */
+function onNetworkChange(hear: (isConnected: boolean) => void): void {
+  let lastState = "";
+  addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
+    const state = [type, isConnected, isInternetReachable].join();
+    if (state === lastState) return;
+    lastState = state;
+    // Not `isInternetReachable`: Android says no to that on a depot's Wi-Fi, where the server may well be.
+    hear(isConnected !== false);
+  });
+}
 
 onSharedFixes((fixes) => client.tracker.handleFixes(fixes));
 onBackgroundRun(() => client.runInBackground());

@@ -1,5 +1,12 @@
 // Every colour, size and type style of the app. Screens take them from here and hold none of their own.
-import { Appearance, StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from "react-native";
+import {
+  Appearance,
+  type ImageStyle,
+  StyleSheet,
+  type TextStyle,
+  useWindowDimensions,
+  type ViewStyle,
+} from "react-native";
 import { createStore, useStore } from "zustand";
 
 /** The meaning of a tag or banner. `neutral` is grey, and the rest are blue, amber, red and green. */
@@ -129,4 +136,9 @@ export function themedStyles<Styles extends Record<string, ViewStyle | TextStyle
   return function useStyles() {
     return usePalette() === dark ? byNight : byDay;
   };
+}
+
+/** How wide the app is drawn. */
+export function useColumnWidth(): number {
+  return Math.min(useWindowDimensions().width, size.column);
 }

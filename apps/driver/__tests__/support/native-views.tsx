@@ -26,3 +26,8 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
   };
 });
+for (const view of ["AndroidSvgView", "IOSSvgView", "Path", "Circle", "Ellipse", "Line", "Rect"])
+  jest.doMock(`react-native-svg/lib/commonjs/fabric/${view}NativeComponent`, () => ({
+    __esModule: true,
+    default: require("./native/svg").strictSvgView(`RNSVG${view}`),
+  }));

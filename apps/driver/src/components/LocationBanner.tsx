@@ -6,11 +6,11 @@ import { useStore } from "zustand";
 import { client } from "../client";
 import { canOpenSettings, openLocationSwitch, openSettings } from "../platform/permissions";
 import { Banner } from "../ui";
-import { LocationPrimer } from "./LocationPrimer";
+import { LocationPermissionDialog } from "./LocationPermissionDialog";
 
-type Obstacle = keyof typeof text.location.reasons;
+type SharingProblem = keyof typeof text.location.reasons;
 
-function obstacleToSharing({ sharing, access }: TrackerState): Obstacle | null {
+function sharingProblem({ sharing, access }: TrackerState): SharingProblem | null {
   if (sharing === "no_task" || access === null) return null;
   if (sharing === "not_started") return sharing;
   return access === "always" ? null : access;
@@ -18,11 +18,11 @@ function obstacleToSharing({ sharing, access }: TrackerState): Obstacle | null {
 
 /** Shown while a task is under way and the dispatcher cannot follow it, with the way to put that right. */
 export function LocationBanner(): ReactElement | null {
-  const obstacle = useStore(client.tracker.store, obstacleToSharing);
+  const problem = useStore(client.tracker.store, sharingProblem);
   const [isAsking, setAsking] = useState(false);
   const words = text.location;
 
-  function remedyFor(cause: Obstacle): { label: string; onPress: () => void } {
+  function actionFor(cause: SharingProblem): { label: string; onPress: () => void } {
     if (cause === "unasked") return { label: words.allow, onPress: () => setAsking(true) };
     if (cause === "not_started" || !canOpenSettings)
       return { label: words.checkAgain, onPress: () => void client.tracker.recheck() };
@@ -32,18 +32,18 @@ export function LocationBanner(): ReactElement | null {
     };
   }
 
-  if (obstacle === null) return null;
+  if (problem === null) return null;
   return (
     <>
       <Banner
         tone="warning"
         icon={MapPinOff}
-        title={obstacle === "approximate" ? words.rough : words.hidden}
-        message={obstacle === "denied" && !canOpenSettings ? words.deniedInBrowser : words.reasons[obstacle]}
-        action={remedyFor(obstacle)}
+        title={problem === "approximate" ? words.rough : words.hidden}
+        message={problem === "denied" && !canOpenSettings ? words.deniedInBrowser : words.reasons[problem]}
+        action={actionFor(problem)}
         testID="location-banner"
       />
-      {isAsking && <LocationPrimer onDone={() => setAsking(false)} />}
+      {isAsking && <LocationPermissionDialog onDone={() => setAsking(false)} />}
     </>
   );
 }

@@ -74,14 +74,17 @@ function Drawing({ scene, frame }: { scene: MapScene; frame: Frame }): ReactElem
     <>
       <Svg {...frame} style={styles.layer} aria-hidden>
         <Path d={gridPath(frame, square)} stroke={palette.line} strokeWidth={size.line} />
-        <Polyline
-          points={line.map(projection.spotOf).flatMap(({ x, y }) => [x, y])}
-          fill="none"
-          stroke={palette.brand}
-          strokeWidth={gap.xs}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
+        {/* A phone crashes on a line with no points. */}
+        {line.length > 1 && (
+          <Polyline
+            points={line.map(projection.spotOf).flatMap(({ x, y }) => [x, y])}
+            fill="none"
+            stroke={palette.brand}
+            strokeWidth={gap.xs}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        )}
       </Svg>
       <View aria-hidden style={styles.scale}>
         <AppText variant="small" ink="quiet" allowFontScaling={false}>

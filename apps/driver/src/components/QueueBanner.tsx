@@ -7,9 +7,8 @@ import type { ReactElement } from "react";
 import { useStore } from "zustand";
 import { client } from "../client";
 import type { StackNavigation } from "../navigation/routes";
-import { Banner } from "../ui";
-import { canGo } from "./queue/can-go";
-import { useHasLasted } from "./use-has-lasted";
+import { Banner, useHasLasted } from "../ui";
+import { canGo } from "./queue/queued-item";
 
 // A report on a good connection is gone sooner, and so never makes the page jump.
 const USUAL_SEND_MS = 3000;

@@ -3,8 +3,8 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { Pressable } from "react-native";
-import { useIsApproved } from "../components/use-is-approved";
 import { corner, elevation, gap, size, themedStyles, usePalette } from "../theme";
+import { useIsApproved } from "../use-client";
 import type { StackNavigation } from "./routes";
 
 const ICON = 26;

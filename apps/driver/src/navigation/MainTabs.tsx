@@ -1,13 +1,13 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
-import { useIsApproved } from "../components/use-is-approved";
 import { Chat } from "../screens/Chat";
 import { Profile } from "../screens/Profile";
 import { RoadServices } from "../screens/RoadServices";
 import { Tasks } from "../screens/Tasks";
+import { useIsApproved } from "../use-client";
 import { IncidentButton } from "./IncidentButton";
 import type { TabRoutes } from "./routes";
-import { ScreenShell } from "./ScreenShell";
+import { ScreenLayout } from "./ScreenLayout";
 import { TabBar } from "./TabBar";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -20,7 +20,7 @@ export function MainTabs(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
       screenLayout={({ children }) => (
         <>
-          <ScreenShell>{children}</ScreenShell>
+          <ScreenLayout>{children}</ScreenLayout>
           <IncidentButton />
         </>
       )}

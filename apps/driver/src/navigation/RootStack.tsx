@@ -6,7 +6,6 @@ import type { ReactElement } from "react";
 import { Platform } from "react-native";
 import { useStore } from "zustand";
 import { client } from "../client";
-import { useIsApproved } from "../components/use-is-approved";
 import { AwaitingApproval } from "../screens/AwaitingApproval";
 import { Conversation } from "../screens/Conversation";
 import { FindChannel } from "../screens/FindChannel";
@@ -19,16 +18,17 @@ import { Registration } from "../screens/Registration";
 import { SignIn } from "../screens/SignIn";
 import { StatusConfirm } from "../screens/StatusConfirm";
 import { TaskDetail } from "../screens/TaskDetail";
+import { useIsApproved } from "../use-client";
 import { MainTabs } from "./MainTabs";
 import type { StackRoutes } from "./routes";
-import { ScreenShell } from "./ScreenShell";
+import { ScreenLayout } from "./ScreenLayout";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 const OPTIONS: NativeStackNavigationOptions = {
   headerShown: false,
   animation: "slide_from_right",
-  // In a browser a covered "card" loses its size, and a long list its place. ScreenShell hides it instead.
+  // In a browser a covered "card" loses its size, and a long list its place. ScreenLayout hides it instead.
   presentation: Platform.OS === "web" ? "transparentModal" : "card",
 };
 
@@ -41,7 +41,9 @@ export function RootStack(): ReactElement {
     <Stack.Navigator
       screenOptions={OPTIONS}
       screenLayout={({ children, navigation }) => (
-        <ScreenShell onBack={navigation.canGoBack() ? navigation.goBack : undefined}>{children}</ScreenShell>
+        <ScreenLayout onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+          {children}
+        </ScreenLayout>
       )}
     >
       {!isSignedIn && (

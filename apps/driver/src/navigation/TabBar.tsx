@@ -6,9 +6,9 @@ import Truck from "lucide-react-native/icons/truck";
 import User from "lucide-react-native/icons/user";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
-import { useChat } from "../components/chat/use-chat";
 import { corner, gap, size, themedStyles } from "../theme";
 import { AppText, CountBadge, Glyph } from "../ui";
+import { useChat } from "../use-client";
 import type { TabRoutes } from "./routes";
 
 const TABS = {

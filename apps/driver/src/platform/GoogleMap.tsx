@@ -4,8 +4,8 @@ import { StyleSheet } from "react-native";
 import MapView, { type LatLng, Marker, Polyline, PROVIDER_GOOGLE } from "react-native-maps";
 import type { MapPin, MapScene } from "../components/map-scene";
 import { PinDisc } from "../components/PinDisc";
-import { useHasLasted } from "../components/use-has-lasted";
 import { gap, size, usePalette } from "../theme";
+import { useHasLasted } from "../ui";
 
 const EDGE_PADDING = { top: size.target, right: gap.xxl, bottom: gap.xxl, left: gap.xxl };
 // A lone pin would otherwise be framed at the closest zoom.

@@ -6,28 +6,28 @@ import { waitAtMost } from "./wait-at-most";
 const REPEAT_MS = 5000;
 
 const listeners = new Set<(fix: Fix) => void>();
-let standing: GeolocationCoordinates | null = null;
+let latest: GeolocationCoordinates | null = null;
 let endWatch: (() => void) | null = null;
 
 /** A live watch reports every change, so its last position holds now, and a still browser keeps pinging. */
 function tell(listener: (fix: Fix) => void): void {
-  if (standing) listener(toFix({ coords: standing, timestamp: Date.now() }));
+  if (latest) listener(toFix({ coords: latest, timestamp: Date.now() }));
 }
 
 function beginWatch(): () => void {
   const watchId = navigator.geolocation.watchPosition(
     ({ coords }) => {
-      standing = coords;
+      latest = coords;
       listeners.forEach(tell);
     },
-    () => (standing = null),
+    () => (latest = null),
     { enableHighAccuracy: true, maximumAge: 0 },
   );
   const repeat = setInterval(() => listeners.forEach(tell), REPEAT_MS);
   return () => {
     navigator.geolocation.clearWatch(watchId);
     clearInterval(repeat);
-    standing = null;
+    latest = null;
   };
 }
 
@@ -41,7 +41,7 @@ document.addEventListener("visibilitychange", restartWatch);
 
 export function watchFixes(onFix: (fix: Fix) => void): () => void {
   listeners.add(onFix);
-  if (standing) tell(onFix);
+  if (latest) tell(onFix);
   else restartWatch();
   return () => {
     listeners.delete(onFix);

@@ -1,6 +1,6 @@
 import type { KeyValueStore, TokenVault } from "@haulpost/client";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { ownsStore } from "./start-obstacle.web";
+import { ownsStore } from "./start-problem.web";
 
 const TOKEN_KEY = "haulpost.access-token";
 

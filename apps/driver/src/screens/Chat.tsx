@@ -7,11 +7,10 @@ import { StyleSheet, View } from "react-native";
 import { ChannelRow } from "../components/chat/ChannelRow";
 import { ChatBanners } from "../components/chat/ChatBanners";
 import { ListPending } from "../components/chat/ListPending";
-import { useChat } from "../components/chat/use-chat";
-import { useIsApproved } from "../components/use-is-approved";
 import type { TabProps } from "../navigation/routes";
 import { gap } from "../theme";
 import { AppText, Avatar, ListRow, PageFrame, RoundButton, SectionLabel, useNow } from "../ui";
+import { useChat, useIsApproved } from "../use-client";
 
 const { list, find, newThread } = text.chat;
 

@@ -10,11 +10,11 @@ import { ConversationBody } from "../components/chat/ConversationBody";
 import { ConversationMenu } from "../components/chat/ConversationMenu";
 import { ListPending } from "../components/chat/ListPending";
 import { MessageComposer } from "../components/chat/MessageComposer";
-import { useChat } from "../components/chat/use-chat";
 import { DISPATCHER_THREAD } from "../components/chat/use-write-to-dispatcher";
 import { useAttempt } from "../components/use-attempt";
 import type { StackProps } from "../navigation/routes";
 import { Banner, EmptyHint, Loading, PageFrame } from "../ui";
+import { useChat } from "../use-client";
 
 const words = text.chat.conversation;
 

@@ -6,10 +6,10 @@ import { useEffect, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { client } from "../client";
 import { ChatBanners } from "../components/chat/ChatBanners";
-import { useChat } from "../components/chat/use-chat";
 import { useAttempt } from "../components/use-attempt";
 import type { StackProps } from "../navigation/routes";
 import { AppText, Avatar, EmptyHint, ListRow, PageFrame, SearchField, StateTag } from "../ui";
+import { useChat } from "../use-client";
 
 const { find } = text.chat;
 

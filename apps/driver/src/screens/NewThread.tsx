@@ -7,11 +7,11 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { client } from "../client";
 import { ChatBanners } from "../components/chat/ChatBanners";
-import { useChat } from "../components/chat/use-chat";
 import { useDriverSearch } from "../components/chat/use-driver-search";
 import { useAttempt } from "../components/use-attempt";
 import type { StackProps } from "../navigation/routes";
 import { Avatar, EmptyHint, ListRow, Loading, PageFrame, PillButton, SearchField, SectionLabel } from "../ui";
+import { useChat } from "../use-client";
 
 const words = text.chat.newThread;
 const LONGEST_NAME = 100;

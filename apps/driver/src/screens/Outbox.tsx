@@ -4,10 +4,10 @@ import CheckCheck from "lucide-react-native/icons/check-check";
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 import { client } from "../client";
-import { canGo } from "../components/queue/can-go";
-import { LastResorts } from "../components/queue/LastResorts";
+import { FailedItemActions } from "../components/queue/FailedItemActions";
+import { canGo } from "../components/queue/queued-item";
 import { QueuedPanel } from "../components/queue/QueuedPanel";
-import { SendNowDock } from "../components/queue/SendNowDock";
+import { SendNowFooter } from "../components/queue/SendNowFooter";
 import { ReportSummary } from "../components/ReportSummary";
 import type { StackProps } from "../navigation/routes";
 import { EmptyHint, PageFrame, Panel, SectionLabel, useNow } from "../ui";
@@ -30,7 +30,7 @@ export function Outbox({ navigation }: StackProps<"Outbox">): ReactElement {
       title={words.title}
       subtitle={isOnline ? undefined : text.common.offline}
       onBack={navigation.goBack}
-      footer={(items.some(canGo) || pingCount > 0) && <SendNowDock />}
+      footer={(items.some(canGo) || pingCount > 0) && <SendNowFooter />}
       testID="outbox"
     >
       {!hasFailed && !hasPending && <EmptyHint icon={CheckCheck} {...words.empty} />}
@@ -46,7 +46,7 @@ export function Outbox({ navigation }: StackProps<"Outbox">): ReactElement {
             syncState="failed"
             details={[refusal ?? words.unreadable.hint]}
           >
-            <LastResorts itemId={id} message={words.unreadable.message} />
+            <FailedItemActions itemId={id} message={words.unreadable.message} />
           </ReportSummary>
         </Panel>
       ))}

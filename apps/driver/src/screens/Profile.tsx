@@ -21,7 +21,7 @@ export function Profile({ navigation }: TabProps<"Profile">): ReactElement | nul
   const { vehicle } = user;
 
   return (
-    <PageFrame title={words.title} testID="profile-screen">
+    <PageFrame title={words.title} testID="driver-account">
       <ListRow title={user.fullName} subtitle={user.login} leading={<Avatar name={user.fullName} />} last />
       <SharingPanel />
       <LocationBanner />

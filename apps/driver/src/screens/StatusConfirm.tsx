@@ -7,11 +7,11 @@ import { client } from "../client";
 import { StatusForm } from "../components/report/StatusForm";
 import { UnsentForm } from "../components/report/UnsentForm";
 import type { ReportForm, ReportSubject } from "../components/report/use-report-form";
-import { useTask } from "../components/tasks/use-task";
 import { useAttempt } from "../components/use-attempt";
 import type { StackProps, StackRoutes } from "../navigation/routes";
 import { haptics } from "../platform/haptics";
 import { EmptyHint, PageFrame } from "../ui";
+import { useTask } from "../use-client";
 
 /** Null when there is no longer anything to send, because the task moved on while the form was open. */
 function subjectOf(task: TaskView, params: StackRoutes["StatusConfirm"]): ReportSubject | null {

@@ -9,15 +9,15 @@ import { LocationBanner } from "../components/LocationBanner";
 import { QueueBanner } from "../components/QueueBanner";
 import { UnsentForm } from "../components/report/UnsentForm";
 import { CargoPanel } from "../components/tasks/CargoPanel";
-import { NextStepDock } from "../components/tasks/NextStepDock";
+import { NextStepFooter } from "../components/tasks/NextStepFooter";
 import { RouteCard } from "../components/tasks/RouteCard";
 import { StopLine } from "../components/tasks/StopLine";
 import { stopsOf } from "../components/tasks/stops";
 import { TaskHistory } from "../components/tasks/TaskHistory";
 import { TaskNotice } from "../components/tasks/TaskNotice";
-import { useTask } from "../components/tasks/use-task";
 import type { StackProps } from "../navigation/routes";
 import { EmptyHint, Loading, PageFrame, Panel, PillButton, useNow } from "../ui";
+import { useTask } from "../use-client";
 
 export function TaskDetail({ navigation, route }: StackProps<"TaskDetail">): ReactElement {
   const task = useTask(route.params.taskId);
@@ -34,7 +34,7 @@ export function TaskDetail({ navigation, route }: StackProps<"TaskDetail">): Rea
 
   const { nextStep } = task;
   const footer = nextStep ? (
-    <NextStepDock
+    <NextStepFooter
       task={task}
       step={nextStep}
       onPress={() => navigation.navigate("StatusConfirm", { taskId: task.id, stepKey: stepKey(nextStep) })}

@@ -8,9 +8,9 @@ import { ApprovalNotice } from "../components/account/ApprovalNotice";
 import { useWriteToDispatcher } from "../components/chat/use-write-to-dispatcher";
 import { TaskList } from "../components/tasks/TaskList";
 import { useAttempt } from "../components/use-attempt";
-import { useIsApproved } from "../components/use-is-approved";
 import { usePalette } from "../theme";
 import { PageFrame, PillButton, RoundButton } from "../ui";
+import { useIsApproved } from "../use-client";
 
 export function Tasks(): ReactElement {
   const { brand } = usePalette();

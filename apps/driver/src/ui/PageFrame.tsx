@@ -15,7 +15,7 @@ interface Props extends TitleBarProps {
   children?: ReactNode;
   /** Pinned under the title, outside the scrolling part. */
   banner?: ReactNode;
-  /** Docked at the bottom, above the keyboard: the main button, or a composer. */
+  /** Fixed at the bottom, above the keyboard: the main button, or a composer. */
   footer?: ReactNode;
   /**
    * False when the children bring their own list. They then fill the page with no gutter, and on a tab
@@ -39,7 +39,7 @@ export function PageFrame(props: Props): ReactElement {
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = isTab ? 0 : insets.bottom;
 
-  const dock = footer ? (
+  const footerBar = footer ? (
     <View style={styles.footer} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
       {footer}
     </View>
@@ -62,12 +62,12 @@ export function PageFrame(props: Props): ReactElement {
           >
             {children}
           </KeyboardAwareScrollView>
-          <KeyboardStickyView offset={{ opened: bottomInset }}>{dock}</KeyboardStickyView>
+          <KeyboardStickyView offset={{ opened: bottomInset }}>{footerBar}</KeyboardStickyView>
         </>
       ) : (
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View style={styles.fill}>{children}</View>
-          {dock}
+          {footerBar}
         </KeyboardAvoidingView>
       )}
     </View>

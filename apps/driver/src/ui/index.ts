@@ -21,5 +21,4 @@ export { SectionLabel } from "./SectionLabel";
 export { Sheet } from "./Sheet";
 export { StateTag } from "./StateTag";
 export { TextField } from "./TextField";
-export { useColumnWidth } from "./use-column-width";
-export { useNow } from "./use-now";
+export { useHasLasted, useNow } from "./use-time";

@@ -11,7 +11,7 @@ export const device = {
     photos: "Haulpost attaches the photos you choose to your reports and messages.",
     localNetwork: "Haulpost connects to your company's server on this network.",
   },
-  obstacles: {
+  startProblems: {
     no_server: {
       title: "This build has no server address",
       hint: "Set EXPO_PUBLIC_SERVER_URL to the server's address, starting with https:// or http://, and build the app again.",

@@ -16,7 +16,7 @@ export const location = {
   allow: "Allow location",
   checkAgain: "Check again",
 
-  primer: {
+  explanations: {
     foreground: {
       title: "Share your position",
       message:

@@ -64,7 +64,7 @@ export const report = {
       [`Task ${taskNumber} was withdrawn while I was reporting “${status}”.`, ...entries].join("\n"),
   },
 
-  longRun: {
+  odometerJump: {
     title: (km: number): string => `${formatKm(km)} since the last reading?`,
     message: (km: number, lastKm: number): string =>
       `You entered ${formatKm(km)}, and the vehicle’s last reading is ${formatKm(lastKm)}.`,

@@ -1,15 +1,21 @@
-import { text, type Channel } from "@haulpost/core";
+import { type Channel, text } from "@haulpost/core";
 import { useNavigation } from "@react-navigation/native";
 import BellOff from "lucide-react-native/icons/bell-off";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
+import Hash from "lucide-react-native/icons/hash";
+import Headset from "lucide-react-native/icons/headset";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { StackNavigation } from "../../navigation/routes";
 import { gap, textStyles } from "../../theme";
-import { AppText, CountBadge, Glyph, ListRow } from "../../ui";
+import { AppText, Avatar, CountBadge, Glyph, ListRow } from "../../ui";
+import { useChat, useOwnId } from "../../use-client";
 import { previewOf, shortMoment } from "./channel-preview";
-import { ChannelAvatar } from "./ChannelAvatar";
-import { useChat, useOwnId } from "./use-chat";
+
+function ChannelAvatar({ channel }: { channel: Channel }): ReactElement {
+  if (channel.scope === null) return <Avatar name={channel.title} />;
+  return <Avatar icon={channel.scope === "support" ? Headset : Hash} />;
+}
 
 export function ChannelRow({ channel, now }: { channel: Channel; now: number }): ReactElement {
   const navigation = useNavigation<StackNavigation>();

@@ -3,8 +3,8 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import type { ReactElement } from "react";
 import { Banner } from "../../ui";
+import { useChat } from "../../use-client";
 import type { Attempt } from "../use-attempt";
-import { useChat } from "./use-chat";
 
 /** What every chat screen pins under its title: why its last action failed, or else "Offline". */
 export function ChatBanners({ attempt }: { attempt?: Attempt }): ReactElement | null {

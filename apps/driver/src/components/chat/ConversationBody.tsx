@@ -7,12 +7,13 @@ import { useCallback, useMemo, useState, type ReactElement } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { client } from "../../client";
 import type { StackNavigation } from "../../navigation/routes";
-import { EmptyHint, Loading, useColumnWidth } from "../../ui";
+import { useColumnWidth } from "../../theme";
+import { EmptyHint, Loading } from "../../ui";
+import { useChat, useOwnId } from "../../use-client";
 import type { Attempt } from "../use-attempt";
 import { messageRows } from "./message-rows";
 import { MessageList } from "./MessageList";
 import { MessageOptions } from "./MessageOptions";
-import { useChat, useOwnId } from "./use-chat";
 
 interface Props {
   channel: Channel;

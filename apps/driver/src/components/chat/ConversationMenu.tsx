@@ -1,5 +1,6 @@
-import { text, type Channel } from "@haulpost/core";
+import { type Channel, text } from "@haulpost/core";
 import { useNavigation } from "@react-navigation/native";
+import Ban from "lucide-react-native/icons/ban";
 import Bell from "lucide-react-native/icons/bell";
 import BellOff from "lucide-react-native/icons/bell-off";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
@@ -8,8 +9,14 @@ import { useState, type ReactElement } from "react";
 import { client } from "../../client";
 import { RoundButton } from "../../ui";
 import type { Attempt } from "../use-attempt";
-import { blockOption } from "./block-option";
-import { OptionSheet } from "./OptionSheet";
+import { type Option, OptionSheet } from "./OptionSheet";
+
+export const blockOption = (driver: { id: string; name: string }, attempt: Attempt): Option => ({
+  label: text.chat.actions.block(driver.name),
+  icon: Ban,
+  question: text.chat.questions.block(driver.name),
+  run: () => attempt.run(() => client.chat.setBlocked(driver.id, true)),
+});
 
 interface Props {
   channel: Channel;

@@ -3,7 +3,7 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import type { ReactElement } from "react";
 import { client } from "../../client";
 import { EmptyHint, Loading } from "../../ui";
-import { useChat } from "./use-chat";
+import { useChat } from "../../use-client";
 
 /** What a chat screen shows on a phone that has not had a channel list yet. */
 export function ListPending(): ReactElement {

@@ -10,10 +10,10 @@ import { client } from "../../client";
 import { pickPhoto, recoverPhoto, takePhoto, type PhotoOutcome } from "../../platform/camera";
 import { canOpenSettings, openSettings } from "../../platform/permissions";
 import { Avatar, Banner, Composer, ErrorNote, ListRow, RoundButton } from "../../ui";
+import { useChat } from "../../use-client";
 import { useAttempt } from "../use-attempt";
 import { AttachedPhoto } from "./AttachedPhoto";
-import { LeaveGuard } from "./LeaveGuard";
-import { useChat } from "./use-chat";
+import { DiscardPhotoDialog } from "./DiscardPhotoDialog";
 
 const { composer } = text.chat;
 const TO_SETTINGS = canOpenSettings ? { label: text.common.openSettings, onPress: openSettings } : undefined;
@@ -67,7 +67,7 @@ export function MessageComposer({ channelId }: { channelId: string }): ReactElem
       {isTooLong && <ErrorNote message={composer.tooLong(length)} />}
       {sending.problem !== null && <ErrorNote message={sending.problem} />}
       {photo && <AttachedPhoto photoId={photo.id} onRemove={() => setPhoto(null)} />}
-      <LeaveGuard hasPhoto={photo !== null} />
+      <DiscardPhotoDialog hasPhoto={photo !== null} />
       {/* Not a sheet: iOS cannot open its camera while one is closing. */}
       {isChoosing && (
         <View>

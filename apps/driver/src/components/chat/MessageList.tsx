@@ -7,9 +7,9 @@ import { ActivityIndicator, View } from "react-native";
 import { client } from "../../client";
 import { corner, elevation, gap, size, themedStyles, usePalette } from "../../theme";
 import { CountBadge, PillButton, RoundButton, useNow } from "../../ui";
+import { useChat } from "../../use-client";
 import type { MessageRow } from "./message-rows";
 import { MessageItem } from "./MessageItem";
-import { useChat } from "./use-chat";
 import { useListPosition } from "./use-list-position";
 import { useReadMarks } from "./use-read-marks";
 

@@ -11,7 +11,7 @@ import type { ReactElement } from "react";
 import { client } from "../../client";
 import type { StackNavigation } from "../../navigation/routes";
 import type { Attempt } from "../use-attempt";
-import { blockOption } from "./block-option";
+import { blockOption } from "./ConversationMenu";
 import { openLink } from "./LinkedText";
 import { splitAtLinks } from "./links";
 import type { ShownMessage } from "./message-rows";

@@ -5,8 +5,8 @@ import { useCallback, useEffect, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { client } from "../../client";
 import { usePhotoSource } from "../../platform/remote-photo";
-import { corner, gap, themedStyles } from "../../theme";
-import { AppText, Glyph, useColumnWidth } from "../../ui";
+import { corner, gap, themedStyles, useColumnWidth } from "../../theme";
+import { AppText, Glyph } from "../../ui";
 import type { ShownMessage } from "./message-rows";
 
 interface Props {

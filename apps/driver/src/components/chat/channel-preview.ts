@@ -3,7 +3,7 @@ import type { UnsentMessage } from "@haulpost/client";
 import { formatTime, text, type Channel } from "@haulpost/core";
 import dayjs from "dayjs";
 
-interface Held {
+interface OwnMessages {
   ownId: string;
   draft: string;
   lastUnsent: UnsentMessage | undefined;
@@ -13,18 +13,18 @@ const { list, you, removed, photo } = text.chat;
 const LONGEST = 120;
 
 const oneLine = (words: string): string => words.trim().slice(0, LONGEST).replace(/\s+/g, " ");
-const said = (by: string | null | undefined, words: string): string =>
+const withAuthor = (by: string | null | undefined, words: string): string =>
   `${by ? `${by}: ` : ""}${oneLine(words) || photo.label}`;
 
 /** What still needs the driver comes before the last message. */
-export function previewOf({ kind, lastMessage }: Channel, { ownId, draft, lastUnsent }: Held): string {
-  if (lastUnsent?.deliveryState === "failed") return said(list.notSent, lastUnsent.text);
-  if (draft.trim() !== "") return said(list.draft, draft);
-  if (lastUnsent) return said(you, lastUnsent.text);
+export function previewOf({ kind, lastMessage }: Channel, { ownId, draft, lastUnsent }: OwnMessages): string {
+  if (lastUnsent?.deliveryState === "failed") return withAuthor(list.notSent, lastUnsent.text);
+  if (draft.trim() !== "") return withAuthor(list.draft, draft);
+  if (lastUnsent) return withAuthor(you, lastUnsent.text);
   if (!lastMessage) return list.noMessages;
   if (lastMessage.removed) return removed;
-  if (lastMessage.senderId === ownId) return said(you, lastMessage.text);
-  return said(kind === "group" ? lastMessage.senderName.split(" ")[0] : null, lastMessage.text);
+  if (lastMessage.senderId === ownId) return withAuthor(you, lastMessage.text);
+  return withAuthor(kind === "group" ? lastMessage.senderName.split(" ")[0] : null, lastMessage.text);
 }
 
 /** "11:58" today, "Mon" within the week, and the date before that. */

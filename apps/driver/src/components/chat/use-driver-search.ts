@@ -2,7 +2,7 @@ import { describeError } from "@haulpost/client";
 import type { DriverName } from "@haulpost/core";
 import { useEffect, useState } from "react";
 import { client } from "../../client";
-import { useChat } from "./use-chat";
+import { useChat } from "../../use-client";
 
 type Answer = { drivers: DriverName[] } | { problem: string };
 

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useStore } from "zustand";
 import { client } from "../../client";
 import { Banner } from "../../ui";
-import { allowForegroundLocation } from "../allow-foreground-location";
+import { allowForegroundLocation } from "../LocationPermissionDialog";
 import { PositionLine } from "../PositionLine";
 
 /** An incident needs only the foreground permission, so one never asked for can be given on the spot. */

@@ -9,7 +9,7 @@ import type { ComponentProps, ReactElement } from "react";
 import { client } from "../../client";
 import { canOpenSettings, openLocationSwitch, openSettings } from "../../platform/permissions";
 import { EmptyHint } from "../../ui";
-import { allowForegroundLocation } from "../allow-foreground-location";
+import { allowForegroundLocation } from "../LocationPermissionDialog";
 
 const { hints, deniedInBrowser, failed, allowLocation } = text.places;
 

@@ -3,8 +3,8 @@ import { text } from "@haulpost/core";
 import type { ReactElement } from "react";
 import { Panel } from "../../ui";
 import { ReportSummary } from "../ReportSummary";
-import { describeItem } from "./describe-item";
-import { LastResorts } from "./LastResorts";
+import { FailedItemActions } from "./FailedItemActions";
+import { describeItem } from "./queued-item";
 import { QueuedState } from "./QueuedState";
 
 /** An unsent report with all of its data, so that a driver can always read it out or pass it on. */
@@ -20,7 +20,7 @@ export function QueuedPanel({ item, now }: { item: OutboxItem; now: number }): R
       >
         <QueuedState item={item} />
         {item.failure && (
-          <LastResorts
+          <FailedItemActions
             itemId={item.id}
             message={text.queue.dispatcherMessage([title, ...details].join(" · "), item.failure.message)}
           />

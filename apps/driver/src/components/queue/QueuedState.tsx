@@ -1,18 +1,19 @@
-import type { OutboxItem } from "@haulpost/client";
+import { type OutboxItem, type UploadProgress } from "@haulpost/client";
 import { text } from "@haulpost/core";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { useStore } from "zustand";
 import { client } from "../../client";
+import { corner, gap, themedStyles } from "../../theme";
 import { AppText } from "../../ui";
-import { FailureRemedy } from "./FailureRemedy";
-import { UploadBar } from "./UploadBar";
+import { FailureDetails } from "./FailureDetails";
 
 /** What is happening to an unsent report: it has failed, is uploading, or waits for the driver. */
 export function QueuedState({ item }: { item: OutboxItem }): ReactElement | null {
   const upload = useStore(client.outbox.store, (state) =>
     state.upload?.itemId === item.id ? state.upload : null,
   );
-  if (item.failure) return <FailureRemedy item={item} />;
+  if (item.failure) return <FailureDetails item={item} />;
   if (upload) return <UploadBar {...upload} />;
   if (item.kind !== "status" || item.waitsFor === null) return null;
   return (
@@ -21,3 +22,25 @@ export function QueuedState({ item }: { item: OutboxItem }): ReactElement | null
     </AppText>
   );
 }
+
+function UploadBar({ photoNumber, photoCount, fraction }: UploadProgress): ReactElement {
+  const styles = useStyles();
+  const label = text.queue.uploading(photoNumber, photoCount);
+  const percent = Math.round((100 * (photoNumber - 1 + fraction)) / photoCount);
+  return (
+    <View role="progressbar" accessible aria-label={label} aria-valuenow={percent} style={styles.upload}>
+      <View style={styles.track}>
+        <View style={[styles.done, { width: `${percent}%` }]} />
+      </View>
+      <AppText variant="detail" ink="quiet">
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  upload: { gap: gap.xs },
+  track: { overflow: "hidden", borderRadius: corner.pill, backgroundColor: palette.line },
+  done: { height: gap.xs, backgroundColor: palette.brand },
+}));

@@ -3,7 +3,7 @@ import { text } from "@haulpost/core";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { AppText, ListRow, Panel } from "../../ui";
-import { shownAnswer } from "./shown-answer";
+import { shownAnswer } from "./Transcript";
 
 interface Props {
   answers: RegistrationAnswers;

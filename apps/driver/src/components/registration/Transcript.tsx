@@ -1,11 +1,17 @@
-import { REGISTRATION_FIELDS, type RegistrationState } from "@haulpost/client";
-import { text } from "@haulpost/core";
+import { REGISTRATION_FIELDS, type RegistrationField, type RegistrationState } from "@haulpost/client";
+import { ownershipSchema, text } from "@haulpost/core";
 import { Fragment, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { gap } from "../../theme";
 import { Bubble } from "../../ui";
 import { useAnnouncement } from "../../ui/use-announcement";
-import { shownAnswer } from "./shown-answer";
+
+/** An answer as the assistant repeats it. The password's mask does not tell its length. */
+export function shownAnswer(field: RegistrationField, answer = ""): string {
+  if (field === "password") return text.account.registration.maskedPassword;
+  const ownership = field === "ownership" ? ownershipSchema.safeParse(answer).data : undefined;
+  return ownership ? text.account.ownerships[ownership] : answer;
+}
 
 const { greeting, questions, summary } = text.account.registration;
 

@@ -8,13 +8,12 @@ import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controlle
 import { useStore } from "zustand";
 import { client } from "../../client";
 import { haptics } from "../../platform/haptics";
-import { AppText, Banner, ErrorNote, PageFrame, PillButton, useNow } from "../../ui";
-import { LocationPrimer } from "../LocationPrimer";
+import { AppText, Banner, ErrorNote, PageFrame, PillButton, useHasLasted, useNow } from "../../ui";
+import { LocationPermissionDialog } from "../LocationPermissionDialog";
 import { PositionLine } from "../PositionLine";
 import { addressOf } from "../tasks/stops";
 import type { Attempt } from "../use-attempt";
-import { useHasLasted } from "../use-has-lasted";
-import { LongRunQuestion } from "./LongRunQuestion";
+import { OdometerJumpDialog } from "./OdometerJumpDialog";
 import { ReportFields, type ReportFieldsHandle } from "./ReportFields";
 import { StepSummary } from "./StepSummary";
 import { type ReportForm, type ReportSubject, useReportForm } from "./use-report-form";
@@ -36,7 +35,7 @@ export function StatusForm({ subject, sending, onSend, onBack }: Props): ReactEl
   const isDraftUnsaved = useStore(client.drafts.store, (state) => state.isUnsaved);
   const mayCarryPosition = useStore(client.tracker.store, ({ access }) => allowsSharing(access));
   const [isAskingLocation, setAskingLocation] = useState(step.status === "accepted");
-  const [isAskingLongRun, setAskingLongRun] = useState(false);
+  const [isConfirmingOdometer, setConfirmingOdometer] = useState(false);
   const [isPhotoBusy, setPhotoBusy] = useState(false);
   const inputs = useRef<ReportFieldsHandle>(null);
   const page = useRef<KeyboardAwareScrollViewRef>(null);
@@ -57,7 +56,7 @@ export function StatusForm({ subject, sending, onSend, onBack }: Props): ReactEl
     }
     Keyboard.dismiss();
     if (firstWrong) page.current?.scrollToEnd();
-    else if (form.needsConfirmation) setAskingLongRun(true);
+    else if (form.needsConfirmation) setConfirmingOdometer(true);
     else onSend(form);
   }
 
@@ -101,15 +100,15 @@ export function StatusForm({ subject, sending, onSend, onBack }: Props): ReactEl
         {corrects ? words.correcting.keepsTime(formatMoment(corrects.report.at, now)) : words.final}
       </AppText>
 
-      {isAskingLocation && <LocationPrimer onDone={() => setAskingLocation(false)} />}
-      {isAskingLongRun && (
-        <LongRunQuestion
+      {isAskingLocation && <LocationPermissionDialog onDone={() => setAskingLocation(false)} />}
+      {isConfirmingOdometer && (
+        <OdometerJumpDialog
           form={form}
           onConfirm={() => {
-            setAskingLongRun(false);
+            setConfirmingOdometer(false);
             onSend(form);
           }}
-          onCancel={() => setAskingLongRun(false)}
+          onCancel={() => setConfirmingOdometer(false)}
         />
       )}
     </PageFrame>

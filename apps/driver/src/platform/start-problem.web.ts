@@ -1,9 +1,9 @@
+import type { text } from "@haulpost/core";
 import { createStore } from "zustand/vanilla";
-import type { StartObstacle } from "./start-obstacle";
 
 const LOCK = "haulpost-queue";
 
-export const startObstacle = createStore<StartObstacle | null>(() =>
+export const startProblem = createStore<keyof typeof text.device.startProblems | null>(() =>
   window.isSecureContext ? null : "insecure_page",
 );
 
@@ -12,14 +12,14 @@ export const ownsStore = new Promise<void>((resolve) => {
   if (!window.isSecureContext) return;
 
   const holdUntilClosed = (): Promise<never> => {
-    startObstacle.setState(null);
+    startProblem.setState(null);
     resolve();
     return new Promise(() => undefined);
   };
 
   void navigator.locks.request(LOCK, { ifAvailable: true }, (lock) => {
     if (lock) return holdUntilClosed();
-    startObstacle.setState("other_tab");
+    startProblem.setState("other_tab");
     return navigator.locks.request(LOCK, holdUntilClosed);
   });
 });

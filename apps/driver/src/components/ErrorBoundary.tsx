@@ -9,7 +9,7 @@ interface Props {
 }
 
 /** Keeps a fault in one screen from taking the app down. Drafts and the queue live in the client, out of its reach. */
-export class CrashGuard extends Component<Props, { hasCrashed: boolean }> {
+export class ErrorBoundary extends Component<Props, { hasCrashed: boolean }> {
   override state = { hasCrashed: false };
 
   static getDerivedStateFromError(): { hasCrashed: boolean } {

@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** For a record that will not go by itself: tell the dispatcher about it, or delete it. */
-export function LastResorts({ itemId, message }: Props): ReactElement {
+export function FailedItemActions({ itemId, message }: Props): ReactElement {
   const writeToDispatcher = useWriteToDispatcher();
   const [isAsking, setAsking] = useState(false);
   const { run, problem } = useAttempt();

@@ -4,7 +4,7 @@ import { type ReactElement, useState } from "react";
 import { ConfirmDialog } from "../../ui";
 
 /** Typed text is kept as a draft, but an attached photo is not. So leaving with one asks first. */
-export function LeaveGuard({ hasPhoto }: { hasPhoto: boolean }): ReactElement | null {
+export function DiscardPhotoDialog({ hasPhoto }: { hasPhoto: boolean }): ReactElement | null {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(hasPhoto, ({ data }) => setLeaving(data.action));

@@ -1,13 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { CrashGuard } from "../components/CrashGuard";
+import { ErrorBoundary } from "../components/ErrorBoundary";
 
 // A browser keeps covered screens in the page. Hidden this way they take no focus, and their lists stay put.
 const COVERED = Platform.select<object>({ web: { visibility: "hidden" } });
 
 /** What the navigators put around each screen. */
-export function ScreenShell({
+export function ScreenLayout({
   children,
   onBack,
 }: {
@@ -17,7 +17,7 @@ export function ScreenShell({
   const isFocused = useIsFocused();
   return (
     <View style={[styles.fill, !isFocused && COVERED]}>
-      <CrashGuard onBack={onBack}>{children}</CrashGuard>
+      <ErrorBoundary onBack={onBack}>{children}</ErrorBoundary>
     </View>
   );
 }

@@ -1,14 +1,19 @@
 import { text } from "@haulpost/core";
 import DatabaseZap from "lucide-react-native/icons/database-zap";
 import Download from "lucide-react-native/icons/download";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import { client } from "../client";
+import { startProblem } from "../platform/start-problem";
 import { EmptyHint, Loading } from "../ui";
 
-/** Shows its children once the phone's store is open, and otherwise says why it is not. */
-export function StoreGate({ children }: { children: ReactNode }): ReactNode {
+/** Shows its children once the app can run here and its store is open, and otherwise says why not. */
+export function StartupCheck({ children }: { children: ReactNode }): ReactNode {
   const phase = useStore(client.session.store, (session) => session.phase);
+  const problem = useStore(startProblem);
+  if (problem)
+    return <EmptyHint icon={TriangleAlert} {...text.device.startProblems[problem]} testID="start-obstacle" />;
   switch (phase) {
     case "opening":
       return <Loading />;

@@ -10,11 +10,11 @@ interface Props {
 }
 
 /** Asks whether an odometer reading far above the last one is meant. */
-export function LongRunQuestion({ form, ...answers }: Props): ReactElement | null {
+export function OdometerJumpDialog({ form, ...answers }: Props): ReactElement | null {
   const km = form.figures.odometerKm;
   const lastKm = form.lastOdometerKm;
   if (km == null || lastKm === null) return null;
-  const words = text.report.longRun;
+  const words = text.report.odometerJump;
   return (
     <ConfirmDialog
       visible

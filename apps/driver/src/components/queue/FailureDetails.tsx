@@ -8,7 +8,7 @@ import { ErrorNote, PillButton } from "../../ui";
 import { useAttempt } from "../use-attempt";
 
 /** Why a report failed, and the button that puts it right if there is one. */
-export function FailureRemedy({ item }: { item: OutboxItem }): ReactElement | null {
+export function FailureDetails({ item }: { item: OutboxItem }): ReactElement | null {
   const navigation = useNavigation<StackNavigation>();
   const { run, problem } = useAttempt();
   if (!item.failure) return null;

@@ -5,7 +5,7 @@ import { client } from "../../client";
 import { AppText, PillButton, useNow } from "../../ui";
 
 /** Counts down to the next attempt, over the button that makes one at once. */
-export function SendNowDock(): ReactElement {
+export function SendNowFooter(): ReactElement {
   const isSending = useStore(client.outbox.store, (state) => state.isSending);
   const nextRetryAt = useStore(client.outbox.store, (state) => state.nextRetryAt);
   const isOnline = useStore(client.connection.store, (state) => state.isOnline);

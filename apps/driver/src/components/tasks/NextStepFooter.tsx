@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** The driver's two answers, always in view: did it all reach the dispatcher, and what do I press next? */
-export function NextStepDock({ task, step, onPress }: Props): ReactElement {
+export function NextStepFooter({ task, step, onPress }: Props): ReactElement {
   const number = task.steps.findIndex((other) => stepKey(other) === stepKey(step)) + 1;
   const count = task.history.filter((entry) => entry.syncState === task.syncState).length;
   return (

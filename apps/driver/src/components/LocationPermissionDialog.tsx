@@ -8,7 +8,7 @@ import { ConfirmDialog } from "../ui";
 const PROMPTS = { foreground: askForegroundLocation, background: askBackgroundLocation };
 
 /** Explains each of the OS's two location prompts, then opens it. Shows nothing once both are answered. */
-export function LocationPrimer({ onDone }: { onDone: () => void }): ReactElement | null {
+export function LocationPermissionDialog({ onDone }: { onDone: () => void }): ReactElement | null {
   const access = useStore(client.tracker.store, (state) => state.access);
   const [isPromptOpen, setPromptOpen] = useState(false);
   if (isPromptOpen || (access !== "unasked" && access !== "foreground")) return null;
@@ -25,12 +25,18 @@ export function LocationPrimer({ onDone }: { onDone: () => void }): ReactElement
   return (
     <ConfirmDialog
       visible
-      {...text.location.primer[permission]}
-      confirmLabel={text.location.primer.confirm}
-      cancelLabel={text.location.primer.cancel}
+      {...text.location.explanations[permission]}
+      confirmLabel={text.location.explanations.confirm}
+      cancelLabel={text.location.explanations.cancel}
       onConfirm={() => void ask()}
       onCancel={onDone}
       testID="location-primer"
     />
   );
+}
+
+/** Shows the OS's prompt for location while the app is in use, and has the client take note of the answer. */
+export async function allowForegroundLocation(): Promise<void> {
+  await askForegroundLocation();
+  await client.tracker.recheck();
 }

@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Text } from "react-native";
-import { CrashGuard } from "../src/components/CrashGuard";
+import { ErrorBoundary } from "../src/components/ErrorBoundary";
 
 test("a screen that crashes offers a way back, and another try", () => {
   // React logs each error that a boundary catches.
@@ -12,9 +12,9 @@ test("a screen that crashes offers a way back, and another try", () => {
   }
   const onBack = jest.fn();
   render(
-    <CrashGuard onBack={onBack}>
+    <ErrorBoundary onBack={onBack}>
       <Fragile />
-    </CrashGuard>,
+    </ErrorBoundary>,
   );
   expect(screen.getByText("This screen stopped working")).toBeOnTheScreen();
 

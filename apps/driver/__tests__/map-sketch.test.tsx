@@ -1,0 +1,30 @@
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import Svg, { Circle, Polyline } from "react-native-svg";
+import { MapSketch } from "../src/components/MapSketch";
+
+const here = { lat: 52.2, lng: 21 };
+const there = { lat: 54.7, lng: 25.3 };
+const pinAt = (place, id = "1") => ({ ...place, id, title: "Stop", fill: "red" });
+
+test.each([
+  ["a line of no points", <Polyline key="line" points={[]} />, 'the path "M"'],
+  ["a line through no number", <Polyline key="line" points={[1, NaN]} />, 'the path "M1 NaN"'],
+  ["a circle at no number", <Circle key="circle" cx={NaN} r={1} />, "cx=NaN"],
+])("the native side refuses %s", (_name, shape, reason) => {
+  expect(() => render(<Svg>{shape}</Svg>)).toThrow(reason);
+});
+
+test.each([
+  ["pins with no line", { pins: [pinAt(here), pinAt(there, "2")], ownPosition: here }],
+  ["an empty line", { pins: [pinAt(here)], line: [] }],
+  ["a line of one point", { pins: [pinAt(here)], line: [here], ownPosition: there }],
+  ["a route", { pins: [pinAt(here)], line: [here, there], ownPosition: here }],
+  ["a pole", { pins: [pinAt({ lat: 90, lng: 180 })] }],
+])("the sketch draws %s, before and after it has a size", (_name, scene) => {
+  render(<MapSketch label="Map" {...scene} />);
+  fireEvent(screen.getByTestId("map-sketch"), "layout", {
+    nativeEvent: { layout: { width: 358, height: 236 } },
+  });
+
+  expect(screen.getAllByTestId("map-pin")).toHaveLength(scene.pins.length);
+});
