@@ -1,4 +1,5 @@
 import type { ColumnDefinitionBuilder, Kysely } from "kysely";
+import type { z } from "zod";
 
 export type Engine = "sqlite" | "postgres";
 
@@ -12,3 +13,14 @@ export const primaryKey = (column: ColumnDefinitionBuilder): ColumnDefinitionBui
 
 /** A stored time as the wire gives it. */
 export const toIso = (ms: number): string => new Date(ms).toISOString();
+
+export interface JsonColumn<Value> {
+  read(json: string): Value;
+  /** Drops any field that the stored shape does not name. */
+  write(value: Value): string;
+}
+
+export const jsonColumn = <Value>(schema: z.ZodType<Value>): JsonColumn<Value> => ({
+  read: (json) => schema.parse(JSON.parse(json)),
+  write: (value) => JSON.stringify(schema.parse(value)),
+});

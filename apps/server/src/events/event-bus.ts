@@ -10,14 +10,14 @@ export interface ChannelCounters {
 }
 
 /** `reassigned` goes to the driver who lost the task; the one who gained it gets `assigned`. */
-export type TaskChange = "assigned" | "updated" | "corrected" | "cancelled" | "reassigned";
+export type TaskNews = "assigned" | "updated" | "corrected" | "odometer" | "cancelled" | "reassigned";
 
 /**
  * PostgreSQL carries under 8,000 bytes an event, so a payload names a record and does not hold it.
  * Events from different nodes can overtake each other.
  */
 export interface EventPayloads {
-  "task-changed": { driverId: string; taskId: string; taskNumber: string; kind: TaskChange };
+  "task-changed": { driverId: string; taskId: string; taskNumber: string; kind: TaskNews };
   "approval-changed": { userId: string; approval: Approval };
   /** A null `sessionId` means all of that user's sessions. */
   "session-ended": { userId: string; sessionId: string | null };

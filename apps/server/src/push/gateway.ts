@@ -1,15 +1,16 @@
 import { type Push, type PushGateway, text } from "@haulpost/core";
-import type { TaskChange } from "../events/event-bus";
+import type { TaskNews } from "../events/event-bus";
 import type { Services } from "../services";
 
 export type ServerPushGateway = PushGateway<{ userId: string; token: string }, Push & { userId: string }>;
 
 const { notices } = text.sync;
 
-const TASK_WORDING: Record<TaskChange, { title(taskNumber: string): string; body: string }> = {
+const TASK_WORDING: Record<TaskNews, { title(taskNumber: string): string; body: string }> = {
   assigned: { title: notices.assigned, body: text.chatDelivery.taskAssigned },
   updated: { title: notices.changed, body: notices.changedBody },
   corrected: { title: notices.changed, body: notices.changedBody },
+  odometer: { title: notices.changed, body: text.tasks.odometerChanged },
   cancelled: { title: notices.cancelled, body: notices.withdrawnBody },
   reassigned: { title: notices.reassigned, body: notices.withdrawnBody },
 };

@@ -17,6 +17,7 @@ export const refusals = {
   alreadyReported: "This status has already been reported.",
   outOfOrder: "An earlier status has to be reported first.",
   notInTask: "This task has no such step. The dispatcher may have changed its route.",
+  foreignVehicle: "This task has never had this vehicle.",
   photoMissing: "A photo has not reached the server yet.",
   photoInUse: "This photo already belongs to another report or message.",
   photoUnreadable: "This is not a whole JPEG, PNG or WebP photo.",

@@ -36,6 +36,7 @@ export const tasks = {
     title: "The dispatcher changed this task’s steps.",
     message: (status: string): string => `Report “${status}”, and the reports after it go by themselves.`,
   },
+  odometerChanged: "The dispatcher changed the vehicle’s last odometer reading.",
   gone: { title: "This task is no longer on your list", hint: "Go back to see your current tasks." },
   backToTasks: "Back to tasks",
   step: (number: number, count: number): string => `Step ${number} of ${count}`,
