@@ -172,7 +172,7 @@ describe("location access", () => {
   });
 
   test("accepting a first task explains each prompt before it, then shares", async () => {
-    const { foreground, background } = text.location.primer;
+    const { foreground, background } = text.location.explanations;
     world.phone.location = "unasked";
     await openTaskAt("assigned");
     await tap("next-status");
