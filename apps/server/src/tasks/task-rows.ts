@@ -2,7 +2,7 @@ import { type Step, type Task, type TaskPoint, stepsOf, text } from "@haulpost/c
 import type { TaskRow } from "../db/schema/tasks";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
-import type { TaskChange } from "../events/event-bus";
+import type { TaskNews } from "../events/event-bus";
 import { refuse } from "../http/refusal";
 
 export const pointsOfRow = (task: TaskRow): TaskPoint[] => JSON.parse(task.points) as TaskPoint[];
@@ -35,7 +35,7 @@ export async function reviseTask(
   return { ...task, ...revision };
 }
 
-export function tellDriver(tx: Tx, { id, driverId, number }: TaskRow, kind: TaskChange): void {
+export function tellDriver(tx: Tx, { id, driverId, number }: TaskRow, kind: TaskNews): void {
   tx.publish("task-changed", { driverId, taskId: id, taskNumber: number, kind });
 }
 
