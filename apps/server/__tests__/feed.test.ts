@@ -30,10 +30,20 @@ test("a reader that follows `next` sees every entry once while many write", asyn
 
 test("with nothing new, the answer is empty and `next` stays where it was", async () => {
   expect((await server.dispatch.get("/dispatch/feed")).body).toEqual({ entries: [], next: 0 });
-  expect((await server.dispatch.get("/dispatch/feed?after=7&wait=0.05")).body).toEqual({
+  const { driver, task } = await driverOnTask(server);
+  await driver.reportNext(task.id);
+  expect((await server.dispatch.get("/dispatch/feed?after=1&wait=0.05")).body).toEqual({
     entries: [],
-    next: 7,
+    next: 1,
   });
+});
+
+test("a place past the end is refused at once", async () => {
+  const readAfter = (seq: number) => outcome(server.dispatch.get(`/dispatch/feed?after=${seq}&wait=60`));
+  expect(await readAfter(1)).toBe("422 cursor_ahead after");
+  const { driver, task } = await driverOnTask(server);
+  await driver.reportNext(task.id);
+  expect(await readAfter(2)).toBe("422 cursor_ahead after");
 });
 
 // These wait as long as a test may take, so only being woken lets them pass.

@@ -5,6 +5,7 @@ import { EventBus } from "./events/event-bus";
 import { FEATURES } from "./features";
 import { type HttpOptions, createApp } from "./http/create-app";
 import { addOpenApi } from "./openapi";
+import { declareRestoreOfBackup } from "./restore";
 import type { Services, StandInSignIn } from "./services";
 import { createGuards } from "./services/guards";
 import { PhotoFiles } from "./services/photo-files";
@@ -39,6 +40,8 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
   app.decorate("services", services);
 
   try {
+    const backupAt = await declareRestoreOfBackup(services);
+    if (backupAt !== null) app.log.warn(`Restored from the backup of ${backupAt}`);
     await addOpenApi(app);
     for (const feature of FEATURES) await app.register(feature, services);
   } catch (error) {

@@ -27,7 +27,9 @@ test("a backup taken under load opens with the sessions, the reports so far and 
   const restored = await start({ dataDir: destination });
   const feed = await restored.dispatch.feed();
   expect(feed.slice(0, before.length)).toEqual(before);
-  for (const id of feed.flatMap(({ data }) => data.photoIds)) {
+  expect(feed.at(-1)?.type).toBe("server.restored");
+  expect(await server.dispatch.feed("server.restored")).toEqual([]);
+  for (const id of feed.flatMap(({ data }) => data.photoIds ?? [])) {
     const photoOn = ({ dispatch }: typeof server) => succeeded(dispatch.get(`/dispatch/photos/${id}`));
     expect(await photoOn(restored)).toEqual(await photoOn(server));
   }

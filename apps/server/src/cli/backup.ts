@@ -2,7 +2,8 @@ import { existsSync } from "node:fs";
 import { mkdir, readFile, readdir, rename, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import Sqlite from "better-sqlite3";
-import { SQLITE_FILE } from "../db/sqlite";
+import { createBackupMarkTable } from "../db/schema/identity";
+import { SQLITE_FILE, openSqlite } from "../db/sqlite";
 import { PHOTO_FOLDER } from "../services/photo-files";
 import { DEMO_MARK_FILE, UNFINISHED_BACKUP_FILE, makeWritableFolder, storeIn } from "./data-folder";
 import { DISPATCH_KEY_FILE } from "./dispatch-key";
@@ -10,13 +11,21 @@ import type { Settings } from "./settings";
 import { print } from "./terminal";
 
 /** One read transaction, so the copy is of one moment and no writer waits for it. */
-function copyDatabase(from: string, to: string): void {
+export async function copyDatabase(from: string, to: string, takenAt: number): Promise<void> {
   const database = new Sqlite(from, { readonly: true });
   try {
     database.pragma("synchronous = FULL");
     database.prepare("vacuum into ?").run(to);
   } finally {
     database.close();
+  }
+  // The mark is inside the copy, so that the file opens as a restore wherever it is put.
+  const copy = openSqlite(to);
+  try {
+    await createBackupMarkTable(copy.db);
+    await copy.db.insertInto("backupMarks").values({ takenAt }).execute();
+  } finally {
+    await copy.close();
   }
 }
 
@@ -52,7 +61,7 @@ export async function backUp(destination: string, dataDir: string, settings: Set
   // A photo is on disk before its record, so copying the database first misses no photo it names.
   // The database gets its real name last, so a backup that was cut short cannot pass for a whole one.
   const unfinished = join(destination, UNFINISHED_BACKUP_FILE);
-  copyDatabase(join(dataDir, SQLITE_FILE), unfinished);
+  await copyDatabase(join(dataDir, SQLITE_FILE), unfinished, Date.now());
   for (const name of [DEMO_MARK_FILE, DISPATCH_KEY_FILE, ...(await listPhotoFiles(dataDir))])
     await copyIfThere(join(dataDir, name), join(destination, name));
   await rename(unfinished, join(destination, SQLITE_FILE));

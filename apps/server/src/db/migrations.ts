@@ -3,6 +3,7 @@ import { createAccountTables } from "./schema/accounts";
 import { createChatTables } from "./schema/chat";
 import { createFeedTable } from "./schema/feed";
 import { createVehicleTable } from "./schema/fleet";
+import { createIdentityTables } from "./schema/identity";
 import { createIncidentTable } from "./schema/incidents";
 import { createPhotoTable } from "./schema/photos";
 import { createPingTable } from "./schema/pings";
@@ -22,4 +23,5 @@ export const MIGRATIONS: readonly ((db: MigrationDb, engine: Engine) => Promise<
   createIncidentTable,
   createPlaceTables,
   createChatTables,
+  createIdentityTables,
 ];

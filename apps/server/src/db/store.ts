@@ -1,6 +1,7 @@
 import type { Kysely } from "kysely";
 import type { BusEvent } from "../events/event-bus";
 import type { Engine } from "./columns";
+import type { StoreIdentityRow } from "./schema/identity";
 import type { Tables } from "./tables";
 
 /**
@@ -19,3 +20,7 @@ export interface Store {
   broadcast(transaction: Db, events: readonly BusEvent[]): Promise<void>;
   close(): Promise<void>;
 }
+
+/** Never cached, since `mark-restored` changes it from another process. */
+export const readStoreIdentity = (db: Db): Promise<StoreIdentityRow> =>
+  db.selectFrom("storeIdentity").selectAll().executeTakeFirstOrThrow();

@@ -2,6 +2,7 @@ import type { AttemptRow, SessionRow, UserRow } from "./schema/accounts";
 import type { BlockRow, ChannelRow, MembershipRow, MessageRow, NameWordRow } from "./schema/chat";
 import type { FeedRow } from "./schema/feed";
 import type { VehicleRow } from "./schema/fleet";
+import type { BackupMarkRow, StoreIdentityRow } from "./schema/identity";
 import type { IncidentRow } from "./schema/incidents";
 import type { PhotoRow } from "./schema/photos";
 import type { PingRow } from "./schema/pings";
@@ -11,6 +12,8 @@ import type { DroppedStepRow, ReassignmentRow, TaskRow } from "./schema/tasks";
 
 export interface Tables {
   storeFormat: { version: number };
+  storeIdentity: StoreIdentityRow;
+  backupMarks: BackupMarkRow;
   vehicles: VehicleRow;
   users: UserRow;
   sessions: SessionRow;

@@ -1,4 +1,4 @@
-import type { FeedType } from "@haulpost/core";
+import type { FeedData, FeedType } from "@haulpost/core";
 import { sql } from "kysely";
 import type { Tx } from "../db/write";
 
@@ -8,17 +8,19 @@ import type { Tx } from "../db/write";
  * The lock is held to the commit, so entries become visible in the order of their numbers. With a database
  * sequence, a reader could pass a number whose transaction has yet to commit, and never see that entry.
  */
-export async function appendToFeed<Data extends { id: string }>(
+export async function appendToFeed<Type extends FeedType>(
   tx: Tx,
-  type: FeedType,
-  data: Data,
+  type: Type,
+  data: FeedData<Type>,
   receivedAt: number,
 ): Promise<void> {
   await tx.lock("feed");
-  const seq = sql<number>`(select coalesce(max(seq), 0) + 1 from feed)`;
+  const seq = sql<number>`(select max(seq) + 1 from (
+    select max(seq) as seq from feed union all select "numberFloor" from "storeIdentity") as highest)`;
+  const { id: recordId = "" } = data as { id?: string };
   await tx.db
     .insertInto("feed")
-    .values({ seq, type, receivedAt, recordId: data.id, data: JSON.stringify(data) })
+    .values({ seq, type, receivedAt, recordId, data: JSON.stringify(data) })
     .execute();
   tx.publish("feed-appended", null);
 }

@@ -1,7 +1,14 @@
 import { type FeedEntry, feedPageSchema, feedQuerySchema } from "@haulpost/core";
 import { toIso } from "../db/columns";
 import type { Db } from "../db/store";
+import { refuse } from "../http/refusal";
 import type { Feature } from "../services";
+
+/** A reader past the end would skip every entry up to its place, and never know. */
+async function requireGivenOut(db: Db, after: number): Promise<void> {
+  const last = await db.selectFrom("feed").select(db.fn.max("seq").as("seq")).executeTakeFirst();
+  if (after > (last?.seq ?? 0)) throw refuse.cursorAhead();
+}
 
 async function readEntries(db: Db, after: number, limit: number): Promise<FeedEntry[]> {
   const rows = await db
@@ -11,11 +18,11 @@ async function readEntries(db: Db, after: number, limit: number): Promise<FeedEn
     .orderBy("seq")
     .limit(limit)
     .execute();
-  return rows.map((row) => ({
-    ...row,
-    receivedAt: toIso(row.receivedAt),
-    data: JSON.parse(row.data) as FeedEntry["data"],
-  }));
+  if (rows.length === 0) await requireGivenOut(db, after);
+  return rows.map(
+    (row) =>
+      ({ ...row, receivedAt: toIso(row.receivedAt), data: JSON.parse(row.data) as unknown }) as FeedEntry,
+  );
 }
 
 export const feedRoutes: Feature = async (app, { db, guards, eventBus }) => {

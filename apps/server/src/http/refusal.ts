@@ -44,6 +44,13 @@ export const refuse = {
     return refuse.invalid(issue?.path.join(".").replace(/(^|\.)\d+$/, "") || undefined, issue?.message ?? "");
   },
 
+  cursorAhead: (): Refusal =>
+    refuse.rule(
+      "cursor_ahead",
+      "after",
+      "This server never gave out that number. If it was restored from a backup, run haulpost mark-restored.",
+    ),
+
   tooOften: (retryAfterMs: number, message: string): Refusal =>
     new Refusal(429, { code: "rate_limited", message }, retryAfterMs),
 };

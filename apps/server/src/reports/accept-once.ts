@@ -69,6 +69,8 @@ export async function keepRefused(
   if (isFirst) {
     const photos = await claimPhotos(tx, record.photoIds, { type, id, uploaderId: driverId });
     const photoIds = record.photoIds.filter((photoId) => photos.some((photo) => photo.id === photoId));
-    await appendToFeed(tx, "report.refused", { ...record, photoIds, kind: type, reason }, now);
+    const kept =
+      "status" in record ? { ...record, kind: "status" as const } : { ...record, kind: "incident" as const };
+    await appendToFeed(tx, "report.refused", { ...kept, photoIds, reason }, now);
   }
 }

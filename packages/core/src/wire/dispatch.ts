@@ -4,6 +4,7 @@ import { LIMITS } from "../limits";
 import { routeProblem } from "../rules/steps";
 import { approvalSchema, ownershipSchema, registrationSchema } from "./accounts";
 import { figuresSchema, odometerKmSchema } from "./figures";
+import { upTo } from "./paging";
 import { locationPingSchema } from "./pings";
 import { statusEventSchema } from "./reports";
 import { pointKindSchema, taskSchema } from "./tasks";
@@ -139,38 +140,7 @@ export const trackLineSchema = z.object({
 });
 export type TrackLine = z.infer<typeof trackLineSchema>;
 
-/** A reader that asks for more simply gets the most there is. */
-const upTo = (max: number, schema: z.ZodCoercedNumber): z.ZodCoercedNumber =>
-  schema.overwrite((value) => Math.min(value, max)).describe(`More than ${max} counts as ${max}.`);
-
 export const taskListQuerySchema = z.object({
   before: idSchema.optional().describe("The id of the last task on the previous page."),
   limit: upTo(200, z.coerce.number().int().min(1)).default(50),
 });
-
-export const feedTypeSchema = z.enum([
-  "status.reported",
-  "status.corrected",
-  "incident.reported",
-  "report.refused",
-  "driver.registered",
-  "message.posted",
-]);
-export type FeedType = z.infer<typeof feedTypeSchema>;
-
-export const feedQuerySchema = z.object({
-  after: z.coerce.number().int().min(0).default(0).describe("The previous page's `next`; 0 is the start."),
-  limit: upTo(1000, z.coerce.number().int().min(1)).default(100),
-  wait: upTo(60, z.coerce.number().min(0)).default(0),
-});
-
-export const feedEntrySchema = z.object({
-  seq: z.number(),
-  type: feedTypeSchema,
-  receivedAt: z.string(),
-  data: z.record(z.string(), z.unknown()).describe("The record."),
-});
-export type FeedEntry = z.infer<typeof feedEntrySchema>;
-
-export const feedPageSchema = z.object({ entries: z.array(feedEntrySchema), next: z.number() });
-export type FeedPage = z.infer<typeof feedPageSchema>;

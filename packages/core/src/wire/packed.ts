@@ -1,6 +1,7 @@
 // Pings and routes as short text. Each number is written as its difference from the one a row above,
 // five bits to a character, so that a ping takes about 13 bytes and needs no compression.
-import { type Fix, knownSpeed } from "../rules/pings";
+import type { Fix } from "../rules/fixes";
+import { knownSpeed } from "../rules/pings";
 import type { Coordinates } from "./values";
 
 const ALPHABET = "ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789-_";
