@@ -1,6 +1,7 @@
 import type { Engine, MigrationDb } from "./columns";
 import { createAccountTables } from "./schema/accounts";
 import { createChatTables } from "./schema/chat";
+import { createCheckInTables } from "./schema/check-in";
 import { createFeedTable } from "./schema/feed";
 import { createVehicleTable } from "./schema/fleet";
 import { createIdentityTables } from "./schema/identity";
@@ -23,5 +24,6 @@ export const MIGRATIONS: readonly ((db: MigrationDb, engine: Engine) => Promise<
   createIncidentTable,
   createPlaceTables,
   createChatTables,
+  createCheckInTables,
   createIdentityTables,
 ];

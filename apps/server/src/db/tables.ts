@@ -1,5 +1,6 @@
 import type { AttemptRow, SessionRow, UserRow } from "./schema/accounts";
 import type { BlockRow, ChannelRow, MembershipRow, MessageRow, NameWordRow } from "./schema/chat";
+import type { AnnouncedIncidentRow, DriverChangesRow, PhoneRow, TaskChangeRow } from "./schema/check-in";
 import type { FeedRow } from "./schema/feed";
 import type { VehicleRow } from "./schema/fleet";
 import type { BackupMarkRow, StoreIdentityRow } from "./schema/identity";
@@ -28,6 +29,10 @@ export interface Tables {
   refusedReports: RefusedReportRow;
   pings: PingRow;
   incidents: IncidentRow;
+  announcedIncidents: AnnouncedIncidentRow;
+  driverChanges: DriverChangesRow;
+  taskChanges: TaskChangeRow;
+  phones: PhoneRow;
   places: PlaceRow;
   placesRevision: PlacesRevisionRow;
   channels: ChannelRow;

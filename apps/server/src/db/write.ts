@@ -8,6 +8,8 @@ export interface Tx {
   lock(name: string): Promise<void>;
   /** Delivered on every node after the commit; on this one, before `write` resolves. */
   publish<Name extends EventName>(name: Name, payload: EventPayloads[Name]): void;
+  /** Runs `step` after the rest of the work, and so after every lock that the work takes. */
+  beforeCommit(step: () => Promise<void>): void;
 }
 
 /** Runs `work` in a transaction and resolves once it is durable. A throw rolls everything back. */
@@ -16,6 +18,7 @@ export type Write = <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Resul
 export function createWrite(store: Store, eventBus: EventBus): Write {
   return async (work) => {
     const published: BusEvent[] = [];
+    const lastSteps: (() => Promise<void>)[] = [];
     let isAnnouncing = false;
     try {
       const result = await store.db.transaction().execute(async (db) => {
@@ -23,7 +26,9 @@ export function createWrite(store: Store, eventBus: EventBus): Write {
           db,
           lock: (name) => store.lock(db, name),
           publish: (name, payload) => void published.push({ name, payload }),
+          beforeCommit: (step) => void lastSteps.push(step),
         });
+        for (const step of lastSteps) await step();
         isAnnouncing = published.length > 0;
         if (isAnnouncing) await store.broadcast(db, published);
         return outcome;

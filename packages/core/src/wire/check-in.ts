@@ -85,6 +85,7 @@ export const pingOutcomeSchema = z.enum([
   "not_approved",
   "too_large",
   "invalid",
+  "server_error",
 ]);
 export type PingOutcome = z.infer<typeof pingOutcomeSchema>;
 
