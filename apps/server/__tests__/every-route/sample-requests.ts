@@ -98,12 +98,17 @@ export const SAMPLE_REQUESTS: Record<string, (cast: Cast) => Promise<SampleReque
   "GET /places": async () => ({ query: { lat: "52.2", lng: "21.01", category: "fuel" } }),
   "POST /push/register": async () => ({ body: { token: "a-push-token" } }),
   "GET /channels": async () => ({}),
+  "POST /channels/changes": async () => ({ body: { known: ["AAAAAAAA"], maxBytes: 8000 } }),
   "POST /channels/direct": async ({ peer }) => ({ body: { userId: peer.id } }),
   "PUT /channels/:id/membership": async (cast) => ({
     id: await thread(cast),
     body: { joined: null, muted: true },
   }),
   "GET /channels/:id/messages": async (cast) => ({ id: await thread(cast), ...PAGE }),
+  "GET /channels/:id/span": async (cast) => ({
+    id: await thread(cast),
+    query: { at: "0", older: "5", newer: "5", maxBytes: "8000" },
+  }),
   "GET /channels/:id/removals": async (cast) => ({ id: await thread(cast), query: { after: "0" } }),
   "POST /channels/:id/read": async (cast) => ({ id: await thread(cast), body: { seq: 0 } }),
   "DELETE /messages/:id": async (cast) => ({ id: await message(cast, await general(cast)) }),

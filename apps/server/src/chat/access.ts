@@ -1,11 +1,13 @@
 // Who may read and write a channel.
-import { type Approval, type ChannelScope, text } from "@haulpost/core";
+import { type Approval, type ChannelScope, DISPATCHER_ID, text } from "@haulpost/core";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
 import { type Refusal, refuse } from "../http/refusal";
 import type { Session } from "../services/sessions";
 
 export type Reader = Pick<Session, "userId" | "approval">;
+
+export const DISPATCHER: Reader = { userId: DISPATCHER_ID, approval: "approved" };
 
 /** A driver, in a channel they have joined. */
 export interface Member {
@@ -17,6 +19,8 @@ export interface Member {
   peerId: string | null;
   readSeq: number;
   lastSeq: number;
+  lastRemovalSeq: number;
+  lastAlertSeq: number;
 }
 
 /** A driver who is not approved has only the dispatcher thread. */
@@ -44,6 +48,8 @@ export async function findMembers(
       "peerId",
       "readSeq",
       "lastSeq",
+      "lastRemovalSeq",
+      "lastAlertSeq",
       "joined",
     ])
     .where("userId", "in", [...new Set(wanted.map(({ userId }) => userId))])

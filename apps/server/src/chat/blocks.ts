@@ -1,10 +1,12 @@
-import { type DriverName, text } from "@haulpost/core";
+import { type DriverName, chatName, text } from "@haulpost/core";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
 import { type Refusal, refuse } from "../http/refusal";
 
-/** A block closes the thread of two drivers in both directions. */
-export async function blockRefusal(db: Db, senderId: string, peerId: string): Promise<Refusal | null> {
+/** Why one driver cannot write to another. A block closes their thread in both directions. */
+export async function peerRefusal(db: Db, senderId: string, peerId: string): Promise<Refusal | null> {
+  const peer = await db.selectFrom("users").select("approval").where("id", "=", peerId).executeTakeFirst();
+  if (peer?.approval !== "approved") return refuse.notFound(text.chatDelivery.driverUnreachable);
   const blocks = await db
     .selectFrom("blocks")
     .select("userId")
@@ -17,14 +19,16 @@ export async function blockRefusal(db: Db, senderId: string, peerId: string): Pr
   return refuse.forbidden("blocked", isSendersOwn ? blockedByYou : blockedByPeer);
 }
 
-export const listBlocked = (db: Db, userId: string): Promise<DriverName[]> =>
-  db
+export async function listBlocked(db: Db, userId: string): Promise<DriverName[]> {
+  const drivers = await db
     .selectFrom("blocks")
     .innerJoin("users", "users.id", "blockedId")
     .select(["users.id", "fullName"])
     .where("userId", "=", userId)
     .orderBy("fullName")
     .execute();
+  return drivers.map(({ id, fullName }) => ({ id, fullName: chatName(fullName) }));
+}
 
 export async function block({ db, publish }: Tx, userId: string, blockedId: string): Promise<void> {
   if (blockedId === userId) throw refuse.invalid("userId", text.chatDelivery.notWithSelf);

@@ -1,11 +1,23 @@
 // A driver's channels. The cost grows with neither the history nor the number of members.
-import { type Channel, DISPATCHER_ID, byListOrder } from "@haulpost/core";
+import { createHash } from "node:crypto";
+import {
+  type Channel,
+  type ChannelChanges,
+  type ChannelChangesRequest,
+  DISPATCHER_ID,
+  type Excerpt,
+  byListOrder,
+  chatName,
+  excerptOf,
+  withShortLastMessage,
+} from "@haulpost/core";
 import { sql } from "kysely";
 import type { MessageRow } from "../db/schema/chat";
 import type { Db } from "../db/store";
 import { refuse } from "../http/refusal";
 import { type Reader, isOpenTo } from "./access";
-import { toMessage } from "./history";
+import { listBlocked } from "./blocks";
+import { firstWithin, toMessage } from "./history";
 
 /** Everything after the read mark, less the few messages that do not count. */
 const unreadCount = sql<number>`channels."lastSeq" - own."readSeq"
@@ -15,6 +27,24 @@ const unreadCount = sql<number>`channels."lastSeq" - own."readSeq"
      where m."channelId" = channels.id and m."removalSeq" is null
        and m."senderId" in (select own."userId" union all select "blockedId" from blocks b where b."userId" = own."userId")
        and m.seq > own."readSeq")`;
+
+const lastShownSeq = sql<number>`(select m.seq from messages m
+  where m."channelId" = channels.id and (channels.scope is null
+    or m."senderId" not in (select "blockedId" from blocks b where b."userId" = own."userId"))
+  order by m.seq desc limit 1)`;
+
+const newestAlertId = sql<
+  string | null
+>`case when channels."lastAlertSeq" > own."readSeq" then (select m.id from messages m
+  where m."channelId" = channels.id and m."senderId" = coalesce(own."peerId", ${DISPATCHER_ID})
+    and m.seq > own."readSeq" and m."removalSeq" is null
+  order by m.seq desc limit 1) end`;
+
+async function readExcerpts(db: Db, ids: readonly string[]): Promise<Map<string | null, Excerpt>> {
+  if (ids.length === 0) return new Map();
+  const rows = await db.selectFrom("messages").selectAll().where("id", "in", ids).execute();
+  return new Map(rows.filter((row) => row.removalSeq === null).map((row) => [row.id, excerptOf(row)]));
+}
 
 /** One statement, so that the counts and the last message are of the same moment. */
 async function joinedChannels(db: Db, userId: string): Promise<Channel[]> {
@@ -26,24 +56,28 @@ async function joinedChannels(db: Db, userId: string): Promise<Channel[]> {
       join.onRef("peers.userId", "=", "own.peerId").onRef("peers.channelId", "=", "own.channelId"),
     )
     .leftJoin("messages as last", (join) =>
-      join.onRef("last.channelId", "=", "own.channelId").onRef("last.seq", "=", "channels.lastSeq"),
+      join.onRef("last.channelId", "=", "own.channelId").on("last.seq", "=", lastShownSeq),
     )
     .selectAll("last")
     .select(["own.channelId as ownId", "own.muted", "own.readSeq", "own.peerId", "peer.fullName"])
     .select(["scope", "title", "memberCount", "lastSeq", "lastRemovalSeq"])
-    .select(["peers.readSeq as peerReadSeq", unreadCount.as("unread")])
+    .select(["peers.readSeq as peerReadSeq", unreadCount.as("unread"), newestAlertId.as("alertId")])
     .where("own.userId", "=", userId)
     .where("own.joined", "=", 1)
     .execute();
+  const alerts = await readExcerpts(
+    db,
+    rows.flatMap((row) => row.alertId ?? []),
+  );
 
   return rows.map((row) => {
     const { ownId, scope, title, fullName, memberCount, muted, peerId, ...rest } = row;
-    const { lastSeq, lastRemovalSeq, readSeq, peerReadSeq, unread, ...last } = rest;
+    const { lastSeq, lastRemovalSeq, readSeq, peerReadSeq, unread, alertId, ...last } = rest;
     const isGroup = scope === "general" || scope === "regional";
     return {
       id: ownId,
       scope,
-      title: fullName ?? title,
+      title: fullName === null ? title : chatName(fullName),
       ...(isGroup
         ? { kind: "group", memberCount }
         : { kind: "direct", memberIds: [userId, peerId ?? DISPATCHER_ID].sort() }),
@@ -51,6 +85,7 @@ async function joinedChannels(db: Db, userId: string): Promise<Channel[]> {
       muted: Boolean(muted),
       unread,
       lastMessage: last.id === null ? null : toMessage(last as MessageRow),
+      alert: alerts.get(alertId) ?? null,
       lastSeq,
       lastRemovalSeq,
       readSeq,
@@ -75,6 +110,7 @@ async function regionalChannels(db: Db, userId: string): Promise<Channel[]> {
     muted: Boolean(row.muted),
     unread: 0,
     lastMessage: null,
+    alert: null,
     lastSeq: 0,
     lastRemovalSeq: 0,
     readSeq: 0,
@@ -94,4 +130,26 @@ export async function readChannel(db: Db, reader: Reader, channelId: string): Pr
   const channel = (await listChannels(db, reader)).find(({ id }) => id === channelId);
   if (!channel) throw refuse.notFound();
   return channel;
+}
+
+const digestOf = (channel: Channel): string =>
+  createHash("sha256").update(JSON.stringify(channel)).digest("base64url").slice(0, 8);
+
+/** The channels that differ from a phone's, so that a list with nothing new costs a weak link next to nothing. */
+export async function listChannelChanges(
+  db: Db,
+  reader: Reader,
+  { known, maxBytes }: ChannelChangesRequest,
+): Promise<ChannelChanges> {
+  const listed = (await listChannels(db, reader)).map(withShortLastMessage);
+  const unmatched = new Set(known);
+  const differing = listed
+    .map((channel) => ({ ...channel, digest: digestOf(channel) }))
+    .filter(({ digest }) => !unmatched.delete(digest));
+  const changed = firstWithin(differing, maxBytes ?? Infinity);
+  return {
+    changed,
+    outdated: changed.length < differing.length ? null : [...unmatched],
+    blocked: reader.approval === "approved" ? await listBlocked(db, reader.userId) : [],
+  };
 }

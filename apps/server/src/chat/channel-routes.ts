@@ -1,8 +1,14 @@
-import { channelSchema, directThreadRequestSchema, membershipChangeSchema } from "@haulpost/core";
+import {
+  channelChangesRequestSchema,
+  channelChangesSchema,
+  channelSchema,
+  directThreadRequestSchema,
+  membershipChangeSchema,
+} from "@haulpost/core";
 import { z } from "zod";
 import { idParamsSchema } from "../http/schemas";
 import type { Feature } from "../services";
-import { listChannels, readChannel } from "./channel-list";
+import { listChannelChanges, listChannels, readChannel } from "./channel-list";
 import { changeMembership } from "./membership";
 import { openThread } from "./threads";
 
@@ -12,6 +18,7 @@ export const channelRoutes: Feature = async (app, { db, write, guards }) => {
     {
       onRequest: guards.driver,
       schema: {
+        operationId: "listOwnChannels",
         summary: "List the driver's channels, and the regional ones they could join",
         response: { 200: z.array(channelSchema) },
       },
@@ -20,10 +27,25 @@ export const channelRoutes: Feature = async (app, { db, write, guards }) => {
   );
 
   app.post(
+    "/channels/changes",
+    {
+      onRequest: guards.driver,
+      schema: {
+        operationId: "listChannelChanges",
+        summary: "List only the channels that differ from those a phone has",
+        body: channelChangesRequestSchema,
+        response: { 200: channelChangesSchema },
+      },
+    },
+    ({ session, body }) => listChannelChanges(db, session, body),
+  );
+
+  app.post(
     "/channels/direct",
     {
       onRequest: guards.approved,
       schema: {
+        operationId: "openDirectThread",
         summary: "Open the one thread with another driver",
         body: directThreadRequestSchema,
         response: { 200: channelSchema },
@@ -38,6 +60,7 @@ export const channelRoutes: Feature = async (app, { db, write, guards }) => {
     {
       onRequest: guards.driver,
       schema: {
+        operationId: "changeMembership",
         summary: "Join or leave a regional channel, or mute any channel",
         params: idParamsSchema,
         body: membershipChangeSchema,

@@ -1,6 +1,4 @@
-import { randomUUID } from "node:crypto";
 import {
-  DISPATCHER_ID,
   dispatcherMessageSchema,
   groupSchema,
   messagePageQuerySchema,
@@ -12,9 +10,9 @@ import { z } from "zod";
 import { refuse } from "../http/refusal";
 import { doneSchema, idParamsSchema } from "../http/schemas";
 import type { Services } from "../services";
-import { requireDispatcherChannel } from "./access";
+import { DISPATCHER, requireDispatcherChannel } from "./access";
 import { listGroups, saveRegionalChannel } from "./groups";
-import { readMessages } from "./history";
+import { readMessages, withQuotes } from "./history";
 import type { PostMessage } from "./posting";
 import { removeMessage } from "./removal";
 import { findThread } from "./threads";
@@ -29,6 +27,7 @@ export const dispatchChatRoutes: FastifyPluginAsyncZod<Services & { post: PostMe
   const conversations = [
     {
       url: "/dispatch/channels/:id/messages",
+      name: "Channel",
       subject: "a channel or a dispatcher thread",
       async channelOf(id: string): Promise<string> {
         await requireDispatcherChannel(db, id);
@@ -37,6 +36,7 @@ export const dispatchChatRoutes: FastifyPluginAsyncZod<Services & { post: PostMe
     },
     {
       url: "/dispatch/drivers/:id/messages",
+      name: "Driver",
       subject: "a driver's thread with the dispatcher",
       async channelOf(driverId: string): Promise<string> {
         const channelId = await findThread(db, driverId);
@@ -46,12 +46,13 @@ export const dispatchChatRoutes: FastifyPluginAsyncZod<Services & { post: PostMe
     },
   ];
 
-  for (const { url, subject, channelOf } of conversations) {
+  for (const { url, name, subject, channelOf } of conversations) {
     app.get(
       url,
       {
         onRequest: guards.dispatch,
         schema: {
+          operationId: `list${name}Messages`,
           summary: `Read a page of ${subject}`,
           params: idParamsSchema,
           querystring: messagePageQuerySchema,
@@ -66,21 +67,18 @@ export const dispatchChatRoutes: FastifyPluginAsyncZod<Services & { post: PostMe
       {
         onRequest: guards.dispatch,
         schema: {
+          operationId: `post${name}Message`,
           summary: `Write in ${subject}`,
           params: idParamsSchema,
           body: dispatcherMessageSchema,
           response: { 200: messageSchema },
         },
       },
-      async ({ params, body }) =>
-        post({
-          id: body.id ?? randomUUID(),
-          channelId: await channelOf(params.id),
-          userId: DISPATCHER_ID,
-          approval: "approved",
-          text: body.text,
-          photoId: null,
-        }),
+      async ({ params, body }) => {
+        const message = await post(DISPATCHER, { ...body, channelId: await channelOf(params.id) });
+        const [quoting = message] = await withQuotes(db, [message]);
+        return quoting;
+      },
     );
   }
 
@@ -88,7 +86,11 @@ export const dispatchChatRoutes: FastifyPluginAsyncZod<Services & { post: PostMe
     "/dispatch/channels",
     {
       onRequest: guards.dispatch,
-      schema: { summary: "List General and the regional channels", response: { 200: z.array(groupSchema) } },
+      schema: {
+        operationId: "listChannels",
+        summary: "List General and the regional channels",
+        response: { 200: z.array(groupSchema) },
+      },
     },
     () => listGroups(db),
   );
@@ -98,6 +100,7 @@ export const dispatchChatRoutes: FastifyPluginAsyncZod<Services & { post: PostMe
     {
       onRequest: guards.dispatch,
       schema: {
+        operationId: "saveChannel",
         summary: "Add or rename a regional channel",
         params: idParamsSchema,
         body: regionalChannelRequestSchema,
@@ -112,13 +115,14 @@ export const dispatchChatRoutes: FastifyPluginAsyncZod<Services & { post: PostMe
     {
       onRequest: guards.dispatch,
       schema: {
+        operationId: "removeMessage",
         summary: "Remove any message in a channel or a dispatcher thread, with its photo",
         params: idParamsSchema,
         response: { 200: doneSchema },
       },
     },
     async ({ params }) => {
-      await removeMessage(services, params.id, DISPATCHER_ID);
+      await removeMessage(services, params.id, DISPATCHER);
       return {};
     },
   );

@@ -15,7 +15,8 @@ export const listGroups = (db: Db): Promise<Group[]> =>
     .orderBy("title")
     .execute();
 
-export async function saveRegionalChannel({ db }: Tx, id: string, title: string): Promise<Group> {
+export async function saveRegionalChannel({ db, publish }: Tx, id: string, title: string): Promise<Group> {
+  const before = await db.selectFrom("channels").select("title").where("id", "=", id).executeTakeFirst();
   const saved = await db
     .insertInto("channels")
     .values({ id, scope: "regional", title })
@@ -25,5 +26,6 @@ export async function saveRegionalChannel({ db }: Tx, id: string, title: string)
     .returning(GROUP_COLUMNS)
     .executeTakeFirst();
   if (!saved) throw refuse.invalid("id", "This id belongs to a channel that is not regional.");
+  if (before && before.title !== title) publish("channel-renamed", { id, scope: saved.scope });
   return saved;
 }

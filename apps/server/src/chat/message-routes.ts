@@ -4,24 +4,27 @@ import {
   readMarkSchema,
   removalSchema,
   removalsQuerySchema,
+  spanQuerySchema,
+  spanSchema,
 } from "@haulpost/core";
 import { z } from "zod";
 import { doneSchema, idParamsSchema } from "../http/schemas";
 import type { Feature } from "../services";
 import { requireMember } from "./access";
-import { readMessages, readRemovals } from "./history";
+import { readMessages, readRemovals, readSpan } from "./history";
 import { createReadMarking } from "./read-marks";
 import { removeMessage } from "./removal";
 
 export const messageRoutes: Feature = async (app, services) => {
-  const { db, write, guards } = services;
-  const markRead = createReadMarking(write);
+  const { db, guards } = services;
+  const markRead = createReadMarking(services);
 
   app.get(
     "/channels/:id/messages",
     {
       onRequest: guards.driver,
       schema: {
+        operationId: "listOwnChannelMessages",
         summary: "Read a page of a channel, oldest first; the latest page by default",
         params: idParamsSchema,
         querystring: messagePageQuerySchema,
@@ -35,10 +38,26 @@ export const messageRoutes: Feature = async (app, services) => {
   );
 
   app.get(
+    "/channels/:id/span",
+    {
+      onRequest: guards.driver,
+      schema: {
+        operationId: "readMessageSpan",
+        summary: "Read the messages on both sides of a place in a channel",
+        params: idParamsSchema,
+        querystring: spanQuerySchema,
+        response: { 200: spanSchema },
+      },
+    },
+    async ({ session, params, query }) => readSpan(db, await requireMember(db, session, params.id), query),
+  );
+
+  app.get(
     "/channels/:id/removals",
     {
       onRequest: guards.driver,
       schema: {
+        operationId: "listRemovals",
         summary: "Read a page of a channel's removals, after a removalSeq",
         params: idParamsSchema,
         querystring: removalsQuerySchema,
@@ -56,6 +75,7 @@ export const messageRoutes: Feature = async (app, services) => {
     {
       onRequest: guards.driver,
       schema: {
+        operationId: "markChannelRead",
         summary: "Mark a channel as read up to a message",
         params: idParamsSchema,
         body: readMarkSchema,
@@ -63,7 +83,7 @@ export const messageRoutes: Feature = async (app, services) => {
       },
     },
     async ({ session: { userId, approval }, params, body }) => {
-      await markRead({ userId, approval, channelId: params.id, seq: body.seq });
+      await markRead({ userId, approval, channelId: params.id, ...body });
       return {};
     },
   );
@@ -73,13 +93,14 @@ export const messageRoutes: Feature = async (app, services) => {
     {
       onRequest: guards.driver,
       schema: {
+        operationId: "removeOwnMessage",
         summary: "Remove an own message, with its photo",
         params: idParamsSchema,
         response: { 200: doneSchema },
       },
     },
     async ({ session, params }) => {
-      await removeMessage(services, params.id, session.userId);
+      await removeMessage(services, params.id, session);
       return {};
     },
   );

@@ -8,8 +8,8 @@ import { searchDrivers } from "./name-search";
 const driversSchema = z.array(driverNameSchema);
 
 const BLOCK_CHANGES = [
-  { method: "PUT", summary: "Block a driver", change: block },
-  { method: "DELETE", summary: "Unblock a driver", change: unblock },
+  { method: "PUT", operationId: "blockDriver", summary: "Block a driver", change: block },
+  { method: "DELETE", operationId: "unblockDriver", summary: "Unblock a driver", change: unblock },
 ] as const;
 
 export const peopleRoutes: Feature = async (app, { db, write, guards }) => {
@@ -18,6 +18,7 @@ export const peopleRoutes: Feature = async (app, { db, write, guards }) => {
     {
       onRequest: guards.approved,
       schema: {
+        operationId: "searchDrivers",
         summary: "Find up to 50 approved drivers by the start of any word of their name",
         querystring: driverSearchSchema,
         response: { 200: driversSchema },
@@ -30,17 +31,21 @@ export const peopleRoutes: Feature = async (app, { db, write, guards }) => {
     "/blocks",
     {
       onRequest: guards.approved,
-      schema: { summary: "List the drivers that this driver has blocked", response: { 200: driversSchema } },
+      schema: {
+        operationId: "listBlockedDrivers",
+        summary: "List the drivers that this driver has blocked",
+        response: { 200: driversSchema },
+      },
     },
     ({ session }) => listBlocked(db, session.userId),
   );
 
-  for (const { method, summary, change } of BLOCK_CHANGES) {
+  for (const { method, operationId, summary, change } of BLOCK_CHANGES) {
     app.route({
       method,
       url: "/blocks/:userId",
       onRequest: guards.approved,
-      schema: { summary, params: z.object({ userId: idSchema }), response: { 200: doneSchema } },
+      schema: { operationId, summary, params: z.object({ userId: idSchema }), response: { 200: doneSchema } },
       async handler({ session, params }) {
         await write((tx) => change(tx, session.userId, params.userId));
         return {};

@@ -1,5 +1,6 @@
 // Storing messages. Those that arrive together share a commit, and each is checked alone.
-import { type Approval, DISPATCHER_ID, type Message, text } from "@haulpost/core";
+import { randomUUID } from "node:crypto";
+import { DISPATCHER_ID, type Message, type SendFrame, chatName, text } from "@haulpost/core";
 import type { MessageRow } from "../db/schema/chat";
 import { sharedCommit } from "../db/shared-commit";
 import type { Tx } from "../db/write";
@@ -8,24 +9,24 @@ import { appendToFeed } from "../feed/entries";
 import { Refusal, refuse } from "../http/refusal";
 import { claimPhotos, claimRefusal } from "../photos/photos";
 import type { Services } from "../services";
-import { type Member, findMembers, isOpenToDispatcher, lockChat, notMemberRefusal } from "./access";
-import { blockRefusal } from "./blocks";
+import {
+  type Member,
+  type Reader,
+  findMembers,
+  isOpenToDispatcher,
+  lockChat,
+  notMemberRefusal,
+} from "./access";
+import { peerRefusal } from "./blocks";
 import { readCounters, saveCounters } from "./counters";
 import { FloodLimit } from "./flood-limit";
 import { toMessage } from "./history";
 
-export interface Post {
-  id: string;
-  channelId: string;
-  /** A driver, or `DISPATCHER_ID`. */
-  userId: string;
-  approval: Approval;
-  text: string;
-  photoId: string | null;
-}
+type Content = Omit<SendFrame, "type">;
+type Post = Content & Reader & { id: string };
 
 /** Resolves once the message is durable, and answers the same for a repeat. Rejects with a `Refusal`. */
-export type PostMessage = (post: Post) => Promise<Message>;
+export type PostMessage = (sender: Reader, content: Content) => Promise<Message>;
 
 /** One commit's messages, and what was read to check them. */
 interface Batch {
@@ -40,7 +41,7 @@ interface Batch {
 
 async function openBatch(tx: Tx, posts: readonly Post[], flood: FloodLimit, now: number): Promise<Batch> {
   const { db } = tx;
-  const ids = posts.map(({ id }) => id);
+  const ids = posts.flatMap(({ id, replyToId }) => (replyToId ? [id, replyToId] : id));
   const stored = await db.selectFrom("messages").selectAll().where("id", "in", ids).execute();
   const channels = await readCounters(db, [...new Set(posts.map(({ channelId }) => channelId))]);
   return {
@@ -63,11 +64,12 @@ async function admitSender(batch: Batch, post: Post, channel: ChannelCounters): 
   if (!member) return notMemberRefusal(approval);
   const waitMs = batch.flood.waitMs(userId, batch.now);
   if (waitMs > 0) return refuse.tooOften(waitMs, text.chatDelivery.tooFast);
-  return (member.peerId && (await blockRefusal(batch.tx.db, userId, member.peerId))) || member.fullName;
+  const refusal = member.peerId === null ? null : await peerRefusal(batch.tx.db, userId, member.peerId);
+  return refusal ?? chatName(member.fullName);
 }
 
 async function addToBatch(batch: Batch, post: Post): Promise<Message | Refusal> {
-  const { id, channelId, userId, photoId } = post;
+  const { id, channelId, userId, photoId = null, replyToId = null, lat = null, lng = null } = post;
   const earlier = batch.stored.get(id);
   if (earlier)
     return earlier.senderId === userId ? toMessage(earlier) : refuse.invalid("id", text.refusals.idTaken);
@@ -76,22 +78,28 @@ async function addToBatch(batch: Batch, post: Post): Promise<Message | Refusal> 
   if (!channel) return notMemberRefusal(post.approval);
   const senderName = await admitSender(batch, post, channel);
   if (senderName instanceof Refusal) return senderName;
+  if (replyToId !== null && batch.stored.get(replyToId)?.channelId !== channelId)
+    return refuse.invalid("replyToId", text.chatDelivery.replyElsewhere);
 
   const owner = { type: "message", id, uploaderId: userId } as const;
   const [photo] = photoId === null ? [] : await claimPhotos(batch.tx, [photoId], owner);
   if (photoId !== null && !photo) return claimRefusal(batch.tx, photoId, owner);
 
   channel.lastSeq += 1;
+  if (userId === DISPATCHER_ID || channel.scope === null) channel.lastAlertSeq = channel.lastSeq;
   const row: MessageRow = {
     id,
     channelId,
     seq: channel.lastSeq,
     senderId: userId,
     senderName,
-    text: post.text,
+    text: post.text ?? "",
     photoId,
     photoWidth: photo?.width ?? null,
     photoHeight: photo?.height ?? null,
+    replyToId,
+    lat,
+    lng,
     sentAt: batch.now,
     removalSeq: null,
   };
@@ -119,7 +127,7 @@ async function saveBatch({ tx, now, channels, added }: Batch): Promise<void> {
 
 export function createPosting({ write, now }: Pick<Services, "write" | "now">): PostMessage {
   const flood = new FloodLimit();
-  return sharedCommit<Post, Message>(write, async (tx, posts) => {
+  const commit = sharedCommit<Post, Message>(write, async (tx, posts) => {
     await lockChat(tx);
     const batch = await openBatch(tx, posts, flood, now());
     const results: (Message | Refusal)[] = [];
@@ -127,4 +135,6 @@ export function createPosting({ write, now }: Pick<Services, "write" | "now">): 
     await saveBatch(batch);
     return results;
   });
+  return ({ userId, approval }, content) =>
+    commit({ ...content, id: content.id ?? randomUUID(), userId, approval });
 }

@@ -1,21 +1,19 @@
-import { DISPATCHER_ID } from "@haulpost/core";
+import { DISPATCHER_ID, REMOVED_CONTENT } from "@haulpost/core";
 import { amendFeed } from "../feed/entries";
 import { refuse } from "../http/refusal";
 import { deletePhoto } from "../photos/photos";
 import type { Services } from "../services";
-import { isOpenToDispatcher, lockChat } from "./access";
+import { type Reader, isOpenTo, isOpenToDispatcher, lockChat } from "./access";
 import { readCounters, saveCounters } from "./counters";
 
-const ERASED = { text: "", photoId: null, photoWidth: null, photoHeight: null };
-
 /**
- * Erases a message's text and photo. The row stays, so the channel's numbers keep running without a hole
- * and a late retry cannot bring the message back. `removerId` is its sender, or `DISPATCHER_ID`.
+ * Erases a message's content. The row stays, so the channel's numbers keep running without a hole
+ * and a late retry cannot bring the message back. Its sender may remove it, and so may the dispatcher.
  */
 export async function removeMessage(
   { write, photoFiles }: Services,
   id: string,
-  removerId: string,
+  { userId, approval }: Reader,
 ): Promise<void> {
   const fileKey = await write(async (tx) => {
     const { db } = tx;
@@ -24,17 +22,18 @@ export async function removeMessage(
     const [channel] = message ? await readCounters(db, [message.channelId]) : [];
     if (!message || !channel) throw refuse.notFound();
     const mayRemove =
-      removerId === DISPATCHER_ID ? isOpenToDispatcher(channel.scope) : removerId === message.senderId;
+      userId === DISPATCHER_ID ? isOpenToDispatcher(channel.scope) : userId === message.senderId;
     if (!mayRemove) throw refuse.notFound();
+    if (!isOpenTo(approval, channel.scope)) throw refuse.notApproved();
     if (message.removalSeq !== null) return null;
 
     const removalSeq = channel.lastRemovalSeq + 1;
     await db
       .updateTable("messages")
-      .set({ ...ERASED, removalSeq })
+      .set({ ...REMOVED_CONTENT, removalSeq })
       .where("id", "=", id)
       .execute();
-    await amendFeed(tx, "message.posted", id, { ...ERASED, removed: true });
+    await amendFeed(tx, "message.posted", id, { ...REMOVED_CONTENT, removed: true });
     await saveCounters(tx, { ...channel, lastRemovalSeq: removalSeq });
     return message.photoId === null ? null : deletePhoto(tx, message.photoId);
   });

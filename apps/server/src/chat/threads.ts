@@ -5,7 +5,7 @@ import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
 import { refuse } from "../http/refusal";
 import { lockChat } from "./access";
-import { blockRefusal } from "./blocks";
+import { peerRefusal } from "./blocks";
 
 const threadKeyOf = (driverIds: readonly string[]): string => [...driverIds].sort().join(" ");
 
@@ -44,9 +44,7 @@ export async function openThread(tx: Tx, userId: string, peerId: string): Promis
   const { db } = tx;
   if (peerId === userId) throw refuse.invalid("userId", text.chatDelivery.notWithSelf);
   await lockChat(tx);
-  const peer = await db.selectFrom("users").select("approval").where("id", "=", peerId).executeTakeFirst();
-  if (peer?.approval !== "approved") throw refuse.notFound(text.chatDelivery.driverNotFound);
-  const refusal = await blockRefusal(db, userId, peerId);
+  const refusal = await peerRefusal(db, userId, peerId);
   if (refusal) throw refusal;
   return ensureThread(db, userId, peerId);
 }

@@ -1,6 +1,6 @@
 import type { Engine, MigrationDb } from "./columns";
 import { createAccountTables } from "./schema/accounts";
-import { createChatTables } from "./schema/chat";
+import { addRepliesAndLocations, createChatTables } from "./schema/chat";
 import { createCheckInTables } from "./schema/check-in";
 import { createFeedTable } from "./schema/feed";
 import { createVehicleTable } from "./schema/fleet";
@@ -26,4 +26,5 @@ export const MIGRATIONS: readonly ((db: MigrationDb, engine: Engine) => Promise<
   createChatTables,
   createCheckInTables,
   createIdentityTables,
+  addRepliesAndLocations,
 ];

@@ -7,6 +7,7 @@ export interface ChannelCounters {
   scope: ChannelScope | null;
   lastSeq: number;
   lastRemovalSeq: number;
+  lastAlertSeq: number;
 }
 
 /** `reassigned` goes to the driver who lost the task; the one who gained it gets `assigned`. */
@@ -24,6 +25,7 @@ export interface EventPayloads {
   "feed-appended": null;
   /** A message was posted or removed. */
   "channel-advanced": ChannelCounters;
+  "channel-renamed": Pick<ChannelCounters, "id" | "scope">;
   "channel-read": { channelId: string; userId: string; peerId: string | null; seq: number };
   /** A driver joined, left, muted or blocked. */
   "channels-changed": { userId: string };

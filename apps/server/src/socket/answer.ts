@@ -1,5 +1,4 @@
 // Each frame from a phone gets exactly one frame in answer.
-import { randomUUID } from "node:crypto";
 import { LIMITS, type ServerFrame, appFrameSchema, text } from "@haulpost/core";
 import { z } from "zod";
 import type { Reader } from "../chat/access";
@@ -22,21 +21,14 @@ export type AnswerFrame = (sender: Reader, data: Buffer) => Promise<ServerFrame>
 
 export const createAnswering =
   (post: PostMessage, onError: (error: unknown) => void): AnswerFrame =>
-  async ({ userId, approval }, data) => {
+  async (sender, data) => {
     let json: unknown;
     try {
       json = parseFrame(data);
       const { data: frame, error } = appFrameSchema.safeParse(json);
       if (error) throw refuse.failedSchema(error);
       if (frame.type === "ping") return { type: "pong" };
-      const { id, channelId, seq, sentAt } = await post({
-        id: frame.id ?? randomUUID(),
-        channelId: frame.channelId,
-        userId,
-        approval,
-        text: frame.text ?? "",
-        photoId: frame.photoId ?? null,
-      });
+      const { id, channelId, seq, sentAt } = await post(sender, frame);
       return { type: "message.ack", id, channelId, seq, sentAt };
     } catch (error) {
       if (!(error instanceof Refusal)) onError(error);

@@ -102,7 +102,7 @@ export class Delivery {
     }
   }
 
-  private async audienceOf({ id, scope }: ChannelCounters): Promise<Connection[]> {
+  async audienceOf({ id, scope }: Pick<ChannelCounters, "id" | "scope">): Promise<Connection[]> {
     // Every approved driver is in General, which spares reading the whole fleet for each message.
     if (scope === "general") return this.connections.all();
     const members = await this.db

@@ -49,6 +49,9 @@ export function forwardEvents(app: FastifyInstance, { eventBus }: Services, part
     eventBus.on("channels-changed", ({ userId }) =>
       broadcast(connections.of(userId), [{ type: "channels.changed" }]),
     ),
+    eventBus.on("channel-renamed", async (channel) =>
+      broadcast(await delivery.audienceOf(channel), [{ type: "channels.changed" }]),
+    ),
     // In a group, a mark goes only to the reader's own phones: to all, it would cost members × members.
     eventBus.on("channel-read", ({ peerId, ...mark }) => {
       const audience = [...connections.of(mark.userId), ...(peerId === null ? [] : connections.of(peerId))];

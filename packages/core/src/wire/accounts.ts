@@ -1,5 +1,7 @@
 import { parsePhoneNumberFromString } from "libphonenumber-js/min";
 import { z } from "zod";
+import { hasLetter, passesForDispatcher } from "../rules/names";
+import { chatDelivery } from "../text/chat-delivery";
 import { rules } from "../text/rules";
 import { filledText, freeText } from "./values";
 
@@ -67,7 +69,10 @@ export type SessionGrant = z.infer<typeof sessionGrantSchema>;
 
 /** In the order the assistant asks. */
 export const registrationSchema = z.object({
-  fullName: filledText(100).normalize("NFC"),
+  fullName: filledText(100)
+    .normalize("NFC")
+    .refine(hasLetter, chatDelivery.nameWithoutLetter)
+    .refine((name) => !passesForDispatcher(name), chatDelivery.nameOfDispatcher),
   phone: phoneSchema,
   licenceNo: filledText(50),
   licenceCategory: filledText(50),

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
+import { chatDelivery } from "../text/chat-delivery";
 import { filledText, freeText, idSchema } from "./values";
 
 /** The `senderId` of what the dispatcher writes. */
@@ -11,6 +12,17 @@ export const MESSAGE_PAGE = { usual: 50, largest: 200 } as const;
 export const seqSchema = z.int32().min(0);
 const seqInQuery = z.coerce.number().pipe(seqSchema);
 
+/** Enough of a message for a quote or a notification. */
+export const excerptSchema = z.object({
+  id: z.string(),
+  seq: z.number(),
+  senderId: z.string(),
+  senderName: z.string(),
+  text: z.string().describe("The start of its text."),
+  attachment: z.enum(["photo", "location"]).nullable(),
+});
+export type Excerpt = z.infer<typeof excerptSchema>;
+
 export const messageSchema = z.object({
   id: z.string(),
   channelId: z.string(),
@@ -21,8 +33,12 @@ export const messageSchema = z.object({
   photoId: z.string().nullable(),
   photoWidth: z.number().nullable(),
   photoHeight: z.number().nullable(),
+  replyToId: z.string().nullish(),
+  quote: excerptSchema.nullish().describe("The message it replies to, until that is removed."),
+  lat: z.number().nullish(),
+  lng: z.number().nullish(),
   sentAt: z.string(),
-  removed: z.boolean().describe("A removed message keeps its seq, and loses its text and photo."),
+  removed: z.boolean().describe("A removed message keeps its seq, and loses its content."),
 });
 export type Message = z.infer<typeof messageSchema>;
 
@@ -48,7 +64,10 @@ export const channelSchema = z.object({
   joined: z.boolean(),
   muted: z.boolean(),
   unread: z.number().describe("Messages after readSeq, less own, removed and blocked drivers' ones."),
-  lastMessage: messageSchema.nullable(),
+  lastMessage: messageSchema.nullable().describe("In a group, the last one that is not a blocked driver's."),
+  alert: excerptSchema
+    .nullish()
+    .describe("The newest unread message of the dispatcher, or of a direct thread's other driver."),
   lastSeq: z.number(),
   lastRemovalSeq: z.number(),
   readSeq: z.number(),
@@ -86,10 +105,51 @@ export const messagePageQuerySchema = z
   });
 export type MessagePageQuery = z.infer<typeof messagePageQuerySchema>;
 
+const sideOfSpanSchema = z.coerce.number().int().min(0).max(MESSAGE_PAGE.largest).default(0);
+const MAX_BYTES = "Roughly how much JSON the answer may hold. It always holds something.";
+
+export const spanQuerySchema = z.object({
+  at: seqInQuery.optional().describe("The channel's end by default."),
+  older: sideOfSpanSchema.describe("How many messages up to `at`."),
+  newer: sideOfSpanSchema.describe("How many messages after `at`."),
+  maxBytes: z.coerce.number().int().min(1).optional().describe(MAX_BYTES),
+});
+export type SpanQuery = z.infer<typeof spanQuerySchema>;
+
+/** Every message with `after < seq <= upTo`, less blocked drivers' in a group. */
+export const spanSchema = z.object({
+  after: z.number(),
+  upTo: z.number(),
+  removalSeq: z.number().describe("Every removal up to this one is applied."),
+  messages: z.array(messageSchema),
+});
+export type Span = z.infer<typeof spanSchema>;
+
+export const channelChangesRequestSchema = z.object({
+  known: z.array(z.string().max(20)).describe("The digests of the channels that the phone has."),
+  maxBytes: z.int().min(1).nullish().describe(MAX_BYTES),
+});
+export type ChannelChangesRequest = z.infer<typeof channelChangesRequestSchema>;
+
+export const channelChangesSchema = z.object({
+  changed: z.array(channelSchema.extend({ digest: z.string() })),
+  outdated: z
+    .array(z.string())
+    .nullable()
+    .describe("The known digests that no channel has now. Null while more changes wait: ask again."),
+  blocked: z.array(driverNameSchema),
+});
+export type ChannelChanges = z.infer<typeof channelChangesSchema>;
+
 export const removalsQuerySchema = z.object({ after: seqInQuery.default(0) });
 export const driverSearchSchema = z.object({ q: freeText(100).default("") });
 export const directThreadRequestSchema = z.object({ userId: idSchema });
-export const readMarkSchema = z.object({ seq: z.int().min(0) });
+export const readMarkSchema = z.object({
+  seq: z.int().min(0),
+  messageId: idSchema
+    .nullish()
+    .describe("The mark is ignored unless this message is at `seq`, as it may not be after a restore."),
+});
 export const pushRegistrationSchema = z.object({ token: filledText(4096) });
 
 export const membershipChangeSchema = z.object({
@@ -99,7 +159,14 @@ export const membershipChangeSchema = z.object({
 export type MembershipChange = z.infer<typeof membershipChangeSchema>;
 
 export const regionalChannelRequestSchema = z.object({ title: filledText(100) });
-export const dispatcherMessageSchema = z.object({
-  id: idSchema.nullish(),
-  text: filledText(LIMITS.messageChars),
-});
+export const dispatcherMessageSchema = z
+  .object({
+    id: idSchema.nullish(),
+    text: messageTextSchema.nullish().describe("Needed unless there is a photo."),
+    photoId: idSchema.nullish().describe("From POST /dispatch/photos."),
+    replyToId: idSchema.nullish().describe("A message of the same channel."),
+  })
+  .refine(({ text, photoId }) => Boolean(text) || photoId != null, {
+    path: ["text"],
+    error: chatDelivery.emptyMessage,
+  });

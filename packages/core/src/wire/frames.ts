@@ -1,8 +1,9 @@
 // What travels over the socket: flat JSON with a `type`.
 import { z } from "zod";
 import { chatDelivery } from "../text/chat-delivery";
+import { rules } from "../text/rules";
 import { messageSchema, messageTextSchema, removalSchema } from "./chat";
-import { idSchema } from "./values";
+import { hasWholePosition, idSchema, latSchema, lngSchema } from "./values";
 
 /** The close code for a bad or ended token. */
 export const SESSION_ENDED_CLOSE_CODE = 4401;
@@ -14,8 +15,15 @@ export const sendFrameSchema = z
     channelId: idSchema,
     text: messageTextSchema.nullish(),
     photoId: idSchema.nullish(),
+    replyToId: idSchema.nullish(),
+    lat: latSchema.nullish(),
+    lng: lngSchema.nullish(),
   })
-  .refine(({ text, photoId }) => Boolean(text) || photoId != null, chatDelivery.emptyMessage);
+  .refine(hasWholePosition, rules.point.halfPosition)
+  .refine(
+    ({ text, photoId, lat }) => Boolean(text) || photoId != null || lat != null,
+    chatDelivery.emptyMessage,
+  );
 export type SendFrame = z.infer<typeof sendFrameSchema>;
 
 export const appFrameSchema = z.discriminatedUnion("type", [
@@ -62,7 +70,7 @@ export const serverFrameSchema = z.discriminatedUnion("type", [
   messageSchema.extend({ type: z.literal("message.new") }),
   removalSchema.extend({ type: z.literal("message.removed") }),
   z.object({ type: z.literal("channel.read"), channelId: z.string(), userId: z.string(), seq: z.number() }),
-  // The driver joined, left, muted or blocked, perhaps on another device.
+  // A channel was renamed, or the driver joined, left, muted or blocked, perhaps on another device.
   z.object({ type: z.literal("channels.changed") }),
   // The server may have missed events, so the app refreshes as it does after a reconnect.
   z.object({ type: z.literal("resync") }),

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { type ChannelScope, text } from "@haulpost/core";
+import { type ChannelScope, DISPATCHER_ID, chatName, text } from "@haulpost/core";
 import { type ColumnDefinitionBuilder, type Generated, sql } from "kysely";
 import { type Engine, type MigrationDb, primaryKey, required } from "../columns";
 
@@ -15,6 +15,8 @@ export interface ChannelRow {
   memberCount: Generated<number>;
   lastSeq: Generated<number>;
   lastRemovalSeq: Generated<number>;
+  /** The last message that a phone announces: any between two drivers, and elsewhere the dispatcher's. */
+  lastAlertSeq: Generated<number>;
 }
 
 export interface MembershipRow {
@@ -38,6 +40,9 @@ export interface MessageRow {
   photoId: string | null;
   photoWidth: number | null;
   photoHeight: number | null;
+  replyToId: string | null;
+  lat: number | null;
+  lng: number | null;
   sentAt: number;
   /** Set once the message is removed. */
   removalSeq: number | null;
@@ -144,4 +149,28 @@ export async function createChatTables(db: MigrationDb, engine: Engine): Promise
     .addPrimaryKeyConstraint("nameWordsKey", ["word", "userId"])
     .execute();
   await db.schema.createIndex("nameWordsByUser").on("nameWords").columns(["userId", "word"]).execute();
+}
+
+export async function addRepliesAndLocations(untyped: MigrationDb): Promise<void> {
+  const db = untyped.withTables<{ channels: ChannelRow; messages: MessageRow }>();
+  await db.schema.alterTable("messages").addColumn("replyToId", "text").execute();
+  await db.schema.alterTable("messages").addColumn("lat", "double precision").execute();
+  await db.schema.alterTable("messages").addColumn("lng", "double precision").execute();
+  await db.schema.alterTable("channels").addColumn("lastAlertSeq", "integer", fromZero).execute();
+  await db
+    .updateTable("channels")
+    .set(({ ref }) => ({ lastAlertSeq: ref("lastSeq") }))
+    .execute();
+
+  // Until now a driver could write under the dispatcher's name.
+  const ofDrivers = sql<boolean>`"senderId" <> ${DISPATCHER_ID}`;
+  const names = await db.selectFrom("messages").select("senderName").distinct().where(ofDrivers).execute();
+  for (const { senderName } of names.filter((name) => chatName(name.senderName) !== name.senderName)) {
+    await db
+      .updateTable("messages")
+      .set({ senderName: chatName(senderName) })
+      .where("senderName", "=", senderName)
+      .where(ofDrivers)
+      .execute();
+  }
 }
