@@ -1,6 +1,7 @@
 import { mkdtemp, rm, truncate, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { gzipSync } from "node:zlib";
 import { describeImport, readPlacesFile } from "../src/places/import/read-places";
 
 let folder: string;
@@ -161,9 +162,22 @@ describe("Overpass JSON", () => {
 
   test.each([
     ['{"elements": [', /not valid JSON/],
-    ['{"type": "FeatureCollection", "features": []}', /no "elements" list/],
     ['{"elements": [], "remark": "runtime error: Query timed out"}', /incomplete.*timed out/],
   ])("refuses %s", async (content, message) => {
     await expect(read(content)).rejects.toThrow(message);
   });
+});
+
+test.each([
+  ["GeoJSON", '{"features": [], "type": "FeatureCollection"}'],
+  ['JSON with no "elements" list', '[{"name": "Nord"}]'],
+  ["OpenStreetMap XML", '\ufeff<?xml version="1.0"?>\n<osm version="0.6"></osm>'],
+  ["GPX", '<gpx><wpt lat="1" lon="2"/></gpx>'],
+  ["KML", '<?xml version="1.0"?><kml></kml>'],
+  ["XML or a web page", "<!DOCTYPE html><p>Too many requests"],
+  ["an OpenStreetMap PBF extract", Buffer.from("\0\0\0\r\n\tOSMHeader\xff", "latin1")],
+  ["a spreadsheet workbook", Buffer.from("PK\x03\x04\xff", "latin1")],
+  ["a gzip archive", gzipSync("name,category,lat,lng")],
+])("names %s, and the formats that work", async (format, content) => {
+  await expect(read(content)).rejects.toThrow(new RegExp(`is ${format}.*Overpass JSON.*CSV`));
 });

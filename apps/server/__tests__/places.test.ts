@@ -61,7 +61,7 @@ test("gives exactly the 50 that a full scan finds, from anywhere on Earth", asyn
     fc.tuple(fc.oneof(between(89, 90), between(-90, -89)), between(-180, 180)),
     fc.tuple(fc.constantFrom(-90, 0, 90), fc.constantFrom(-180, 0, 180)),
   );
-  // More than one page of the index. Repair shops are rare, and there is a single car park.
+  // Repair shops are rare, and there is a single car park.
   const places = fc.sample(position, { seed: 5, numRuns: 6000 }).map(([lat, lng], n) =>
     place(`p${n}`, lat, lng, {
       category: n === 0 ? "parking" : n % 90 === 0 ? "repair" : n % 2 ? "fuel" : "tyres",
@@ -82,6 +82,11 @@ test("gives exactly the 50 that a full scan finds, from anywhere on Earth", asyn
     }),
     { seed: 5, numRuns: 200 },
   );
+});
+
+test("lists 50 of many places on one spot", async () => {
+  await store(Array.from({ length: 200 }, (_, n) => place(`p${n}`, 47.01, 9)));
+  expect((await near(47, 9)).map(({ distanceM }) => distanceM)).toEqual(Array(50).fill(1112));
 });
 
 test.each([

@@ -3,7 +3,7 @@ import { Command, Option } from "commander";
 import { description, version } from "../../../../package.json";
 import { backUp } from "./backup";
 import { type DemoFlags, demo } from "./demo";
-import { importPlaces } from "./import-places";
+import { type ImportFlags, importPlaces } from "./import-places";
 import type { ServerFlags } from "./run-server";
 import { serve } from "./serve";
 import { type Settings, readFilled, readPort, readSettings } from "./settings";
@@ -54,7 +54,8 @@ program
   .description("load places from a file, also while the server runs")
   .argument("<file>", "Overpass JSON, or CSV with name, category, lat and lng", readFilled)
   .addOption(dataOption(REAL_FOLDER))
-  .action((file: string, { data }: { data: string }) => importPlaces(file, data, settings()));
+  .option("--replace", "remove every stored place that the file does not have")
+  .action((file: string, flags: ImportFlags) => importPlaces(file, flags, settings()));
 
 program
   .command("backup")

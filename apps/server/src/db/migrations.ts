@@ -8,7 +8,7 @@ import { createIdentityTables } from "./schema/identity";
 import { createIncidentTable } from "./schema/incidents";
 import { createPhotoTable } from "./schema/photos";
 import { createPingTable } from "./schema/pings";
-import { createPlaceTables } from "./schema/places";
+import { createPlaceTables, indexPlacesByCell } from "./schema/places";
 import { createReportTables } from "./schema/reports";
 import { createTaskTables } from "./schema/tasks";
 
@@ -27,4 +27,5 @@ export const MIGRATIONS: readonly ((db: MigrationDb, engine: Engine) => Promise<
   createCheckInTables,
   createIdentityTables,
   addRepliesAndLocations,
+  indexPlacesByCell,
 ];

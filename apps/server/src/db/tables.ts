@@ -7,7 +7,7 @@ import type { BackupMarkRow, StoreIdentityRow } from "./schema/identity";
 import type { IncidentRow } from "./schema/incidents";
 import type { PhotoRow } from "./schema/photos";
 import type { PingRow } from "./schema/pings";
-import type { PlaceRow, PlacesRevisionRow } from "./schema/places";
+import type { PlaceRow } from "./schema/places";
 import type { CorrectionRow, RefusedReportRow, StatusEventRow } from "./schema/reports";
 import type { DroppedStepRow, ReassignmentRow, TaskRow } from "./schema/tasks";
 
@@ -34,7 +34,6 @@ export interface Tables {
   taskChanges: TaskChangeRow;
   phones: PhoneRow;
   places: PlaceRow;
-  placesRevision: PlacesRevisionRow;
   channels: ChannelRow;
   memberships: MembershipRow;
   messages: MessageRow;

@@ -1,39 +1,56 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import type { Place } from "@haulpost/core";
+import { type PlaceRow, cellOf } from "../db/schema/places";
 import type { Db } from "../db/store";
 
-// Each batch commits by itself, so a large import never keeps a driver's report waiting.
 const BATCH_SIZE = 1000;
 
-async function storeBatch(db: Db, places: readonly Place[]): Promise<void> {
-  await db
-    .insertInto("places")
-    .values(
-      places.map((place) => ({
-        ...place,
-        openNow: place.openNow === undefined ? null : Number(place.openNow),
-      })),
-    )
-    .onConflict((conflict) =>
-      conflict.column("placeId").doUpdateSet(({ ref }) => ({
-        name: ref("excluded.name"),
-        category: ref("excluded.category"),
-        lat: ref("excluded.lat"),
-        lng: ref("excluded.lng"),
-        openNow: ref("excluded.openNow"),
-      })),
-    )
-    .execute();
+/** SQLite has one writer at a time and no queue for it. A rest after each commit lets drivers' reports in. */
+async function writeInBatches<Item>(
+  items: readonly Item[],
+  write: (batch: Item[]) => Promise<unknown>,
+): Promise<void> {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    const began = performance.now();
+    await write(items.slice(start, start + BATCH_SIZE));
+    await sleep(performance.now() - began);
+  }
 }
 
+const toRow = (place: Place): PlaceRow => ({
+  ...place,
+  openNow: place.openNow === undefined ? null : Number(place.openNow),
+  cell: cellOf(place),
+});
+
 /** Adds places, or updates those whose `placeId` is stored. Running servers find them at their next query. */
-export async function storePlaces(db: Db, places: readonly Place[]): Promise<void> {
-  // In the order of the key, two imports at once cannot deadlock, and each batch touches few pages.
-  const ordered = places.toSorted((a, b) => (a.placeId < b.placeId ? -1 : 1));
-  for (let start = 0; start < ordered.length; start += BATCH_SIZE) {
-    await storeBatch(db, ordered.slice(start, start + BATCH_SIZE));
-  }
-  await db
-    .updateTable("placesRevision")
-    .set((row) => ({ revision: row("revision", "+", 1) }))
-    .execute();
+export function storePlaces(db: Db, places: readonly Place[]): Promise<void> {
+  // In this order each batch touches few pages of the position indexes.
+  const rows = places.map(toRow).sort((a, b) => a.cell - b.cell);
+  return writeInBatches(rows, (batch) =>
+    db
+      .insertInto("places")
+      // In the order of the key, two imports at once cannot deadlock.
+      .values(batch.sort((a, b) => (a.placeId < b.placeId ? -1 : 1)))
+      .onConflict((conflict) =>
+        conflict.column("placeId").doUpdateSet(({ ref }) => ({
+          name: ref("excluded.name"),
+          category: ref("excluded.category"),
+          lat: ref("excluded.lat"),
+          lng: ref("excluded.lng"),
+          openNow: ref("excluded.openNow"),
+          cell: ref("excluded.cell"),
+        })),
+      )
+      .execute(),
+  );
+}
+
+/** Gives how many it removed. */
+export async function removeOtherPlaces(db: Db, kept: readonly Place[]): Promise<number> {
+  const keptIds = new Set(kept.map(({ placeId }) => placeId));
+  const stored = await db.selectFrom("places").select("placeId").orderBy("cell").execute();
+  const others = stored.map(({ placeId }) => placeId).filter((placeId) => !keptIds.has(placeId));
+  await writeInBatches(others, (batch) => db.deleteFrom("places").where("placeId", "in", batch).execute());
+  return others.length;
 }

@@ -3,6 +3,7 @@ import { createHash } from "node:crypto";
 import { type PlaceCategory, placeCategorySchema, text } from "@haulpost/core";
 import { CsvError, parse } from "csv-parse/sync";
 import { checkPlace, type Finding, PlacesFileError, quoted, tidyName } from "./findings";
+import { wrongFormat } from "./other-formats";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 /** Spreadsheets often have a title or a note above the header. */
@@ -55,9 +56,7 @@ function findHeader(content: string): Header {
       if (header) return header;
     }
   }
-  throw new PlacesFileError(
-    "The file is neither Overpass JSON nor a CSV table whose header has name, category, lat and lng.",
-  );
+  throw wrongFormat("text without the header of a table of places");
 }
 
 /** Degrees never reach a thousand, so a comma in them can only be the decimal mark. */

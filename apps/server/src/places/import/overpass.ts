@@ -2,8 +2,10 @@
 import type { PlaceCategory } from "@haulpost/core";
 import { z } from "zod";
 import { checkPlace, type Finding, PlacesFileError, quoted, tidyName } from "./findings";
+import { wrongFormat } from "./other-formats";
 
 const answerSchema = z.object({ elements: z.array(z.unknown()), remark: z.string().nullish() });
+const geoJsonSchema = z.object({ type: z.enum(["FeatureCollection", "Feature"]) });
 
 const elementSchema = z.object({
   type: z.enum(["node", "way", "relation", "area", "count"]),
@@ -88,10 +90,10 @@ function parseJson(content: string): unknown {
 }
 
 export function readOverpass(content: string): Finding[] {
-  const answer = answerSchema.safeParse(parseJson(content));
-  if (!answer.success) {
-    throw new PlacesFileError('This JSON has no "elements" list, so it is not an answer from Overpass.');
-  }
+  const json = parseJson(content);
+  if (geoJsonSchema.safeParse(json).success) throw wrongFormat("GeoJSON");
+  const answer = answerSchema.safeParse(json);
+  if (!answer.success) throw wrongFormat('JSON with no "elements" list');
   const { elements, remark } = answer.data;
   // A query that runs out of time or memory still answers, with only a part of its places.
   if (remark?.startsWith("runtime error")) {

@@ -2,6 +2,7 @@ import { readFile, stat } from "node:fs/promises";
 import { formatNumber, type Place, placeCategorySchema } from "@haulpost/core";
 import { readCsv } from "./csv";
 import { type Finding, PlacesFileError } from "./findings";
+import { refuseOtherFormats } from "./other-formats";
 import { readOverpass } from "./overpass";
 
 const MAX_FILE_MB = 400;
@@ -22,6 +23,7 @@ async function readText(path: string): Promise<string> {
     );
   }
   const bytes = await readFile(path);
+  refuseOtherFormats(bytes);
   try {
     return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
   } catch {
