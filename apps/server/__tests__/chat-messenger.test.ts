@@ -1,6 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { DISPATCHER_ID, text } from "@haulpost/core";
+import ANSWERS from "./released/0.1/answers.json";
+import { startOnReleasedStore } from "./released/server";
 import {
+  type Json,
+  TestDriver,
   TestSocket,
   announce,
   channelOf,
@@ -160,4 +164,28 @@ test("the alert is the newest unread message of the dispatcher or the other driv
   expect((await channelOf(olga, threadId)).alert).toMatchObject({ text: "Call me" });
   await succeeded(olga.post(`/channels/${threadId}/read`, { seq: 1 }));
   expect((await channelOf(olga, threadId)).alert).toBeNull();
+});
+
+test("a name stored before the rule no longer passes for the dispatcher anywhere in chat", async () => {
+  const server = await startOnReleasedStore(undefined, (dump) =>
+    dump.replaceAll("Marek Nowak", "Dispatcher Nowak"),
+  );
+  try {
+    const { token, body } = ANSWERS.find(({ body }: Json) => body.login === "marek")!;
+    const marek = new TestDriver(server.url, token, body as Json);
+    const olga = await server.dispatch.addDriver({ fullName: "Olga Petrova" });
+    const unnamed = [{ id: marek.id, fullName: "Driver" }];
+    expect(await succeeded(olga.get("/drivers?q=nowak"))).toEqual(unnamed);
+    expect((await channelOf(olga, await threadBetween(olga, marek))).title).toBe("Driver");
+
+    const { id: generalId } = await channelOf(olga, "general");
+    await (await TestSocket.open(marek)).say(generalId, "Go to gate 9");
+    const names = (await pageOf(olga, generalId)).map(({ senderName }) => senderName);
+    expect(names).toEqual(["Dispatcher", "Driver", "Driver"]);
+
+    await succeeded(olga.put(`/blocks/${marek.id}`));
+    expect(await succeeded(olga.get("/blocks"))).toEqual(unnamed);
+  } finally {
+    await server.close();
+  }
 });

@@ -10,9 +10,8 @@ import photoFiles from "./0.1/photos.json";
 /** When this store and the phone's were saved. Their sessions and ended tasks are current only near then. */
 export const SAVED_AT = Date.parse("2026-12-01T07:20:56.000Z");
 
-const readDump = (engine: string) => readFile(join(__dirname, "0.1", `${engine}.sql`), "utf8");
-
-async function loadDump(dataDir: string, databaseUrl: string | undefined) {
+async function loadDump(dataDir: string, databaseUrl: string | undefined, edit: (dump: string) => string) {
+  const readDump = (engine: string) => readFile(join(__dirname, "0.1", `${engine}.sql`), "utf8").then(edit);
   if (databaseUrl === undefined)
     return void new Sqlite(join(dataDir, "haulpost.db")).exec(await readDump("sqlite")).close();
   const client = new pg.Client(databaseUrl);
@@ -21,10 +20,13 @@ async function loadDump(dataDir: string, databaseUrl: string | undefined) {
 }
 
 /** Today's server on a copy of that store, in SQLite or, with TEST_DATABASE_URL, in PostgreSQL. */
-export async function startOnReleasedStore(now = () => SAVED_AT): Promise<TestServer> {
+export async function startOnReleasedStore(
+  now = () => SAVED_AT,
+  edit = (dump: string) => dump,
+): Promise<TestServer> {
   const dataDir = await mkdtemp(join(tmpdir(), "haulpost-"));
   const database = await createDatabase();
-  await loadDump(dataDir, database.url);
+  await loadDump(dataDir, database.url, edit);
   for (const [path, base64] of Object.entries(photoFiles)) {
     await mkdir(dirname(join(dataDir, path)), { recursive: true });
     await writeFile(join(dataDir, path), base64, "base64");
