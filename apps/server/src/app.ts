@@ -34,7 +34,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
   const { db } = store;
   const write = createWrite(store, eventBus);
   const sessions = new Sessions({ db, write, eventBus, now });
-  const guards = createGuards(sessions, dispatchKey);
+  const guards = createGuards(sessions, dispatchKey, now);
   const photoFiles = new PhotoFiles(dataDir);
   const services: Services = { db, write, eventBus, now, sessions, guards, photoFiles, standInSignIn };
   app.decorate("services", services);

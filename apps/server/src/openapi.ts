@@ -14,7 +14,7 @@ const DESCRIPTION =
 function securityOf({ onRequest }: RouteOptions, guards: Guards): FastifySchema["security"] {
   const hooks: unknown[] = [onRequest].flat();
   if (hooks.includes(guards.dispatch)) return [{ dispatchKey: [] }];
-  return hooks.includes(guards.driver) || hooks.includes(guards.approved) ? [{ accessToken: [] }] : [];
+  return Object.values(guards).some((guard) => hooks.includes(guard)) ? [{ accessToken: [] }] : [];
 }
 
 /** Call it before any route is added. */

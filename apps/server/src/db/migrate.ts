@@ -11,8 +11,8 @@ export class NewerFormatError extends Error {
   }
 }
 
-export function migrate({ db, engine, lock }: Store): Promise<void> {
-  return db.transaction().execute(async (transaction) => {
+export function migrate({ engine, lock, longTransaction }: Store): Promise<void> {
+  return longTransaction(async (transaction) => {
     await lock(transaction, "migrations");
     await transaction.schema
       .createTable("storeFormat")

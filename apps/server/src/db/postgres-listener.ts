@@ -10,7 +10,6 @@ export interface EventEnvelope {
 }
 
 const CHECK_INTERVAL_MS = 500;
-const ANSWER_WITHIN_MS = 5000;
 
 /** Resolves once it is listening, with the function that stops it. */
 export async function listenForEvents(
@@ -30,7 +29,7 @@ export async function listenForEvents(
   }
 
   async function connect(): Promise<void> {
-    const client = new pg.Client({ ...settings, query_timeout: ANSWER_WITHIN_MS });
+    const client = new pg.Client(settings);
     client.on("error", () => void drop(client));
     client.on("notification", ({ payload = "" }) => {
       const envelope = JSON.parse(payload) as EventEnvelope;

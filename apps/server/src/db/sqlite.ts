@@ -39,6 +39,7 @@ export function openSqlite(file: string): Store {
   return {
     engine: "sqlite",
     db,
+    longTransaction: (work) => db.transaction().execute(work),
     // Transactions run one at a time here, and there is no other node.
     lock: async () => {},
     broadcast: async () => {},

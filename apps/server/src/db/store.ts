@@ -14,6 +14,8 @@ export type Db = Kysely<Tables>;
 export interface Store {
   engine: Engine;
   db: Db;
+  /** For a migration or a move, whose statements may take minutes. */
+  longTransaction<Result>(work: (transaction: Db) => Promise<Result>): Promise<Result>;
   /** Holds a named lock until the transaction ends. */
   lock(transaction: Db, name: string): Promise<void>;
   /** Tells the other nodes, if and when the transaction commits. */

@@ -1,11 +1,13 @@
 import { hash, timingSafeEqual } from "node:crypto";
+import { text } from "@haulpost/core";
 import type { FastifyRequest } from "fastify";
 import { refuse } from "../http/refusal";
+import { RequestLimit } from "./request-limit";
 import type { Session, Sessions } from "./sessions";
 
 declare module "fastify" {
   interface FastifyRequest {
-    /** Set on routes behind the `driver` and `approved` guards. */
+    /** Set on routes behind any guard but `dispatch`. */
     session: Session;
   }
 }
@@ -16,6 +18,8 @@ type Guard = (request: FastifyRequest) => Promise<void>;
 export interface Guards {
   /** Any signed-in driver, also a pending or rejected one. */
   driver: Guard;
+  /** As `driver`, but counted apart, so that emptying a long queue never keeps a check-in out. */
+  checkIn: Guard;
   approved: Guard;
   dispatch: Guard;
 }
@@ -27,18 +31,24 @@ export function requireApproval({ approval }: Pick<Session, "approval">): void {
   if (approval !== "approved") throw refuse.notApproved();
 }
 
-export function createGuards(sessions: Sessions, dispatchKey: string): Guards {
+export function createGuards(sessions: Sessions, dispatchKey: string, now: () => number): Guards {
   const digest = (key: string): Buffer => hash("sha256", key, "buffer");
   const dispatchDigest = digest(dispatchKey);
 
-  const driver: Guard = async (request) => {
-    const session = await sessions.find(bearerToken(request));
-    if (session === null) throw refuse.noSession();
-    request.session = session;
-  };
+  const signedInWithin =
+    (limit: RequestLimit): Guard =>
+    async (request) => {
+      const session = await sessions.find(bearerToken(request));
+      if (session === null) throw refuse.noSession();
+      const waitMs = limit.count(session.userId);
+      if (waitMs > 0) throw refuse.tooOften(waitMs, text.refusals.tooManyRequests);
+      request.session = session;
+    };
+  const driver = signedInWithin(new RequestLimit(now));
 
   return {
     driver,
+    checkIn: signedInWithin(new RequestLimit(now)),
     approved: async (request) => {
       await driver(request);
       requireApproval(request.session);

@@ -1,6 +1,8 @@
-import { SESSION_ENDED_CLOSE_CODE, type ServerFrame } from "@haulpost/core";
+import { LIMITS, SESSION_ENDED_CLOSE_CODE, type ServerFrame } from "@haulpost/core";
 import type { Sessions } from "../services/sessions";
 import { type Connection, encodeFrame } from "./connection";
+
+export const TRY_AGAIN_LATER = 1013;
 
 /** Each frame is serialised once, however many connections it goes to. */
 export function broadcast(connections: readonly Connection[], frames: readonly ServerFrame[]): void {
@@ -23,9 +25,12 @@ export class Connections {
     return [...this.byUser.values()].flat();
   }
 
+  /** At the limit the oldest socket gives way, since it is the likeliest to be dead. */
   add(connection: Connection): void {
     const { userId } = connection.session;
-    this.byUser.set(userId, [...this.of(userId), connection]);
+    const theirs = [...this.of(userId), connection];
+    if (theirs.length > LIMITS.socketsPerDriver) theirs.shift()?.socket.close(TRY_AGAIN_LATER);
+    this.byUser.set(userId, theirs);
     connection.socket.once("close", () => {
       const others = this.of(userId).filter((other) => other !== connection);
       if (others.length > 0) this.byUser.set(userId, others);

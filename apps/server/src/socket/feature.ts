@@ -14,7 +14,7 @@ import { forwardEvents } from "./forward-events";
 import { serveSockets } from "./route";
 
 export const chatFeature: Feature = async (app, services) => {
-  const { db, sessions, guards } = services;
+  const { db, sessions, guards, now } = services;
   const onError = (error: unknown): void => app.log.error({ err: error }, "Chat failed");
   const post = createPosting(services);
   const push = createPushGateway(services);
@@ -26,7 +26,7 @@ export const chatFeature: Feature = async (app, services) => {
 
   // In a scope of its own, so that the socket library's hooks run for no other route.
   await app.register((scope) =>
-    serveSockets(scope, { sessions, connections, answer: createAnswering(post, onError), onError }),
+    serveSockets(scope, { sessions, now, connections, answer: createAnswering(post, onError), onError }),
   );
   for (const routes of [channelRoutes, messageRoutes, peopleRoutes]) await app.register(routes, services);
   await app.register(dispatchChatRoutes, { ...services, post });

@@ -4,13 +4,13 @@ import websocket, { type WebSocket } from "@fastify/websocket";
 import { LIMITS, SESSION_ENDED_CLOSE_CODE } from "@haulpost/core";
 import type { FastifyInstance } from "fastify";
 import { SOCKET_PATH } from "../http/upgrade-request";
+import { RequestLimit } from "../services/request-limit";
 import type { Sessions } from "../services/sessions";
 import type { AnswerFrame } from "./answer";
 import { Connection, encodeFrame } from "./connection";
-import type { Connections } from "./connections";
+import { type Connections, TRY_AGAIN_LATER } from "./connections";
 
 const GOING_AWAY = 1001;
-const TRY_AGAIN_LATER = 1013;
 /** A phone with this many frames unanswered is not read until it has fewer. */
 const MOST_UNANSWERED = 64;
 
@@ -25,13 +25,16 @@ const SOCKET_OPTIONS = {
 
 interface SocketParts {
   sessions: Sessions;
+  now: () => number;
   connections: Connections;
   answer: AnswerFrame;
   onError(error: unknown): void;
 }
 
 export async function serveSockets(app: FastifyInstance, parts: SocketParts): Promise<void> {
-  const { sessions, connections, answer, onError } = parts;
+  const { sessions, now, connections, answer, onError } = parts;
+  /** Openings and frames count together, and apart from requests. */
+  const limit = new RequestLimit(now);
   const answering = new Set<Promise<void>>();
   let isStopping = false;
 
@@ -39,6 +42,7 @@ export async function serveSockets(app: FastifyInstance, parts: SocketParts): Pr
   async function admit(socket: WebSocket, transport: Duplex, token: string): Promise<Connection | null> {
     const session = await sessions.find(token);
     if (session === null) socket.close(SESSION_ENDED_CLOSE_CODE);
+    else if (limit.count(session.userId) > 0) socket.close(TRY_AGAIN_LATER);
     if (session === null || socket.readyState !== socket.OPEN) return null;
     const connection = new Connection(socket, transport, token, session);
     connections.add(connection);
@@ -58,6 +62,7 @@ export async function serveSockets(app: FastifyInstance, parts: SocketParts): Pr
     async function handle(data: Buffer): Promise<void> {
       if (++unanswered >= MOST_UNANSWERED) socket.pause();
       const connection = await admission;
+      if (connection && limit.count(connection.session.userId) > 0) socket.close(TRY_AGAIN_LATER);
       if (connection && socket.readyState === socket.OPEN)
         connection.write([encodeFrame(await answer(connection.session, data))]);
       if (--unanswered < MOST_UNANSWERED && socket.isPaused) socket.resume();

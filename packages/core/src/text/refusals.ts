@@ -7,6 +7,7 @@ export const refusals = {
   noSession: "Your session has ended. Sign in again.",
   wrongCredentials: "Wrong login or password.",
   tooManyAttempts: (minutes: number): string => `Too many attempts. Try again in ${minutes} min.`,
+  tooManyRequests: "Too many requests. Try again in a minute.",
   loginTaken: "That login is taken. Choose another.",
   notApproved: "The dispatcher has not approved your account.",
   notFound: "This was not found.",
