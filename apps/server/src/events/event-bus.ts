@@ -20,6 +20,8 @@ export type TaskNews = "assigned" | "updated" | "corrected" | "odometer" | "canc
 export interface EventPayloads {
   "task-changed": { driverId: string; taskId: string; taskNumber: string; kind: TaskNews };
   "approval-changed": { userId: string; approval: Approval };
+  /** The dispatcher changed the driver's details, or their vehicle's. */
+  "account-changed": { userId: string };
   /** A null `sessionId` means all of that user's sessions. */
   "session-ended": { userId: string; sessionId: string | null };
   "feed-appended": null;

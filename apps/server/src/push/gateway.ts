@@ -36,6 +36,9 @@ export function createPushGateway({ eventBus }: Services): ServerPushGateway {
         eventBus.on("approval-changed", ({ userId, approval }) =>
           listener({ userId, kind: "approval", ...APPROVAL_WORDING[approval] }),
         ),
+        eventBus.on("account-changed", ({ userId }) =>
+          listener({ userId, kind: "account", ...text.account.profile.changed }),
+        ),
       ];
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },

@@ -60,6 +60,7 @@ export const account = {
     noVehicle: "The dispatcher has not given you a vehicle yet.",
     capacity: "Capacity",
     sharing: "Location sharing",
+    changed: { title: "Your details changed", body: "The dispatcher updated your profile." },
   },
   sharing: {
     no_task: { state: "Off", hint: "Your position is shared only from Task accepted until Completed." },
