@@ -14,7 +14,7 @@ type Env = Record<string, string | undefined>;
 
 let isBundled = false;
 
-function currentBundle(): string {
+export function currentBundle(): string {
   if (!isBundled) execFileSync(process.execPath, [join(ROOT, "scripts/bundle-server.mjs"), BUNDLE]);
   isBundled = true;
   return BUNDLE;
