@@ -11,12 +11,13 @@ test("an edit keeps what it leaves out, and null clears it", async () => {
   const vehicle = { plate: "PO 1", type: "Tipper", ownership: "rented" };
   const vehicleId = await dispatch.addVehicle({ capacityKg: 24_000 });
   const edited = await dispatch.put(`/dispatch/vehicles/${vehicleId}`, vehicle);
-  expect(edited.body).toEqual({ ...vehicle, id: vehicleId, capacityKg: 24_000 });
+  const saved = { ...vehicle, id: vehicleId, capacityKg: 24_000 };
+  expect(edited.body).toEqual({ ...saved, lastOdometerKm: null, lastOdometerAt: null });
 
   const driver = await dispatch.addDriver({ vehicleId });
   const details = { ...driverDetails(), password: undefined, fullName: "Ewa Lis" };
   await putDriver(driver.id, details);
-  expect((await driver.get("/me")).body).toMatchObject({ fullName: "Ewa Lis", vehicle: edited.body });
+  expect((await driver.get("/me")).body).toMatchObject({ fullName: "Ewa Lis", vehicle: saved });
   expect((await putDriver(driver.id, { ...details, vehicleId: null })).body.vehicle).toBeNull();
 });
 
@@ -45,4 +46,16 @@ test("approving clears the reason for a rejection, and an unknown driver is not 
 test("no driver can have the id that the dispatcher writes under", async () => {
   const answer = suite.server.dispatch.put(`/dispatch/drivers/${DISPATCHER_ID}`, driverDetails());
   expect(await outcome(answer)).toBe("422 invalid id");
+});
+
+test("a vehicle and a driver can be looked up", async () => {
+  const { dispatch } = suite.server;
+  const id = await dispatch.addVehicle({ plate: "KR 77", odometerKm: 900 });
+  const driver = await dispatch.issueDriver({ vehicleId: id });
+  const { body: vehicle } = await dispatch.get(`/dispatch/vehicles/${id}`);
+  expect(vehicle).toMatchObject({ id, plate: "KR 77", lastOdometerKm: 900 });
+  expect((await dispatch.get("/dispatch/vehicles")).body).toContainEqual(vehicle);
+  expect((await dispatch.get(`/dispatch/drivers/${driver.id}`)).body).toEqual(driver);
+  for (const records of ["vehicles", "drivers"])
+    expect(await outcome(dispatch.get(`/dispatch/${records}/${randomUUID()}`))).toBe("404 not_found");
 });

@@ -81,3 +81,65 @@ test("a reading dated years ahead counts from its arrival, and does not stay the
   expect(await arrive(next, 1500)).toBe("200");
   expect(await next.driver.tasks()).toMatchObject([{ lastOdometerKm: 1500 }]);
 });
+
+describe("a reading that the dispatcher records", () => {
+  const record = async (vehicleId: string, reading: object) =>
+    (
+      await suite.server.dispatch.post(`/dispatch/vehicles/${vehicleId}/odometer`, {
+        reason: "Replaced",
+        ...reading,
+      })
+    ).body;
+
+  test("lets 60 km follow 640,000, also from a phone whose clock is a little slow", async () => {
+    const vehicleId = await suite.server.dispatch.addVehicle();
+    const trip = await aboutToArrive(vehicleId);
+    await arrive(trip, 640_000, Date.now() - DAY_MS);
+    await trip.driver.reportUntil(trip.taskId, "en_route_to_unloading");
+    expect(await arrive(trip, 60)).toBe("422 invalid odometerKm");
+
+    const vehicle = await record(vehicleId, { odometerKm: 12 });
+    expect(vehicle.lastOdometerKm).toBe(12);
+    expect(await record(vehicleId, { odometerKm: 12 })).toEqual(vehicle);
+    expect(await arrive(trip, 11)).toBe("422 invalid odometerKm");
+    expect(await arrive(trip, 60, Date.now() - 20_000)).toBe("200");
+    expect(await trip.driver.tasks()).toMatchObject([{ lastOdometerKm: 60 }]);
+  });
+
+  test("counts from its own time, so a late report from before it meets the old instrument", async () => {
+    const vehicleId = await suite.server.dispatch.addVehicle({ odometerKm: 639_000 });
+    const trip = await aboutToArrive(vehicleId);
+    await record(vehicleId, { odometerKm: 12, at: iso(Date.now() - DAY_MS) });
+    expect(await arrive(trip, 60, Date.now() - 2 * DAY_MS)).toBe("422 invalid odometerKm");
+    expect(await arrive(trip, 639_900, Date.now() - 2 * DAY_MS)).toBe("200");
+    expect(await trip.driver.tasks()).toMatchObject([{ lastOdometerKm: 12 }]);
+  });
+});
+
+test("within a task readings go in step order, also when an undone arrival is dated after a later one", async () => {
+  const trip = await aboutToArrive(await suite.server.dispatch.addVehicle());
+  const { id } = await trip.driver.reportNext(trip.taskId, {
+    odometerKm: 1000,
+    at: iso(Date.now() - 2 * DAY_MS),
+  });
+  await suite.server.dispatch.correct(trip.taskId, id, { undo: true });
+  expect(await arrive(trip, 1000)).toBe("200");
+  await trip.driver.reportUntil(trip.taskId, "en_route_to_unloading");
+  expect(await arrive(trip, 999, Date.now() - DAY_MS)).toBe("422 invalid odometerKm");
+  expect(await arrive(trip, 1400, Date.now() - DAY_MS)).toBe("200");
+  expect(await trip.driver.tasks()).toMatchObject([{ lastOdometerKm: 1400 }]);
+});
+
+test("a stop put ahead of a waiting report, and so visited after it, does not refuse its reading", async () => {
+  const { dispatch } = suite.server;
+  const trip = await aboutToArrive(await dispatch.addVehicle());
+  await arrive(trip, 1000, Date.now() - 2 * DAY_MS);
+  await trip.driver.reportUntil(trip.taskId, "en_route_to_unloading");
+  const [load, unload] = (await dispatch.task(trip.taskId)).points;
+  const inserted = { seq: 2, kind: "unload", address: "Inserted", lat: 53, lng: 20 };
+  await dispatch.editTask(trip.taskId, { points: [load, inserted, { ...unload, seq: 3 }] });
+  await arrive(trip, 1600);
+  await trip.driver.reportNext(trip.taskId);
+  expect(await arrive(trip, 1400, Date.now() - DAY_MS)).toBe("200");
+  expect(await trip.driver.tasks()).toMatchObject([{ lastOdometerKm: 1600 }]);
+});

@@ -130,7 +130,13 @@ test("a new driver carries on from the history, and the old one keeps the task a
   expect((await next.reportNext(task.id)).status).toBe("loaded");
   await dispatch.editTask(task.id, { cargoDescription: "Something new" });
   expect(await driver.tasks()).toEqual([
-    { ...before, withdrawn: "reassigned", version: before.version + 1, updatedAt: expect.any(String) },
+    {
+      ...before,
+      withdrawn: "reassigned",
+      version: before.version + 1,
+      updatedAt: expect.any(String),
+      changes: [expect.objectContaining({ edits: [{ kind: "reassigned" }] })],
+    },
   ]);
 
   await dispatch.reassignTask(task.id, driver.id);
@@ -181,4 +187,16 @@ test("paging through the list gives every task once", async () => {
 
 test.each([randomUUID(), "not-an-id"])("a task that does not exist is not found (%#)", async (id) => {
   expect(await outcome(suite.server.dispatch.get(`/dispatch/tasks/${id}`))).toBe("404 not_found");
+});
+
+test("the list is filtered by number, driver and whether a task is open", async () => {
+  const { dispatch, driver, task } = await driverOnTask(suite.server, { number: "F-1" });
+  const ended = await dispatch.cancelTask((await dispatch.assignTask(driver.id, { number: "F-2" })).id);
+  const idsAt = async (query: string) =>
+    (await dispatch.get(`/dispatch/tasks?${query}`)).body.map(({ id }) => id);
+  expect(await idsAt("number=F-2")).toEqual([ended.id]);
+  expect((await idsAt(`driverId=${driver.id}`)).sort()).toEqual([ended.id, task.id].sort());
+  expect(await idsAt(`driverId=${driver.id}&open=true`)).toEqual([task.id]);
+  expect(await idsAt(`driverId=${driver.id}&open=false`)).toEqual([ended.id]);
+  expect(await outcome(dispatch.get("/dispatch/tasks?open=perhaps"))).toBe("422 invalid open");
 });

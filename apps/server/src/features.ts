@@ -7,6 +7,7 @@ import { incidentRoutes } from "./incidents/routes";
 import { photoRoutes } from "./photos/routes";
 import { pingRoutes } from "./pings/routes";
 import { placeRoutes } from "./places/routes";
+import { isPhotoOfDriversTask } from "./reports/report-photos";
 import { reportRoutes } from "./reports/routes";
 import type { Feature } from "./services";
 import { chatFeature } from "./socket/feature";
@@ -17,7 +18,13 @@ export const FEATURES: readonly Feature[] = [
   accountRoutes,
   fleetRoutes,
   taskRoutes,
-  (app, services) => photoRoutes(app, { ...services, isVisibleToDriver, isVisibleToDispatcher }),
+  (app, services) =>
+    photoRoutes(app, {
+      ...services,
+      isVisibleToDispatcher,
+      isVisibleToDriver: async (...asked) =>
+        (await isVisibleToDriver(...asked)) || isPhotoOfDriversTask(...asked),
+    }),
   reportRoutes,
   pingRoutes,
   incidentRoutes,

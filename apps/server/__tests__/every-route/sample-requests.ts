@@ -85,6 +85,10 @@ export const SAMPLE_REQUESTS: Record<string, (cast: Cast) => Promise<SampleReque
       ...POSITION,
       odometerKm: 150_000,
       fuelLevelPct: 50,
+      comment: "One pallet is torn",
+      timeInDoubt: false,
+      vehicleId: cast.owner.user.vehicleId,
+      stop: { address: "Gate 1", lat: 52, lng: 21 },
     }),
   }),
   "POST /pings": async (cast) => ({ body: [pingBody(await task(cast, "accepted"), Date.now())] }),
@@ -94,7 +98,7 @@ export const SAMPLE_REQUESTS: Record<string, (cast: Cast) => Promise<SampleReque
       ...{ ...POSITION, photoIds: [await cast.owner.uploadPhoto()] },
     },
   }),
-  "GET /incidents": async () => ({}),
+  "GET /incidents": async () => ({ query: { limit: "5" } }),
   "GET /places": async () => ({ query: { lat: "52.2", lng: "21.01", category: "fuel" } }),
   "POST /push/register": async () => ({ body: { token: "a-push-token" } }),
   "GET /channels": async () => ({}),
@@ -121,6 +125,13 @@ export const SAMPLE_REQUESTS: Record<string, (cast: Cast) => Promise<SampleReque
     id: randomUUID(),
     body: { plate: "WX 4821K", type: "Tanker", ownership: "rented", capacityKg: 24_000, odometerKm: 1000 },
   }),
+  "GET /dispatch/vehicles": async () => ({}),
+  "GET /dispatch/vehicles/:id": async ({ dispatch }) => ({ id: await dispatch.addVehicle() }),
+  "POST /dispatch/vehicles/:id/odometer": async ({ dispatch }) => ({
+    id: await dispatch.addVehicle(),
+    body: { odometerKm: 12, at: now(), reason: "New instrument" },
+  }),
+  "GET /dispatch/drivers/:id": async ({ owner }) => ({ id: owner.id }),
   "PUT /dispatch/drivers/:id": async ({ owner }) => ({
     id: randomUUID(),
     body: { ...driverDetails(), vehicleId: owner.user.vehicleId },
@@ -135,12 +146,24 @@ export const SAMPLE_REQUESTS: Record<string, (cast: Cast) => Promise<SampleReque
     body: taskBody(owner.id, {
       vehicleId: owner.user.vehicleId,
       route: [POSITION, POSITION],
-      points: pointsOf("load", "unload").map((point) => ({ ...point, id: randomUUID(), arriveTo: now() })),
+      points: pointsOf("load", "unload").map((point) => ({
+        ...point,
+        id: randomUUID(),
+        arriveTo: now(),
+        timeZone: "Europe/Warsaw",
+        notes: "Ring twice",
+        contactPhone: "+48601234567",
+      })),
     }),
   }),
-  "GET /dispatch/tasks": async (cast) => ({ query: { before: await task(cast), limit: "2" } }),
+  "GET /dispatch/tasks": async (cast) => ({
+    query: { before: await task(cast), limit: "2", number: "T-1001", driverId: cast.owner.id, open: "true" },
+  }),
   "GET /dispatch/tasks/:id": async (cast) => ({ id: await task(cast) }),
-  "POST /dispatch/tasks/:id/cancel": async (cast) => ({ id: await task(cast), body: { reason: "No cargo" } }),
+  "POST /dispatch/tasks/:id/cancel": async (cast) => ({
+    id: await task(cast),
+    body: { reason: "No cargo", driverNote: "Go home" },
+  }),
   "POST /dispatch/tasks/:id/corrections": async (cast) => {
     const { taskId, report } = await loadedReport(cast);
     return {

@@ -9,6 +9,7 @@ import { createIncidentTable } from "./schema/incidents";
 import { createPhotoTable } from "./schema/photos";
 import { createPingTable } from "./schema/pings";
 import { createPlaceTables, indexPlacesByCell } from "./schema/places";
+import { addReportFacts } from "./schema/report-facts";
 import { createReportTables } from "./schema/reports";
 import { createTaskTables } from "./schema/tasks";
 
@@ -28,4 +29,5 @@ export const MIGRATIONS: readonly ((db: MigrationDb, engine: Engine) => Promise<
   createIdentityTables,
   addRepliesAndLocations,
   indexPlacesByCell,
+  addReportFacts,
 ];

@@ -5,7 +5,7 @@ import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
 import { refuse } from "../http/refusal";
 import type { Services } from "../services";
-import { requireVehicle } from "./vehicles";
+import { followDriver, requireVehicle } from "../tasks/task-vehicle";
 
 /** Null for the password a driver already has: a system that resends its records must not sign anyone out. */
 async function hashIfNew(db: Db, id: string, password: string): Promise<string | null> {
@@ -24,6 +24,9 @@ export async function saveDriver(services: Services, id: string, input: DriverIn
     const passwordHash = newHash ?? stored?.passwordHash;
     if (passwordHash === undefined) throw refuse.invalid("password", "A new driver needs a password.");
     if (vehicleId) await requireVehicle(tx.db, vehicleId);
+    // Before the user's row is locked: an incident holds its task's lock while it waits for that row.
+    if (stored && vehicleId !== undefined && vehicleId !== stored.vehicleId)
+      await followDriver(tx, id, vehicleId, now());
     await saveUser(tx, {
       id,
       origin: "issued",

@@ -1,33 +1,91 @@
 import {
   approvalDecisionSchema,
   approvalSchema,
+  dispatchVehicleSchema,
   driverInputSchema,
+  odometerInputSchema,
   userSchema,
   vehicleInputSchema,
-  vehicleSchema,
 } from "@haulpost/core";
 import { z } from "zod";
-import { listUsers } from "../accounts/users";
+import { listUsers, readUser } from "../accounts/users";
 import { idParamsSchema } from "../http/schemas";
 import type { Feature } from "../services";
 import { decideApproval, saveDriver } from "./drivers";
-import { saveVehicle } from "./vehicles";
+import { listVehicles, readVehicle, recordReading, saveVehicle } from "./vehicles";
 
 export const fleetRoutes: Feature = async (app, services) => {
-  const { db, write, guards } = services;
+  const { db, write, guards, now } = services;
 
   app.put(
     "/dispatch/vehicles/:id",
     {
       onRequest: guards.dispatch,
       schema: {
+        operationId: "saveVehicle",
         summary: "Add or edit a vehicle",
         params: idParamsSchema,
         body: vehicleInputSchema,
-        response: { 200: vehicleSchema },
+        response: { 200: dispatchVehicleSchema },
       },
     },
     ({ params, body }) => write((tx) => saveVehicle(tx, params.id, body)),
+  );
+
+  app.get(
+    "/dispatch/vehicles",
+    {
+      onRequest: guards.dispatch,
+      schema: {
+        operationId: "listVehicles",
+        summary: "List vehicles by plate",
+        response: { 200: z.array(dispatchVehicleSchema) },
+      },
+    },
+    () => listVehicles(db),
+  );
+
+  app.get(
+    "/dispatch/vehicles/:id",
+    {
+      onRequest: guards.dispatch,
+      schema: {
+        operationId: "readVehicle",
+        summary: "One vehicle, with its last odometer reading",
+        params: idParamsSchema,
+        response: { 200: dispatchVehicleSchema },
+      },
+    },
+    ({ params }) => readVehicle(db, params.id),
+  );
+
+  app.post(
+    "/dispatch/vehicles/:id/odometer",
+    {
+      onRequest: guards.dispatch,
+      schema: {
+        operationId: "recordOdometer",
+        summary: "Record an odometer reading, which may be lower than the last",
+        params: idParamsSchema,
+        body: odometerInputSchema,
+        response: { 200: dispatchVehicleSchema },
+      },
+    },
+    ({ params, body }) => write((tx) => recordReading(tx, params.id, body, now())),
+  );
+
+  app.get(
+    "/dispatch/drivers/:id",
+    {
+      onRequest: guards.dispatch,
+      schema: {
+        operationId: "readDriver",
+        summary: "One driver",
+        params: idParamsSchema,
+        response: { 200: userSchema },
+      },
+    },
+    ({ params }) => readUser(db, params.id),
   );
 
   app.put(
@@ -35,6 +93,7 @@ export const fleetRoutes: Feature = async (app, services) => {
     {
       onRequest: guards.dispatch,
       schema: {
+        operationId: "saveDriver",
         summary: "Issue or edit a driver's account; a new password ends their sessions",
         params: idParamsSchema,
         body: driverInputSchema,
@@ -49,6 +108,7 @@ export const fleetRoutes: Feature = async (app, services) => {
     {
       onRequest: guards.dispatch,
       schema: {
+        operationId: "listDrivers",
         summary: "List drivers, oldest account first",
         querystring: z.object({ approval: approvalSchema.optional() }),
         response: { 200: z.array(userSchema) },
@@ -62,6 +122,7 @@ export const fleetRoutes: Feature = async (app, services) => {
     {
       onRequest: guards.dispatch,
       schema: {
+        operationId: "decideApproval",
         summary: "Approve or reject a driver",
         params: idParamsSchema,
         body: approvalDecisionSchema,

@@ -1,30 +1,35 @@
-import type { Incident, IncidentReport } from "@haulpost/core";
+import type { Incident, IncidentListQuery, IncidentReceipt, IncidentReport } from "@haulpost/core";
 import { toIso } from "../db/columns";
 import type { IncidentRow } from "../db/schema/incidents";
+import { idsColumn } from "../db/schema/task-json";
 import type { Db } from "../db/store";
 import { appendToFeed } from "../feed/entries";
 import { refuse } from "../http/refusal";
 import { requirePhotos } from "../photos/photos";
-import { type ReportKey, acceptOnce, keepRefused } from "../reports/accept-once";
+import { type ReportKind, acceptOnce, doubtOfTime, keepRefused } from "../reports/accept-once";
 import type { Services } from "../services";
 import { lockTask, requireTask, withdrawalFrom } from "../tasks/task-rows";
-
-const HISTORY_LENGTH = 200;
 
 const toIncident = (row: IncidentRow): Incident => ({
   ...row,
   at: toIso(row.at),
-  photoIds: JSON.parse(row.photoIds) as string[],
+  timeInDoubt: row.timeInDoubt === 1,
+  photoIds: idsColumn.read(row.photoIds),
 });
+
+export const INCIDENT_REPORTS: ReportKind<IncidentRow, IncidentReceipt> = {
+  find: (db, id) => db.selectFrom("incidents").selectAll().where("id", "=", id).executeTakeFirst(),
+  toReceipt: async (_db, row) => ({ id: row.id, incident: toIncident(row) }),
+};
 
 export function reportIncident(
   services: Services,
   driverId: string,
   report: IncidentReport,
-): Promise<{ id: string }> {
-  const key: ReportKey = { type: "incident", id: report.id, driverId };
-  return acceptOnce(services, key, async (tx) => {
+): Promise<IncidentReceipt> {
+  return acceptOnce(services, INCIDENT_REPORTS, { id: report.id, driverId }, async (tx) => {
     const task = report.taskId ? requireTask(await lockTask(tx, report.taskId)) : null;
+    const now = services.now();
     const row: IncidentRow = {
       id: report.id,
       driverId,
@@ -35,28 +40,40 @@ export function reportIncident(
       lat: report.lat ?? null,
       lng: report.lng ?? null,
       at: Date.parse(report.at),
-      photoIds: JSON.stringify(report.photoIds ?? []),
+      timeInDoubt: doubtOfTime(report, now),
+      photoIds: idsColumn.write(report.photoIds ?? []),
     };
     const incident = toIncident(row);
     const withdrawal = task && (await withdrawalFrom(tx.db, task, driverId));
     if (withdrawal) {
-      await keepRefused(tx, key, incident, withdrawal.reason, services.now());
+      await keepRefused(tx, { ...incident, kind: "incident", reason: withdrawal.reason }, now);
       return refuse.taskChanged();
     }
 
     await requirePhotos(tx, incident.photoIds, { type: "incident", id: row.id, uploaderId: driverId });
     await tx.db.insertInto("incidents").values(row).execute();
-    await appendToFeed(tx, "incident.reported", incident, services.now());
+    await appendToFeed(tx, "incident.reported", incident, now);
+    return row;
   });
 }
 
-export async function listIncidents(db: Db, driverId: string): Promise<Incident[]> {
-  const rows = await db
+/** One page of a driver's incidents, newest first. */
+export async function listIncidents(
+  db: Db,
+  driverId: string,
+  { before, limit }: IncidentListQuery,
+): Promise<Incident[]> {
+  let page = db
     .selectFrom("incidents")
     .selectAll()
     .where("driverId", "=", driverId)
     .orderBy("at", "desc")
-    .limit(HISTORY_LENGTH)
-    .execute();
-  return rows.map(toIncident);
+    .orderBy("id", "desc")
+    .limit(limit);
+  if (before !== undefined) {
+    const last = await INCIDENT_REPORTS.find(db, before);
+    if (last?.driverId !== driverId) throw refuse.invalid("before", "You have no incident with this id.");
+    page = page.where((is) => is(is.refTuple("at", "id"), "<", is.tuple(last.at, last.id)));
+  }
+  return (await page.execute()).map(toIncident);
 }

@@ -1,8 +1,13 @@
-import { acknowledgementSchema, incidentReportSchema, incidentSchema } from "@haulpost/core";
+import {
+  incidentListQuerySchema,
+  incidentReceiptSchema,
+  incidentReportSchema,
+  incidentSchema,
+} from "@haulpost/core";
 import { z } from "zod";
 import { answerRepeats } from "../reports/accept-once";
 import type { Feature } from "../services";
-import { listIncidents, reportIncident } from "./incidents";
+import { INCIDENT_REPORTS, listIncidents, reportIncident } from "./incidents";
 
 export const incidentRoutes: Feature = async (app, services) => {
   const { db, guards } = services;
@@ -11,11 +16,12 @@ export const incidentRoutes: Feature = async (app, services) => {
     "/incidents",
     {
       onRequest: guards.driver,
-      preValidation: answerRepeats(db, "incident"),
+      preValidation: answerRepeats(db, INCIDENT_REPORTS),
       schema: {
+        operationId: "reportIncident",
         summary: "Report a road incident",
         body: incidentReportSchema,
-        response: { 200: acknowledgementSchema },
+        response: { 200: incidentReceiptSchema },
       },
     },
     ({ session, body }) => reportIncident(services, session.userId, body),
@@ -26,10 +32,12 @@ export const incidentRoutes: Feature = async (app, services) => {
     {
       onRequest: guards.approved,
       schema: {
-        summary: "The driver's latest 200 incidents, newest first",
+        operationId: "listOwnIncidents",
+        summary: "The driver's incidents a page at a time, newest first",
+        querystring: incidentListQuerySchema,
         response: { 200: z.array(incidentSchema) },
       },
     },
-    ({ session }) => listIncidents(db, session.userId),
+    ({ session, query }) => listIncidents(db, session.userId, query),
   );
 };

@@ -1,65 +1,66 @@
 // What statuses and incidents share: each is taken once per id, and one that comes too late is still kept.
-import { type Incident, type StatusEvent, acknowledgementSchema, text } from "@haulpost/core";
+import { type FeedData, acknowledgementSchema, text } from "@haulpost/core";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
 import { appendToFeed } from "../feed/entries";
-import { type Refusal, refuse } from "../http/refusal";
+import { Refusal, refuse } from "../http/refusal";
 import { claimPhotos } from "../photos/photos";
 import type { Services } from "../services";
 import { requireApproval } from "../services/guards";
-import type { Withdrawal } from "../tasks/task-rows";
 
-const TABLES = { status: "statusEvents", incident: "incidents" } as const;
-
-export interface ReportKey {
-  type: keyof typeof TABLES;
+interface ReportKey {
   id: string;
   driverId: string;
 }
 
-/** An undone report counts too, so that a late retry cannot bring it back. */
-async function senderOf(db: Db, type: ReportKey["type"], id: string): Promise<string | undefined> {
-  const row = await db.selectFrom(TABLES[type]).select("driverId").where("id", "=", id).executeTakeFirst();
-  return row?.driverId;
+/** Where one kind of report is stored, and how it is acknowledged. */
+export interface ReportKind<Row extends ReportKey, Receipt> {
+  /** An undone report counts too, so that a late retry cannot bring it back. */
+  find(db: Db, id: string): Promise<Row | undefined>;
+  toReceipt(db: Db, row: Row): Promise<Receipt>;
 }
+
+const DOUBTED_LEAD_MS = 2 * 60_000;
+
+/** The `timeInDoubt` flag of a report's row. */
+export const doubtOfTime = (
+  report: { at: string; timeInDoubt?: boolean | null },
+  receivedAt: number,
+): 0 | 1 => (report.timeInDoubt || Date.parse(report.at) > receivedAt + DOUBTED_LEAD_MS ? 1 : 0);
 
 /**
  * A `preValidation` hook that answers a repeat before anything else is checked, approval included.
  * Whatever has changed since, a report that was accepted must not look refused to the phone that sent it.
  */
-export function answerRepeats(db: Db, type: ReportKey["type"]) {
+export function answerRepeats<Row extends ReportKey>(db: Db, kind: ReportKind<Row, unknown>) {
   return async ({ body, session }: FastifyRequest, reply: FastifyReply): Promise<unknown> => {
     const sent = acknowledgementSchema.safeParse(body).data;
-    if (sent && (await senderOf(db, type, sent.id)) === session.userId) return reply.send(sent);
+    const row = sent && (await kind.find(db, sent.id));
+    if (row?.driverId === session.userId) return reply.send(await kind.toReceipt(db, row));
     return requireApproval(session);
   };
 }
 
 /** Runs `accept` unless the same report got in meanwhile. A refusal it returns is thrown after the commit. */
-export async function acceptOnce(
-  { write }: Services,
-  { type, id, driverId }: ReportKey,
-  accept: (tx: Tx) => Promise<Refusal | void>,
-): Promise<{ id: string }> {
-  const refusal = await write(async (tx) => {
+export async function acceptOnce<Row extends ReportKey, Receipt>(
+  { db, write }: Services,
+  kind: ReportKind<Row, Receipt>,
+  { id, driverId }: ReportKey,
+  accept: (tx: Tx) => Promise<Row | Refusal>,
+): Promise<Receipt> {
+  const outcome = await write(async (tx) => {
     await tx.lock(`report ${id}`);
-    const sender = await senderOf(tx.db, type, id);
-    if (sender === undefined) return accept(tx);
-    if (sender !== driverId) throw refuse.invalid("id", text.refusals.idTaken);
+    return (await kind.find(tx.db, id)) ?? accept(tx);
   });
-  if (refusal) throw refusal;
-  return { id };
+  if (outcome instanceof Refusal) throw outcome;
+  if (outcome.driverId !== driverId) throw refuse.invalid("id", text.refusals.idTaken);
+  return kind.toReceipt(db, outcome);
 }
 
 /** The work was really done, so the dispatcher gets the record, once, with those of its photos that arrived. */
-export async function keepRefused(
-  tx: Tx,
-  { type, id, driverId }: ReportKey,
-  record: StatusEvent | Incident,
-  reason: Withdrawal["reason"] | "rerouted",
-  now: number,
-): Promise<void> {
+export async function keepRefused(tx: Tx, record: FeedData<"report.refused">, now: number): Promise<void> {
+  const { kind, id, driverId } = record;
   const isFirst = await tx.db
     .insertInto("refusedReports")
     .values({ id, driverId })
@@ -67,10 +68,8 @@ export async function keepRefused(
     .returning("id")
     .executeTakeFirst();
   if (isFirst) {
-    const photos = await claimPhotos(tx, record.photoIds, { type, id, uploaderId: driverId });
+    const photos = await claimPhotos(tx, record.photoIds, { type: kind, id, uploaderId: driverId });
     const photoIds = record.photoIds.filter((photoId) => photos.some((photo) => photo.id === photoId));
-    const kept =
-      "status" in record ? { ...record, kind: "status" as const } : { ...record, kind: "incident" as const };
-    await appendToFeed(tx, "report.refused", { ...kept, photoIds, reason }, now);
+    await appendToFeed(tx, "report.refused", { ...record, photoIds }, now);
   }
 }

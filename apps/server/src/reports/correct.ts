@@ -1,13 +1,16 @@
 // The dispatcher puts a figure right, or takes back the latest status. Sent twice, it changes nothing more.
-import { type Correction, type CorrectionInput, type FigureField, figuresSchema } from "@haulpost/core";
+import { type CorrectionInput, type FigureField, figuresSchema } from "@haulpost/core";
 import { toIso } from "../db/columns";
 import type { StatusEventRow } from "../db/schema/reports";
+import { type StoredCorrection, type StoredEdit, correctionColumn } from "../db/schema/task-json";
 import type { TaskRow } from "../db/schema/tasks";
 import type { Tx } from "../db/write";
 import { appendToFeed } from "../feed/entries";
 import { refuse } from "../http/refusal";
+import { withChange } from "../tasks/changes";
 import { progressOf, readHistory, toStatusEvent } from "../tasks/history";
 import { lockTask, requireTask, reviseTask, tellDriver } from "../tasks/task-rows";
+import { announceReading } from "../tasks/task-vehicle";
 
 type Change = Partial<StatusEventRow>;
 
@@ -36,6 +39,17 @@ function figuresChange(input: CorrectionInput, event: StatusEventRow, now: numbe
   return { ...Object.fromEntries(fields.map((field) => [field, input[field]])), correctedAt: now };
 }
 
+/** The stored shape keeps only the figures of `was` and `now`, so the reason never reaches a phone. */
+const editOf = (correction: StoredCorrection): StoredEdit => ({
+  kind: correction.undo ? "undone" : "corrected",
+  eventId: correction.eventId,
+  status: correction.status,
+  pointId: correction.pointId,
+  address: correction.stop?.address ?? null,
+  was: correction.original,
+  now: correction.undo ? null : correction,
+});
+
 export async function correctReport(
   tx: Tx,
   taskId: string,
@@ -56,20 +70,26 @@ export async function correctReport(
   if (change === null) return stored;
 
   await tx.db.updateTable("statusEvents").set(change).where("id", "=", event.id).execute();
-  const task = await reviseTask(tx, stored, undo ? progressOf(stored, history.slice(0, -1), now) : {}, now);
-  const correction: Correction = {
+  const correction: StoredCorrection = {
     ...toStatusEvent({ ...event, ...change }),
+    taskNumber: stored.number,
     eventId: event.id,
     reason: input.reason,
+    driverNote: input.driverNote || null,
     undo,
     correctedAt: toIso(now),
     original: toStatusEvent(event),
   };
+  const progress = undo ? progressOf(stored, history.slice(0, -1), now) : {};
+  const changes = withChange(stored, [editOf(correction)], input.driverNote, now);
+  const task = await reviseTask(tx, stored, { ...progress, changes }, now);
   await tx.db
     .insertInto("corrections")
-    .values({ taskId, taskVersion: task.version, record: JSON.stringify(correction) })
+    .values({ taskId, taskVersion: task.version, record: correctionColumn.write(correction) })
     .execute();
   tellDriver(tx, task, "corrected");
+  if (event.odometerKm !== null && event.vehicleId !== null)
+    await announceReading(tx, event.vehicleId, taskId);
   await appendToFeed(tx, "status.corrected", correction, now);
   return task;
 }

@@ -1,94 +1,186 @@
 import {
+  type FeedData,
+  type StatusReceipt,
   type StatusReport,
-  type StepOrder,
-  isReportedAtPoint,
   checkStepOrder,
+  isReportedAtPoint,
+  matchStep,
   odometerProblem,
+  readingTime,
+  stepsOf,
   text,
 } from "@haulpost/core";
+import { toIso } from "../db/columns";
 import type { StatusEventRow } from "../db/schema/reports";
+import { type TaskSnapshot, changesColumn, idsColumn, stopColumn } from "../db/schema/task-json";
 import type { TaskRow } from "../db/schema/tasks";
 import type { Db } from "../db/store";
+import type { Tx } from "../db/write";
+import { noteVehicleChange } from "../feed/driver-changes";
 import { appendToFeed } from "../feed/entries";
 import { type Refusal, refuse } from "../http/refusal";
 import { requirePhotos } from "../photos/photos";
 import type { Services } from "../services";
-import { wasDropped } from "../tasks/dropped-steps";
+import { findDroppedStep } from "../tasks/dropped-steps";
 import { progressOf, readHistory, toStatusEvent } from "../tasks/history";
-import { lastReading } from "../tasks/odometer";
-import { lockTask, requireTask, reviseTask, stepsOfRow, withdrawalFrom } from "../tasks/task-rows";
-import { type ReportKey, acceptOnce, keepRefused } from "./accept-once";
+import { lastReading, lastRecorded, readOdometerUpdate } from "../tasks/odometer";
+import { findSnapshot, lockTask, pointsOfRow, requireTask, reviseTask } from "../tasks/task-rows";
+import { hasHadVehicle } from "../tasks/task-vehicle";
+import { type ReportKind, acceptOnce, doubtOfTime, keepRefused } from "./accept-once";
+import { inheritPhotos } from "./report-photos";
 
-const toRow = (
-  report: StatusReport,
-  task: TaskRow,
-  driverId: string,
-  receivedAt: number,
-): StatusEventRow => ({
-  id: report.id,
-  taskId: task.id,
-  taskVersion: task.version + 1,
-  driverId,
-  vehicleId: task.vehicleId,
-  pointId: isReportedAtPoint(report.status) ? (report.pointId ?? null) : null,
-  status: report.status,
-  at: Date.parse(report.at),
-  receivedAt,
-  readingAt: Math.min(Date.parse(report.at), receivedAt),
-  lat: report.lat ?? null,
-  lng: report.lng ?? null,
-  odometerKm: report.odometerKm ?? null,
-  fuelLevelPct: report.fuelLevelPct ?? null,
-  weightKg: report.weightKg ?? null,
-  waybillNo: report.waybillNo ?? null,
-  photoIds: JSON.stringify(report.photoIds ?? []),
-  correctedAt: null,
-  undoneAt: null,
-});
+type SentReport = StatusReport & { driverId: string };
 
-function stepRefusal(order: Exclude<StepOrder, "next">, { pointId }: StatusEventRow): Refusal {
-  if (order === "already_reported") return refuse.rule(order, "status", text.refusals.alreadyReported);
-  if (order === "out_of_order") return refuse.rule(order, "status", text.refusals.outOfOrder);
-  return refuse.invalid(pointId ? "pointId" : "status", text.refusals.notInTask);
+/** A phone leaves a smaller error of its clock uncorrected. */
+const PHONE_CLOCK_ERROR_MS = 30_000;
+
+export const STATUS_REPORTS: ReportKind<StatusEventRow, StatusReceipt> = {
+  find: (db, id) => db.selectFrom("statusEvents").selectAll().where("id", "=", id).executeTakeFirst(),
+
+  async toReceipt(db, row) {
+    const task = await db
+      .selectFrom("tasks")
+      .select(["id", "driverId", "vehicleId"])
+      .where((is) => is.and({ id: row.taskId, driverId: row.driverId, cancelledAt: null }))
+      .executeTakeFirst();
+    return {
+      id: row.id,
+      event: toStatusEvent(row),
+      version: row.taskVersion,
+      receivedAt: toIso(row.receivedAt),
+      undone: row.undoneAt !== null || undefined,
+      odometer: task && (await readOdometerUpdate(db, task)),
+    };
+  },
+};
+
+function toRow(report: SentReport, task: TaskRow, receivedAt: number): StatusEventRow {
+  const isAtPoint = isReportedAtPoint(report.status);
+  return {
+    id: report.id,
+    taskId: task.id,
+    taskVersion: task.version + 1,
+    driverId: report.driverId,
+    vehicleId: report.vehicleId ?? null,
+    pointId: (isAtPoint && report.pointId) || null,
+    stop: stopColumn.write((isAtPoint && report.stop) || null),
+    status: report.status,
+    at: Date.parse(report.at),
+    timeInDoubt: doubtOfTime(report, receivedAt),
+    receivedAt,
+    readingAt: Math.min(Date.parse(report.at), receivedAt),
+    lat: report.lat ?? null,
+    lng: report.lng ?? null,
+    odometerKm: report.odometerKm ?? null,
+    fuelLevelPct: report.fuelLevelPct ?? null,
+    weightKg: report.weightKg ?? null,
+    waybillNo: report.waybillNo ?? null,
+    photoIds: idsColumn.write(report.photoIds ?? []),
+    comment: report.comment || null,
+    correctedAt: null,
+    undoneAt: null,
+  };
 }
 
-async function requireSoundOdometer(
+/** Refuses a reading below the one just before it, and gives the time at which it counts. */
+async function placeReading(
   db: Db,
   task: TaskRow,
-  { odometerKm, readingAt }: StatusEventRow,
-): Promise<void> {
-  if (odometerKm === null) return;
-  const problem = odometerProblem(odometerKm, (await lastReading(db, task, readingAt)).km);
-  if (problem !== null) throw refuse.invalid("odometerKm", problem);
+  history: StatusEventRow[],
+  row: StatusEventRow,
+): Promise<number> {
+  const { odometerKm: km, vehicleId } = row;
+  if (km === null) return row.readingAt;
+  const stepBefore = history
+    .flatMap((event) =>
+      event.odometerKm !== null && event.vehicleId === vehicleId
+        ? { km: event.odometerKm, at: event.readingAt }
+        : [],
+    )
+    .at(-1);
+  const at = readingTime({ km, at: row.readingAt }, stepBefore, changesColumn.read(task.changes));
+  const problem = odometerProblem(km, (await lastReading(db, { ...task, vehicleId }, at)).km);
+  if (problem === null) return at;
+
+  // A driver who waits for the dispatcher's reading sends at once, and a slow clock dates that before it.
+  const recorded =
+    vehicleId === null ? undefined : await lastRecorded(db, vehicleId, at + PHONE_CLOCK_ERROR_MS);
+  if (recorded && recorded.at > at && odometerProblem(km, recorded.km) === null) return recorded.at;
+  throw refuse.invalid("odometerKm", problem);
 }
 
-export function reportStatus(
+async function keepRefusedStatus(
+  tx: Tx,
+  row: StatusEventRow,
+  reason: FeedData<"report.refused">["reason"],
+  taskNumber: string,
+): Promise<void> {
+  const event = toStatusEvent(row);
+  await inheritPhotos(tx.db, event);
+  await keepRefused(tx, { ...event, taskNumber, kind: "status", reason }, row.receivedAt);
+}
+
+/** One that never was this driver's is not found. */
+async function asLastHeldBy(
+  db: Db,
+  task: TaskRow,
+  driverId: string,
+): Promise<Pick<TaskSnapshot, "vehicleId" | "points" | "withdrawn">> {
+  if (task.driverId !== driverId) return requireTask(await findSnapshot(db, task.id, driverId));
+  return {
+    vehicleId: task.vehicleId,
+    points: pointsOfRow(task),
+    withdrawn: task.cancelledAt === null ? null : "cancelled",
+  };
+}
+
+async function acceptStatus(
+  tx: Tx,
+  task: TaskRow,
+  sent: SentReport,
+  now: number,
+): Promise<StatusEventRow | Refusal> {
+  const { vehicleId, points, withdrawn } = await asLastHeldBy(tx.db, task, sent.driverId);
+  if (sent.vehicleId && !hasHadVehicle(task, sent.vehicleId))
+    throw refuse.invalid("vehicleId", text.refusals.foreignVehicle);
+  const report = {
+    ...sent,
+    vehicleId: sent.vehicleId ?? vehicleId,
+    stop: sent.stop ?? points.find(({ id }) => id === sent.pointId),
+  };
+
+  const history = await readHistory(tx.db, task);
+  const step = matchStep(points, history, report);
+  if (withdrawn || !step) {
+    const dropped = await findDroppedStep(tx.db, task.id, report);
+    if (!(withdrawn || dropped || sent.stop || sent.returnStops))
+      throw refuse.invalid(isReportedAtPoint(sent.status) ? "pointId" : "status", text.refusals.notInTask);
+    const refused = toRow({ ...report, stop: report.stop ?? dropped?.stop }, task, now);
+    await keepRefusedStatus(tx, refused, withdrawn ?? "rerouted", task.number);
+    return withdrawn ? refuse.taskChanged() : refuse.rule("rerouted", "pointId", text.refusals.taskChanged);
+  }
+
+  const order = checkStepOrder(stepsOf(points), history, step);
+  if (order === "already_reported") throw refuse.rule(order, "status", text.refusals.alreadyReported);
+  if (order === "out_of_order") throw refuse.rule(order, "status", text.refusals.outOfOrder);
+  const row = toRow({ ...report, ...step }, task, now);
+  row.readingAt = await placeReading(tx.db, task, history, row);
+  const event = toStatusEvent(row);
+  await inheritPhotos(tx.db, event);
+  await requirePhotos(tx, event.photoIds, { type: "status", id: row.id, uploaderId: row.driverId });
+
+  await tx.db.insertInto("statusEvents").values(row).execute();
+  await reviseTask(tx, task, progressOf(task, [...history, row], now), now);
+  if (row.odometerKm !== null) noteVehicleChange(tx, row.vehicleId);
+  await appendToFeed(tx, "status.reported", { ...event, taskNumber: task.number }, now);
+  return row;
+}
+
+export const reportStatus = (
   services: Services,
   driverId: string,
   report: StatusReport,
-): Promise<{ id: string }> {
-  const key: ReportKey = { type: "status", id: report.id, driverId };
-  return acceptOnce(services, key, async (tx) => {
-    const task = requireTask(await lockTask(tx, report.taskId));
-    const now = services.now();
-    const row = toRow(report, task, driverId, now);
-    const event = toStatusEvent(row);
-    const withdrawal = await withdrawalFrom(tx.db, task, driverId);
-    if (withdrawal) {
-      await keepRefused(tx, key, event, withdrawal.reason, now);
-      return refuse.taskChanged();
-    }
-
-    const history = await readHistory(tx.db, task);
-    const order = checkStepOrder(stepsOfRow(task), history, row);
-    if (order === "not_in_task" && (await wasDropped(tx.db, task.id, row)))
-      await keepRefused(tx, key, event, "rerouted", now);
-    if (order !== "next") return stepRefusal(order, row);
-    await requireSoundOdometer(tx.db, task, row);
-    await requirePhotos(tx, event.photoIds, { type: "status", id: row.id, uploaderId: driverId });
-
-    await tx.db.insertInto("statusEvents").values(row).execute();
-    await reviseTask(tx, task, progressOf(task, [...history, row], now), now);
-    await appendToFeed(tx, "status.reported", event, now);
-  });
-}
+): Promise<StatusReceipt> =>
+  acceptOnce(services, STATUS_REPORTS, { id: report.id, driverId }, async (tx) =>
+    acceptStatus(tx, requireTask(await lockTask(tx, report.taskId)), { ...report, driverId }, services.now()),
+  );

@@ -1,7 +1,7 @@
 import {
-  acknowledgementSchema,
   correctionInputSchema,
   dispatchTaskSchema,
+  statusReceiptSchema,
   statusReportSchema,
 } from "@haulpost/core";
 import { idParamsSchema } from "../http/schemas";
@@ -9,7 +9,7 @@ import type { Feature } from "../services";
 import { toDispatchTask } from "../tasks/views";
 import { answerRepeats } from "./accept-once";
 import { correctReport } from "./correct";
-import { reportStatus } from "./report-status";
+import { STATUS_REPORTS, reportStatus } from "./report-status";
 
 export const reportRoutes: Feature = async (app, services) => {
   const { db, write, guards, now } = services;
@@ -18,11 +18,12 @@ export const reportRoutes: Feature = async (app, services) => {
     "/status-events",
     {
       onRequest: guards.driver,
-      preValidation: answerRepeats(db, "status"),
+      preValidation: answerRepeats(db, STATUS_REPORTS),
       schema: {
+        operationId: "reportStatus",
         summary: "Report a task's next status",
         body: statusReportSchema,
-        response: { 200: acknowledgementSchema },
+        response: { 200: statusReceiptSchema },
       },
     },
     ({ session, body }) => reportStatus(services, session.userId, body),
@@ -33,6 +34,7 @@ export const reportRoutes: Feature = async (app, services) => {
     {
       onRequest: guards.dispatch,
       schema: {
+        operationId: "correctReport",
         summary: "Correct a report's figures, or undo the latest status",
         params: idParamsSchema,
         body: correctionInputSchema,

@@ -1,25 +1,30 @@
-// A task's history: its reports that stand, in the order they were accepted.
-import { type StatusEvent, statusReached } from "@haulpost/core";
+// A task's history: its reports that are not undone, in the order they were accepted.
+import { statusReached } from "@haulpost/core";
 import { toIso } from "../db/columns";
 import type { StatusEventRow } from "../db/schema/reports";
+import { type StoredEvent, idsColumn, stopColumn } from "../db/schema/task-json";
 import type { TaskRow } from "../db/schema/tasks";
 import type { Db } from "../db/store";
 import { stepsOfRow } from "./task-rows";
 
-export const toStatusEvent = (row: StatusEventRow): StatusEvent => ({
+export const toStatusEvent = (row: StatusEventRow): StoredEvent => ({
   id: row.id,
   taskId: row.taskId,
   driverId: row.driverId,
+  vehicleId: row.vehicleId,
   pointId: row.pointId,
+  stop: stopColumn.read(row.stop),
   status: row.status,
   at: toIso(row.at),
+  timeInDoubt: row.timeInDoubt === 1,
   lat: row.lat,
   lng: row.lng,
   odometerKm: row.odometerKm,
   fuelLevelPct: row.fuelLevelPct,
   weightKg: row.weightKg,
   waybillNo: row.waybillNo,
-  photoIds: JSON.parse(row.photoIds) as string[],
+  photoIds: idsColumn.read(row.photoIds),
+  comment: row.comment,
   corrected: row.correctedAt !== null,
 });
 

@@ -18,6 +18,7 @@ export const taskRoutes: Feature = async (app, { db, write, guards, now }) => {
     {
       onRequest: guards.driver,
       schema: {
+        operationId: "listOwnTasks",
         summary: "The driver's open tasks, and those that ended in the last 7 days",
         response: { 200: z.array(taskSchema) },
       },
@@ -31,6 +32,7 @@ export const taskRoutes: Feature = async (app, { db, write, guards, now }) => {
     {
       onRequest: guards.dispatch,
       schema: {
+        operationId: "saveTask",
         summary: "Create, edit or reassign a task",
         params: idParamsSchema,
         body: taskInputSchema,
@@ -46,6 +48,7 @@ export const taskRoutes: Feature = async (app, { db, write, guards, now }) => {
     {
       onRequest: guards.dispatch,
       schema: {
+        operationId: "listTasks",
         summary: "List tasks a page at a time, newest first",
         querystring: taskListQuerySchema,
         response: { 200: z.array(taskSchema) },
@@ -59,6 +62,7 @@ export const taskRoutes: Feature = async (app, { db, write, guards, now }) => {
     {
       onRequest: guards.dispatch,
       schema: {
+        operationId: "readTask",
         summary: "One task, with its reports and their corrections",
         params: idParamsSchema,
         response: { 200: dispatchTaskSchema },
@@ -72,6 +76,7 @@ export const taskRoutes: Feature = async (app, { db, write, guards, now }) => {
     {
       onRequest: guards.dispatch,
       schema: {
+        operationId: "cancelTask",
         summary: "Cancel a task",
         params: idParamsSchema,
         body: cancellationSchema.nullish(),
@@ -79,8 +84,6 @@ export const taskRoutes: Feature = async (app, { db, write, guards, now }) => {
       },
     },
     ({ params, body }) =>
-      write(async (tx) =>
-        toDispatchTask(tx.db, await cancelTask(tx, params.id, body?.reason || null, now())),
-      ),
+      write(async (tx) => toDispatchTask(tx.db, await cancelTask(tx, params.id, body ?? {}, now()))),
   );
 };

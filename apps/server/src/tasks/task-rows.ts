@@ -1,11 +1,13 @@
-import { type Step, type Task, type TaskPoint, stepsOf, text } from "@haulpost/core";
+import { type Step, type Task, stepsOf, text } from "@haulpost/core";
+import { type StoredPoint, type TaskSnapshot, pointsColumn, snapshotColumn } from "../db/schema/task-json";
 import type { TaskRow } from "../db/schema/tasks";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
 import type { TaskNews } from "../events/event-bus";
+import { noteTaskChange } from "../feed/driver-changes";
 import { refuse } from "../http/refusal";
 
-export const pointsOfRow = (task: TaskRow): TaskPoint[] => JSON.parse(task.points) as TaskPoint[];
+export const pointsOfRow = (task: TaskRow): StoredPoint[] => pointsColumn.read(task.points);
 
 export const stepsOfRow = (task: TaskRow): Step[] => stepsOf(pointsOfRow(task));
 
@@ -32,10 +34,16 @@ export async function reviseTask(
 ): Promise<TaskRow> {
   const revision = { ...changes, version: task.version + 1, updatedAt: now };
   await tx.db.updateTable("tasks").set(revision).where("id", "=", task.id).execute();
-  return { ...task, ...revision };
+  const revised = { ...task, ...revision };
+  noteTaskChange(tx, revised);
+  return revised;
 }
 
-export function tellDriver(tx: Tx, { id, driverId, number }: TaskRow, kind: TaskNews): void {
+export function tellDriver(
+  tx: Tx,
+  { id, driverId, number }: Pick<TaskRow, "id" | "driverId" | "number">,
+  kind: TaskNews,
+): void {
   tx.publish("task-changed", { driverId, taskId: id, taskNumber: number, kind });
 }
 
@@ -53,10 +61,24 @@ export async function withdrawalFrom(
   if (task.driverId === driverId)
     return task.cancelledAt === null ? null : { reason: "cancelled", at: task.cancelledAt };
   const reassignment = await db
-    .selectFrom("handovers")
+    .selectFrom("reassignments")
     .select("at")
     .where("taskId", "=", task.id)
     .where("driverId", "=", driverId)
     .executeTakeFirst();
   return { reason: "reassigned", at: requireTask(reassignment).at };
+}
+
+/** The task as it was when it went from this driver to another. */
+export async function findSnapshot(
+  db: Db,
+  taskId: string,
+  driverId: string,
+): Promise<TaskSnapshot | undefined> {
+  const row = await db
+    .selectFrom("reassignments")
+    .select("task")
+    .where((is) => is.and({ taskId, driverId }))
+    .executeTakeFirst();
+  return row && snapshotColumn.read(row.task);
 }

@@ -8,9 +8,11 @@ import { incidentSchema } from "./incidents";
 import { cursorSchema, upTo } from "./paging";
 import { statusEventSchema } from "./reports";
 
+const reportedStatusSchema = statusEventSchema.extend({ taskNumber: z.string() });
+
 const reason = z.enum(["cancelled", "reassigned", "rerouted"]);
 const refusedReportSchema = z.discriminatedUnion("kind", [
-  statusEventSchema.extend({ kind: z.literal("status"), reason }),
+  reportedStatusSchema.extend({ kind: z.literal("status"), reason }),
   incidentSchema.extend({ kind: z.literal("incident"), reason }),
 ]);
 
@@ -19,7 +21,7 @@ const entry = <Type extends string, Data extends z.ZodType>(type: Type, data: Da
 
 /** Entries are stored as written, so a new required field needs a migration of the old ones. */
 export const feedEntrySchema = z.discriminatedUnion("type", [
-  entry("status.reported", statusEventSchema),
+  entry("status.reported", reportedStatusSchema),
   entry("status.corrected", correctionSchema),
   entry("report.refused", refusedReportSchema),
   entry("incident.announced", announcedIncidentSchema),

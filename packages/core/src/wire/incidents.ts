@@ -2,6 +2,7 @@ import { z } from "zod";
 import { LIMITS } from "../limits";
 import { rules } from "../text/rules";
 import { photoIdsSchema } from "./figures";
+import { upTo } from "./paging";
 import { freeText, hasWholePosition, idSchema, latSchema, lngSchema, timeSchema } from "./values";
 
 export const incidentTypeSchema = z.enum(["breakdown", "accident", "road_hazard", "delay"]);
@@ -17,6 +18,7 @@ export const incidentReportSchema = z
     lat: latSchema.nullish(),
     lng: lngSchema.nullish(),
     at: timeSchema,
+    timeInDoubt: z.boolean().nullish(),
     photoIds: photoIdsSchema.nullish(),
   })
   .refine(hasWholePosition, { path: ["lat"], error: rules.point.halfPosition });
@@ -32,6 +34,13 @@ export const incidentSchema = z.object({
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   at: z.string(),
+  timeInDoubt: z.boolean().default(false),
   photoIds: z.array(z.string()),
 });
 export type Incident = z.infer<typeof incidentSchema>;
+
+export const incidentListQuerySchema = z.object({
+  before: idSchema.optional().describe("The id of the last incident on the previous page."),
+  limit: upTo(200, z.coerce.number().int().min(1)).default(200),
+});
+export type IncidentListQuery = z.infer<typeof incidentListQuerySchema>;

@@ -21,6 +21,7 @@ export type TaskRoute = z.infer<typeof taskRouteSchema>;
 /** A vehicle's last reading, which holds for every open task on that vehicle. */
 export const odometerUpdateSchema = taskSchema.pick({
   vehicleId: true,
+  vehiclePlate: true,
   lastOdometerKm: true,
   lastOdometerAt: true,
 });

@@ -1,9 +1,22 @@
 import { z } from "zod";
+import { LIMITS } from "../limits";
 import { MISSING_FIELD_PROBLEMS, fieldsFor, isReportedAtPoint } from "../rules/report-fields";
 import { rules } from "../text/rules";
 import { figuresSchema, photoIdsSchema } from "./figures";
 import { reportStatusSchema } from "./statuses";
-import { hasWholePosition, idSchema, latSchema, lngSchema, timeSchema } from "./values";
+import {
+  coordinatesSchema,
+  filledText,
+  freeText,
+  hasWholePosition,
+  idSchema,
+  latSchema,
+  lngSchema,
+  timeSchema,
+} from "./values";
+
+export const stopSchema = z.object({ address: filledText(500), ...coordinatesSchema.shape });
+export type Stop = z.infer<typeof stopSchema>;
 
 /** What the app sends to `POST /status-events`. */
 export const statusReportSchema = z
@@ -17,6 +30,17 @@ export const statusReportSchema = z
     lng: lngSchema.nullish(),
     ...figuresSchema.shape,
     photoIds: photoIdsSchema.nullish(),
+    comment: freeText(LIMITS.messageChars).nullish(),
+    timeInDoubt: z.boolean().nullish().describe("The phone's clock moved around the time of this report."),
+    vehicleId: idSchema
+      .nullish()
+      .describe("The vehicle that the driver saw on the task; the task's by default."),
+    stop: stopSchema.nullish().describe("The point as the driver saw it; as the task has it by default."),
+    returnStops: z
+      .array(stopSchema)
+      .max(LIMITS.pointsPerTask)
+      .nullish()
+      .describe("With `completed`: the return points as the driver saw them."),
   })
   .superRefine((report, context) => {
     const refuse = (field: string, message: string): void =>
@@ -35,9 +59,12 @@ export const statusEventSchema = z.object({
   id: z.string(),
   taskId: z.string(),
   driverId: z.string(),
+  vehicleId: z.string().nullable().default(null),
   pointId: z.string().nullable(),
+  stop: z.object({ address: z.string(), lat: z.number(), lng: z.number() }).nullable().default(null),
   status: reportStatusSchema,
   at: z.string(),
+  timeInDoubt: z.boolean().default(false),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   odometerKm: z.number().nullable(),
@@ -45,6 +72,7 @@ export const statusEventSchema = z.object({
   weightKg: z.number().nullable(),
   waybillNo: z.string().nullable(),
   photoIds: z.array(z.string()),
+  comment: z.string().nullable().default(null),
   corrected: z.boolean(),
 });
 export type StatusEvent = z.infer<typeof statusEventSchema>;

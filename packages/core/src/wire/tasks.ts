@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { statusEventSchema } from "./reports";
 import { taskStatusSchema } from "./statuses";
+import { taskChangeSchema } from "./task-changes";
 import { coordinatesSchema } from "./values";
 
 export const pointKindSchema = z.enum(["load", "unload", "return"]);
@@ -16,6 +17,9 @@ export const taskPointSchema = z.object({
   lng: z.number(),
   arriveFrom: z.string().nullable(),
   arriveTo: z.string().nullable(),
+  timeZone: z.string().nullable().default(null).describe("The IANA zone that its window is shown in."),
+  notes: z.string().nullable().default(null),
+  contactPhone: z.string().nullable().default(null),
 });
 export type TaskPoint = z.infer<typeof taskPointSchema>;
 
@@ -24,6 +28,7 @@ export const taskSchema = z.object({
   number: z.string(),
   driverId: z.string(),
   vehicleId: z.string().nullable(),
+  vehiclePlate: z.string().nullable().default(null),
   cargoDescription: z.string(),
   plannedMassKg: z.number(),
   windowStart: z.string(),
@@ -31,6 +36,10 @@ export const taskSchema = z.object({
   status: taskStatusSchema,
   updatedAt: z.string(),
   version: z.number().describe("Grows with every edit, report, correction and withdrawal."),
+  seenVersion: z
+    .number()
+    .default(0)
+    .describe("The driver has seen every change up to this version; 0 before they open it."),
   withdrawn: z.enum(["cancelled", "reassigned"]).nullable(),
   lastOdometerKm: z.number().nullable(),
   lastOdometerAt: z
@@ -44,5 +53,9 @@ export const taskSchema = z.object({
   distanceKm: z.number(),
   points: z.array(taskPointSchema),
   events: z.array(statusEventSchema),
+  changes: z
+    .array(taskChangeSchema)
+    .default([])
+    .describe("The latest ones since the driver got the task, oldest first."),
 });
 export type Task = z.infer<typeof taskSchema>;

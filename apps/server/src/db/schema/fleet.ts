@@ -11,6 +11,15 @@ export interface VehicleRow {
   odometerKm: number | null;
 }
 
+/** A reading that the dispatcher recorded. */
+export interface RecordedReadingRow {
+  vehicleId: string;
+  odometerKm: number;
+  readingAt: number;
+  receivedAt: number;
+  reason: string;
+}
+
 export async function createVehicleTable(db: MigrationDb): Promise<void> {
   await db.schema
     .createTable("vehicles")

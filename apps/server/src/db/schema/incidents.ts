@@ -11,7 +11,8 @@ export interface IncidentRow {
   lat: number | null;
   lng: number | null;
   at: number;
-  /** string[], as JSON. */
+  timeInDoubt: 0 | 1;
+  /** An `idsColumn`. */
   photoIds: string;
 }
 

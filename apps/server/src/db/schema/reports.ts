@@ -10,10 +10,13 @@ export interface StatusEventRow {
   driverId: string;
   vehicleId: string | null;
   pointId: string | null;
+  /** A `stopColumn`: the point as the driver saw it. */
+  stop: string;
   status: ReportStatus;
   at: number;
+  timeInDoubt: 0 | 1;
   receivedAt: number;
-  /** `at`, but never after the arrival: dated years ahead, an odometer reading would stay the last for good. */
+  /** When its odometer reading counts. Never after the arrival, or one dated years ahead would stay the last. */
   readingAt: number;
   lat: number | null;
   lng: number | null;
@@ -21,8 +24,9 @@ export interface StatusEventRow {
   fuelLevelPct: number | null;
   weightKg: number | null;
   waybillNo: string | null;
-  /** string[], as JSON. */
+  /** An `idsColumn`. */
   photoIds: string;
+  comment: string | null;
   correctedAt: number | null;
   undoneAt: number | null;
 }
@@ -30,7 +34,7 @@ export interface StatusEventRow {
 export interface CorrectionRow {
   taskId: string;
   taskVersion: number;
-  /** The Correction, as JSON. */
+  /** A `correctionColumn`. */
   record: string;
 }
 

@@ -11,9 +11,9 @@ export interface TaskPlan {
   windowStart: number;
   windowEnd: number;
   distanceKm: number;
-  /** TaskPoint[] in `seq` order, as JSON. */
+  /** A `pointsColumn`, in `seq` order. */
   points: string;
-  /** Coordinates[] or null, as JSON. */
+  /** A `routeColumn`. */
   route: string;
 }
 
@@ -29,6 +29,13 @@ export interface TaskRow extends TaskPlan {
   /** When the server learnt that the task was completed or cancelled. Null while it is open. */
   endedAt: number | null;
   cancelReason: string | null;
+  /** 1 while the dispatcher has not named the task's vehicle, so that it is whichever its driver has. */
+  followsDriver: 0 | 1;
+  /** An `idsColumn` of the vehicles that it had before its present one. */
+  pastVehicleIds: string;
+  /** A `changesColumn`. */
+  changes: string;
+  seenVersion: number;
 }
 
 /** What a driver keeps of a task that went to someone else. */
@@ -36,7 +43,7 @@ export interface ReassignmentRow {
   taskId: string;
   driverId: string;
   at: number;
-  /** The Task as it was then, as JSON. */
+  /** A `snapshotColumn`: the task as it was then. */
   task: string;
 }
 
@@ -44,6 +51,8 @@ export interface ReassignmentRow {
 export interface DroppedStepRow {
   taskId: string;
   stepKey: string;
+  /** A `stopColumn`. */
+  stop: string;
 }
 
 export async function createTaskTables({ schema }: MigrationDb): Promise<void> {
