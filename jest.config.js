@@ -6,9 +6,7 @@ const nodeProject = (displayName, folder) => ({
   testMatch: [`<rootDir>/${folder}/__tests__/**/*.test.ts`],
   transform: { "\\.[cm]?[jt]s$": ["@swc/jest", { jsc: { target: "es2022" } }] },
   // These ship only as ES modules, which Jest 29 cannot require.
-  transformIgnorePatterns: [
-    "/node_modules/(?!(fastify-type-provider-zod|flatbush|geoflatbush|flatqueue|content-disposition)/)",
-  ],
+  transformIgnorePatterns: ["/node_modules/(?!(fastify-type-provider-zod|content-disposition)/)"],
   modulePathIgnorePatterns: ["<rootDir>/dist", "<rootDir>/bench"],
 });
 
