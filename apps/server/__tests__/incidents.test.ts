@@ -18,7 +18,7 @@ test("an incident reaches the feed and the driver's own history once, however of
   await dispatch.cancelTask(task.id);
   expect((await driver.post("/incidents", incident)).body).toMatchObject({ id: incident.id, incident });
 
-  const record = { ...incident, driverId: driver.id, taskNumber: task.number };
+  const record = { ...incident, driverId: driver.id, taskNumber: task.number, timeInDoubt: false };
   expect(await feedAbout(suite.server, incident.id)).toMatchObject([
     { type: "incident.reported", data: record },
   ]);

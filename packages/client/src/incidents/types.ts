@@ -2,7 +2,7 @@ import type { Incident, SyncState } from "@haulpost/core";
 import type { StoreApi } from "zustand/vanilla";
 import type { QueuedIncident } from "../outbox/types";
 
-export interface IncidentView extends Omit<Incident, "driverId"> {
+export interface IncidentView extends Omit<Incident, "driverId" | "timeInDoubt"> {
   syncState: SyncState;
   /** Set while pending or failed, and then its photos are files on this phone. */
   queued: QueuedIncident | null;
