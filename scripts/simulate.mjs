@@ -12,14 +12,29 @@ import { ROOT } from "./tools.mjs";
 /** Faults put into the bundled copy of the code, to show that the checks can fail. */
 const SABOTAGE = {
   "no-repeat-check": {
-    file: /reports[\\/]accept-once\.ts$/,
+    file: "apps/server/src/reports/accept-once.ts",
     find: "return row?.driverId;",
     put: "return undefined;",
   },
   "delete-before-acknowledgement": {
-    file: /outbox[\\/]deliver-report\.ts$/,
+    file: "packages/client/src/outbox/deliver-report.ts",
     find: "await delivery.account.http.post(",
-    put: "await delivery.reports.remove(report.id); await delivery.account.http.post(",
+    put: "await delivery.reports.remove(report.id); $&",
+  },
+  "no-photo-upload": {
+    file: "packages/client/src/photos/upload.ts",
+    find: "const form = new FormData();",
+    put: "throw new PhotoLost(); $&",
+  },
+  "refuse-incidents": {
+    file: "apps/server/src/incidents/incidents.ts",
+    find: "await requirePhotos(",
+    put: 'throw refuse.invalid("type", "Not taken."); $&',
+  },
+  "drop-refused-reports": {
+    file: "apps/server/src/reports/accept-once.ts",
+    find: "if (isFirst)",
+    put: "if (false)",
   },
 };
 
@@ -49,15 +64,13 @@ function readOptions() {
   return { ...counts, sabotage };
 }
 
-const sabotagePlugin = ({ file, find, put }) => ({
-  name: "sabotage",
-  setup: (bundler) =>
-    bundler.onLoad({ filter: file }, ({ path }) => {
-      const source = readFileSync(path, "utf8");
-      if (!source.includes(find)) stop(`${path} no longer holds “${find}”, so this sabotage needs updating.`);
-      return { contents: source.replace(find, put), loader: "ts" };
-    }),
-});
+function sabotagePlugin({ file, find, put }) {
+  const source = readFileSync(join(ROOT, file), "utf8");
+  if (!source.includes(find)) stop(`${file} no longer holds “${find}”, so this sabotage needs updating.`);
+  const filter = new RegExp(`${file.replaceAll("/", ".")}$`);
+  const sabotaged = { contents: source.replaceAll(find, put), loader: "ts" };
+  return { name: "sabotage", setup: (bundler) => bundler.onLoad({ filter }, () => sabotaged) };
+}
 
 async function bundleWorker(folder, sabotage) {
   const outfile = join(folder, "worker.mjs");
@@ -113,8 +126,10 @@ if (failed) {
 } else if (results.length < options.seeds) {
   stop(`A simulation process ended early, after ${results.length} of ${options.seeds} seeds.`);
 } else {
-  const total = (field) => results.reduce((sum, result) => sum + result[field], 0);
-  console.log(
-    `${results.length} seeds passed: ${total("reports")} reports, ${total("failedReports")} of them visibly failed, and ${total("pings")} pings.`,
-  );
+  const total = (field) => results.reduce((sum, result) => sum + result.counts[field], 0);
+  const share = (100 * total("checkedPings")) / Math.max(1, total("pings"));
+  console.log(`${results.length} seeds passed.`);
+  console.log(`${total("reports")} reports, ${total("failedReports")} of them failed for an injected cause.`);
+  console.log(`${total("photos")} photos compared, and ${total("pushes")} pushes heard on sockets.`);
+  console.log(`${share.toFixed(1)}% of ${total("pings")} recorded pings checked.`);
 }

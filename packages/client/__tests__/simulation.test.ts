@@ -12,21 +12,26 @@ function simulate(...args: string[]) {
 test(
   "200 seeds of faults lose, double and misdate nothing",
   () => {
-    expect(simulate("--seeds", "200")).toEqual({
-      status: 0,
-      output: expect.stringMatching(/^200 seeds passed/m),
-    });
+    const { status, output } = simulate("--seeds", "200");
+    expect({ status, output }).toEqual({ status: 0, output: expect.stringMatching(/^200 seeds passed/m) });
+    expect(Number(/(\d+) pushes heard/.exec(output)?.[1])).toBeGreaterThan(200);
+    expect(Number(/([\d.]+)% of \d+ recorded pings checked/.exec(output)?.[1])).toBeGreaterThanOrEqual(95);
   },
   TIMEOUT_MS,
 );
 
-test.each(["no-repeat-check", "delete-before-acknowledgement"])(
+test.each([
+  ["no-repeat-check", "failed for no cause|went back|shows as failed|is stuck"],
+  ["delete-before-acknowledgement", "went back|is lost"],
+  ["no-photo-upload", "failed for no cause: photo"],
+  ["refuse-incidents", "incident .* failed for no cause"],
+  ["drop-refused-reports", "was refused, and the dispatcher never got it"],
+])(
   "the simulation catches the sabotage %s",
-  (name) => {
-    const finding = /^Seed \d+ failed: .*(went back|is lost|shows as failed|is stuck)/m;
+  (name, finding) => {
     expect(simulate("--processes", "1", "--sabotage", name)).toEqual({
       status: 1,
-      output: expect.stringMatching(finding),
+      output: expect.stringMatching(new RegExp(`^Seed \\d+ failed: .*(${finding})`, "m")),
     });
   },
   TIMEOUT_MS,

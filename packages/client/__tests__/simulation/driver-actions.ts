@@ -1,71 +1,113 @@
 // What a driver does. Each action notes in the ledger what the app promised.
 import assert from "node:assert/strict";
-import { stepKey } from "@haulpost/core";
-import type { OutboxItem, TaskView } from "../../src";
-import { type Phone, nextStatusInput } from "../support";
+import { fieldsFor, stepKey } from "@haulpost/core";
+import type { LocalPhoto, OutboxItem, TaskView } from "../../src";
+import { type LedgerReport, nameStep } from "./ledger";
+import type { SimulatedPhone } from "./phone";
+import { pictureOf } from "./photos";
 import type { World } from "./world";
 
 /** Above every reading that the simulation makes otherwise, so the server always takes it. */
 const SAFE_ODOMETER_KM = 900_000;
 
-const idsOf = (photos: { id: string }[] = []) => photos.map(({ id }) => id);
+const idsOf = (photos: { id: string }[]) => photos.map(({ id }) => id);
 
-async function tapSend(world: World, phone: Phone, content: object, send: () => Promise<string>) {
-  const entry = {
+async function takePhotos({ dice, ledger }: World, phone: SimulatedPhone): Promise<LocalPhoto[]> {
+  const photos = [];
+  do {
+    const isLarge = dice.chance(phone.link.conditions.bytesPerSecond < Infinity ? 0.7 : 0.1);
+    const picture = await pictureOf(ledger.pictures.size, isLarge ? "large" : "small");
+    const photo = await phone.takePhoto(picture.jpeg);
+    ledger.pictures.set(photo.id, picture);
+    photos.push(photo);
+  } while (photos.length < 2 && dice.chance(0.15));
+  return photos;
+}
+
+function noteTap(
+  world: World,
+  phone: SimulatedPhone,
+  content: { taskId: string | null },
+  step: string | null,
+) {
+  const tap: LedgerReport = {
+    id: null,
     phone,
     driverId: phone.session.user!.id,
-    at: new Date(phone.clock.now()).toISOString(),
+    taskId: content.taskId,
+    step,
+    trueAt: world.now,
+    at: phone.clock.now(),
     versions: [content],
+    replacedVersions: [],
   };
-  world.tapTimes.add(entry.at);
-  const ids = new Set<string>();
-  const taps = Array.from({ length: world.dice.chance(0.2) ? 2 : 1 }, async () => {
-    const id = await send();
-    ids.add(id);
-    world.reports.set(id, entry);
-  });
-  await world.attempt(phone, Promise.all(taps));
-  assert.ok(ids.size <= 1, "A double tap made two reports");
+  world.ledger.reports.push(tap);
+  return tap;
 }
 
-export async function reportStatus(world: World, phone: Phone, chosen?: TaskView) {
+async function tapSend(world: World, tap: LedgerReport, send: () => Promise<string>) {
+  const ids = new Set<string>();
+  const taps = Array.from({ length: world.dice.chance(0.2) ? 2 : 1 }, async () =>
+    ids.add((tap.id = await send())),
+  );
+  await world.attempt(Promise.all(taps));
+  assert.ok(ids.size <= 1, "A double tap made two reports");
+  const mayRefuse = !tap.phone.isRunning || tap.phone.storage.isFull;
+  assert.ok(tap.id || mayRefuse, `The app did not save ${JSON.stringify(tap.versions[0])}`);
+}
+
+export async function reportStatus(world: World, phone: SimulatedPhone, chosen?: TaskView) {
+  const { dice, ledger } = world;
   const open = phone.tasks.filter(({ nextStep }) => nextStep !== null);
-  const task = chosen ?? (world.dice.chance(0.7) ? open[0] : world.dice.pick(open));
+  const task = chosen ?? (dice.chance(0.7) ? open[0] : dice.pick(open));
   if (!task) return;
-  const odometerKm = Math.min((task.lastOdometerKm ?? 0) + world.dice.between(0, 90), SAFE_ODOMETER_KM);
-  const input = await nextStatusInput(phone, task.id, { odometerKm });
-  const { step, figures, photos = [] } = input;
-  const form = { kind: "status", taskId: task.id, stepKey: stepKey(step) } as const;
-  for (const photo of photos) await world.attempt(phone, phone.client.drafts.addPhoto(form, photo));
+  const { id: taskId, nextStep: step, vehicleId } = task;
+  assert.ok(step && vehicleId, "The app asks for a step that it does not offer");
+  const { outbox, drafts } = phone.client;
+
+  const fields: readonly string[] = fieldsFor(step.status);
+  const odometerKm = ledger.odometers.get(vehicleId)! + dice.between(0, 90);
+  const typed = { odometerKm, fuelLevelPct: 60, weightKg: 20_000, waybillNo: `WB-${ledger.reports.length}` };
+  const figures = Object.fromEntries(Object.entries(typed).filter(([field]) => fields.includes(field)));
+  const photos = fields.includes("photoIds") ? await takePhotos(world, phone) : [];
+  const form = { kind: "status", taskId, stepKey: stepKey(step) } as const;
+  for (const photo of photos) await world.attempt(drafts.addPhoto(form, photo));
   if (!phone.isRunning) return;
 
-  world.task(task.id).taps.push({ status: step.status, at: phone.clock.now(), phone });
-  const content = { taskId: task.id, ...step, ...figures, photoIds: idsOf(photos) };
-  await tapSend(world, phone, content, () => phone.client.outbox.reportStatus(input));
+  const content = { taskId, status: step.status, ...figures, photoIds: idsOf(photos) };
+  const tap = noteTap(world, phone, content, nameStep(step, task.points));
+  world.log.push(
+    `  ${tap.step} on task ${ledger.tasks.indexOf(ledger.task(taskId))} ${JSON.stringify(figures)}`,
+  );
+  if ("odometerKm" in figures) {
+    ledger.odometers.set(vehicleId, odometerKm);
+    ledger.readings.push({ vehicleId, km: odometerKm, report: tap });
+  }
+  await tapSend(world, tap, () => outbox.reportStatus({ taskId, step, figures, photos }));
 }
 
-export async function reportIncident(world: World, phone: Phone) {
-  const photos = world.dice.chance(0.3) ? [await phone.takePhoto()] : [];
+export async function reportIncident(world: World, phone: SimulatedPhone) {
+  const photos = world.dice.chance(0.3) ? await takePhotos(world, phone) : [];
   const taskId = world.dice.pick(phone.tasks)?.id ?? null;
-  const input = { type: "delay", comment: `Incident ${world.log.length}`, taskId } as const;
-  await tapSend(world, phone, { ...input, photoIds: idsOf(photos) }, () =>
-    phone.client.outbox.reportIncident({ ...input, photos }),
+  const input = { type: "delay", comment: `Incident ${world.ledger.reports.length}`, taskId } as const;
+  const content = { ...input, photoIds: idsOf(photos) };
+  const { outbox } = phone.client;
+  await tapSend(world, noteTap(world, phone, content, null), () =>
+    outbox.reportIncident({ ...input, photos }),
   );
 }
 
-export async function applyRemedy(world: World, phone: Phone, item: OutboxItem) {
+export async function applyRemedy(world: World, phone: SimulatedPhone, item: OutboxItem) {
   const { outbox } = phone.client;
-  const photos = item.remedy === "retake_photo" ? [await phone.takePhoto()] : item.photos;
-  const entry = world.reports.get(item.id);
+  const photos = item.remedy === "retake_photo" ? await takePhotos(world, phone) : item.photos;
+  const tap = world.ledger.tapOf(item.report)!;
+  world.log.push(`  ${item.remedy}: ${tap.step ?? "incident"}`);
 
   async function resend(changes: object, send: () => Promise<unknown>) {
-    const versions =
-      entry?.versions.map((version) => ({ ...version, ...changes, photoIds: idsOf(photos) })) ?? [];
-    entry?.versions.push(...versions);
-    await world.attempt(
-      phone,
-      send().then(() => entry && (entry.versions = versions)),
-    );
+    const versions = tap.versions.map((version) => ({ ...version, ...changes, photoIds: idsOf(photos) }));
+    tap.replacedVersions.push(...tap.versions);
+    tap.versions.push(...versions);
+    await world.attempt(send().then(() => (tap.versions = versions)));
   }
 
   if (item.remedy === "send_without_task")
@@ -77,55 +119,32 @@ export async function applyRemedy(world: World, phone: Phone, item: OutboxItem) 
     );
   }
   const figures = item.remedy === "correct" ? { odometerKm: SAFE_ODOMETER_KM } : {};
+  const reading = world.ledger.readings.find(({ report }) => report === tap);
+  if (reading) world.ledger.readings.push({ ...reading, km: SAFE_ODOMETER_KM, report: null });
   const { taskId } = item.report;
   return resend(figures, () =>
     outbox.reportStatus({ taskId, step: item.report, figures, photos, correctsId: item.id }),
   );
 }
 
-export async function fixAFailure(world: World, phone: Phone) {
+export async function fixAFailure(world: World, phone: SimulatedPhone) {
   const item = world.dice.pick(phone.outbox.items.filter(({ remedy }) => remedy !== null));
   if (item) await applyRemedy(world, phone, item);
 }
 
-export async function switchDriver(world: World, phone: Phone) {
-  if (phone.session.user) await world.attempt(phone, phone.client.session.signOut());
+export async function switchDriver(world: World, phone: SimulatedPhone) {
+  phone.onMemoryLost();
+  if (phone.session.user) await world.attempt(phone.client.session.signOut());
   if (world.dice.chance(0.85)) await signIn(world, phone);
 }
 
-export async function signIn(world: World, phone: Phone) {
+/** The form stays busy until there is an answer. */
+export async function signIn(world: World, phone: SimulatedPhone) {
   if (!phone.isRunning || phone.session.user) return;
   const { login } = world.dice.pick(world.drivers)!;
-  await world.attempt(phone, phone.client.session.signIn({ login, password: "unchecked" }));
-}
-
-function trackedTaskIds(phone: Phone): string[] {
-  const { user, expired } = phone.session;
-  const hasOwner =
-    user !== null || (expired !== null && Math.abs(phone.clock.now() - expired.at) < 24 * 3_600_000);
-  if (!hasOwner || phone.locator.permission !== "always") return [];
-  return phone.tasks.filter(({ stage }) => stage === "active").map(({ id }) => id);
-}
-
-/** The OS hands over fixes that are each far enough on to be due, and starts a dead app with no screen to do it. */
-export async function drive(world: World, phone: Phone) {
-  const fixes = [];
-  for (let left = world.dice.between(1, 3); left > 0; left--) {
-    await world.pass(world.dice.between(5000, 90_000));
-    fixes.push(phone.fix({ lat: 10 + (world.fixes.length + fixes.length) / 100 }));
-  }
-  if (!phone.isRunning) await phone.launch({ inForeground: false });
-  if (!phone.isRunning) return;
-
-  const taskIds = trackedTaskIds(phone);
-  const taps = taskIds.flatMap((id) => world.task(id).taps.filter(({ status }) => status === "accepted"));
-  const earlier = [...world.fixes, ...taps].map(({ at }) => at).filter((at) => at <= phone.clock.now());
-  const wasFull = phone.storage.isFull;
-  await world.attempt(phone, phone.client.tracker.handleFixes(fixes));
-  for (const fix of fixes)
-    world.fixes.push({
-      ...fix,
-      taskIds,
-      isOwed: phone.isRunning && !wasFull && earlier.every((at) => at < fix.at),
-    });
+  phone.onMemoryLost();
+  let isAnswered = false;
+  const signingIn = phone.client.session.signIn({ login, password: "unchecked" });
+  await world.attempt(signingIn.finally(() => (isAnswered = true)));
+  while (!isAnswered && phone.isRunning) await world.pass(1000);
 }

@@ -1,92 +1,98 @@
-// Two drivers, two phones, and a ledger of what the app has told them is saved.
-import type { Fix } from "@haulpost/core";
-import { pointsOf } from "../../../../apps/server/__tests__/support";
+// One seed's two drivers, two phones, trucks and tasks.
+import type { PointKind } from "@haulpost/core";
+import { iso } from "../../../../apps/server/__tests__/support";
 import { ClientError } from "../../src/errors";
-import { ManualClock, Phone } from "../support";
-import type { Depot, Driver } from "./depot";
+import { ManualClock } from "../support";
 import { Dice } from "./dice";
+import { Ledger } from "./ledger";
+import { SimulatedPhone } from "./phone";
+import type { Driver, SimulatedServer } from "./server";
 
-export interface LedgerReport {
-  phone: Phone;
-  driverId: string;
-  at: string;
-  /** What it must hold: one version, or more if a kill left a correction in doubt. */
-  versions: object[];
-}
-
-export interface LedgerFix extends Fix {
-  /** The tasks that were under way, as far as its phone knew. */
-  taskIds: string[];
-  /** False when a kill, a full store or a clock set back may rightly have cost it. */
-  isOwed: boolean;
-}
-
-export interface LedgerTask {
-  id: string;
-  /** When each of its statuses was tapped, and on which phone. */
-  taps: { status: string; at: number; phone: Phone }[];
-  isWithdrawn: boolean;
-  /** The dispatcher took a step back or added one. */
-  isRewritten: boolean;
-}
+const HOUR_MS = 3_600_000;
+const FIRST_ODOMETER_KM = 150_000;
 
 export class World {
   readonly dice: Dice;
-  readonly phones: Phone[];
+  readonly phones: SimulatedPhone[];
   readonly drivers: Driver[] = [];
-  readonly tasks: LedgerTask[] = [];
-  readonly reports = new Map<string, LedgerReport>();
-  readonly fixes: LedgerFix[] = [];
-  /** The times of every tap on Send, answered or not. */
-  readonly tapTimes = new Set<string>();
-  readonly lostPhotoIds = new Set<string>();
-  /** The most steps that a phone has shown as done, by phone, driver and task. */
-  readonly progress = new Map<string, number>();
+  readonly ledger = new Ledger();
   readonly log: string[] = [];
+  private stops = 0;
 
   constructor(
-    readonly depot: Depot,
+    readonly server: SimulatedServer,
     seed: number,
   ) {
     this.dice = new Dice(seed);
-    this.phones = [0, 1].map(() => new Phone(depot.server.url, { clock: new ManualClock(depot.now) }));
-    for (const phone of this.phones) phone.network.isOneAtATime = true;
-  }
-
-  get dispatch() {
-    return this.depot.server.dispatch;
-  }
-
-  async setUp() {
-    this.drivers.push(await this.depot.addDriver(), await this.depot.addDriver());
-    for (const driver of [this.drivers[0]!, this.dice.pick(this.drivers)!]) await this.assignTask(driver);
+    server.clock = new ManualClock(Date.UTC(2030, 0) + seed * 24 * HOUR_MS);
+    this.phones = ["phone 0", "phone 1"].map((name) => new SimulatedPhone(name, server));
     for (const phone of this.phones) {
-      await phone.launch();
-      await phone.signIn((phone === this.phones[0] ? this.drivers[0]! : this.dice.pick(this.drivers)!).login);
+      phone.onMemoryLost = () => this.ledger.settleFixesInMemory(phone, "maybe_lost");
+      phone.link.log = (line) => this.log.push(`    ${iso(this.now).slice(11, 23)} ${phone.name} ${line}`);
     }
   }
 
-  async assignTask(driver: Driver) {
-    const points = this.dice.chance(0.7) ? pointsOf("load", "unload") : pointsOf("load", "unload", "return");
-    // Distinct starts, so that the order of the list does not depend on ids.
-    const windowStart = new Date(this.depot.now + this.tasks.length).toISOString();
-    const windowEnd = new Date(this.depot.now + 8 * 3_600_000).toISOString();
-    const { id } = await this.dispatch.assignTask(driver.id, { points, windowStart, windowEnd });
-    this.tasks.push({ id, taps: [], isWithdrawn: false, isRewritten: false });
+  get dispatch() {
+    return this.server.dispatch;
   }
 
-  task = (taskId: string) => this.tasks.find(({ id }) => id === taskId)!;
+  get now() {
+    return this.server.clock.now();
+  }
+
+  async setUp() {
+    const { dice, drivers } = this;
+    while (drivers.length < 2) drivers.push(await this.server.addDriver(await this.addTruck()));
+    for (const driver of [drivers[0]!, dice.pick(drivers)!]) await this.assignTask(driver);
+    for (const phone of this.phones) {
+      await phone.launch();
+      await phone.signIn((phone === this.phones[0] ? drivers[0]! : dice.pick(drivers)!).login);
+    }
+  }
+
+  /** Each has run less than the last, so a reading filed under the wrong truck blocks one of them. */
+  async addTruck(): Promise<string> {
+    const odometerKm = FIRST_ODOMETER_KM - 5000 * this.ledger.odometers.size;
+    const id = await this.dispatch.addVehicle({ odometerKm });
+    this.ledger.odometers.set(id, odometerKm);
+    return id;
+  }
+
+  newStop = (kind: PointKind) => ({
+    kind,
+    address: `Gate ${++this.stops}`,
+    lat: 52 + this.stops / 50,
+    lng: 21,
+  });
+
+  async assignTask(driver: Driver) {
+    const kinds = this.dice.weighted<PointKind[]>([
+      [5, ["load", "unload"]],
+      [2, ["load", "unload", "return"]],
+      [2, ["load", "load", "unload"]],
+      [1, ["load", "unload", "unload"]],
+    ]);
+    const { id } = await this.dispatch.assignTask(driver.id, {
+      points: kinds.map((kind, index) => ({ ...this.newStop(kind), seq: index + 1 })),
+      // Distinct starts, so that the order of the list does not depend on ids.
+      windowStart: iso(this.now + this.ledger.tasks.length),
+      windowEnd: iso(this.now + 8 * HOUR_MS),
+    });
+    this.ledger.tasks.push({ id, withdrawals: [], droppedSteps: new Set(), isRewritten: false });
+  }
+
+  settle = () => this.server.connections.settle();
 
   async pass(ms: number) {
-    this.depot.now += ms;
-    for (const phone of this.phones) await phone.wait(ms);
+    await this.settle();
+    await this.server.clock.advance(ms, this.settle);
   }
 
-  /** Starts something that a fault may refuse, delay or kill, and goes on once the phone is quiet. */
-  async attempt(phone: Phone, action: Promise<unknown>) {
+  /** Starts something that a fault may refuse, delay or kill, and goes on once all is quiet. */
+  async attempt(action: Promise<unknown>) {
     let crash: unknown;
     action.catch((error) => (crash = error instanceof ClientError ? undefined : error));
-    await phone.settle();
+    await this.settle();
     if (crash) throw crash;
   }
 }

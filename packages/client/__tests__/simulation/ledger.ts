@@ -1,0 +1,106 @@
+// What truly happened in a seed, and what the app told the drivers. The checks compare the outcome with it.
+import { isDeepStrictEqual } from "node:util";
+import type { Step } from "@haulpost/core";
+import type { Json } from "../../../../apps/server/__tests__/support";
+import type { SimulatedPhone } from "./phone";
+import type { Picture } from "./photos";
+
+/** One tap on Send. */
+export interface LedgerReport {
+  /** Null while the app has not shown that it saved the report. */
+  id: string | null;
+  phone: SimulatedPhone;
+  driverId: string;
+  taskId: string | null;
+  /** From `nameStep`. Null for an incident. */
+  step: string | null;
+  trueAt: number;
+  /** By the phone's clock. */
+  at: number;
+  /** What it must hold: one version, or more if a kill left a correction in doubt. */
+  versions: Json[];
+  /** What it held before the driver corrected it. */
+  replacedVersions: Json[];
+}
+
+export interface LedgerFix {
+  phone: SimulatedPhone;
+  driverId: string | undefined;
+  lat: number;
+  lng: number;
+  trueAt: number;
+  /** The other times that a wrong clock may have given it. */
+  wrongTimes: number[];
+  /** The tasks that were under way, as far as its phone knew. */
+  taskIds: string[];
+  /**
+   * - `untold`: the app was killed before it counted the ping as waiting.
+   * - `in_memory`: the store was full. A kill or a sign-out then makes it `maybe_lost`.
+   */
+  state: "saved" | "untold" | "in_memory" | "maybe_lost";
+}
+
+export interface Withdrawal {
+  driverId: string;
+  reason: "cancelled" | "reassigned";
+  from: number;
+  /** When the task was given back, or Infinity. */
+  until: number;
+}
+
+export interface LedgerTask {
+  id: string;
+  withdrawals: Withdrawal[];
+  /** The steps that an edit took out, by `nameStep`. */
+  droppedSteps: Set<string>;
+  /** The dispatcher took a step back or changed the stops. */
+  isRewritten: boolean;
+}
+
+export interface LedgerReading {
+  vehicleId: string;
+  km: number;
+  /** Null for a figure above the truck's own, which the dispatcher or a correction put in. */
+  report: LedgerReport | null;
+}
+
+/** A status with its address. No two stops of a seed share one, and edits can change ids. */
+export function nameStep({ status, pointId }: Step, points: readonly { id: string; address: string }[]) {
+  return pointId ? `${status} at ${points.find(({ id }) => id === pointId)?.address}` : status;
+}
+
+export const holdsOneOf = (record: object, versions: object[]) =>
+  versions.some((version) =>
+    Object.entries(version).every(([field, value]) => isDeepStrictEqual(Reflect.get(record, field), value)),
+  );
+
+export class Ledger {
+  readonly tasks: LedgerTask[] = [];
+  readonly reports: LedgerReport[] = [];
+  readonly fixes: LedgerFix[] = [];
+  readonly readings: LedgerReading[] = [];
+  /** What each truck's odometer shows, by vehicle id. */
+  readonly odometers = new Map<string, number>();
+  /** By photo id. */
+  readonly pictures = new Map<string, Picture>();
+  readonly undoneIds = new Set<string>();
+  readonly lostPhotoIds = new Set<string>();
+  /** The most steps that a phone has shown as done, by phone and task. */
+  readonly progress = new Map<string, number>();
+
+  task = (taskId: string) => this.tasks.find(({ id }) => id === taskId)!;
+
+  /** The tap that made a record. After a kill between saving and telling, it is known by what it holds. */
+  tapOf(record: Json): LedgerReport | undefined {
+    const tap =
+      this.reports.find(({ id }) => id === record.id) ??
+      this.reports.find(
+        ({ id, at, versions }) => !id && at === Date.parse(record.at) && holdsOneOf(record, versions),
+      );
+    return tap && Object.assign(tap, { id: record.id });
+  }
+
+  settleFixesInMemory(phone: SimulatedPhone, state: LedgerFix["state"]) {
+    for (const fix of this.fixes) if (fix.phone === phone && fix.state === "in_memory") fix.state = state;
+  }
+}
