@@ -13,8 +13,8 @@ import { ROOT } from "./tools.mjs";
 const SABOTAGE = {
   "no-repeat-check": {
     file: "apps/server/src/reports/accept-once.ts",
-    find: "return row?.driverId;",
-    put: "return undefined;",
+    find: "await kind.find(",
+    put: "void (",
   },
   "delete-before-acknowledgement": {
     file: "packages/client/src/outbox/deliver-report.ts",
@@ -79,6 +79,7 @@ async function bundleWorker(folder, sabotage) {
     entryPoints: ["packages/client/__tests__/simulation/worker.ts"],
     outfile,
     bundle: true,
+    logLevel: "error",
     platform: "node",
     format: "esm",
     external: Object.keys(JSON.parse(readFileSync(join(ROOT, "package.json"), "utf8")).dependencies),

@@ -180,8 +180,8 @@ export class SimulatedLink {
     const socket = {
       readyState: 0,
       onopen() {},
-      onmessage(_: { data: string }) {},
-      onclose(_: { code: number }) {},
+      onmessage: (event: { data: string }) => void event,
+      onclose: (event: { code: number }) => void event,
       close: () => real.terminate(),
       send: (data: string) =>
         up(data.length, () => real.readyState === real.OPEN && (expect(1), real.send(data))),
