@@ -9,6 +9,7 @@ import { declareRestoreOfBackup } from "./restore";
 import type { Services, StandInSignIn } from "./services";
 import { createGuards } from "./services/guards";
 import { PhotoFiles } from "./services/photo-files";
+import { PingLog } from "./services/ping-log";
 import { Sessions } from "./services/sessions";
 
 declare module "fastify" {
@@ -21,11 +22,12 @@ export interface ServerOptions extends StoreLocation, HttpOptions {
   dispatchKey: string;
   now?: () => number;
   standInSignIn?: StandInSignIn;
+  keepPositionsDays?: number;
 }
 
 /** Gives a server that is ready to listen. Closing it finishes the requests in flight and closes the store. */
 export async function buildServer(options: ServerOptions): Promise<FastifyInstance> {
-  const { dataDir, dispatchKey, now = Date.now, standInSignIn } = options;
+  const { dataDir, dispatchKey, now = Date.now, standInSignIn, keepPositionsDays } = options;
   const app = createApp(options);
   const eventBus = new EventBus((error) => app.log.error({ err: error }, "An event listener failed"));
   const store = await openStore(options, eventBus);
@@ -36,7 +38,18 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
   const sessions = new Sessions({ db, write, eventBus, now });
   const guards = createGuards(sessions, dispatchKey, now);
   const photoFiles = new PhotoFiles(dataDir);
-  const services: Services = { db, write, eventBus, now, sessions, guards, photoFiles, standInSignIn };
+  const services: Services = {
+    db,
+    write,
+    eventBus,
+    now,
+    sessions,
+    guards,
+    photoFiles,
+    pingLog: new PingLog(eventBus),
+    standInSignIn,
+    keepPositionsDays,
+  };
   app.decorate("services", services);
 
   try {

@@ -5,6 +5,7 @@ import { type Db, readStoreIdentity } from "./db/store";
 import type { Tx } from "./db/write";
 import { appendToFeed } from "./feed/entries";
 import type { Services } from "./services";
+import { indexPings } from "./services/ping-log";
 
 /**
  * The backup cannot know how far the lost history was numbered, but no log gains a million entries a second.
@@ -35,11 +36,10 @@ export async function declareRestore(tx: Tx, now: number): Promise<string> {
   const { db } = tx;
   await tx.lock("restore");
   const backupAt = (await readBackupMark(db)) ?? (await readLastChangeTime(db));
-  const { numberFloor } = await readStoreIdentity(db);
-  await db
-    .updateTable("storeIdentity")
-    .set({ id: newStoreId(), numberFloor: Math.max(numberFloor, Math.max(now, backupAt) * NUMBERS_PER_MS) })
-    .execute();
+  const before = await readStoreIdentity(db);
+  const numberFloor = Math.max(before.numberFloor, Math.max(now, backupAt) * NUMBERS_PER_MS);
+  await db.updateTable("storeIdentity").set({ id: newStoreId(), numberFloor }).execute();
+  await indexPings(tx, numberFloor);
   await db.deleteFrom("backupMarks").execute();
   await appendToFeed(tx, "server.restored", { backupAt: toIso(backupAt) }, now);
   tx.publish("resync", null);

@@ -10,6 +10,8 @@ export const LIMITS = {
   unusedPhotoBytes: 500 * 1024 * 1024,
   pingsPerRequest: 1000,
   pingsOnPhone: 50_000,
+  /** A report or ping dated further than this after its arrival comes from a wrong clock. */
+  clockAheadMs: 2 * 60_000,
   pointsPerTask: 100,
   stopNotesChars: 1000,
   driverNoteChars: 1000,

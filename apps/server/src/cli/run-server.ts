@@ -30,6 +30,8 @@ export interface RunningServer {
 
 /** How long a stop waits for requests in flight. Phones send again whatever was cut off. */
 const STOP_GRACE_MS = 20_000;
+/** A whole fleet reconnects at once after an outage. The system lowers this to the most that it allows. */
+const LISTEN_BACKLOG = 65_535;
 const LOOPBACK_OF_WILDCARD: Record<string, string> = { "0.0.0.0": "127.0.0.1", "::": "::1" };
 
 /** The build lies beside the bundle. Run from source, there is none unless the setting names one. */
@@ -60,12 +62,15 @@ export async function runServer(
       ...store,
       dispatchKey,
       standInSignIn,
+      keepPositionsDays: settings.HAULPOST_KEEP_POSITIONS_DAYS,
       trustProxy: settings.HAULPOST_TRUST_PROXY,
       logger: { level: settings.HAULPOST_LOG_LEVEL, stream: process.stdout },
     }),
   );
   if (webDir !== null) await app.register(webApp, { webDir });
-  await orFail(`Cannot listen on ${host}, port ${port}`, () => app.listen({ host, port }));
+  await orFail(`Cannot listen on ${host}, port ${port}`, () =>
+    app.listen({ host, port, backlog: LISTEN_BACKLOG }),
+  );
   const bound = app.server.address() as AddressInfo;
   const url = localUrl(bound);
 

@@ -27,6 +27,12 @@ const settingsSchema = z.object({
     .pipe(z.array(proxySchema))
     .transform((proxies) => proxies.join(","))
     .optional(),
+  HAULPOST_KEEP_POSITIONS_DAYS: z
+    .string()
+    .trim()
+    .regex(/^[1-9]\d{0,4}$/, "must be a whole number of days, from 1 to 99999")
+    .transform(Number)
+    .optional(),
   HAULPOST_LOG_LEVEL: z
     .string()
     .trim()

@@ -7,7 +7,7 @@ import { createVehicleTable } from "./schema/fleet";
 import { createIdentityTables } from "./schema/identity";
 import { createIncidentTable } from "./schema/incidents";
 import { createPhotoTable } from "./schema/photos";
-import { createPingTable } from "./schema/pings";
+import { createPingTable, storePingsByArrival } from "./schema/pings";
 import { createPlaceTables, indexPlacesByCell } from "./schema/places";
 import { addReportFacts } from "./schema/report-facts";
 import { createReportTables } from "./schema/reports";
@@ -30,4 +30,5 @@ export const MIGRATIONS: readonly ((db: MigrationDb, engine: Engine) => Promise<
   addRepliesAndLocations,
   indexPlacesByCell,
   addReportFacts,
+  storePingsByArrival,
 ];

@@ -6,7 +6,7 @@ import type { RecordedReadingRow, VehicleRow } from "./schema/fleet";
 import type { BackupMarkRow, StoreIdentityRow } from "./schema/identity";
 import type { IncidentRow } from "./schema/incidents";
 import type { PhotoRow } from "./schema/photos";
-import type { PingRow } from "./schema/pings";
+import type { FastClockRow, PingByTaskRow, PingIndexMarkRow, PingRow } from "./schema/pings";
 import type { PlaceRow } from "./schema/places";
 import type { CorrectionRow, RefusedReportRow, StatusEventRow } from "./schema/reports";
 import type { DroppedStepRow, ReassignmentRow, TaskRow } from "./schema/tasks";
@@ -29,6 +29,9 @@ export interface Tables {
   corrections: CorrectionRow;
   refusedReports: RefusedReportRow;
   pings: PingRow;
+  pingsByTask: PingByTaskRow;
+  pingIndexMark: PingIndexMarkRow;
+  fastClocks: FastClockRow;
   incidents: IncidentRow;
   announcedIncidents: AnnouncedIncidentRow;
   driverChanges: DriverChangesRow;

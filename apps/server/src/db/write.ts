@@ -10,6 +10,8 @@ export interface Tx {
   publish<Name extends EventName>(name: Name, payload: EventPayloads[Name]): void;
   /** Runs `step` after the rest of the work, and so after every lock that the work takes. */
   beforeCommit(step: () => Promise<void>): void;
+  /** Runs `step` on this node once the commit is durable, before the events are delivered. */
+  afterCommit(step: () => void): void;
 }
 
 /** Runs `work` in a transaction and resolves once it is durable. A throw rolls everything back. */
@@ -19,6 +21,7 @@ export function createWrite(store: Store, eventBus: EventBus): Write {
   return async (work) => {
     const published: BusEvent[] = [];
     const lastSteps: (() => Promise<void>)[] = [];
+    const laterSteps: (() => void)[] = [];
     let isAnnouncing = false;
     try {
       const result = await store.db.transaction().execute(async (db) => {
@@ -27,12 +30,14 @@ export function createWrite(store: Store, eventBus: EventBus): Write {
           lock: (name) => store.lock(db, name),
           publish: (name, payload) => void published.push({ name, payload }),
           beforeCommit: (step) => void lastSteps.push(step),
+          afterCommit: (step) => void laterSteps.push(step),
         });
         for (const step of lastSteps) await step();
         isAnnouncing = published.length > 0;
         if (isAnnouncing) await store.broadcast(db, published);
         return outcome;
       });
+      for (const step of laterSteps) step();
       for (const event of published) eventBus.deliver(event);
       return result;
     } catch (error) {

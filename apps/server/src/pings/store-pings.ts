@@ -1,96 +1,111 @@
 // The busiest write in the product: however many requests share the commit, it reads once and inserts in bulk.
-import { type LocationPing, type PingReceipt, isPossibleFix, knownSpeed } from "@haulpost/core";
-import type { PingRow } from "../db/schema/pings";
+import { type Fix, type PingReceipt, isPossibleFix } from "@haulpost/core";
+import { sql } from "kysely";
+import { prepared } from "../db/prepared";
+import { type PingRow, RIGHT_CLOCK } from "../db/schema/pings";
 import type { TaskRow } from "../db/schema/tasks";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
 import { Refusal, refuse } from "../http/refusal";
+import { type PingLog, UnindexedPings, appendPings, lockPings } from "../services/ping-log";
 import { requireTask, withdrawalFrom } from "../tasks/task-rows";
+import { type ClockEvidence, assignFastClocks, isFromFuture, servedAt } from "./fast-clocks";
 
-/** One request. */
-export interface PingDelivery {
-  taskId: string;
-  driverId: string;
-  pings: readonly LocationPing[];
-  arrivedAt: number;
+/** One request's pings for one task. */
+export interface PingDelivery extends ClockEvidence {
+  pings: readonly Fix[];
 }
 
-type TaskState = Pick<TaskRow, "id" | "driverId" | "cancelledAt" | "completedAt">;
-
-interface CheckedRequest {
-  rows: PingRow[];
-  refusal: Refusal | null;
+interface TaskState extends Pick<TaskRow, "id" | "driverId" | "cancelledAt" | "completedAt"> {
+  lastIndexedAt: number | null;
 }
 
-const CLOCK_TOLERANCE_MS = 5 * 60_000;
-const ROWS_PER_INSERT = 200;
+const selectTasks = prepared<[ids: string[]], TaskState>((db, ids) =>
+  db
+    .selectFrom("tasks")
+    .select(["id", "driverId", "cancelledAt", "completedAt"])
+    .select(
+      sql<number | null>`(select max("datedAt") from "pingsByTask" where "taskId" = tasks.id)`.as(
+        "lastIndexedAt",
+      ),
+    )
+    .where("id", "in", ids),
+);
 
-function toRows({ taskId, driverId, pings, arrivedAt }: PingDelivery, latestAllowed: number): PingRow[] {
+function toRows(
+  { taskId, driverId, pings }: PingDelivery,
+  task: TaskState,
+  unindexed: UnindexedPings,
+): PingRow[] {
   const rows: PingRow[] = [];
-  for (const { lat, lng, accuracyM, speedKmh, at } of pings) {
-    const datedAt = Date.parse(at);
-    if (datedAt > latestAllowed || !isPossibleFix({ lat, lng, accuracyM, at: datedAt })) continue;
-    // Dated back, a wrong clock's ping neither pins the marker nor is lost.
-    const redatedAt = datedAt > arrivedAt + CLOCK_TOLERANCE_MS ? arrivedAt - CLOCK_TOLERANCE_MS : null;
-    rows.push({ taskId, datedAt, redatedAt, driverId, lat, lng, accuracyM, speedKmh: knownSpeed(speedKmh) });
+  for (const ping of pings) {
+    const { at: datedAt, lat, lng, accuracyM, speedKmh } = ping;
+    // Completed was dated by the same clock, right or wrong.
+    if (!isPossibleFix(ping) || datedAt > (task.completedAt ?? Infinity) || unindexed.has(taskId, datedAt))
+      continue;
+    rows.push({ seq: 0, taskId, datedAt, clockId: RIGHT_CLOCK, driverId, lat, lng, accuracyM, speedKmh });
   }
   return rows;
 }
 
-async function checkRequest(
-  db: Db,
-  delivery: PingDelivery,
-  found: TaskState | undefined,
-): Promise<CheckedRequest> {
-  try {
-    const task = requireTask(found);
-    const withdrawal = await withdrawalFrom(db, task, delivery.driverId);
-    const rows = toRows(delivery, withdrawal?.at ?? task.completedAt ?? Infinity);
-    return { rows, refusal: withdrawal && refuse.taskChanged() };
-  } catch (error) {
-    if (error instanceof Refusal) return { rows: [], refusal: error };
-    throw error;
-  }
-}
-
-/** Gives, by task, the times that were not there before. */
-async function insertNew(db: Db, rows: readonly PingRow[]): Promise<Map<string, Set<number>>> {
-  const inserted = new Map<string, Set<number>>();
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    const keys = await db
-      .insertInto("pings")
-      .values(rows.slice(start, start + ROWS_PER_INSERT))
-      .onConflict((conflict) => conflict.doNothing())
-      .returning(["taskId", "datedAt"])
-      .execute();
-    for (const { taskId, datedAt } of keys)
-      inserted.set(taskId, (inserted.get(taskId) ?? new Set<number>()).add(datedAt));
-  }
-  return inserted;
-}
-
-export async function storePings({ db }: Tx, deliveries: PingDelivery[]): Promise<(PingReceipt | Refusal)[]> {
-  const tasks = await db
-    .selectFrom("tasks")
-    .select(["id", "driverId", "cancelledAt", "completedAt"])
-    .where(
-      "id",
-      "in",
-      deliveries.map(({ taskId }) => taskId),
-    )
+async function withoutIndexed(db: Db, taskId: string, rows: PingRow[]): Promise<PingRow[]> {
+  const dates = rows.map(({ datedAt }) => datedAt);
+  const found = await db
+    .selectFrom("pingsByTask")
+    .select("datedAt")
+    .where("taskId", "=", taskId)
+    .where("datedAt", "in", dates)
     .execute();
-  const tasksById = new Map(tasks.map((task) => [task.id, task]));
-  const checked: CheckedRequest[] = [];
-  for (const delivery of deliveries)
-    checked.push(await checkRequest(db, delivery, tasksById.get(delivery.taskId)));
+  const indexed = new Set(found.map(({ datedAt }) => datedAt));
+  return rows.filter(({ datedAt }) => !indexed.has(datedAt));
+}
 
-  const inserted = await insertNew(
-    db,
-    checked.flatMap(({ rows }) => rows),
-  );
-  return checked.map(({ rows, refusal }, index) => {
-    // Each new ping is credited once, to the first request that carried it.
-    const stored = rows.filter(({ taskId, datedAt }) => inserted.get(taskId)?.delete(datedAt)).length;
-    return refusal ?? { stored, skipped: (deliveries[index]?.pings.length ?? 0) - stored };
-  });
+/** Gives a result for each delivery. Call it once in a transaction, after any lock on a task or an account. */
+export async function storePings(
+  tx: Tx,
+  pingLog: PingLog,
+  deliveries: readonly PingDelivery[],
+): Promise<(PingReceipt | Refusal)[]> {
+  if (deliveries.length === 0) return [];
+  const { db } = tx;
+  await lockPings(tx);
+  const unindexed = await pingLog.unindexed(db);
+  const taskIds = deliveries.map(({ taskId }) => taskId);
+  const tasks = new Map<string, TaskState>();
+  for (const task of await selectTasks(db, taskIds)) tasks.set(task.id, task);
+  const accepted: PingRow[] = [];
+  const acceptedByTask = new UnindexedPings(unindexed.lastSeq);
+
+  async function accept(delivery: PingDelivery): Promise<PingReceipt | Refusal> {
+    const task = requireTask(tasks.get(delivery.taskId));
+    const withdrawal = await withdrawalFrom(db, task, delivery.driverId);
+    let rows = toRows(delivery, task, unindexed);
+    if (rows.some(({ datedAt }) => datedAt <= (task.lastIndexedAt ?? -1)))
+      rows = await withoutIndexed(db, task.id, rows);
+    const isClockFast = rows.some(({ datedAt }) => isFromFuture(datedAt, delivery.arrivedAt));
+    const clocks = isClockFast ? await assignFastClocks(db, rows, delivery) : [];
+
+    const before = accepted.length;
+    for (const row of rows) {
+      if (acceptedByTask.has(row.taskId, row.datedAt)) continue;
+      if (withdrawal && servedAt(row, clocks) > withdrawal.at) continue;
+      row.seq = acceptedByTask.lastSeq + 1;
+      acceptedByTask.add(row);
+      accepted.push(row);
+    }
+    const stored = accepted.length - before;
+    return withdrawal ? refuse.taskChanged() : { stored, skipped: delivery.pings.length - stored };
+  }
+
+  const results: (PingReceipt | Refusal)[] = [];
+  for (const delivery of deliveries) {
+    try {
+      results.push(await accept(delivery));
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      results.push(error);
+    }
+  }
+  await appendPings(tx, unindexed, accepted);
+  return results;
 }

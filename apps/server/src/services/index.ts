@@ -5,6 +5,7 @@ import type { Write } from "../db/write";
 import type { EventBus } from "../events/event-bus";
 import type { Guards } from "./guards";
 import type { PhotoFiles } from "./photo-files";
+import type { PingLog } from "./ping-log";
 import type { Sessions } from "./sessions";
 
 /** The demo's way in: the fixed token for credentials that need no password check, or null. */
@@ -21,7 +22,10 @@ export interface Services {
   sessions: Sessions;
   guards: Guards;
   photoFiles: PhotoFiles;
+  pingLog: PingLog;
   standInSignIn?: StandInSignIn;
+  /** Without it, pings are kept for ever. */
+  keepPositionsDays?: number;
 }
 
 /** A feature's routes. */

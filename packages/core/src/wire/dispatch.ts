@@ -5,7 +5,6 @@ import { routeProblem } from "../rules/steps";
 import { approvalSchema, ownershipSchema, phoneSchema, registrationSchema, vehicleSchema } from "./accounts";
 import { figuresSchema, odometerKmSchema } from "./figures";
 import { upTo } from "./paging";
-import { locationPingSchema } from "./pings";
 import { statusEventSchema, stopSchema } from "./reports";
 import { pointKindSchema, taskSchema } from "./tasks";
 import { coordinatesSchema, filledText, freeText, idSchema, timeSchema } from "./values";
@@ -158,28 +157,6 @@ export const dispatchTaskSchema = taskSchema.extend({
   corrections: z.array(correctionSchema),
 });
 export type DispatchTask = z.infer<typeof dispatchTaskSchema>;
-
-export const positionSchema = locationPingSchema.extend({
-  taskId: z.string(),
-  driverId: z.string(),
-  at: z.string(),
-});
-export type Position = z.infer<typeof positionSchema>;
-
-const lngLatSchema = z.array(z.number());
-
-/** A track as a GeoJSON Feature, with the time of each of its positions. */
-export const trackLineSchema = z.object({
-  type: z.literal("Feature"),
-  geometry: z
-    .union([
-      z.object({ type: z.literal("LineString"), coordinates: z.array(lngLatSchema) }),
-      z.object({ type: z.literal("Point"), coordinates: lngLatSchema }),
-    ])
-    .nullable(),
-  properties: z.object({ taskId: z.string(), times: z.array(z.string()) }),
-});
-export type TrackLine = z.infer<typeof trackLineSchema>;
 
 export const taskListQuerySchema = z.object({
   before: idSchema.optional().describe("The id of the last task on the previous page."),
