@@ -36,7 +36,7 @@ test.each([
     if (start % 90 === 0) await phone.launch({ inForeground: false });
     if (start > fixes.length / 2) phone.goOffline();
     phone.clock.sleep(delivery.at(-1)!.at - phone.clock.now());
-    await phone.client.tracker.handleFixes(delivery);
+    await phone.client.handleFixes(delivery);
   }
   await phone.goOnline();
   expect(await dispatch.track(taskId)).toHaveLength(pingCount);

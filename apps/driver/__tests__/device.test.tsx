@@ -224,7 +224,7 @@ describe("the camera", () => {
     openApp();
     await screen.findByTestId("form-closed");
 
-    expect(world.app.client.drafts.store.getState().interrupted).toBeNull();
+    expect(world.app.client.session.store.getState().driver.drafts.store.getState().interrupted).toBeNull();
   });
 
   test.each([

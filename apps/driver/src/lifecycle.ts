@@ -17,7 +17,7 @@ function onNetworkChange(hear: (isConnected: boolean) => void): void {
   });
 }
 
-onSharedFixes((fixes) => client.tracker.handleFixes(fixes));
+onSharedFixes((fixes) => client.handleFixes(fixes));
 onBackgroundRun(() => client.runInBackground());
 
 client.setForeground(AppState.currentState === "active");

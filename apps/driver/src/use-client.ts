@@ -1,21 +1,29 @@
 // The parts of the client's state that many screens read.
-import { type ChatState, type TaskView } from "@haulpost/client";
+import type { ChatState, DriverSession, TaskView } from "@haulpost/client";
+import { createContext, use } from "react";
 import { useStore } from "zustand";
 import { client } from "./client";
+
+export const CurrentDriver = createContext<DriverSession | null>(null);
+
+/** The signed-in driver's tasks, outbox, drafts, tracker, incidents, chat and places. */
+export function useDriver(): DriverSession {
+  const driver = use(CurrentDriver);
+  if (!driver) throw new Error("This screen needs a signed-in driver.");
+  return driver;
+}
 
 export function useIsApproved(): boolean {
   return useStore(client.session.store, (session) => session.user?.approval === "approved");
 }
 
 export function useChat<Part>(select: (chat: ChatState) => Part): Part {
-  return useStore(client.chat.store, select);
+  const driver = useDriver();
+  return useStore(driver.chat.store, select);
 }
 
-/** Empty only in the moment between a session's end and the return to Sign in. */
-export function useOwnId(): string {
-  return useStore(client.session.store, (session) => session.user?.id ?? "");
-}
+export const useOwnId = (): string => useStore(useDriver().user, ({ id }) => id);
 
 /** While `held` is given it stands in for the task, whose changes then redraw nothing. */
 export const useTask = (taskId: string, held?: TaskView): TaskView | undefined =>
-  useStore(client.tasks.store, ({ tasks }) => held ?? tasks.find(({ id }) => id === taskId));
+  useStore(useDriver().tasks.store, ({ tasks }) => held ?? tasks.find(({ id }) => id === taskId));

@@ -53,6 +53,7 @@ describe("an answer that may change", () => {
     phone.goOffline();
     await reportUntil(phone, taskId, "loaded");
     await driveFor(phone, 500);
+    await phone.wait(200_000);
     phone.network.requests.length = 0;
     await driveFor(phone, 1);
     await phone.client.outbox.sendNow();
@@ -65,10 +66,10 @@ describe("an answer that may change", () => {
     await reportNext(phone, taskId);
     phone.network.heal();
     await phone.launch({ inForeground: false });
-    await phone.client.tracker.handleFixes([]);
+    await phone.client.handleFixes([]);
     expect(phone.outbox.pendingCount).toBe(1);
     phone.clock.sleep(5000);
-    await phone.client.tracker.handleFixes([]);
+    await phone.client.handleFixes([]);
     expect(phone.outbox.pendingCount).toBe(0);
   });
 

@@ -84,6 +84,8 @@ test("a server's failure is not an empty list", async () => {
 
 test("signing out forgets where the driver was", async () => {
   await phone.client.places.filterBy("fuel");
+  const { login } = phone.session.user!;
   await phone.client.session.signOut();
+  await phone.signIn(login);
   expect(state()).toEqual({ category: null, outcome: null, isSearching: false });
 });

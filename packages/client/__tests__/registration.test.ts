@@ -52,11 +52,11 @@ test("explains each wrong answer and asks again, then registers and signs in", a
     await assistant().answer(wrong);
     expect(state()).toMatchObject({
       asking: field,
-      slips: [{ typed: wrong, problem: expect.stringMatching(explanation) }],
+      refusedAnswers: [{ typed: wrong, problem: expect.stringMatching(explanation) }],
     });
     await assistant().answer(right);
   }
-  expect(state()).toMatchObject({ asking: null, slips: [] });
+  expect(state()).toMatchObject({ asking: null, refusedAnswers: [] });
 
   await Promise.all([assistant().submit(), assistant().submit()]);
 
@@ -109,7 +109,7 @@ test("a taken login is asked again alone, and never signs in to its owner's acco
     await assistant().submit();
     expect(state()).toMatchObject({
       asking: "login",
-      slips: [{ problem: expect.stringContaining("taken") }],
+      refusedAnswers: [{ problem: expect.stringContaining("taken") }],
     });
     expect(phone.session.user).toBeNull();
     await assistant().answer(tries === 0 ? owner.login : "another-login");

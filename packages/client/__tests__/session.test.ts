@@ -11,7 +11,7 @@ test("a wrong password and an unreachable server are different errors", async ()
   await expect(phone.signIn(login, "wrong-pass-1")).rejects.toBeInstanceOf(Refusal);
   phone.network.failAll("portal");
   await expect(phone.signIn(login)).rejects.toBeInstanceOf(Unreachable);
-  expect(phone.session).toEqual({ phase: "signed_out", user: null, expired: null });
+  expect(phone.session).toEqual({ phase: "signed_out", user: null, expired: null, driver: null });
 });
 
 test("the app opens signed in with no network, and the token is only in the vault", async () => {
@@ -62,7 +62,7 @@ test("a session that expires while signing out stays signed out, and shares no l
   await phone.settle();
 
   await phone.launch();
-  expect(phone.session).toEqual({ phase: "signed_out", user: null, expired: null });
+  expect(phone.session).toEqual({ phase: "signed_out", user: null, expired: null, driver: null });
   expect(phone.locator.isSharing).toBe(false);
 });
 
@@ -71,7 +71,7 @@ test("signing out works offline and keeps the items, which another driver neithe
   phone.goOffline();
   const own = await reportNext(phone, taskId);
   await phone.client.session.signOut();
-  expect([phone.tasks, phone.outbox.items, phone.vault.token]).toEqual([[], [], null]);
+  expect([phone.session.driver, phone.vault.token]).toEqual([null, null]);
 
   const other = await dispatch.issueDriver();
   const otherTask = await dispatch.assignTask(other.id);
@@ -123,8 +123,8 @@ test("an approval is learnt without a restart, announced once and remembered", a
   const phone = await (await new Phone(suite.server.url).launch()).signIn(login);
   expect(phone.session.user?.approval).toBe("pending");
   await suite.server.dispatch.setApproval(id, "approved");
-  await phone.client.session.refreshUser();
-  await phone.client.session.refreshUser();
+  await phone.client.refresh();
+  await phone.client.refresh();
   phone.goOffline();
   expect((await phone.launch()).session.user?.approval).toBe("approved");
   expect(phone.notices).toMatchObject([{ title: "Your registration is approved" }]);

@@ -1,7 +1,6 @@
 // The phone's store: its caps, its faults, and the photo files beside it.
 import { LIMITS } from "@haulpost/core";
 import { serverForSuite } from "../../../apps/server/__tests__/support/suite";
-import { UNSENT, userRecords } from "../src/storage/records";
 import { type Phone, driveFor, phoneOnTask, reportNext, reportUntil } from "./support";
 
 const suite = serverForSuite();
@@ -88,7 +87,7 @@ test("a ping added while its chunk is on the way is not removed with it", async 
     1,
   );
   for (let count = 0; count < 2; count++) {
-    void phone.client.tracker.handleFixes([phone.fix()]);
+    void phone.client.handleFixes([phone.fix()]);
     await phone.wait(60_000);
   }
   expect(phone.network.sentTo("POST /pings").map((pings) => pings.length)).toEqual([1, 1]);
@@ -144,7 +143,7 @@ test("a store that cannot be listed is not taken for an empty one", async () => 
   await reportNext(phone, taskId);
   phone.storage.failsToRead = (key) => key === "*";
   expect((await phone.launch()).session.phase).toBe("store_unreadable");
-  await phone.client.tracker.handleFixes([phone.fix()]);
+  await phone.client.handleFixes([phone.fix()]);
   expect(phone.locator.isSharing).toBe(true);
 
   phone.storage.failsToRead = () => false;
@@ -164,7 +163,7 @@ test("a store from a newer app is refused untouched", async () => {
   phone.network.heal();
   await phone.launch();
   await phone.launch();
-  await phone.client.tracker.handleFixes([phone.fix()]);
+  await phone.client.handleFixes([phone.fix()]);
   await phone.client.runInBackground();
   await expect(phone.signIn(user.login)).rejects.toThrow(/newer Haulpost/);
   expect(phone.session.phase).toBe("store_too_new");
@@ -172,7 +171,7 @@ test("a store from a newer app is refused untouched", async () => {
 });
 
 test("the sweep takes only a photo that nothing unsent has named at two launches in a row", async () => {
-  const { phone, user, dispatch, taskId } = await offlineOnTask();
+  const { phone, dispatch, taskId } = await offlineOnTask();
   const [queued, drafted, inChat, orphan] = [
     await phone.takePhoto(),
     await phone.takePhoto(),
@@ -181,7 +180,7 @@ test("the sweep takes only a photo that nothing unsent has named at two launches
   ];
   await phone.client.outbox.reportIncident({ type: "delay", comment: "", taskId, photos: [queued] });
   await phone.client.drafts.addPhoto({ kind: "incident" }, drafted);
-  await userRecords(phone.storage, user.id).write(`${UNSENT}message`, { photo: inChat });
+  await phone.client.chat.send(taskId, { text: "", photo: inChat });
   await phone.client.session.signOut();
   phone.network.heal();
   await phone.signIn((await dispatch.issueDriver()).login);

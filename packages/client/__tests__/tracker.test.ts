@@ -12,7 +12,7 @@ async function tracking() {
   await reportNext(phone, taskId);
   async function deliver(afterMs: number, changes: Partial<Fix> = {}) {
     phone.clock.sleep(afterMs);
-    await phone.client.tracker.handleFixes([phone.fix(changes)]);
+    await phone.client.handleFixes([phone.fix(changes)]);
     await phone.settle();
   }
   const sharing = () => phone.client.tracker.store.getState().sharing;
@@ -70,7 +70,7 @@ describe("a ping", () => {
     await phone.client.tasks.refresh();
     await reportNext(phone, second.id);
     phone.clock.sleep(2 * MINUTE_MS);
-    await phone.client.tracker.handleFixes([phone.fix(), phone.fix({ at: phone.clock.now() - MINUTE_MS })]);
+    await phone.client.handleFixes([phone.fix(), phone.fix({ at: phone.clock.now() - MINUTE_MS })]);
     const tracks = [await track(), await dispatch.track(second.id), await dispatch.track(upcoming.id)];
     expect(tracks.map((pings) => pings.length)).toEqual([2, 2, 0]);
   });
@@ -93,10 +93,10 @@ describe("sharing", () => {
   });
 
   test("stops at sign-out", async () => {
-    const { phone, sharing } = await tracking();
+    const { phone } = await tracking();
     await phone.client.session.signOut();
     await phone.settle();
-    expect([sharing(), phone.locator.isSharing]).toEqual(["no_task", false]);
+    expect([phone.session.driver, phone.locator.isSharing]).toEqual([null, false]);
   });
 
   test("is started again at each return to the app, and never from the background", async () => {
@@ -185,7 +185,7 @@ test("the location handler stores its ping, and waits only a moment for a slow n
   const { phone } = await tracking();
   phone.network.failAll("hang");
   const handled = jest.fn();
-  void phone.client.tracker.handleFixes([phone.fix()]).then(handled);
+  void phone.client.handleFixes([phone.fix()]).then(handled);
   await phone.wait(2000);
   expect(handled).toHaveBeenCalled();
   expect(phone.storage.keysWith("/pings/")).toHaveLength(1);

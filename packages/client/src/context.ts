@@ -1,39 +1,21 @@
-// What every part of the client is built from.
-import type { Connection } from "./connection";
+import type { User } from "@haulpost/core";
+import type { StoreApi } from "zustand/vanilla";
 import type { Device } from "./device";
-import type { Http, Pass } from "./http";
-import type { UploadPhoto } from "./photos/upload";
-import type { Session } from "./session/types";
+import type { Connection } from "./link/connection";
+import type { Http } from "./link/http";
+import type { Scheduler } from "./link/scheduler";
+import type { Log } from "./log";
 import type { Records } from "./storage/records";
 
-/**
- * One driver's storage and line to the server. It never acts for anyone else:
- * while its driver is not the one signed in, its calls reject with `SignedOut`.
- */
-export interface Account {
+/** What the parts of one driver's session are built from. None of it acts for anyone else. */
+export interface DriverContext {
   userId: string;
-  records: Records;
-  http: Http;
-  uploadPhoto: UploadPhoto;
-  /** The token, for a socket or an image. Rejects with `Unreachable` while the vault cannot be read. */
-  getPass(): Promise<Pass>;
-}
-
-export interface ClientContext {
-  /** Without a trailing slash. */
-  serverUrl: string;
+  /** The driver's record, as last heard from the server. */
+  user: StoreApi<User>;
   device: Device;
+  log: Log;
   connection: Connection;
-  session: Session;
-  /** Sends no token. */
-  http: Http;
-  /** Belongs to the phone and to no driver. Touch it only once the session's phase is `signed_out` or `signed_in`. */
   records: Records;
-  /**
-   * `start` runs at each sign-in, and when the app opens signed in, with or without a screen.
-   * What it returns runs at sign-out, on expiry, and when the client closes.
-   */
-  onSignIn(start: (account: Account) => () => void): void;
-  /** The app came to the front or the OS found a network: try at once whatever was waiting. */
-  onWake(listener: () => void): void;
+  http: Http;
+  scheduler: Scheduler;
 }

@@ -68,6 +68,8 @@ export interface Device {
   locator: Locator;
   clock: Clock;
   notify(notice: Notice): void;
+  /** One line about a failure that the driver is not shown. It holds no token, text or position. */
+  log(line: string): void;
   openSocket(url: string): WebSocket;
   /** A UUID, for records that leave the phone. */
   newId(): string;

@@ -5,6 +5,7 @@ export class ClientError extends Error {}
 
 /** No answer, a timeout, or a reply that is not this server's. The request may still have arrived. */
 export class Unreachable extends ClientError {
+  readonly code = "unreachable";
   constructor(cause?: unknown) {
     super(text.sync.unreachable, { cause });
   }
@@ -31,8 +32,9 @@ export class Refusal extends ClientError {
   }
 }
 
-/** The request was never made, because its driver is not the one signed in. */
+/** The driver's session is over, so nothing more is sent or stored for it. */
 export class SignedOut extends ClientError {
+  readonly code = "signed_out";
   constructor() {
     super(text.sync.signedOut);
   }
@@ -40,6 +42,7 @@ export class SignedOut extends ClientError {
 
 /** The phone's storage refused a write. */
 export class NotSaved extends ClientError {
+  readonly code = "not_saved";
   constructor(cause: unknown) {
     super(text.sync.notSaved, { cause });
   }
@@ -48,10 +51,3 @@ export class NotSaved extends ClientError {
 /** What to show the driver when an action rejects. */
 export const describeError = (error: unknown): string =>
   error instanceof ClientError ? error.message : text.sync.unexpected;
-
-/** For work that is repeated or cleaned up later anyway, so that its failure changes nothing. */
-export const succeeds = (work: Promise<unknown>): Promise<boolean> =>
-  work.then(
-    () => true,
-    () => false,
-  );

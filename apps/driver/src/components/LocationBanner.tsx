@@ -3,7 +3,7 @@ import { text } from "@haulpost/core";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import { type ReactElement, useState } from "react";
 import { useStore } from "zustand";
-import { client } from "../client";
+import { useDriver } from "../use-client";
 import { canOpenSettings, openLocationSwitch, openSettings } from "../platform/permissions";
 import { Banner } from "../ui";
 import { LocationPermissionDialog } from "./LocationPermissionDialog";
@@ -18,14 +18,15 @@ function sharingProblem({ sharing, access }: TrackerState): SharingProblem | nul
 
 /** Shown while a task is under way and the dispatcher cannot follow it, with the way to put that right. */
 export function LocationBanner(): ReactElement | null {
-  const problem = useStore(client.tracker.store, sharingProblem);
+  const driver = useDriver();
+  const problem = useStore(driver.tracker.store, sharingProblem);
   const [isAsking, setAsking] = useState(false);
   const words = text.location;
 
   function actionFor(cause: SharingProblem): { label: string; onPress: () => void } {
     if (cause === "unasked") return { label: words.allow, onPress: () => setAsking(true) };
     if (cause === "not_started" || !canOpenSettings)
-      return { label: words.checkAgain, onPress: () => void client.tracker.recheck() };
+      return { label: words.checkAgain, onPress: () => void driver.tracker.recheck() };
     return {
       label: text.common.openSettings,
       onPress: cause === "switched_off" ? openLocationSwitch : openSettings,

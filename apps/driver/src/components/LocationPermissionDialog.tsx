@@ -1,7 +1,8 @@
+import type { Tracker } from "@haulpost/client";
 import { text } from "@haulpost/core";
 import { type ReactElement, useState } from "react";
 import { useStore } from "zustand";
-import { client } from "../client";
+import { useDriver } from "../use-client";
 import { askBackgroundLocation, askForegroundLocation } from "../platform/permissions";
 import { ConfirmDialog } from "../ui";
 
@@ -9,7 +10,8 @@ const PROMPTS = { foreground: askForegroundLocation, background: askBackgroundLo
 
 /** Explains each of the OS's two location prompts, then opens it. Shows nothing once both are answered. */
 export function LocationPermissionDialog({ onDone }: { onDone: () => void }): ReactElement | null {
-  const access = useStore(client.tracker.store, (state) => state.access);
+  const driver = useDriver();
+  const access = useStore(driver.tracker.store, (state) => state.access);
   const [isPromptOpen, setPromptOpen] = useState(false);
   if (isPromptOpen || (access !== "unasked" && access !== "foreground")) return null;
   const permission = access === "unasked" ? "foreground" : "background";
@@ -17,9 +19,9 @@ export function LocationPermissionDialog({ onDone }: { onDone: () => void }): Re
   async function ask(): Promise<void> {
     setPromptOpen(true);
     const isGranted = await PROMPTS[permission]();
-    await client.tracker.recheck();
+    await driver.tracker.recheck();
     setPromptOpen(false);
-    if (!isGranted || client.tracker.store.getState().access !== "foreground") onDone();
+    if (!isGranted || driver.tracker.store.getState().access !== "foreground") onDone();
   }
 
   return (
@@ -36,7 +38,7 @@ export function LocationPermissionDialog({ onDone }: { onDone: () => void }): Re
 }
 
 /** Shows the OS's prompt for location while the app is in use, and has the client take note of the answer. */
-export async function allowForegroundLocation(): Promise<void> {
+export async function allowForegroundLocation(tracker: Tracker): Promise<void> {
   await askForegroundLocation();
-  await client.tracker.recheck();
+  await tracker.recheck();
 }

@@ -6,7 +6,7 @@ import X from "lucide-react-native/icons/x";
 import { type ReactElement, useState } from "react";
 import { ActivityIndicator, Pressable, View } from "react-native";
 import { useStore } from "zustand";
-import { client } from "../client";
+import { useDriver } from "../use-client";
 import { type PhotoOutcome, takePhoto } from "../platform/camera";
 import { openSettings } from "../platform/permissions";
 import { corner, gap, size, themedStyles, usePalette } from "../theme";
@@ -26,9 +26,10 @@ const TILE_SIDE = 90;
 
 /** The photos of a report being written: tiles to preview or remove, then a dashed one for the camera. */
 export function PhotoField({ form, problem, onBusyChange }: Props): ReactElement {
+  const driver = useDriver();
   const styles = useStyles();
   const palette = usePalette();
-  const { photos } = useStore(client.drafts.store, (state) => draftOf(state, form));
+  const { photos } = useStore(driver.drafts.store, (state) => draftOf(state, form));
   const [camera, setCamera] = useState<PhotoOutcome["kind"] | "open">("cancelled");
   const words = text.report.photos;
   const error = camera === "failed" ? words.failed : problem;
@@ -36,12 +37,12 @@ export function PhotoField({ form, problem, onBusyChange }: Props): ReactElement
   async function addPhoto(): Promise<void> {
     setCamera("open");
     onBusyChange?.(true);
-    await client.drafts.cameraOpened(form);
+    await driver.drafts.cameraOpened(form);
     const outcome = await takePhoto();
-    if (outcome.kind === "taken") await client.drafts.addPhoto(form, outcome.photo);
+    if (outcome.kind === "taken") await driver.drafts.addPhoto(form, outcome.photo);
     setCamera(outcome.kind);
     onBusyChange?.(false);
-    await client.drafts.cameraClosed();
+    await driver.drafts.cameraClosed();
   }
 
   return (
@@ -54,7 +55,7 @@ export function PhotoField({ form, problem, onBusyChange }: Props): ReactElement
             <Pressable
               role="button"
               aria-label={words.remove(index + 1)}
-              onPress={() => void client.drafts.removePhoto(form, id)}
+              onPress={() => void driver.drafts.removePhoto(form, id)}
               style={({ pressed }) => [styles.remove, pressed && styles.removePressed]}
               testID="remove-photo"
             >

@@ -4,7 +4,7 @@ import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import LocateOff from "lucide-react-native/icons/locate-off";
 import { type ReactElement, useEffect, useState } from "react";
 import { useStore } from "zustand";
-import { client } from "../client";
+import { useDriver } from "../use-client";
 import { Banner, useNow } from "../ui";
 
 // Well inside the two minutes for which a fix counts as fresh.
@@ -17,14 +17,15 @@ interface Props {
 
 /** Keeps a fresh position ready while a form is open, so that sending never waits, and says how that stands. */
 export function PositionLine({ isAllowed = true }: Props): ReactElement {
-  const fix = useStore(client.tracker.store, (state) => state.lastFix);
+  const driver = useDriver();
+  const fix = useStore(driver.tracker.store, (state) => state.lastFix);
   const [hasAnswered, setHasAnswered] = useState(false);
   const now = useNow(RENEW_MS);
   const { found, searching, missing } = text.report.position;
 
   useEffect(() => {
-    if (isAllowed) void client.tracker.locate().then(() => setHasAnswered(true));
-  }, [isAllowed, now]);
+    if (isAllowed) void driver.tracker.locate().then(() => setHasAnswered(true));
+  }, [driver, isAllowed, now]);
 
   if (isAllowed && fix && isFreshFix(fix, now))
     return (

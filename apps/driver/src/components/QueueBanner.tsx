@@ -6,6 +6,7 @@ import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 import { client } from "../client";
+import { useDriver } from "../use-client";
 import type { StackNavigation } from "../navigation/routes";
 import { Banner, useHasLasted } from "../ui";
 import { canGo } from "./queue/queued-item";
@@ -15,12 +16,13 @@ const USUAL_SEND_MS = 3000;
 
 /** Says when the phone is offline, and when reports wait or have failed. Draws nothing when all is well. */
 export function QueueBanner(): ReactElement {
+  const driver = useDriver();
   const navigation = useNavigation<StackNavigation>();
   const isOnline = useStore(client.connection.store, (state) => state.isOnline);
-  const pendingCount = useStore(client.outbox.store, (state) => state.pendingCount);
-  const failedCount = useStore(client.outbox.store, (state) => state.failedCount + state.unreadable.length);
-  const hasPings = useStore(client.outbox.store, (state) => state.pingCount > 0);
-  const isTrying = useStore(client.outbox.store, (state) => state.items.some(canGo));
+  const pendingCount = useStore(driver.outbox.store, (state) => state.pendingCount);
+  const failedCount = useStore(driver.outbox.store, (state) => state.failedCount + state.unreadable.length);
+  const hasPings = useStore(driver.outbox.store, (state) => state.pingCount > 0);
+  const isTrying = useStore(driver.outbox.store, (state) => state.items.some(canGo));
   const isSlow = useHasLasted(isTrying, USUAL_SEND_MS);
   const words = text.queue.banner;
   const open = { label: words.open, onPress: () => navigation.navigate("Outbox") };

@@ -1,4 +1,4 @@
-import type { FormRef, NoticeTarget } from "@haulpost/client";
+import type { Drafts, FormRef, NoticeTarget } from "@haulpost/client";
 import { text } from "@haulpost/core";
 import {
   createNavigationContainerRef,
@@ -12,6 +12,7 @@ import { client } from "../client";
 import { recoverPhoto } from "../platform/camera";
 import { onNoticeTap } from "../platform/notifications";
 import { usePalette } from "../theme";
+import { CurrentDriver } from "../use-client";
 import { addresses } from "./addresses";
 import { RootStack } from "./RootStack";
 import type { StackRoutes } from "./routes";
@@ -33,12 +34,12 @@ function reopenForm(form: FormRef): void {
 }
 
 /** Android may kill the app while its camera is open. The form comes back once, with the shot. */
-async function resumeAfterCamera(): Promise<void> {
-  const { interrupted } = client.drafts.store.getState();
+async function resumeAfterCamera(drafts: Drafts): Promise<void> {
+  const { interrupted } = drafts.store.getState();
   if (!interrupted) return;
   const shot = await recoverPhoto();
-  if (shot) await client.drafts.addPhoto(interrupted, shot);
-  await client.drafts.cameraClosed();
+  if (shot) await drafts.addPhoto(interrupted, shot);
+  await drafts.cameraClosed();
   reopenForm(interrupted);
 }
 
@@ -48,14 +49,14 @@ export function Navigation(): ReactElement {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
     [page],
   );
-  const isSignedIn = useStore(client.session.store, (session) => session.user !== null);
+  const driver = useStore(client.session.store, (session) => session.user && session.driver);
   const [isReady, setReady] = useState(false);
 
   useEffect(() => {
-    if (!isReady || !isSignedIn) return;
-    void resumeAfterCamera();
+    if (!isReady || !driver) return;
+    void resumeAfterCamera(driver.drafts);
     return onNoticeTap(openNotice);
-  }, [isReady, isSignedIn]);
+  }, [isReady, driver]);
 
   return (
     <NavigationContainer
@@ -65,7 +66,9 @@ export function Navigation(): ReactElement {
       documentTitle={DOCUMENT_TITLE}
       onReady={() => setReady(true)}
     >
-      <RootStack />
+      <CurrentDriver value={driver}>
+        <RootStack />
+      </CurrentDriver>
     </NavigationContainer>
   );
 }

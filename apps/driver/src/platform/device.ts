@@ -11,6 +11,7 @@ export const device: Device = {
   photoFiles,
   locator,
   notify,
+  log: (line) => console.info(line),
   clock: {
     now: () => Date.now(),
     after(ms, run) {

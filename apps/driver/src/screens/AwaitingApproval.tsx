@@ -5,6 +5,7 @@ import MessageSquare from "lucide-react-native/icons/message-square";
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 import { client } from "../client";
+import { useDriver } from "../use-client";
 import { ApprovalNotice } from "../components/account/ApprovalNotice";
 import { SignOutButton } from "../components/account/SignOutButton";
 import { useWriteToDispatcher } from "../components/chat/use-write-to-dispatcher";
@@ -14,9 +15,10 @@ import { Banner, PageFrame, PillButton } from "../ui";
 const words = text.account.approval;
 
 export function AwaitingApproval({ navigation }: StackProps<"AwaitingApproval">): ReactElement {
+  const driver = useDriver();
   const fullName = useStore(client.session.store, (session) => session.user?.fullName);
   const isOnline = useStore(client.connection.store, (connection) => connection.isOnline);
-  const unread = useStore(client.chat.store, (chat) => chat.totalUnread);
+  const unread = useStore(driver.chat.store, (chat) => chat.totalUnread);
   const writeToDispatcher = useWriteToDispatcher();
   const openThread = (): void => writeToDispatcher();
 

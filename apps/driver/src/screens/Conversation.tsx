@@ -4,7 +4,6 @@ import { useFocusEffect } from "@react-navigation/native";
 import Ban from "lucide-react-native/icons/ban";
 import MessageSquareOff from "lucide-react-native/icons/message-square-off";
 import { useCallback, useEffect, useState, type ReactElement } from "react";
-import { client } from "../client";
 import { ChatBanners } from "../components/chat/ChatBanners";
 import { ConversationBody } from "../components/chat/ConversationBody";
 import { ConversationMenu } from "../components/chat/ConversationMenu";
@@ -14,11 +13,12 @@ import { DISPATCHER_THREAD } from "../components/chat/use-write-to-dispatcher";
 import { useAttempt } from "../components/use-attempt";
 import type { StackProps } from "../navigation/routes";
 import { Banner, EmptyHint, Loading, PageFrame } from "../ui";
-import { useChat } from "../use-client";
+import { useChat, useDriver } from "../use-client";
 
 const words = text.chat.conversation;
 
 export function Conversation({ navigation, route }: StackProps<"Conversation">): ReactElement {
+  const driver = useDriver();
   const { channelId, draft } = route.params;
   const hasChannelList = useChat((chat) => chat.hasChannelList);
   const channel = useChat(({ channels, dispatcherThreadId }) => {
@@ -30,10 +30,10 @@ export function Conversation({ navigation, route }: StackProps<"Conversation">):
   const id = channel?.id;
   useEffect(() => {
     if (!id || !draft) return;
-    const typed = client.chat.store.getState().drafts[id]?.trim();
-    if (!typed?.includes(draft.trim())) client.chat.setDraft(id, typed ? `${typed}\n${draft}` : draft);
+    const typed = driver.chat.store.getState().drafts[id]?.trim();
+    if (!typed?.includes(draft.trim())) driver.chat.setDraft(id, typed ? `${typed}\n${draft}` : draft);
     navigation.setParams({ draft: undefined });
-  }, [id, draft, navigation]);
+  }, [driver, id, draft, navigation]);
 
   if (channel) return <OpenConversation key={channel.id} channel={channel} onBack={navigation.goBack} />;
   return (
@@ -55,19 +55,20 @@ function subtitleOf({ scope, memberCount, muted }: Channel): string {
 }
 
 function OpenConversation({ channel, onBack }: { channel: Channel; onBack: () => void }): ReactElement {
+  const driver = useDriver();
   const { id, title } = channel;
   const attempt = useAttempt();
   const conversation = useChat((chat) => chat.conversations[id]);
-  const blockedPeer = useChat((chat) => chat.blocked.find((driver) => driver.id === channel.peerId));
+  const blockedPeer = useChat((chat) => chat.blocked.find((peer) => peer.id === channel.peerId));
 
   // Until `enter` has run, the store still holds the last visit's unread line.
   const [hasEntered, setEntered] = useState(false);
   useFocusEffect(
     useCallback(() => {
-      client.chat.enter(id);
+      driver.chat.enter(id);
       setEntered(true);
-      return () => client.chat.leave(id);
-    }, [id]),
+      return () => driver.chat.leave(id);
+    }, [driver, id]),
   );
 
   const footer = blockedPeer ? (
@@ -77,7 +78,7 @@ function OpenConversation({ channel, onBack }: { channel: Channel; onBack: () =>
       message={words.youBlocked(title)}
       action={{
         label: text.chat.actions.unblock,
-        onPress: () => attempt.run(() => client.chat.setBlocked(blockedPeer.id, false)),
+        onPress: () => attempt.run(() => driver.chat.setBlocked(blockedPeer.id, false)),
       }}
       testID="blocked-note"
     />

@@ -4,12 +4,11 @@ import Hash from "lucide-react-native/icons/hash";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useEffect, useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { client } from "../client";
 import { ChatBanners } from "../components/chat/ChatBanners";
 import { useAttempt } from "../components/use-attempt";
 import type { StackProps } from "../navigation/routes";
 import { AppText, Avatar, EmptyHint, ListRow, PageFrame, SearchField, StateTag } from "../ui";
-import { useChat } from "../use-client";
+import { useChat, useDriver } from "../use-client";
 
 const { find } = text.chat;
 
@@ -17,12 +16,13 @@ const { find } = text.chat;
 const folded = (words: string): string => words.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase().trim();
 
 export function FindChannel({ navigation }: StackProps<"FindChannel">): ReactElement {
+  const driver = useDriver();
   const channels = useChat((chat) => chat.channels);
   const [query, setQuery] = useState("");
   const attempt = useAttempt();
 
   // The dispatcher may have opened a channel since the list was fetched.
-  useEffect(() => void client.chat.refresh(), []);
+  useEffect(() => void driver.chat.refresh(), [driver]);
 
   const regional = channels.filter(({ scope }) => scope === "regional");
   const matches = regional
@@ -30,7 +30,7 @@ export function FindChannel({ navigation }: StackProps<"FindChannel">): ReactEle
     .sort((one, other) => one.title.localeCompare(other.title));
 
   const open = async ({ id, joined }: Channel): Promise<void> => {
-    if (!joined) await client.chat.setJoined(id, true);
+    if (!joined) await driver.chat.setJoined(id, true);
     if (navigation.isFocused()) navigation.replace("Conversation", { channelId: id });
   };
 

@@ -8,6 +8,7 @@ import { type ReactElement, useCallback } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { client } from "../client";
+import { useDriver } from "../use-client";
 import { IncidentCard } from "../components/incidents/IncidentCard";
 import type { StackProps } from "../navigation/routes";
 import { gap } from "../theme";
@@ -16,12 +17,13 @@ import { Banner, EmptyHint, Loading, PageFrame, useNow } from "../ui";
 const words = text.incidents.history;
 
 export function IncidentHistory({ navigation }: StackProps<"IncidentHistory">): ReactElement {
-  const { incidents, hasLoaded, isRefreshing, refreshProblem } = useStore(client.incidents.store);
+  const driver = useDriver();
+  const { incidents, hasLoaded, isRefreshing, refreshProblem } = useStore(driver.incidents.store);
   const isOnline = useStore(client.connection.store, (connection) => connection.isOnline);
   const now = useNow(60_000);
-  useFocusEffect(useCallback(() => void client.incidents.refresh(), []));
+  useFocusEffect(useCallback(() => void driver.incidents.refresh(), [driver]));
 
-  const retry = { label: text.common.retry, onPress: client.incidents.refresh };
+  const retry = { label: text.common.retry, onPress: driver.incidents.refresh };
   const trouble = isOnline
     ? { icon: CircleAlert, title: words.failed }
     : { icon: CloudOff, title: text.common.offline };

@@ -7,6 +7,7 @@ import { type ReactElement, useRef, useState } from "react";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 import { client } from "../client";
+import { useDriver } from "../use-client";
 import { IncidentPosition } from "../components/incidents/IncidentPosition";
 import { IncidentTypeField } from "../components/incidents/IncidentTypeField";
 import { useIncidentForm } from "../components/incidents/use-incident-form";
@@ -27,9 +28,10 @@ const { form: words, history } = text.incidents;
 const NO_TASK = "none";
 
 export function IncidentReport({ navigation, route }: StackProps<"IncidentReport">): ReactElement {
+  const driver = useDriver();
   const correctsId = route.params?.correctsId;
   const isOnline = useStore(client.connection.store, (connection) => connection.isOnline);
-  const isDraftUnsaved = useStore(client.drafts.store, (drafts) => drafts.isUnsaved);
+  const isDraftUnsaved = useStore(driver.drafts.store, (drafts) => drafts.isUnsaved);
   const [isAddingPhoto, setAddingPhoto] = useState(false);
   const page = useRef<KeyboardAwareScrollViewRef>(null);
   const form = useIncidentForm(correctsId, {

@@ -5,26 +5,26 @@ import SearchX from "lucide-react-native/icons/search-x";
 import UserSearch from "lucide-react-native/icons/user-search";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { client } from "../client";
 import { ChatBanners } from "../components/chat/ChatBanners";
 import { useDriverSearch } from "../components/chat/use-driver-search";
 import { useAttempt } from "../components/use-attempt";
 import type { StackProps } from "../navigation/routes";
 import { Avatar, EmptyHint, ListRow, Loading, PageFrame, PillButton, SearchField, SectionLabel } from "../ui";
-import { useChat } from "../use-client";
+import { useChat, useDriver } from "../use-client";
 
 const words = text.chat.newThread;
 const LONGEST_NAME = 100;
 
 export function NewThread({ navigation }: StackProps<"NewThread">): ReactElement {
+  const { chat } = useDriver();
   const [typed, setTyped] = useState("");
   const query = typed.trim();
   const { answer, retry } = useDriverSearch(query);
-  const blocked = useChat((chat) => chat.blocked);
+  const blocked = useChat((state) => state.blocked);
   const attempt = useAttempt();
 
   const open = async (driver: DriverName): Promise<void> => {
-    const channelId = await client.chat.openThread(driver.id);
+    const channelId = await chat.openThread(driver.id);
     if (navigation.isFocused()) navigation.replace("Conversation", { channelId });
   };
 
@@ -86,7 +86,7 @@ export function NewThread({ navigation }: StackProps<"NewThread">): ReactElement
                   look="plain"
                   compact
                   label={text.chat.actions.unblock}
-                  onPress={() => attempt.run(() => client.chat.setBlocked(id, false))}
+                  onPress={() => attempt.run(() => chat.setBlocked(id, false))}
                 />
               }
             />

@@ -4,6 +4,7 @@ import CheckCheck from "lucide-react-native/icons/check-check";
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 import { client } from "../client";
+import { useDriver } from "../use-client";
 import { FailedItemActions } from "../components/queue/FailedItemActions";
 import { canGo } from "../components/queue/queued-item";
 import { QueuedPanel } from "../components/queue/QueuedPanel";
@@ -13,9 +14,10 @@ import type { StackProps } from "../navigation/routes";
 import { EmptyHint, PageFrame, Panel, SectionLabel, useNow } from "../ui";
 
 export function Outbox({ navigation }: StackProps<"Outbox">): ReactElement {
-  const items = useStore(client.outbox.store, (state) => state.items);
-  const unreadable = useStore(client.outbox.store, (state) => state.unreadable);
-  const pingCount = useStore(client.outbox.store, (state) => state.pingCount);
+  const driver = useDriver();
+  const items = useStore(driver.outbox.store, (state) => state.items);
+  const unreadable = useStore(driver.outbox.store, (state) => state.unreadable);
+  const pingCount = useStore(driver.outbox.store, (state) => state.pingCount);
   const isOnline = useStore(client.connection.store, (state) => state.isOnline);
   const now = useNow();
   const words = text.queue;

@@ -4,20 +4,20 @@ import { useFocusEffect } from "@react-navigation/native";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { type ReactElement, useCallback } from "react";
 import { useStore } from "zustand";
-import { client } from "../client";
 import { FactList } from "../components/account/FactList";
 import { SharingPanel } from "../components/account/SharingPanel";
 import { SignOutButton } from "../components/account/SignOutButton";
 import { LocationBanner } from "../components/LocationBanner";
 import type { TabProps } from "../navigation/routes";
 import { AppText, Avatar, ListRow, PageFrame, SectionLabel } from "../ui";
+import { useDriver } from "../use-client";
 
 const { fields, ownerships, profile: words } = text.account;
 
-export function Profile({ navigation }: TabProps<"Profile">): ReactElement | null {
-  const user = useStore(client.session.store, (session) => session.user);
-  useFocusEffect(useCallback(() => void client.session.refreshUser(), []));
-  if (user === null) return null;
+export function Profile({ navigation }: TabProps<"Profile">): ReactElement {
+  const driver = useDriver();
+  useFocusEffect(useCallback(() => void driver.refresh(), [driver]));
+  const user = useStore(driver.user);
   const { vehicle } = user;
 
   return (

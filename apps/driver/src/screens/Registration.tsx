@@ -17,7 +17,7 @@ const words = text.account.registration;
 
 export function Registration({ navigation }: StackProps<"Registration">): ReactElement {
   const { registration } = client;
-  const { isOpen, answers, asking, slips, isSubmitting, submitProblem, isUnsaved } = useStore(
+  const { isOpen, answers, asking, refusedAnswers, isSubmitting, submitProblem, isUnsaved } = useStore(
     registration.store,
   );
   const scroll = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -71,7 +71,7 @@ export function Registration({ navigation }: StackProps<"Registration">): ReactE
         onContentSizeChange={showLatest}
         onLayout={showLatest}
       >
-        <Transcript answers={answers} asking={asking} slips={slips} />
+        <Transcript answers={answers} asking={asking} refusedAnswers={refusedAnswers} />
         {asking === null && <AnswerSummary answers={answers} onEdit={registration.edit} />}
       </ScrollView>
     </PageFrame>

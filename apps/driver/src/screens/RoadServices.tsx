@@ -6,6 +6,7 @@ import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import { type ReactElement, useCallback } from "react";
 import { useStore } from "zustand";
 import { client } from "../client";
+import { useDriver } from "../use-client";
 import { NearbyPlaces } from "../components/places/NearbyPlaces";
 import { PlaceFilter } from "../components/places/PlaceFilter";
 import { PlacesHint } from "../components/places/PlacesHint";
@@ -14,15 +15,16 @@ import { Banner, Loading, PageFrame, RoundButton } from "../ui";
 const words = text.places;
 
 export function RoadServices(): ReactElement {
-  const { category, outcome, isSearching } = useStore(client.places.store);
+  const driver = useDriver();
+  const { category, outcome, isSearching } = useStore(driver.places.store);
   const { isOnline, isForeground } = useStore(client.connection.store);
 
   // Searches on each visit, and again when the connection returns or the driver comes back from the settings.
   useFocusEffect(
     useCallback(() => {
-      if (isForeground && (isOnline || client.places.store.getState().outcome === null))
-        void client.places.search();
-    }, [isOnline, isForeground]),
+      if (isForeground && (isOnline || driver.places.store.getState().outcome === null))
+        void driver.places.search();
+    }, [driver, isOnline, isForeground]),
   );
 
   const found = outcome?.kind === "found" && outcome.places.length > 0 ? outcome : null;
@@ -46,12 +48,12 @@ export function RoadServices(): ReactElement {
           icon={RefreshCw}
           label={words.refresh}
           disabled={isSearching}
-          onPress={client.places.search}
+          onPress={driver.places.search}
           testID="search-again"
         />
       }
     >
-      <PlaceFilter category={category} onChange={client.places.filterBy} />
+      <PlaceFilter category={category} onChange={driver.places.filterBy} />
       {found && <NearbyPlaces places={found.places} from={found.from} />}
       {!found &&
         (outcome === null || isSearching ? (

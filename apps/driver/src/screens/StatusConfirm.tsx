@@ -3,7 +3,6 @@ import type { TaskView } from "@haulpost/client";
 import { stepKey, text } from "@haulpost/core";
 import Ban from "lucide-react-native/icons/ban";
 import { type ReactElement, useState } from "react";
-import { client } from "../client";
 import { StatusForm } from "../components/report/StatusForm";
 import { UnsentForm } from "../components/report/UnsentForm";
 import type { ReportForm, ReportSubject } from "../components/report/use-report-form";
@@ -11,7 +10,7 @@ import { useAttempt } from "../components/use-attempt";
 import type { StackProps, StackRoutes } from "../navigation/routes";
 import { haptics } from "../platform/haptics";
 import { EmptyHint, PageFrame } from "../ui";
-import { useTask } from "../use-client";
+import { useDriver, useTask } from "../use-client";
 
 /** Null when there is no longer anything to send, because the task moved on while the form was open. */
 function subjectOf(task: TaskView, params: StackRoutes["StatusConfirm"]): ReportSubject | null {
@@ -31,6 +30,7 @@ function whyClosed(task: TaskView | undefined, isCorrection: boolean): string {
 }
 
 export function StatusConfirm({ navigation, route: { params } }: StackProps<"StatusConfirm">): ReactElement {
+  const driver = useDriver();
   const { run, problem } = useAttempt();
   // Saving moves the task on, and the form must stay as it is while it slides away.
   const [beingSent, setBeingSent] = useState<ReportSubject | null>(null);
@@ -57,7 +57,7 @@ export function StatusConfirm({ navigation, route: { params } }: StackProps<"Sta
     const { taskId, correctsId } = params;
     setBeingSent(subject);
     try {
-      await client.outbox.reportStatus({
+      await driver.outbox.reportStatus({
         taskId,
         step: subject.step,
         figures,

@@ -4,7 +4,6 @@ import PackageX from "lucide-react-native/icons/package-x";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { client } from "../client";
 import { LocationBanner } from "../components/LocationBanner";
 import { QueueBanner } from "../components/QueueBanner";
 import { UnsentForm } from "../components/report/UnsentForm";
@@ -17,11 +16,12 @@ import { TaskHistory } from "../components/tasks/TaskHistory";
 import { TaskNotice } from "../components/tasks/TaskNotice";
 import type { StackProps } from "../navigation/routes";
 import { EmptyHint, Loading, PageFrame, Panel, PillButton, useNow } from "../ui";
-import { useTask } from "../use-client";
+import { useDriver, useTask } from "../use-client";
 
 export function TaskDetail({ navigation, route }: StackProps<"TaskDetail">): ReactElement {
+  const driver = useDriver();
   const task = useTask(route.params.taskId);
-  const isRefreshing = useStore(client.tasks.store, (state) => state.isRefreshing);
+  const isRefreshing = useStore(driver.tasks.store, (state) => state.isRefreshing);
   const now = useNow();
 
   if (!task) {

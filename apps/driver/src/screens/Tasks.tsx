@@ -3,21 +3,21 @@ import { text } from "@haulpost/core";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import type { ReactElement } from "react";
 import { RefreshControl } from "react-native";
-import { client } from "../client";
 import { ApprovalNotice } from "../components/account/ApprovalNotice";
 import { useWriteToDispatcher } from "../components/chat/use-write-to-dispatcher";
 import { TaskList } from "../components/tasks/TaskList";
 import { useAttempt } from "../components/use-attempt";
 import { usePalette } from "../theme";
 import { PageFrame, PillButton, RoundButton } from "../ui";
-import { useIsApproved } from "../use-client";
+import { useDriver, useIsApproved } from "../use-client";
 
 export function Tasks(): ReactElement {
+  const driver = useDriver();
   const { brand } = usePalette();
   const isApproved = useIsApproved();
   const writeToDispatcher = useWriteToDispatcher();
   const { run, busy } = useAttempt();
-  const refresh = (): void => run(() => Promise.all([client.session.refreshUser(), client.tasks.refresh()]));
+  const refresh = (): void => run(driver.refresh);
 
   return (
     <PageFrame

@@ -42,7 +42,7 @@ export async function drive(world: World, phone: SimulatedPhone) {
   const stopCounting = phone.client.outbox?.store.subscribe(({ pingCount }, before) => {
     if (phone.isRunning) counted += Math.max(0, pingCount - before.pingCount);
   });
-  const handling = phone.client.tracker.handleFixes(taken.map(({ fix }) => fix));
+  const handling = phone.client.handleFixes(taken.map(({ fix }) => fix));
   await world.attempt(handling.then(() => (isHandled = true)));
 
   stopCounting?.();

@@ -51,7 +51,7 @@ export async function driveFor(phone: Phone, count: number) {
       speedKmh: 78.4,
     });
   });
-  await phone.client.tracker.handleFixes(fixes);
+  await phone.client.handleFixes(fixes);
   await phone.settle();
 }
 

@@ -2,7 +2,14 @@ import { randomUUID } from "node:crypto";
 import { setImmediate } from "node:timers/promises";
 import type { Fix } from "@haulpost/core";
 import { PASSWORD, makeJpeg } from "../../../../apps/server/__tests__/support";
-import { type Client, type Device, type LocalPhoto, type Notice, createClient } from "../../src";
+import {
+  type Client,
+  type Device,
+  type DriverSession,
+  type LocalPhoto,
+  type Notice,
+  createClient,
+} from "../../src";
 import { ManualClock } from "./clock";
 import { FakeLocator } from "./locator";
 import { FaultyNetwork } from "./network";
@@ -30,7 +37,8 @@ export class Phone {
   readonly notices: Notice[] = [];
   readonly clock: ManualClock;
   readonly network: FaultyNetwork;
-  client!: Client;
+  readonly logged: string[] = [];
+  private app!: Client;
   isRunning = false;
   /** The app is killed in place of a write, once this many more have gone through. */
   writesUntilKill = Infinity;
@@ -71,11 +79,12 @@ export class Phone {
       locator: this.mortal(this.locator, process),
       clock: { now: this.clock.now, after: (ms, run) => this.clock.after(ms, () => process.isDead || run()) },
       notify: (notice) => void (process.isDead || this.notices.push(notice)),
+      log: (line) => void this.logged.push(line),
       openSocket: this.options.openSocket ?? silentSocket,
       newId: randomUUID,
     };
     const network = this.mortal(this.network, process);
-    this.client = createClient({
+    this.app = createClient({
       serverUrl: this.serverUrl,
       device,
       adapter: (config) => network.adapter(config),
@@ -139,6 +148,11 @@ export class Phone {
     ...changes,
   });
 
+  /** The client, with the parts of whichever driver's session is open. */
+  get client() {
+    return { ...this.app.session.store.getState().driver, ...this.app } as DriverSession & Client;
+  }
+
   get outbox() {
     return this.client.outbox.store.getState();
   }
@@ -148,7 +162,7 @@ export class Phone {
   }
 
   get tasks() {
-    return this.client.tasks.store.getState().tasks;
+    return this.client.tasks?.store.getState().tasks ?? [];
   }
 
   task(taskId: string) {

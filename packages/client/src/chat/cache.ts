@@ -1,15 +1,8 @@
 // The recent history kept on the phone. It shares a 6 MB store with unsent reports, so it stays small.
-import {
-  type Channel,
-  type Message,
-  byListOrder,
-  channelSchema,
-  driverNameSchema,
-  messageSchema,
-} from "@haulpost/core";
-import { z } from "zod";
-import { succeeds } from "../errors";
-import type { ChatModel, ChatScope } from "./model";
+import { type Channel, type Message, byListOrder } from "@haulpost/core";
+import type { DriverContext } from "../context";
+import { storedChatSchema } from "../storage/stored-chat";
+import type { ChatModel, ChatStore } from "./model";
 import { createThrottle } from "./throttle";
 import type { Timeline } from "./timeline";
 
@@ -20,20 +13,6 @@ const PREVIEW_CHARS = 100;
 const ROOM = { oneTimeline: 25_000, allTimelines: 120_000 };
 const SAVE_PAUSE_MS = 3000;
 const CACHE = "chat/cache";
-
-/** One record, so that the list and the timelines are always of the same moment. */
-const cacheSchema = z.object({
-  channels: z.record(z.string(), channelSchema),
-  blocked: z.array(driverNameSchema),
-  timelines: z.record(
-    z.string(),
-    z.object({
-      messages: z.array(messageSchema),
-      acknowledged: z.array(messageSchema),
-      removalSeq: z.number(),
-    }),
-  ),
-});
 
 function withShortPreview(channel: Channel): Channel {
   const { lastMessage } = channel;
@@ -90,26 +69,33 @@ export interface Cache {
   restore(): Promise<void>;
   /** Saves what waits to be saved. */
   flush(): void;
+  /** The same, and saves nothing after that. */
+  close(): void;
   erase(): void;
 }
 
-export function createCache(scope: ChatScope): Cache {
-  const { model, account } = scope;
-  const save = (): void => void succeeds(account.records.write(CACHE, toCache(model.getState())));
-  const saving = createThrottle(scope.device.clock, SAVE_PAUSE_MS, save);
+export function createCache(context: DriverContext, model: ChatStore): Cache {
+  const { records, log } = context;
+  let isClosed = false;
+  const save = (): void => void log.attempt("save the chat", records.write(CACHE, toCache(model.getState())));
+  const saving = createThrottle(context.device.clock, SAVE_PAUSE_MS, save);
 
   return {
     async restore() {
-      const cached = await account.records.readCached(CACHE, cacheSchema);
-      if (cached) model.setState(cached);
+      const cached = await records.readCached(CACHE, storedChatSchema);
+      if (cached && !isClosed) model.setState(cached);
       model.subscribe((now, before) => {
-        if (now.channels === null || !scope.isActive()) return;
+        if (now.channels === null || isClosed) return;
         if (now.channels !== before.channels || now.timelines !== before.timelines) saving.request();
         // What the driver did must outlive a kill: a message that is no longer unsent, a thread they read and left.
         if (now.unsent.length < before.unsent.length || now.onScreenId !== before.onScreenId) saving.flush();
       });
     },
     flush: saving.flush,
-    erase: () => void succeeds(account.records.remove(CACHE)),
+    close() {
+      isClosed = true;
+      saving.flush();
+    },
+    erase: () => void log.attempt("erase the chat", records.remove(CACHE)),
   };
 }

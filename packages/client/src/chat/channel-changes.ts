@@ -6,7 +6,7 @@ export type ChannelFrame = FrameOf<"message.new" | "message.removed" | "channel.
 
 export interface Reader {
   userId: string;
-  isHeard(senderId: string): boolean;
+  countsAsUnread(senderId: string): boolean;
 }
 
 /** Short of the last message, the count is an upper bound until the server's replaces it. */
@@ -24,7 +24,7 @@ export function withFrame(channel: Channel, frame: ChannelFrame, reader: Reader)
     return isPartial ? null : withReadMark(channel, frame.seq);
   }
 
-  const unreadChange = Number(frame.seq > channel.readSeq && reader.isHeard(frame.senderId));
+  const unreadChange = Number(frame.seq > channel.readSeq && reader.countsAsUnread(frame.senderId));
   if (frame.type === "message.new") {
     if (frame.seq <= channel.lastSeq) return channel;
     if (frame.seq > channel.lastSeq + 1) return null;

@@ -1,8 +1,9 @@
 // Keeps the list of channels equal to the server's, from its answers and the frames between them.
 import { type Channel, channelSchema, driverNameSchema } from "@haulpost/core";
 import { z } from "zod";
+import type { DriverContext } from "../context";
 import { type ChannelFrame, withFrame, withReadMark } from "./channel-changes";
-import type { ChatScope } from "./model";
+import type { ChatStore } from "./model";
 
 export interface ChannelList {
   /** Never call it twice at once. Gives the channels whose read mark the server has yet to learn. */
@@ -12,14 +13,13 @@ export interface ChannelList {
   put(channel: Channel): void;
 }
 
-export function createChannelList(scope: ChatScope): ChannelList {
-  const { model, account, session } = scope;
-  const reader = { userId: account.userId, isHeard: scope.isHeard };
+export function createChannelList(context: DriverContext, model: ChatStore): ChannelList {
+  const reader = { userId: context.userId, countsAsUnread: model.countsAsUnread };
   /** The frames since the running fetch began. Its answer may be older or newer than each of them. */
   let overtaking: ChannelFrame[] | null = null;
 
   function put(channel: Channel): void {
-    if (channel === scope.channelOf(channel.id)) return;
+    if (channel === model.channelOf(channel.id)) return;
     model.setState(({ channels }) => ({ channels: { ...channels, [channel.id]: channel } }));
   }
 
@@ -30,11 +30,11 @@ export function createChannelList(scope: ChatScope): ChannelList {
 
   async function fetch(): Promise<string[]> {
     const before = model.getState().channels;
-    const isApproved = session.store.getState().user?.approval === "approved";
+    const isApproved = context.user.getState().approval === "approved";
     const frames: ChannelFrame[] = (overtaking = []);
     const [fetched, blocked] = await Promise.all([
-      account.http.get("/channels", z.array(channelSchema)),
-      isApproved ? account.http.get("/blocks", z.array(driverNameSchema)) : [],
+      context.http.get("/channels", z.array(channelSchema)),
+      isApproved ? context.http.get("/blocks", z.array(driverNameSchema)) : [],
     ]).finally(() => (overtaking = null));
     if (JSON.stringify(blocked) !== JSON.stringify(model.getState().blocked)) model.setState({ blocked });
 
@@ -43,7 +43,7 @@ export function createChannelList(scope: ChatScope): ChannelList {
       const known = before?.[id];
       return joined && lastSeq >= (known?.lastSeq ?? 0) && lastRemovalSeq >= (known?.lastRemovalSeq ?? 0);
     });
-    const ownMarks = new Map(continuing.map(({ id }) => [id, scope.channelOf(id)?.readSeq ?? 0]));
+    const ownMarks = new Map(continuing.map(({ id }) => [id, model.channelOf(id)?.readSeq ?? 0]));
     const ownMarkOf = ({ id }: Channel): number => ownMarks.get(id) ?? 0;
     model.setState(({ timelines }) => ({
       channels: Object.fromEntries(
@@ -62,7 +62,7 @@ export function createChannelList(scope: ChatScope): ChannelList {
     put,
     apply(frame) {
       overtaking?.push(frame);
-      const known = scope.channelOf(frame.channelId);
+      const known = model.channelOf(frame.channelId);
       const changed = known?.joined ? withFrame(known, frame, reader) : null;
       if (changed) put(changed);
       return changed !== null;

@@ -1,8 +1,8 @@
 import { LIMITS } from "@haulpost/core";
 import { z } from "zod";
-import { succeeds } from "../errors";
-import { coalesce } from "../turns";
-import type { ChatScope } from "./model";
+import type { DriverContext } from "../context";
+import { coalesce } from "../serial";
+import type { ChatStore } from "./model";
 
 const DRAFTS = "chat/drafts";
 /** Any message that can be sent fits. A whole document pasted by mistake must not fill the phone's store. */
@@ -13,8 +13,8 @@ export interface ChatDrafts {
   set(channelId: string, text: string): void;
 }
 
-export function createChatDrafts({ model, account }: ChatScope): ChatDrafts {
-  const restored = account.records
+export function createChatDrafts(context: DriverContext, model: ChatStore): ChatDrafts {
+  const restored = context.records
     .readCached(DRAFTS, z.record(z.string(), z.string()))
     .then((saved) => model.setState(({ drafts }) => ({ drafts: { ...saved, ...drafts } })));
 
@@ -24,7 +24,10 @@ export function createChatDrafts({ model, account }: ChatScope): ChatDrafts {
       id,
       text.slice(0, SAVED_LENGTH),
     ]);
-    await succeeds(account.records.write(DRAFTS, Object.fromEntries(drafts)));
+    await context.log.attempt(
+      "save the chat drafts",
+      context.records.write(DRAFTS, Object.fromEntries(drafts)),
+    );
   });
 
   return {

@@ -8,8 +8,9 @@ import {
   removalSchema,
 } from "@haulpost/core";
 import { z } from "zod";
-import { type InTurn, coalesce, createTurns } from "../turns";
-import type { ChatScope } from "./model";
+import type { DriverContext } from "../context";
+import { type Serial, coalesce, createSerial } from "../serial";
+import type { ChatStore } from "./model";
 import {
   type Timeline,
   latestOf,
@@ -25,7 +26,7 @@ import {
 /** After missing more than this, a phone starts again from the latest page and loads the rest on demand. */
 export const LONGEST_CATCH_UP = 1000;
 /** How much of a channel that is not on screen stays in memory, once opened and before. */
-const KEPT = { visited: 20_000, unvisited: MESSAGE_PAGE.largest };
+const KEPT = { opened: 20_000, unopened: MESSAGE_PAGE.largest };
 
 export interface History {
   isCurrent(channel: Channel): boolean;
@@ -37,22 +38,22 @@ export interface History {
   acknowledge(message: Message): void;
 }
 
-export function createHistory(scope: ChatScope): History {
-  const { model, account, channelOf, timelineOf } = scope;
+export function createHistory(context: DriverContext, model: ChatStore): History {
+  const { channelOf, timelineOf } = model;
   /** One fetch at a time for a channel, so that a page read before a removal never lands after it. */
-  const lanes = new Map<string, { inTurn: InTurn; catchUp(): Promise<void> }>();
+  const fetchers = new Map<string, { serially: Serial; catchUp(): Promise<void> }>();
 
-  function laneOf(channelId: string): { inTurn: InTurn; catchUp(): Promise<void> } {
-    const known = lanes.get(channelId);
+  function fetcherOf(channelId: string): { serially: Serial; catchUp(): Promise<void> } {
+    const known = fetchers.get(channelId);
     if (known) return known;
-    const inTurn = createTurns();
-    const lane = { inTurn, catchUp: coalesce(() => inTurn(() => catchUp(channelId))) };
-    lanes.set(channelId, lane);
-    return lane;
+    const serially = createSerial();
+    const fetcher = { serially, catchUp: coalesce(() => serially(() => catchUp(channelId))) };
+    fetchers.set(channelId, fetcher);
+    return fetcher;
   }
 
   const keptOf = (channelId: string): number =>
-    channelId in model.getState().visits ? KEPT.visited : KEPT.unvisited;
+    channelId in model.getState().opened ? KEPT.opened : KEPT.unopened;
 
   /** An own message that `arrived` stops being unsent in the same update, so it never shows twice or not at all. */
   function change(
@@ -72,7 +73,7 @@ export function createHistory(scope: ChatScope): History {
   }
 
   const fetchPage = (channelId: string, query: object): Promise<Message[]> =>
-    account.http.get(`/channels/${channelId}/messages`, z.array(messageSchema), query);
+    context.http.get(`/channels/${channelId}/messages`, z.array(messageSchema), query);
 
   async function startAgain({ id, lastRemovalSeq }: Channel): Promise<void> {
     const heldBefore = newestSeq(timelineOf(id));
@@ -101,7 +102,7 @@ export function createHistory(scope: ChatScope): History {
   async function fetchMissedRemovals({ id, lastRemovalSeq }: Channel): Promise<void> {
     while (timelineOf(id).removalSeq < lastRemovalSeq) {
       const after = timelineOf(id).removalSeq;
-      const page = await account.http.get(`/channels/${id}/removals`, z.array(removalSchema), { after });
+      const page = await context.http.get(`/channels/${id}/removals`, z.array(removalSchema), { after });
       const removalSeq = Math.min(page.at(-1)?.removalSeq ?? lastRemovalSeq, lastRemovalSeq);
       change(id, (timeline) => ({ ...withRemoved(timeline, page), removalSeq }));
     }
@@ -118,10 +119,10 @@ export function createHistory(scope: ChatScope): History {
     isCurrent: ({ id, lastSeq, lastRemovalSeq }) =>
       newestSeq(timelineOf(id)) >= lastSeq && timelineOf(id).removalSeq >= lastRemovalSeq,
 
-    catchUp: (channelId) => laneOf(channelId).catchUp(),
+    catchUp: (channelId) => fetcherOf(channelId).catchUp(),
 
     loadOlder: (channelId, count) =>
-      laneOf(channelId).inTurn(async () => {
+      fetcherOf(channelId).serially(async () => {
         const before = oldestSeq(timelineOf(channelId));
         if (before === 1) return;
         const page = await fetchPage(channelId, { before, limit: count });
@@ -133,7 +134,7 @@ export function createHistory(scope: ChatScope): History {
     receiveRemoval(removal) {
       const { channelId, seq, removalSeq } = removal;
       change(channelId, (timeline) => withRemoved(timeline, [removal]));
-      return laneOf(channelId).inTurn(async () =>
+      return fetcherOf(channelId).serially(async () =>
         change(channelId, (timeline) => {
           const isNext = removalSeq === timeline.removalSeq + 1 && seq <= newestSeq(timeline);
           return isNext ? { ...withRemoved(timeline, [removal]), removalSeq } : timeline;

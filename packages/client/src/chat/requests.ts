@@ -1,7 +1,8 @@
 // What a driver asks of the server directly. Each resolves once the phone shows the result.
 import { type MembershipChange, channelSchema, driverNameSchema } from "@haulpost/core";
 import { z } from "zod";
-import type { ChatScope } from "./model";
+import type { DriverContext } from "../context";
+import type { ChatStore } from "./model";
 import type { Sync } from "./sync";
 import type { Chat } from "./types";
 
@@ -10,9 +11,7 @@ export type ChatRequests = Pick<
   "remove" | "setJoined" | "setMuted" | "setBlocked" | "searchDrivers" | "openThread"
 >;
 
-export function createRequests({ account, model }: ChatScope, sync: Sync): ChatRequests {
-  const { http, userId } = account;
-
+export function createRequests({ http, userId }: DriverContext, model: ChatStore, sync: Sync): ChatRequests {
   async function change(method: "put" | "delete", url: string, data?: MembershipChange): Promise<void> {
     await http.request({ method, url, data }, z.object({}));
     await sync.refresh();
@@ -39,8 +38,8 @@ export function createRequests({ account, model }: ChatScope, sync: Sync): ChatR
 
     async openThread(peerId) {
       const channelId = await findOrMakeThread(peerId);
-      model.setState(({ visits }) => ({
-        visits: { [channelId]: { loading: "idle", firstUnread: null }, ...visits },
+      model.setState(({ opened }) => ({
+        opened: { [channelId]: { loading: "idle", firstUnread: null }, ...opened },
       }));
       return channelId;
     },

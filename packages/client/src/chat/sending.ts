@@ -1,9 +1,11 @@
 // Getting an unsent message to the server: it goes if the socket is there within 15 s, and otherwise fails.
 import { type FrameOf, type ServerFrame, text } from "@haulpost/core";
+import type { DriverContext } from "../context";
 import type { LocalPhoto } from "../device";
 import { Unreachable, describeError } from "../errors";
+import { uploadPhoto } from "../photos/upload";
+import type { Socket } from "../socket/socket";
 import type { History } from "./history";
-import type { ChatScope } from "./model";
 import type { Unsent } from "./unsent";
 
 const SEND_WITHIN_MS = 15_000;
@@ -23,8 +25,14 @@ export interface Sending {
   close(): void;
 }
 
-export function createSending(scope: ChatScope, unsent: Unsent, history: History): Sending {
-  const { socket, account, device } = scope;
+export function createSending(
+  context: DriverContext,
+  socket: Socket,
+  unsent: Unsent,
+  history: History,
+): Sending {
+  const { device } = context;
+  let isClosed = false;
   const attempts = new Map<string, Attempt>();
 
   function end(id: string): void {
@@ -39,7 +47,7 @@ export function createSending(scope: ChatScope, unsent: Unsent, history: History
 
   function begin(id: string, photo: Attempt["photo"]): void {
     end(id);
-    if (!scope.isActive()) return;
+    if (isClosed) return;
     // An upload under way takes as long as it needs.
     const cancelTimer = device.clock.after(
       SEND_WITHIN_MS,
@@ -56,7 +64,12 @@ export function createSending(scope: ChatScope, unsent: Unsent, history: History
     attempt.photo = "uploading";
     showProgress(0);
     try {
-      await account.uploadPhoto(photo, (fraction) => attempt.photo === "uploading" && showProgress(fraction));
+      await uploadPhoto(
+        context,
+        photo,
+        "screen",
+        (fraction) => attempt.photo === "uploading" && showProgress(fraction),
+      );
       attempt.photo = "uploaded";
       begin(id, "uploaded");
     } catch (error) {
@@ -85,8 +98,8 @@ export function createSending(scope: ChatScope, unsent: Unsent, history: History
       channelId,
       seq,
       sentAt,
-      senderId: account.userId,
-      senderName: scope.session.store.getState().user?.fullName ?? "",
+      senderId: context.userId,
+      senderName: context.user.getState().fullName,
       text: message.text,
       photoId: message.photo?.id ?? null,
       photoWidth: message.photo?.width ?? null,
@@ -102,6 +115,9 @@ export function createSending(scope: ChatScope, unsent: Unsent, history: History
       if (frame.type === "message.ack") acknowledge(frame);
       if (frame.type === "message.error" && frame.id !== null) fail(frame.id, frame.message);
     },
-    close: () => [...attempts.keys()].forEach(end),
+    close() {
+      isClosed = true;
+      [...attempts.keys()].forEach(end);
+    },
   };
 }

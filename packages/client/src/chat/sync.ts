@@ -1,12 +1,13 @@
 // Keeps the list and the timelines current: from frames while they follow on, and by fetching when they do not.
 import { type ServerFrame, byListOrder, retryDelayMs } from "@haulpost/core";
-import { succeeds } from "../errors";
-import { coalesce } from "../turns";
+import type { DriverContext } from "../context";
+import { coalesce } from "../serial";
+import type { Socket } from "../socket/socket";
 import { CACHED_TIMELINES } from "./cache";
 import type { ChannelFrame } from "./channel-changes";
 import { type ChannelList, createChannelList } from "./channel-list";
 import type { History } from "./history";
-import type { ChatScope } from "./model";
+import type { ChatStore } from "./model";
 import { type ReadMarks, createReadMarks } from "./read-marks";
 
 export interface Sync {
@@ -18,23 +19,23 @@ export interface Sync {
   refresh(): Promise<void>;
   retryLater(): void;
   onFrame(frame: ServerFrame): void;
-  close(): void;
 }
 
-export function createSync(scope: ChatScope, history: History, restored: Promise<void>): Sync {
-  const { model, socket } = scope;
-  const list = createChannelList(scope);
-  const marks = createReadMarks(scope, list, { now: () => void refresh(), later: retryLater });
-  let failures = 0;
-  let cancelRetry: (() => void) | null = null;
+const CHAT = "chat";
+
+export function createSync(
+  context: DriverContext,
+  model: ChatStore,
+  { socket, history, restored }: { socket: Socket; history: History; restored: Promise<void> },
+): Sync {
+  const { scheduler, log } = context;
+  const list = createChannelList(context, model);
+  const marks = createReadMarks(context, model, list, { refresh: () => void refresh(), retryLater });
 
   /** With the socket down there is no need: its return brings a refresh. */
   function retryLater(): void {
-    if (cancelRetry || !scope.isActive() || socket.state() !== "online") return;
-    cancelRetry = scope.device.clock.after(retryDelayMs(++failures), () => {
-      cancelRetry = null;
-      void refresh();
-    });
+    if (scheduler.isDue(CHAT) && socket.state() === "online")
+      scheduler.retryLater(CHAT, retryDelayMs, () => void refresh());
   }
 
   const fetchList = coalesce(async () => {
@@ -44,17 +45,17 @@ export function createSync(scope: ChatScope, history: History, restored: Promise
 
   /** The channels that are kept for reading offline, and any other that is already held. */
   function channelsBehind(): string[] {
-    const { channels, timelines, visits } = model.getState();
+    const { channels, timelines, opened } = model.getState();
     return Object.values(channels ?? {})
       .sort(byListOrder)
-      .filter(({ id }, place) => place < CACHED_TIMELINES || id in timelines || id in visits)
+      .filter(({ id }, place) => place < CACHED_TIMELINES || id in timelines || id in opened)
       .filter((channel) => !history.isCurrent(channel))
       .map(({ id }) => id);
   }
 
   async function refresh(): Promise<void> {
-    if (await succeeds(fetchList().then(() => Promise.all(channelsBehind().map(history.catchUp)))))
-      failures = 0;
+    const caughtUp = fetchList().then(() => Promise.all(channelsBehind().map(history.catchUp)));
+    if (await log.attempt("catch up on chat", caughtUp)) scheduler.forget(CHAT);
     else retryLater();
   }
 
@@ -63,7 +64,7 @@ export function createSync(scope: ChatScope, history: History, restored: Promise
     if (frame.type === "channel.read") return;
     if (frame.type === "message.new") history.receive(frame);
     else await history.receiveRemoval(frame);
-    const channel = scope.channelOf(frame.channelId);
+    const channel = model.channelOf(frame.channelId);
     if (channel && !history.isCurrent(channel)) await history.catchUp(channel.id);
   }
 
@@ -77,10 +78,6 @@ export function createSync(scope: ChatScope, history: History, restored: Promise
       if (frame.type === "channels.changed") void refresh();
       if (frame.type === "message.new" || frame.type === "message.removed" || frame.type === "channel.read")
         follow(frame).catch(retryLater);
-    },
-    close() {
-      cancelRetry?.();
-      marks.flush();
     },
   };
 }

@@ -2,7 +2,7 @@
 import type { Channel, DriverName, Message } from "@haulpost/core";
 import type { StoreApi } from "zustand/vanilla";
 import type { LocalPhoto } from "../device";
-import type { SocketState } from "../socket/live-socket";
+import type { SocketState } from "../socket/socket";
 
 export interface Conversation {
   /**
@@ -94,4 +94,8 @@ export interface Chat {
   /** Resolves to the thread's channel id, once it is in `channels`. Works offline for a thread already there. */
   openThread(userId: string): Promise<string>;
   setBlocked(userId: string, blocked: boolean): Promise<void>;
+
+  close(): void;
+  /** Forgets the channels and their messages. Unsent messages and drafts stay. */
+  eraseHistory(): void;
 }

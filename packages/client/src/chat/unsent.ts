@@ -1,26 +1,17 @@
 // Own messages from the moment they are written until the server has them: one record each on the phone.
 import { text } from "@haulpost/core";
-import { z } from "zod";
-import { ClientError, succeeds } from "../errors";
+import type { DriverContext } from "../context";
+import { ClientError } from "../errors";
 import { removePhotos } from "../photos/remove";
-import { localPhotoSchema } from "../photos/upload";
 import { UNSENT } from "../storage/records";
-import type { ChatScope } from "./model";
+import { type StoredUnsent, storedUnsentSchema } from "../storage/stored-chat";
+import type { ChatStore } from "./model";
 import type { UnsentMessage } from "./types";
 
 const FOLDER = `${UNSENT}chat/`;
 const MOST_UNSENT = 50;
 
-const recordSchema = z.object({
-  id: z.string(),
-  channelId: z.string(),
-  text: z.string(),
-  photo: localPhotoSchema.nullable(),
-  writtenAt: z.string(),
-  /** Orders them, which the phone's clock cannot be trusted to do. */
-  place: z.number(),
-});
-export type Written = Omit<z.infer<typeof recordSchema>, "place">;
+export type Written = Omit<StoredUnsent, "place">;
 
 export interface Unsent {
   restored: Promise<void>;
@@ -31,7 +22,8 @@ export interface Unsent {
   drop(id: string): void;
 }
 
-export function createUnsent({ model, account: { records }, device }: ChatScope): Unsent {
+export function createUnsent(context: DriverContext, model: ChatStore): Unsent {
+  const { records, log } = context;
   let lastPlace = 0;
 
   function list(
@@ -46,8 +38,8 @@ export function createUnsent({ model, account: { records }, device }: ChatScope)
 
   /** What was sending when the app closed has failed: a message is never sent later unasked. */
   async function restore(): Promise<void> {
-    const names = await records.names(FOLDER).catch(() => []);
-    const saved = await Promise.all(names.map((name) => records.readCached(name, recordSchema)));
+    const names = (await log.orNull("list the unsent messages", records.names(FOLDER))) ?? [];
+    const saved = await Promise.all(names.map((name) => records.readCached(name, storedUnsentSchema)));
     for (const { place, ...message } of saved
       .filter((record) => record !== null)
       .sort((a, b) => a.place - b.place)) {
@@ -57,8 +49,8 @@ export function createUnsent({ model, account: { records }, device }: ChatScope)
   }
 
   async function erase({ id, photo }: UnsentMessage): Promise<void> {
-    if ((await succeeds(records.remove(FOLDER + id))) && photo)
-      await removePhotos(device.photoFiles, [photo]);
+    if ((await log.attempt("remove a sent message", records.remove(FOLDER + id))) && photo)
+      await removePhotos(context, [photo]);
   }
 
   // A message leaves the list when it is discarded, acknowledged, or found in the channel's history.

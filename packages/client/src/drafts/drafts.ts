@@ -1,25 +1,126 @@
-import { createStore } from "zustand/vanilla";
-import type { OpenDriver } from "../driver-data";
-import { formKey } from "./form";
-import type { Drafts, DraftsState } from "./types";
+// One driver's half-filled forms, saved as they are typed.
+import { type StoreApi, createStore } from "zustand/vanilla";
+import type { DriverContext } from "../context";
+import type { LocalPhoto } from "../device";
+import { removePhotos } from "../photos/remove";
+import { type ReportRecord, isCorrectable } from "../queue/records";
+import type { ReportQueue } from "../queue/report-queue";
+import { UNSENT } from "../storage/records";
+import {
+  type Draft,
+  type FormRef,
+  type StoredDraft,
+  storedDraftSchema,
+  storedFormSchema,
+} from "../storage/stored-queue";
+import type { TaskList } from "../tasks/task-list";
+import { correctionDraft, correctionKey, draftOf, formKey } from "./form";
 
-const EMPTY: DraftsState = { drafts: {}, interrupted: null, isUnsaved: false };
+export interface DraftsState {
+  /** Read with `draftOf(state, form)`. A failed report's correction is here from the start, filled in. */
+  drafts: Record<string, Draft>;
+  /** The form waiting for the camera. If it is set as the screens mount, Android destroyed them meanwhile. */
+  interrupted: FormRef | null;
+  /** The last change is on screen but not in storage. */
+  isUnsaved: boolean;
+}
 
-export function createDrafts({ events, current }: OpenDriver): Drafts {
-  const store = createStore<DraftsState>(() => EMPTY);
-  const show = (): void => store.setState(current()?.drafts.state() ?? EMPTY);
-  for (const change of ["driver", "reports", "drafts"] as const) events.on(change, show);
+/** Changes show in the store at once and are then saved. None of these rejects. */
+export interface Drafts {
+  store: StoreApi<DraftsState>;
+  /** `typed` is merged field by field. */
+  edit(form: FormRef, change: Partial<Omit<Draft, "photos">>): Promise<void>;
+  addPhoto(form: FormRef, photo: LocalPhoto): Promise<void>;
+  /** Deletes its file too. */
+  removePhoto(form: FormRef, photoId: string): Promise<void>;
+  discard(form: FormRef): Promise<void>;
+  discardCorrection(reportId: string): Promise<void>;
+  /** Await this before opening the camera, since Android may kill the app meanwhile. */
+  cameraOpened(form: FormRef): Promise<void>;
+  /** Call when the camera returns, and after going back to `interrupted`, which this clears. */
+  cameraClosed(): Promise<void>;
+}
+
+const DRAFTS = `${UNSENT}draft/`;
+const CAMERA = "camera-form";
+
+export async function openDrafts(
+  context: DriverContext,
+  reports: ReportQueue,
+  tasks: TaskList,
+): Promise<Drafts> {
+  const { records, log } = context;
+  const names = await records.names(DRAFTS);
+  const saved = (await Promise.all(names.map((name) => records.readCached(name, storedDraftSchema)))).filter(
+    (entry) => entry !== null,
+  );
+  const edited = new Map(saved.map(({ form, draft }) => [formKey(form), draft]));
+  const corrections = new WeakMap<ReportRecord, Draft>();
+  const interrupted = await records.readCached(CAMERA, storedFormSchema);
+  const store = createStore<DraftsState>(() => ({ drafts: {}, interrupted, isUnsaved: false }));
+
+  function show(): void {
+    const untouched = reports
+      .all()
+      .filter(isCorrectable)
+      .map((record): [string, Draft] => {
+        const draft = corrections.get(record) ?? correctionDraft(record);
+        corrections.set(record, draft);
+        return [correctionKey(record.report.id), draft];
+      });
+    store.setState({ drafts: Object.fromEntries([...untouched, ...edited]) });
+  }
+
+  const isQueued = ({ id }: LocalPhoto): boolean =>
+    reports.all().some(({ report }) => report.photoIds?.includes(id));
+
+  /** The files of dropped photos go only after the draft that named them, and never from under a report. */
+  async function save(key: string, entry: StoredDraft | null): Promise<void> {
+    const draft = entry?.draft;
+    const dropped = edited
+      .get(key)
+      ?.photos.filter((photo) => !draft?.photos.includes(photo) && !isQueued(photo));
+    if (draft) edited.set(key, draft);
+    else if (!edited.delete(key)) return;
+    show();
+    const isStored = await log.attempt(
+      "save a draft",
+      draft ? records.write(DRAFTS + key, entry) : records.remove(DRAFTS + key),
+    );
+    store.setState({ isUnsaved: entry !== null && !isStored });
+    if (isStored) await removePhotos(context, dropped ?? []);
+  }
+
+  function update(form: FormRef, change: (draft: Draft) => Partial<Draft>): Promise<void> {
+    const draft = draftOf(store.getState(), form);
+    return save(formKey(form), { form, draft: { ...draft, ...change(draft) } });
+  }
+
+  async function setCameraForm(form: FormRef | null): Promise<void> {
+    store.setState({ interrupted: form });
+    await log.attempt("note the camera's form", form ? records.write(CAMERA, form) : records.remove(CAMERA));
+  }
+
+  /** Its form can no longer be opened, or a kill came between saving its report and clearing it. */
+  function isLeftOver(form: FormRef, draft: Draft): boolean {
+    if (form.correctsId !== undefined) return reports.find(form.correctsId)?.syncState !== "failed";
+    if (form.kind === "status" && tasks.store.getState().hasLoaded && !tasks.find(form.taskId)) return true;
+    return draft.photos.some(isQueued);
+  }
+  for (const { form, draft } of saved) if (isLeftOver(form, draft)) await save(formKey(form), null);
+  reports.subscribe(show);
+  show();
 
   return {
     store,
-    edit: async (form, change) =>
-      current()?.drafts.update(form, ({ typed }) => ({ ...change, typed: { ...typed, ...change.typed } })),
-    addPhoto: async (form, photo) =>
-      current()?.drafts.update(form, ({ photos }) => ({ photos: [...photos, photo] })),
-    removePhoto: async (form, photoId) =>
-      current()?.drafts.update(form, ({ photos }) => ({ photos: photos.filter(({ id }) => id !== photoId) })),
-    discard: async (form) => current()?.drafts.discard(formKey(form)),
-    cameraOpened: async (form) => current()?.drafts.setCameraForm(form),
-    cameraClosed: async () => current()?.drafts.setCameraForm(null),
+    edit: (form, change) =>
+      update(form, ({ typed }) => ({ ...change, typed: { ...typed, ...change.typed } })),
+    addPhoto: (form, photo) => update(form, ({ photos }) => ({ photos: [...photos, photo] })),
+    removePhoto: (form, photoId) =>
+      update(form, ({ photos }) => ({ photos: photos.filter(({ id }) => id !== photoId) })),
+    discard: (form) => save(formKey(form), null),
+    discardCorrection: (reportId) => save(correctionKey(reportId), null),
+    cameraOpened: setCameraForm,
+    cameraClosed: () => setCameraForm(null),
   };
 }

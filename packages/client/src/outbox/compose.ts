@@ -1,6 +1,9 @@
 // Turns a form into the record to store, or finds that it is stored already.
 import {
   type Coordinates,
+  type Figures,
+  type IncidentType,
+  type Step,
   incidentReportSchema,
   readWith,
   statusReportSchema,
@@ -9,24 +12,35 @@ import {
 } from "@haulpost/core";
 import type { z } from "zod";
 import type { LocalPhoto } from "../device";
-import type { DriverData } from "../driver-data";
 import { ClientError } from "../errors";
+import { type ReportRecord, UNTRIED, countsAsReported, isCorrectable, isStatus } from "../queue/records";
+import type { StoredReport } from "../storage/stored-queue";
 import { viewTask } from "../tasks/task-view";
-import {
-  type ReportRecord,
-  type SavedReport,
-  UNTRIED,
-  isCorrectable,
-  isIncident,
-  isStatus,
-  stands,
-} from "./report-record";
-import type { IncidentInput, StatusInput } from "./types";
+import type { OutboxData } from "./kinds";
+
+export interface StatusInput {
+  taskId: string;
+  step: Step;
+  /** As read by core's `readReportForm`. */
+  figures?: Figures;
+  photos?: LocalPhoto[];
+  /** The failed report to replace. It keeps its id, time and position. */
+  correctsId?: string;
+}
+
+export interface IncidentInput {
+  type: IncidentType;
+  comment: string;
+  taskId: string | null;
+  photos: LocalPhoto[];
+  /** The failed incident to replace. It keeps its id, time and position. */
+  correctsId?: string;
+}
 
 /** What a new report is stamped with, and a corrected one keeps. */
 export type Stamp = { id: string; at: string } & Partial<Record<keyof Coordinates, number | null>>;
 
-export type Composed = SavedReport | { repeatOf: string };
+export type Composed = StoredReport | { repeatOf: string };
 
 const DOUBLE_TAP_MS = 5000;
 
@@ -53,14 +67,14 @@ function corrected(record: ReportRecord | undefined, changes: object, photos: Lo
     : { ...record, ...retried, report: checked(incidentReportSchema, report) };
 }
 
-export function composeStatus({ queue, tasks }: DriverData, input: StatusInput, stamp: Stamp): Composed {
+export function composeStatus({ queue, tasks }: OutboxData, input: StatusInput, stamp: Stamp): Composed {
   const { taskId, step, figures = {}, photos = [], correctsId } = input;
   if (correctsId !== undefined) return corrected(queue.reports.find(correctsId), figures, photos);
 
   const task = tasks.find(taskId);
   if (!task) throw new ClientError(text.sync.taskChanged);
   const records = queue.reports.all();
-  const queued = records.filter(isStatus).filter(stands);
+  const queued = records.filter(isStatus).filter(countsAsReported);
   const made = [...queued.map(({ report }) => report), ...task.events];
   const content = { ...figures, taskId, photoIds: idsOf(photos) };
   const repeat = made.find((other) => stepKey(other) === stepKey(step) && hasContent(other, content));
@@ -74,7 +88,7 @@ export function composeStatus({ queue, tasks }: DriverData, input: StatusInput, 
 }
 
 export function composeIncident(
-  { queue, tasks, incidents }: DriverData,
+  { queue, tasks, incidents }: OutboxData,
   input: IncidentInput,
   stamp: Stamp,
 ): Composed {
@@ -87,9 +101,8 @@ export function composeIncident(
 
   const content = { type, comment: comment.trim(), taskId, photoIds: idsOf(photos) };
   const report = checked(incidentReportSchema, { ...content, ...stamp });
-  const queued = queue.reports.all().filter(isIncident);
-  const made = [...queued.map((record) => record.report), ...incidents.all()];
+  const made = incidents.store.getState().incidents;
   const isJustNow = (at: string): boolean => Math.abs(Date.parse(at) - Date.parse(stamp.at)) < DOUBLE_TAP_MS;
-  const repeat = made.find((other) => isJustNow(other.at) && hasContent(other, content));
+  const repeat = made.find((other) => isJustNow(other.at) && hasContent({ ...other }, content));
   return repeat ? { repeatOf: repeat.id } : { ...UNTRIED, kind: "incident", report, photos, taskNumber };
 }

@@ -1,120 +1,154 @@
-import { type Coordinates, stepKey, text } from "@haulpost/core";
-import { createStore } from "zustand/vanilla";
-import type { Device } from "../device";
-import { correctionKey, formKey } from "../drafts/form";
-import type { FormRef } from "../drafts/types";
-import type { DriverData, OpenDriver } from "../driver-data";
-import { ClientError, SignedOut } from "../errors";
-import { createTurns } from "../turns";
-import { type Composed, type Stamp, composeIncident, composeStatus } from "./compose";
-import { unsentItems } from "./items";
-import { UNTRIED } from "./report-record";
-import type { Outbox, OutboxState } from "./types";
+// What a driver does with reports: saves them, sees them wait, and deals with those that failed.
+import { stepKey, text } from "@haulpost/core";
+import { type StoreApi, createStore } from "zustand/vanilla";
+import type { DriverContext } from "../context";
+import type { Drafts } from "../drafts/drafts";
+import { ClientError } from "../errors";
+import { type OutboxItem, unsentItems } from "../queue/items";
+import { UNTRIED } from "../queue/records";
+import { createSerial } from "../serial";
+import type { FormRef } from "../storage/stored-queue";
+import type { Tracker } from "../tracker/tracker";
+import {
+  type Composed,
+  type IncidentInput,
+  type Stamp,
+  type StatusInput,
+  composeIncident,
+  composeStatus,
+} from "./compose";
+import type { OutboxData } from "./kinds";
+import type { Sender, SendingState } from "./sender";
 
-const EMPTY: OutboxState = {
-  items: [],
-  pendingCount: 0,
-  failedCount: 0,
-  pingCount: 0,
-  unreadable: [],
-  isSending: false,
-  upload: null,
-  nextRetryAt: null,
-};
+/** A record that the phone cannot read back. It stays in storage until the driver dismisses it. */
+export interface UnreadableItem {
+  id: string;
+  kind: "report" | "pings";
+  /** Set for positions that can be read, but that the server refused for good. */
+  refusal: string | null;
+}
+
+interface ItemsState {
+  /** Unsent statuses and incidents, in creation order. */
+  items: OutboxItem[];
+  /** How many of `items` are pending, and how many failed. */
+  pendingCount: number;
+  failedCount: number;
+}
+
+interface ProgressState extends SendingState {
+  /** Positions waiting. They are counted just after opening, so this can start low. */
+  pingCount: number;
+  unreadable: UnreadableItem[];
+}
+
+export type OutboxState = ItemsState & ProgressState;
+
+/** A rejected action has changed nothing, and `describeError` words it. */
+export interface Outbox {
+  store: StoreApi<OutboxState>;
+  /**
+   * Stamps the time and a fresh position, saves the report, clears its draft and resolves with its id.
+   * It waits for neither GPS nor the network. A second call for the same step gives the first one's id.
+   */
+  reportStatus(input: StatusInput): Promise<string>;
+  /** As `reportStatus`. The same incident again within seconds is a double tap. */
+  reportIncident(input: IncidentInput): Promise<string>;
+  /** The remedy `send_without_task`. */
+  sendWithoutTask(id: string): Promise<void>;
+  /** Deletes a failed or unreadable item with its photos. Nothing else ever does, so ask first. */
+  dismiss(id: string): Promise<void>;
+  /** Tries everything at once. Resolves when that attempt is over, and never rejects. */
+  sendNow(): Promise<void>;
+}
+
+const NONE_UNREADABLE: UnreadableItem[] = [];
 
 export function createOutbox(
-  { clock, newId }: Device,
-  { events, current }: OpenDriver,
-  positionFor: (kind: FormRef["kind"]) => Coordinates | null,
+  { device: { clock, newId } }: DriverContext,
+  data: OutboxData,
+  { sender, drafts, tracker }: { sender: Sender; drafts: Drafts; tracker: Tracker },
 ): Outbox {
-  const store = createStore<OutboxState>(() => EMPTY);
-  const inTurn = createTurns();
+  const { reports, pings } = data.queue;
+  /** One action at a time, so that a second tap sees what the first one saved. */
+  const serially = createSerial();
 
-  function showItems(): void {
-    const data = current();
-    const items = data ? unsentItems(data.queue.reports.all(), data.tasks.find) : [];
+  function viewItems(): ItemsState {
+    const items = unsentItems(reports.all(), data.tasks.find);
     const failedCount = items.filter(({ syncState }) => syncState === "failed").length;
-    store.setState({ items, failedCount, pendingCount: items.length - failedCount });
-    showProgress();
+    return { items, failedCount, pendingCount: items.length - failedCount };
   }
 
-  function showProgress(): void {
-    const data = current();
-    if (!data) return store.setState(EMPTY);
-    const { reports, pings } = data.queue;
+  function viewProgress(): ProgressState {
+    const { count, setAside } = pings.store.getState();
     const unreadable = [
       ...reports.unreadableNames().map((id) => ({ id, kind: "report" as const, refusal: null })),
-      ...pings.setAsideItems(),
+      ...setAside.map((chunk) => ({ ...chunk, kind: "pings" as const })),
     ];
-    store.setState({
-      ...data.sender.state(),
-      pingCount: pings.count(),
-      unreadable: unreadable.length > 0 ? unreadable : EMPTY.unreadable,
-    });
+    return {
+      ...sender.store.getState(),
+      pingCount: count,
+      unreadable: unreadable.length > 0 ? unreadable : NONE_UNREADABLE,
+    };
   }
 
-  for (const change of ["driver", "reports", "tasks"] as const) events.on(change, showItems);
-  for (const change of ["pings", "sending"] as const) events.on(change, showProgress);
+  const store = createStore<OutboxState>(() => ({ ...viewItems(), ...viewProgress() }));
+  for (const source of [reports, data.tasks.store])
+    source.subscribe(() => store.setState({ ...viewItems(), ...viewProgress() }));
+  for (const source of [pings.store, sender.store]) source.subscribe(() => store.setState(viewProgress()));
 
-  /** One at a time, so that a second tap sees what the first one saved. */
-  function act<Result>(action: (data: DriverData) => Promise<Result>): Promise<Result> {
-    const data = current();
-    return data ? inTurn(() => action(data)) : Promise.reject(new SignedOut());
-  }
-
-  function submit(form: FormRef, compose: (data: DriverData, stamp: Stamp) => Composed): Promise<string> {
-    const stamp = { id: newId(), at: new Date(clock.now()).toISOString(), ...positionFor(form.kind) };
-    return act(async (data) => {
-      const composed = compose(data, stamp);
+  function submit(form: FormRef, compose: (stamp: Stamp) => Composed): Promise<string> {
+    const stamp = { id: newId(), at: new Date(clock.now()).toISOString(), ...tracker.positionFor(form.kind) };
+    return serially(async () => {
+      const composed = compose(stamp);
       if ("repeatOf" in composed) return composed.repeatOf;
-      await data.queue.reports.save(composed);
-      await data.drafts.discard(formKey(form));
-      void data.sender.sendNew();
+      await reports.save(composed);
+      await drafts.discard(form);
+      void sender.runNow();
       return composed.report.id;
     });
   }
 
   return {
     store,
+    sendNow: sender.sendAll,
 
     reportStatus: (input) =>
       submit(
         { kind: "status", taskId: input.taskId, stepKey: stepKey(input.step), correctsId: input.correctsId },
-        (data, stamp) => composeStatus(data, input, stamp),
+        (stamp) => composeStatus(data, input, stamp),
       ),
 
     reportIncident: (input) =>
-      submit({ kind: "incident", correctsId: input.correctsId }, (data, stamp) =>
+      submit({ kind: "incident", correctsId: input.correctsId }, (stamp) =>
         composeIncident(data, input, stamp),
       ),
 
     sendWithoutTask: (id) =>
-      act(async ({ queue, sender }) => {
-        const record = queue.reports.find(id);
+      serially(async () => {
+        const record = reports.find(id);
         if (record?.kind !== "incident") throw new ClientError(text.sync.notCorrectable);
         if (record.syncState !== "failed") return;
         const report = { ...record.report, taskId: null };
-        await queue.reports.save({
+        await reports.save({
           ...record,
           ...UNTRIED,
           uploadedIds: record.uploadedIds,
           report,
           taskNumber: null,
         });
-        void sender.sendNew();
+        void sender.runNow();
       }),
 
     dismiss: (id) =>
-      act(async ({ queue, sender, drafts }) => {
-        if (queue.reports.find(id)?.syncState === "failed") {
-          await queue.reports.remove(id);
-          await drafts.discard(correctionKey(id));
+      serially(async () => {
+        if (reports.find(id)?.syncState === "failed") {
+          await reports.remove(id);
+          await drafts.discardCorrection(id);
         }
-        await queue.reports.removeUnreadable(id);
-        await queue.pings.removeSetAside(id);
-        void sender.sendDue();
+        await reports.removeUnreadable(id);
+        await pings.removeSetAside(id);
+        void sender.runIfDue();
       }),
-
-    sendNow: async () => current()?.sender.sendNow(),
   };
 }

@@ -1,169 +1,110 @@
 // Works through the queue in creation order, one request at a time.
 import { z } from "zod";
-import type { DriverContext } from "../driver-data";
-import { Refusal, SignedOut, succeeds } from "../errors";
-import type { IncidentList } from "../incidents/incident-list";
-import type { TaskList } from "../tasks/task-list";
-import { coalesce } from "../turns";
-import { deliverPings } from "./deliver-pings";
-import { deliverReport } from "./deliver-report";
-import { sendableReports, versionOf } from "./order";
-import type { Chunk } from "./ping-queue";
-import type { Queue } from "./queue";
-import type { ReportRecord } from "./report-record";
-import { NETWORK, openRetries } from "./retries";
-import type { OutboxState, UploadProgress } from "./types";
+import { type StoreApi, createStore } from "zustand/vanilla";
+import type { DriverContext } from "../context";
+import { type Job, NETWORK } from "../link/scheduler";
+import { sendableReports } from "../queue/order";
+import { type UploadProgress, createDeliver } from "./deliver";
+import { type OutboxData, type QueuedItem, kindOf } from "./kinds";
 
-/** Each call resolves when the round it caused is over, and never rejects. */
-export interface Sender {
-  /** Sends whatever is not waiting out a failed attempt. */
-  sendDue(): Promise<void>;
-  /** Also tries a network that was dead last time, as a new report deserves. */
-  sendNew(): Promise<void>;
-  sendNow(): Promise<void>;
-  isWaitingForNetwork(): boolean;
-  /** It sends only between these two, which follow the driver's session. */
-  start(): void;
-  stop(): void;
-  state(): Pick<OutboxState, "isSending" | "upload" | "nextRetryAt">;
+export interface SendingState {
+  isSending: boolean;
+  upload: UploadProgress | null;
+  /** Epoch milliseconds. Null when nothing is waiting out a failed attempt. */
+  nextRetryAt: number | null;
 }
 
-/** One report, or one request's pings. `keys` name its entries in the retries. */
-interface Parcel {
-  keys: string[];
-  send(): Promise<void>;
+/** `runNow` also tries a network that was dead last time, as a new report deserves. */
+export interface Sender extends Job {
+  store: StoreApi<SendingState>;
+  /** Also tries the items that are waiting out a failure or could not be read. */
+  sendAll(): Promise<void>;
 }
 
+const ACTION = "send the queue";
 const healthSchema = z.object({ status: z.literal("ok") });
 
-export async function openSender(
-  context: DriverContext,
-  { reports, pings }: Queue,
-  tasks: TaskList,
-  incidents: IncidentList,
-): Promise<Sender> {
-  const { account, device, events } = context;
-  const retries = await openRetries(context);
-  const staleLists = new Set<TaskList | IncidentList>();
-  let isStarted = false;
-  let isSending = false;
-  let upload: UploadProgress | null = null;
-  let hurried: "network" | "all" | null = null;
-  let cancelTimer = (): void => {};
+/** Names the item's wait in the scheduler. */
+const keysOf = (item: QueuedItem): string[] =>
+  "report" in item ? [item.report.id] : item.chunks.map(({ name }) => name);
 
-  function onUpload(progress: UploadProgress | null): void {
-    upload = progress;
-    events.emit("sending");
-  }
+/** The waits of all that could go now. */
+export const sendableKeys = ({ queue, tasks }: Pick<OutboxData, "queue" | "tasks">): string[] => [
+  ...sendableReports(queue.reports.all(), tasks.find).flatMap(keysOf),
+  ...queue.pings.chunks().map(({ name }) => name),
+];
 
-  const reportParcel = (record: ReportRecord): Parcel => ({
-    keys: [record.report.id],
-    async send() {
-      const taskVersion = versionOf(tasks.find(record.report.taskId ?? ""));
-      await deliverReport({ account, reports, record, taskVersion, onUpload });
-      staleLists.add(record.kind === "status" ? tasks : incidents);
-      if (reports.find(record.report.id)?.failure?.kind === "task_changed") staleLists.add(tasks);
-    },
-  });
+export function createSender(context: DriverContext, data: OutboxData): Sender {
+  const { scheduler, http, log } = context;
+  const { reports, pings } = data.queue;
+  const store = createStore<SendingState>(() => ({ isSending: false, upload: null, nextRetryAt: null }));
+  const deliver = createDeliver(context, data, (upload) => store.setState({ upload }));
+  const outdatedLists = new Set<"tasks" | "incidents" | null>();
 
-  async function pingParcel(neighbours: Chunk[]): Promise<Parcel> {
-    const batch = await pings.gather(neighbours);
-    return {
-      keys: batch.chunks.map(({ name }) => name),
-      async send() {
-        if ((await deliverPings(account.http, pings, batch)) === "refused") staleLists.add(tasks);
-      },
-    };
-  }
-
-  async function nextParcel(failedKeys: Set<string>): Promise<Parcel | null> {
-    const isReady = (key: string): boolean => !failedKeys.has(key) && retries.isDue(key);
-    const record = sendableReports(reports.all(), tasks.find).find(({ report }) => isReady(report.id));
+  async function nextItem(): Promise<QueuedItem | undefined> {
+    const record = sendableReports(reports.all(), data.tasks.find).find(({ report }) =>
+      scheduler.isDue(report.id),
+    );
     const earlier = pings
       .chunks()
-      .filter(({ seq, name }) => seq < (record?.seq ?? Infinity) && isReady(name));
+      .filter(({ seq, name }) => seq < (record?.seq ?? Infinity) && scheduler.isDue(name));
     const [first] = earlier;
-    if (!first) return record ? reportParcel(record) : null;
+    if (!first) return record;
     // A chunk that has failed goes alone, since a weak link may never carry a full request in time.
-    return pingParcel(
-      retries.has(first.name) ? [first] : earlier.filter(({ taskId }) => taskId === first.taskId),
+    const hasFailed = scheduler.retryAt(first.name) !== null;
+    return pings.gather(
+      first.taskId,
+      hasFailed ? [first] : earlier.filter(({ taskId }) => taskId === first.taskId),
     );
   }
 
-  /** Resolves with whether the server could be reached. */
-  async function sendParcels(): Promise<boolean> {
-    const failedKeys = new Set<string>();
-    while (isStarted) {
-      const parcel = await nextParcel(failedKeys);
-      if (!parcel) break;
-      const { keys } = parcel;
-      isSending = true;
-      events.emit("sending");
+  async function sendItems(): Promise<void> {
+    for (let item = await nextItem(); item; item = await nextItem()) {
+      store.setState({ isSending: true });
       try {
-        await parcel.send();
-        await retries.clear((key) => key === NETWORK || keys.includes(key));
+        const { syncState } = await deliver(item);
+        outdatedLists.add(syncState === "sent" ? kindOf(item).listedIn : "tasks");
+        keysOf(item).forEach(scheduler.forget);
       } catch (error) {
-        if (error instanceof SignedOut || (error instanceof Refusal && error.status === 401)) break;
+        log.failure(`send ${item.kind}`, error);
         // One cheap question tells a dead network from an item that fails by itself, and must not hold up the rest.
-        if (!(await succeeds(account.http.get("/health", healthSchema)))) return false;
-        await retries.clear((key) => key === NETWORK);
-        await retries.fail(keys);
-        for (const key of keys) failedKeys.add(key);
+        await http.at("queue").get("/health", healthSchema);
+        keysOf(item).forEach(scheduler.backOff);
       }
     }
-    return true;
+    // Once per round rather than once per report, which would double the round trips of a backlog.
+    for (const list of outdatedLists) if (list) void data[list].refresh();
+    outdatedLists.clear();
   }
 
-  /** A wait for something that is gone or held would set the timer again and again. */
-  function clearIdleWaits(): Promise<void> {
-    const reportIds = sendableReports(reports.all(), tasks.find).map(({ report }) => report.id);
-    const sendable = new Set([...reportIds, ...pings.chunks().map(({ name }) => name)]);
-    return retries.clear((key) => !sendable.has(key));
+  function showNextRetry(): void {
+    const heldUntil = scheduler.retryAt(NETWORK) ?? scheduler.retryAt(ACTION);
+    const times = sendableKeys(data).flatMap((key) => heldUntil ?? scheduler.retryAt(key) ?? []);
+    store.setState({ nextRetryAt: times.length > 0 ? Math.min(...times) : null });
   }
+  scheduler.onWaitsChanged(showNextRetry);
 
-  async function sendRound(): Promise<void> {
-    const wasNetworkDead = retries.has(NETWORK);
-    if (await sendParcels()) {
-      await clearIdleWaits();
-      if (wasNetworkDead && tasks.refreshState().refreshProblem) staleLists.add(tasks);
-      // Once per round rather than once per report, which would double the round trips of a backlog.
-      for (const list of staleLists) void list.refresh();
-      staleLists.clear();
-    } else await retries.fail([NETWORK]);
-    isSending = false;
-  }
-
-  const sendDue = coalesce(async () => {
-    if (!isStarted) return;
-    if (hurried) retries.hurry((key) => hurried === "all" || key === NETWORK);
-    hurried = null;
-    if (retries.isDue(NETWORK)) await sendRound();
-    cancelTimer();
-    const nextAt = retries.nextAt();
-    if (isStarted && nextAt !== null)
-      cancelTimer = device.clock.after(nextAt - device.clock.now(), () => void sendDue());
-    events.emit("sending");
+  const job = scheduler.addJob({
+    action: ACTION,
+    priority: "queue",
+    hasWork: () => sendableKeys(data).some(scheduler.isDue),
+    work: () =>
+      sendItems().finally(() => {
+        store.setState({ isSending: false });
+        showNextRetry();
+      }),
   });
 
+  // A changed task may release a status that was out of order.
+  data.tasks.store.subscribe(({ byId }, before) => void (byId !== before.byId && job.runIfDue()));
+
   return {
-    sendDue,
-    sendNew() {
-      hurried ??= "network";
-      return sendDue();
-    },
-    async sendNow() {
+    ...job,
+    store,
+    async sendAll() {
       await Promise.all([reports.reread(), pings.reread()]);
-      hurried = "all";
-      await sendDue();
+      scheduler.endWaits();
+      await job.runNow();
     },
-    isWaitingForNetwork: () => retries.has(NETWORK),
-    start() {
-      isStarted = true;
-    },
-    stop() {
-      isStarted = false;
-      cancelTimer();
-    },
-    state: () => ({ isSending, upload, nextRetryAt: isStarted ? retries.nextAt() : null }),
   };
 }

@@ -1,14 +1,15 @@
 import {
+  type Credentials,
   type Registration,
   readWith,
   registrationReceiptSchema,
   registrationSchema,
   text,
 } from "@haulpost/core";
-import { z } from "zod";
 import { createStore } from "zustand/vanilla";
-import type { ClientContext } from "../context";
-import { Refusal, describeError, succeeds } from "../errors";
+import type { DriverContext } from "../context";
+import { Refusal, describeError } from "../errors";
+import { storedRegistrationSchema } from "../storage/stored-account";
 import type {
   RegistrationAnswers,
   RegistrationAssistant,
@@ -21,23 +22,15 @@ export const REGISTRATION_FIELDS: readonly RegistrationField[] = registrationSch
 
 const DRAFT = "registration";
 
-/** Parsing with this is what leaves the password out. */
-const keptAnswersSchema = registrationSchema.omit({ password: true });
-type KeptAnswers = z.infer<typeof keptAnswersSchema>;
-
-const draftSchema = z.object({
-  stepIndex: z.number(),
-  answers: keptAnswersSchema.partial(),
-  /** What was submitted and not refused, so its account may exist even if no reply came. */
-  submitted: keptAnswersSchema.nullable(),
-  updatedAt: z.string(),
-});
+const KEPT_FIELDS = REGISTRATION_FIELDS.filter((field) => field !== "password");
+const withoutPassword = (answers: RegistrationAnswers): RegistrationAnswers =>
+  Object.fromEntries(KEPT_FIELDS.map((field) => [field, answers[field]]));
 
 const CLOSED: RegistrationState = {
   isOpen: false,
   answers: {},
   asking: null,
-  slips: [],
+  refusedAnswers: [],
   isSubmitting: false,
   submitProblem: null,
   isUnsaved: false,
@@ -46,44 +39,48 @@ const CLOSED: RegistrationState = {
 const firstUnanswered = (answers: RegistrationAnswers): RegistrationField | null =>
   REGISTRATION_FIELDS.find((field) => answers[field] === undefined) ?? null;
 
-export function createRegistration({ device, http, records, session }: ClientContext): RegistrationAssistant {
+/** Takes the phone's own records, and requests that carry no token. */
+export function createRegistration(
+  { device, log, http, records }: Pick<DriverContext, "device" | "log" | "http" | "records">,
+  signIn: (credentials: Credentials) => Promise<void>,
+): RegistrationAssistant {
   const store = createStore<RegistrationState>(() => CLOSED);
-  let submitted: KeptAnswers | null = null;
+  let submitted: RegistrationAnswers | null = null;
 
   async function change(changes: Partial<RegistrationState>): Promise<void> {
     // A reply to a submit can come after the driver has left.
     if (!store.getState().isOpen) return;
     store.setState(changes);
     const { answers, asking } = store.getState();
-    const draft = draftSchema.parse({
+    const draft = {
       stepIndex: asking === null ? REGISTRATION_FIELDS.length : REGISTRATION_FIELDS.indexOf(asking),
-      answers,
+      answers: withoutPassword(answers),
       submitted,
       updatedAt: new Date(device.clock.now()).toISOString(),
-    });
-    store.setState({ isUnsaved: !(await succeeds(records.write(DRAFT, draft))) });
+    };
+    store.setState({ isUnsaved: !(await log.attempt("save the registration", records.write(DRAFT, draft))) });
   }
 
   const isAsSubmitted = (answers: RegistrationAnswers): boolean =>
-    keptAnswersSchema.keyof().options.every((field) => answers[field] === submitted?.[field]);
+    KEPT_FIELDS.every((field) => answers[field] === submitted?.[field]);
 
   async function registerAndSignIn(registration: Registration): Promise<void> {
     const { login, password } = registration;
     // Signing in with answers edited since would pass them off as saved.
     if (isAsSubmitted(registration)) {
       try {
-        return await session.signIn({ login, password });
+        return await signIn({ login, password });
       } catch (error) {
         // Only "no such account" shows that the earlier submit never arrived.
         if (!(error instanceof Refusal && error.status === 401)) throw error;
       }
     }
-    const answers = keptAnswersSchema.parse(registration);
+    const answers = withoutPassword(registration);
     if (submitted?.login !== login) submitted = answers;
     await change({});
     await http.post("/auth/register", registration, registrationReceiptSchema);
     submitted = answers;
-    await session.signIn({ login, password });
+    await signIn({ login, password });
   }
 
   function explain(error: unknown): Promise<void> {
@@ -102,7 +99,7 @@ export function createRegistration({ device, http, records, session }: ClientCon
       isSubmitting: false,
       answers: { ...answers, [field]: undefined },
       asking: field,
-      slips: [{ typed: answers[field] ?? "", problem }],
+      refusedAnswers: [{ typed: answers[field] ?? "", problem }],
     });
   }
 
@@ -110,7 +107,7 @@ export function createRegistration({ device, http, records, session }: ClientCon
     store,
 
     async open() {
-      const draft = await records.readCached(DRAFT, draftSchema);
+      const draft = await records.readCached(DRAFT, storedRegistrationSchema);
       const answers = draft?.answers ?? {};
       submitted = draft?.submitted ?? null;
       const asking = REGISTRATION_FIELDS[draft?.stepIndex ?? 0] ?? firstUnanswered(answers);
@@ -120,16 +117,18 @@ export function createRegistration({ device, http, records, session }: ClientCon
     close: () => store.setState(CLOSED),
 
     async answer(typed) {
-      const { answers, asking, slips } = store.getState();
+      const { answers, asking, refusedAnswers } = store.getState();
       if (asking === null) return;
       const reading = readWith<string>(registrationSchema.shape[asking], typed);
-      if (!reading.ok) return store.setState({ slips: [...slips, { typed, problem: reading.problem }] });
+      if (!reading.ok)
+        return store.setState({ refusedAnswers: [...refusedAnswers, { typed, problem: reading.problem }] });
       const answered = { ...answers, [asking]: reading.value };
-      await change({ answers: answered, asking: firstUnanswered(answered), slips: [] });
+      await change({ answers: answered, asking: firstUnanswered(answered), refusedAnswers: [] });
     },
 
     async edit(field) {
-      if (!store.getState().isSubmitting) await change({ asking: field, slips: [], submitProblem: null });
+      if (!store.getState().isSubmitting)
+        await change({ asking: field, refusedAnswers: [], submitProblem: null });
     },
 
     async submit() {
@@ -143,7 +142,7 @@ export function createRegistration({ device, http, records, session }: ClientCon
         return explain(error);
       }
       store.setState(CLOSED);
-      await succeeds(records.remove(DRAFT));
+      await log.attempt("clear the registration", records.remove(DRAFT));
     },
   };
 }

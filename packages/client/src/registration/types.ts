@@ -7,7 +7,7 @@ export type RegistrationField = keyof Registration;
 export type RegistrationAnswers = Partial<Record<RegistrationField, string>>;
 
 /** An answer that was not accepted, and why. */
-export interface Slip {
+export interface RefusedAnswer {
   typed: string;
   problem: string;
 }
@@ -19,7 +19,7 @@ export interface RegistrationState {
   /** Null once everything is answered, which is when the summary shows. */
   asking: RegistrationField | null;
   /** The refused answers to the open question, oldest first. */
-  slips: Slip[];
+  refusedAnswers: RefusedAnswer[];
   isSubmitting: boolean;
   /** Why the last submit failed, when no single answer is to blame. */
   submitProblem: string | null;

@@ -1,10 +1,11 @@
 import type { z } from "zod";
 import type { KeyValueStore } from "../device";
-import { NotSaved } from "../errors";
-import { createTurns } from "../turns";
+import { NotSaved, SignedOut } from "../errors";
+import type { Log } from "../log";
+import { createSerial } from "../serial";
 
 /**
- * Begin a record's name with this when it holds photos that the server lacks.
+ * Begin a record's name with this when it holds photos whose files must stay.
  * The sweep spares every photo whose id appears in such a record, whoever is signed in.
  */
 export const UNSENT = "unsent/";
@@ -19,41 +20,48 @@ export interface Records {
   write(name: string, value: unknown): Promise<void>;
   /** Rejects with `NotSaved`. */
   remove(name: string): Promise<void>;
-  /** The whole names that start so, sorted. */
+  /** The whole names that start so, sorted, once every earlier write has landed. */
   names(start: string): Promise<string[]>;
+  ofUser(userId: string): Records;
+  /** Refuses later writes, so that a closed session cannot overwrite what the next one stores. */
+  close(): void;
 }
 
-const ROOT = "haulpost/";
+export function openRecords(store: KeyValueStore, log: Log): Records {
+  const serially = createSerial();
 
-function recordsUnder(store: KeyValueStore, prefix: string): Records {
-  const inTurn = createTurns();
-  const change = (job: () => Promise<void>): Promise<void> =>
-    inTurn(job).catch((error: unknown) => {
-      throw new NotSaved(error);
-    });
+  function recordsUnder(prefix: string): Records {
+    let isClosed = false;
 
-  async function read<Value>(name: string, schema: z.ZodType<Value>): Promise<Value | null> {
-    const json = await store.getItem(prefix + name);
-    return json === null ? null : schema.parse(JSON.parse(json));
+    async function change(job: () => Promise<void>): Promise<void> {
+      if (isClosed) throw new SignedOut();
+      await serially(job).catch((error: unknown) => {
+        throw new NotSaved(error);
+      });
+    }
+
+    async function read<Value>(name: string, schema: z.ZodType<Value>): Promise<Value | null> {
+      const json = await store.getItem(prefix + name);
+      return json === null ? null : schema.parse(JSON.parse(json));
+    }
+
+    return {
+      read,
+      readCached: (name, schema) => log.orNull(`read ${name}`, read(name, schema)),
+      write(name, value) {
+        const json = JSON.stringify(value);
+        return change(() => store.setItem(prefix + name, json));
+      },
+      remove: (name) => change(() => store.removeItem(prefix + name)),
+      names: async (start) =>
+        (await serially(() => store.getAllKeys()))
+          .filter((key) => key.startsWith(prefix + start))
+          .map((key) => key.slice(prefix.length))
+          .sort(),
+      ofUser: (userId) => recordsUnder(`${prefix}user/${userId}/`),
+      close: () => void (isClosed = true),
+    };
   }
 
-  return {
-    read,
-    readCached: (name, schema) => read(name, schema).catch(() => null),
-    write(name, value) {
-      const json = JSON.stringify(value);
-      return change(() => store.setItem(prefix + name, json));
-    },
-    remove: (name) => change(() => store.removeItem(prefix + name)),
-    names: async (start) =>
-      (await store.getAllKeys())
-        .filter((key) => key.startsWith(prefix + start))
-        .map((key) => key.slice(prefix.length))
-        .sort(),
-  };
+  return recordsUnder("haulpost/");
 }
-
-export const phoneRecords = (store: KeyValueStore): Records => recordsUnder(store, ROOT);
-
-export const userRecords = (store: KeyValueStore, userId: string): Records =>
-  recordsUnder(store, `${ROOT}user/${userId}/`);

@@ -1,14 +1,14 @@
 import type { Task } from "@haulpost/core";
-import type { FindTask } from "../outbox/order";
-import { type ReportRecord, isStatus } from "../outbox/report-record";
+import type { FindTask } from "../queue/order";
+import { type ReportRecord, isStatus } from "../queue/records";
 
-interface Reading {
+interface OdometerReading {
   odometerKm?: number | null;
   /** Null for the dispatcher's baseline, which comes before every report. */
   at: string | null;
 }
 
-const timeOf = ({ at }: Reading): number => (at === null ? -Infinity : Date.parse(at));
+const timeOf = ({ at }: OdometerReading): number => (at === null ? -Infinity : Date.parse(at));
 const vehicleOf = (task: Task | undefined): string | undefined => task?.vehicleId ?? task?.id;
 
 /** The vehicle's latest reading in time up to `until`, never its highest. */
@@ -27,10 +27,10 @@ export function lastOdometerKm(
       !own?.events.some(({ id }) => id === report.id)
     );
   });
-  const latestOnServer: Reading = { odometerKm: task.lastOdometerKm, at: task.lastOdometerAt };
+  const latestOnServer: OdometerReading = { odometerKm: task.lastOdometerKm, at: task.lastOdometerAt };
   // The task's own history may be of another vehicle, so it serves only when the server's reading is too late.
   const onServer = timeOf(latestOnServer) <= until ? [latestOnServer] : task.events;
-  const readings: Reading[] = [...onServer, ...onPhone.map(({ report }) => report)];
+  const readings: OdometerReading[] = [...onServer, ...onPhone.map(({ report }) => report)];
   return (
     readings
       .filter((reading) => reading.odometerKm != null && timeOf(reading) <= until)

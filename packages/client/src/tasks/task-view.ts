@@ -1,10 +1,54 @@
 // A task's shown status is never stored: it is the server's history plus this phone's reports.
-import { type SyncState, type Task, isUnderWay, nextStep, statusReached, stepsOf } from "@haulpost/core";
-import { unsentItems } from "../outbox/items";
-import { type FindTask, byStepOrder } from "../outbox/order";
-import { type ReportRecord, type StatusRecord, isStatus, stands } from "../outbox/report-record";
+import {
+  type Figures,
+  type ReportStatus,
+  type Step,
+  type SyncState,
+  type Task,
+  type TaskStatus,
+  isUnderWay,
+  nextStep,
+  statusReached,
+  stepsOf,
+} from "@haulpost/core";
+import { type QueuedStatus, unsentItems } from "../queue/items";
+import { type FindTask, byStepOrder } from "../queue/order";
+import { type ReportRecord, type StatusRecord, countsAsReported, isStatus } from "../queue/records";
 import { lastOdometerKm } from "./odometer";
-import type { HistoryEntry, TaskView } from "./types";
+
+/** One line of a task's history, whether the server or only this phone holds it. */
+export interface HistoryEntry extends Figures {
+  id: string;
+  status: ReportStatus;
+  pointId: string | null;
+  at: string;
+  photoIds: string[];
+  syncState: SyncState;
+  /** The dispatcher changed its figures. */
+  corrected: boolean;
+  /** Set while pending or failed, and then its photos are files on this phone. */
+  queued: QueuedStatus | null;
+}
+
+/** A task as the driver sees it: the server's history plus this phone's reports. */
+export interface TaskView extends Omit<Task, "events" | "status" | "lastOdometerKm" | "lastOdometerAt"> {
+  status: TaskStatus;
+  /** `active` from Task accepted on; `ended` once completed or withdrawn. */
+  stage: "upcoming" | "active" | "ended";
+  steps: Step[];
+  /** The reports that count as made, for core's `pointProgress`. */
+  reported: Step[];
+  /** What the big button offers. Null once the task has ended. */
+  nextStep: Step | null;
+  /** Reports wait for `nextStep`, because the dispatcher undid it or added its point. */
+  isStepMissing: boolean;
+  /** In the order of the steps, failed reports included. */
+  history: HistoryEntry[];
+  /** The worst state in the history. */
+  syncState: SyncState;
+  /** The vehicle's latest reading in time, this phone's pending reports included. */
+  lastOdometerKm: number | null;
+}
 
 const WORST_FIRST: SyncState[] = ["failed", "pending"];
 
@@ -32,7 +76,7 @@ export function viewTask(task: Task, records: readonly ReportRecord[], findTask:
   const inStepOrder = byStepOrder(steps);
   const history = historyOf(task, onPhone).sort(inStepOrder);
 
-  const reported = [...task.events, ...onPhone.filter(stands).map(({ report }) => report)];
+  const reported = [...task.events, ...onPhone.filter(countsAsReported).map(({ report }) => report)];
   const status = statusReached(steps, reported);
   const next = task.withdrawn ? null : nextStep(steps, reported);
   const isStepMissing = next !== null && reported.some((report) => inStepOrder(report, next) > 0);

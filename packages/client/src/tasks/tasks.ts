@@ -1,35 +1,39 @@
-import { createStore } from "zustand/vanilla";
-import type { OpenDriver } from "../driver-data";
-import { NOT_REFRESHING } from "../refresher";
+// The tasks as the screens see them.
+import { type StoreApi, createStore } from "zustand/vanilla";
+import type { ReportQueue } from "../queue/report-queue";
 import { lastOdometerKm } from "./odometer";
-import { inListOrder, viewTask } from "./task-view";
-import type { Tasks, TasksState } from "./types";
+import type { ListState, TaskList } from "./task-list";
+import { type TaskView, inListOrder, viewTask } from "./task-view";
 
-const EMPTY: TasksState = { tasks: [], hasLoaded: false, ...NOT_REFRESHING };
+export interface TasksState extends ListState {
+  /** Active, then upcoming by start, then ended with the latest first. */
+  tasks: TaskView[];
+}
 
-export function createTasks({ events, current }: OpenDriver): Tasks {
-  const store = createStore<TasksState>(() => EMPTY);
+export interface Tasks extends Pick<TaskList, "refresh" | "handlePush"> {
+  store: StoreApi<TasksState>;
+  /** The reading that a failed report is corrected against: the last one before that report's own time. */
+  odometerBefore(reportId: string): number | null;
+}
 
-  function show(): void {
-    const data = current();
-    if (!data) return store.setState(EMPTY);
-    const { tasks, queue } = data;
-    const views = tasks.all().map((task) => viewTask(task, queue.reports.all(), tasks.find));
-    store.setState({ tasks: views.sort(inListOrder), hasLoaded: tasks.hasLoaded(), ...tasks.refreshState() });
+export function createTasks(list: TaskList, reports: ReportQueue): Tasks {
+  function view(): TasksState {
+    const { byId, ...state } = list.store.getState();
+    const tasks = [...byId.values()].map((task) => viewTask(task, reports.all(), list.find));
+    return { ...state, tasks: tasks.sort(inListOrder) };
   }
-  for (const change of ["driver", "reports", "tasks"] as const) events.on(change, show);
+  const store = createStore(view);
+  for (const source of [list.store, reports]) source.subscribe(() => store.setState(view()));
 
   return {
     store,
-    refresh: async () => current()?.tasks.refresh(),
-    handlePush: async (taskId) => current()?.tasks.handlePush(taskId),
+    refresh: list.refresh,
+    handlePush: list.handlePush,
 
     odometerBefore(reportId) {
-      const data = current();
-      const report = data?.queue.reports.find(reportId)?.report;
-      const task = data?.tasks.find(report?.taskId ?? "");
-      if (!data || !report || !task) return null;
-      return lastOdometerKm(task, data.queue.reports.all(), data.tasks.find, Date.parse(report.at));
+      const report = reports.find(reportId)?.report;
+      const task = list.find(report?.taskId ?? "");
+      return report && task ? lastOdometerKm(task, reports.all(), list.find, Date.parse(report.at)) : null;
     },
   };
 }

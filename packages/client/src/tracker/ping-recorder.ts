@@ -1,10 +1,9 @@
 // Picks the fixes that are due as pings, for each task under way.
 import { type Fix, isPingDue } from "@haulpost/core";
 import { z } from "zod";
-import type { DriverContext } from "../driver-data";
-import { succeeds } from "../errors";
-import type { PingQueue } from "../outbox/ping-queue";
-import type { TaskView } from "../tasks/types";
+import type { DriverContext } from "../context";
+import type { PingQueue } from "../queue/ping-queue";
+import type { TaskView } from "../tasks/task-view";
 
 const LAST_PINGS = "last-pings";
 const lastPingsSchema = z.record(z.string(), z.object({ lat: z.number(), lng: z.number(), at: z.number() }));
@@ -26,7 +25,7 @@ function earliestFixAt({ history }: TaskView, now: number): number {
 }
 
 export async function openPingRecorder(
-  { account: { records }, device: { clock } }: DriverContext,
+  { records, log, device: { clock } }: DriverContext,
   pings: PingQueue,
 ): Promise<PingRecorder> {
   const lastPings = new Map(Object.entries((await records.readCached(LAST_PINGS, lastPingsSchema)) ?? {}));
@@ -51,7 +50,7 @@ export async function openPingRecorder(
       for (const taskId of lastPings.keys())
         if (!activeTasks.some(({ id }) => id === taskId)) lastPings.delete(taskId);
       // Stored after the pings, so that a kill in between adds a ping rather than losing one.
-      await succeeds(records.write(LAST_PINGS, Object.fromEntries(lastPings)));
+      await log.attempt("save the last pings", records.write(LAST_PINGS, Object.fromEntries(lastPings)));
     },
   };
 }

@@ -1,51 +1,70 @@
 // Keeps the OS's location updates running exactly while a task is under way.
 import { type Coordinates, type Fix, isFreshFix, isPossibleFix } from "@haulpost/core";
-import { createStore } from "zustand/vanilla";
-import type { ClientContext } from "../context";
+import { type StoreApi, createStore } from "zustand/vanilla";
+import type { DriverContext } from "../context";
 import type { LocationAccess } from "../device";
-import type { OpenDriver } from "../driver-data";
-import { succeeds } from "../errors";
-import { isStoreOpen } from "../session/phase";
-import type { TaskView, Tasks } from "../tasks/types";
-import { createTurns } from "../turns";
-import type { Sharing, Tracker, TrackerState } from "./types";
+import type { PingQueue } from "../queue/ping-queue";
+import { createSerial } from "../serial";
+import type { FormRef } from "../storage/stored-queue";
+import type { TaskView } from "../tasks/task-view";
+import type { Tasks } from "../tasks/tasks";
+import { openPingRecorder } from "./ping-recorder";
+
+/**
+ * - `no_task`: no task is under way, so nothing is shared.
+ * - `no_access`: one is, but `access` does not allow it. The dispatcher cannot see the position.
+ * - `not_started`: the OS refused to start updates. It is asked again at each return to the app.
+ * - `searching`: updates are on, but no fix has come in the last two minutes.
+ * - `on`: fixes are arriving.
+ */
+export type Sharing = "no_task" | "no_access" | "not_started" | "searching" | "on";
+
+export interface TrackerState {
+  sharing: Sharing;
+  /** Null until the OS has answered. */
+  access: LocationAccess | null;
+  /** The newest fix seen, which may be old: core's `isFreshFix` tells. */
+  lastFix: Fix | null;
+}
+
+/** None of these rejects. */
+export interface Tracker {
+  store: StoreApi<TrackerState>;
+  /** Rereads the permission, and starts or stops the OS's updates to match. Call it after a permission prompt. */
+  recheck(): Promise<void>;
+  /** Asks for one fix. A form calls this as it opens, so that sending finds a position without waiting. */
+  locate(): Promise<Fix | null>;
+  /** Stores the pings that are due, and stops updates that nothing needs. */
+  record(fixes: readonly Fix[]): Promise<void>;
+  /** Where a report is being made, if that is known and may be told. */
+  positionFor(kind: FormRef["kind"]): Coordinates | null;
+  /** Pings are still queued for a day after the sign-in expired. */
+  noteExpiry(at: number): void;
+  /** Leaves the OS's updates as they are. */
+  close(): void;
+}
 
 const TRACKING_AFTER_EXPIRY_MS = 24 * 3_600_000;
 const SILENCE_MS = 2 * 60_000;
-// A handler that waits longer on the network uses up Android's job quota, and fixes are then dropped.
-const SEND_WAIT_MS = 1500;
 
 /** Whether pings are taken, and statuses carry coordinates. */
 export const allowsSharing = (access: LocationAccess | null): boolean =>
   access === "always" || access === "approximate";
 
-export interface TrackerPart {
-  tracker: Tracker;
-  /** Where a report is being made, if that is known and may be told. */
-  positionFor(kind: "status" | "incident"): Coordinates | null;
-  close(): void;
-}
-
-export function createTracker(
-  { device, connection, session, onWake }: ClientContext,
-  { current }: OpenDriver,
-  tasks: Tasks,
-): TrackerPart {
-  const { locator, clock } = device;
+export async function openTracker(context: DriverContext, tasks: Tasks, pings: PingQueue): Promise<Tracker> {
+  const { connection, log } = context;
+  const { locator, clock } = context.device;
+  const recorder = await openPingRecorder(context, pings);
   const store = createStore<TrackerState>(() => ({ sharing: "no_task", access: null, lastFix: null }));
-  const inTurn = createTurns();
+  const serially = createSerial();
   let wasRefused = false;
   let hadTask: boolean | null = null;
   let cancelSilenceTimer: (() => void) | null = null;
-
-  /** Until the store is open nothing is known of the tasks, so updates must be left as they are. */
-  const isOpen = (): boolean => isStoreOpen(session.store.getState());
+  let expiredAt: number | null = null;
+  let isClosed = false;
 
   function activeTasks(): TaskView[] {
-    const { user, expired } = session.store.getState();
-    const owner =
-      expired && Math.abs(clock.now() - expired.at) < TRACKING_AFTER_EXPIRY_MS ? expired.user : user;
-    if (!owner || owner.id !== current()?.userId) return [];
+    if (expiredAt !== null && Math.abs(clock.now() - expiredAt) >= TRACKING_AFTER_EXPIRY_MS) return [];
     return tasks.store.getState().tasks.filter(({ stage }) => stage === "active");
   }
 
@@ -58,9 +77,9 @@ export function createTracker(
   }
   const show = (): void => store.setState({ sharing: sharingNow() });
 
-  function setHearingFixes(isHearing: boolean): void {
+  function setReceivingFixes(isReceiving: boolean): void {
     cancelSilenceTimer?.();
-    cancelSilenceTimer = isHearing ? clock.after(SILENCE_MS, () => setHearingFixes(false)) : null;
+    cancelSilenceTimer = isReceiving ? clock.after(SILENCE_MS, () => setReceivingFixes(false)) : null;
     show();
   }
 
@@ -71,7 +90,9 @@ export function createTracker(
   }
 
   async function readAccess(): Promise<void> {
-    store.setState({ access: await locator.access().catch(() => store.getState().access) });
+    store.setState({
+      access: (await log.orNull("read the location permission", locator.access())) ?? store.getState().access,
+    });
     show();
   }
 
@@ -81,71 +102,55 @@ export function createTracker(
     (sharingNow() !== "no_access" || store.getState().access === "switched_off");
 
   async function stopUpdates(): Promise<void> {
-    await succeeds(locator.stopSharing());
-    setHearingFixes(false);
+    await log.attempt("stop location updates", locator.stopSharing());
+    setReceivingFixes(false);
   }
 
   const recheck = (): Promise<void> =>
-    inTurn(async () => {
-      if (!isOpen()) return;
+    serially(async () => {
       await readAccess();
+      if (isClosed) return;
       if (!needsUpdates()) return stopUpdates();
       // Android throws when updates are started from the background.
       if (allowsSharing(store.getState().access) && connection.store.getState().isForeground)
-        wasRefused = !(await succeeds(locator.startSharing()));
+        wasRefused = !(await log.attempt("start location updates", locator.startSharing()));
       show();
     });
 
   function followTasks(): void {
     const hasTask = activeTasks().length > 0;
-    if (!isOpen() || hasTask === hadTask) return;
+    if (hasTask === hadTask) return;
     hadTask = hasTask;
     show();
     void recheck();
   }
   tasks.store.subscribe(followTasks);
-  session.store.subscribe(followTasks);
-  onWake(() => void recheck());
+  followTasks();
 
   async function record(fixes: readonly Fix[]): Promise<void> {
     await readAccess();
+    if (isClosed) return;
     if (!needsUpdates()) return stopUpdates();
     if (sharingNow() === "no_access") return;
     const possible = fixes.filter(isPossibleFix).sort((a, b) => a.at - b.at);
-    if (possible.length > 0) setHearingFixes(true);
+    if (possible.length > 0) setReceivingFixes(true);
     remember(possible.at(-1));
-    await current()?.recorder.record(activeTasks(), possible);
+    await recorder.record(activeTasks(), possible);
   }
 
-  async function sendAndPoll(): Promise<void> {
-    const data = current();
-    await data?.sender.sendDue();
-    if (session.store.getState().user && !data?.sender.isWaitingForNetwork()) await data?.tasks.poll();
-  }
-
-  const tracker: Tracker = {
+  return {
     store,
     recheck,
 
     async locate() {
-      const [fix] = await Promise.all([locator.locate().catch(() => null), readAccess()]);
+      const [fix] = await Promise.all([log.orNull("get a position", locator.locate()), readAccess()]);
       remember(fix);
       return fix && isPossibleFix(fix) ? fix : null;
     },
 
-    async handleFixes(fixes) {
-      await session.open();
-      if (!isOpen()) return;
-      await inTurn(() => record(fixes));
-      await new Promise<void>((resolve) => {
-        const cancel = clock.after(SEND_WAIT_MS, resolve);
-        void sendAndPoll().then(cancel).then(resolve);
-      });
-    },
-  };
+    record: (fixes) => serially(() => record(fixes)),
+    noteExpiry: (at) => void (expiredAt = at),
 
-  return {
-    tracker,
     positionFor(kind) {
       const { access, lastFix } = store.getState();
       const mayTell = allowsSharing(access) || (kind === "incident" && access === "foreground");
@@ -153,6 +158,10 @@ export function createTracker(
         ? { lat: lastFix.lat, lng: lastFix.lng }
         : null;
     },
-    close: () => setHearingFixes(false),
+
+    close() {
+      isClosed = true;
+      setReceivingFixes(false);
+    },
   };
 }

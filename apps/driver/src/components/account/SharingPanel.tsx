@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { client } from "../../client";
+import { useDriver } from "../../use-client";
 import { type Tone, gap } from "../../theme";
 import { AppText, Panel, StateTag } from "../../ui";
 
@@ -17,7 +18,8 @@ const TONES: Record<keyof typeof text.account.sharing, Tone> = {
 
 /** Whether the dispatcher can see the position right now, which takes more than a permission. */
 export function SharingPanel(): ReactElement {
-  const sharing = useStore(client.tracker.store, (tracker) => tracker.sharing);
+  const driver = useDriver();
+  const sharing = useStore(driver.tracker.store, (tracker) => tracker.sharing);
   const isOnline = useStore(client.connection.store, (connection) => connection.isOnline);
   const shown = sharing === "on" && !isOnline ? "offline" : sharing;
   const { state, hint } = text.account.sharing[shown];

@@ -3,6 +3,7 @@ import LogOut from "lucide-react-native/icons/log-out";
 import { type ReactElement, useState } from "react";
 import { useStore } from "zustand";
 import { client } from "../../client";
+import { useDriver } from "../../use-client";
 import { ConfirmDialog, ErrorNote, PillButton } from "../../ui";
 import { useAttempt } from "../use-attempt";
 
@@ -10,9 +11,10 @@ const words = text.account.signOut;
 
 /** One sentence for each kind of thing that signing out would leave unsent. */
 function useUnsentWarnings(): string[] {
-  const reports = useStore(client.outbox.store, (outbox) => outbox.items.length);
-  const hasPings = useStore(client.outbox.store, (outbox) => outbox.pingCount > 0);
-  const messages = useStore(client.chat.store, (chat) => chat.unsent.length);
+  const driver = useDriver();
+  const reports = useStore(driver.outbox.store, (outbox) => outbox.items.length);
+  const hasPings = useStore(driver.outbox.store, (outbox) => outbox.pingCount > 0);
+  const messages = useStore(driver.chat.store, (chat) => chat.unsent.length);
   return [
     ...(reports > 0 ? [words.unsentReports(reports)] : []),
     ...(hasPings ? [words.unsentPositions] : []),
@@ -22,11 +24,12 @@ function useUnsentWarnings(): string[] {
 
 /** Always asks first, because signing in again needs a connection. */
 export function SignOutButton(): ReactElement {
+  const driver = useDriver();
   const [isAsking, setAsking] = useState(false);
   const attempt = useAttempt();
   const warnings = useUnsentWarnings();
   const isSharing = useStore(
-    client.tracker.store,
+    driver.tracker.store,
     ({ sharing }) => sharing === "on" || sharing === "searching",
   );
   const hasUnsent = warnings.length > 0;

@@ -5,11 +5,10 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 import { useCallback, useMemo, useState, type ReactElement } from "react";
 import { useShallow } from "zustand/react/shallow";
-import { client } from "../../client";
 import type { StackNavigation } from "../../navigation/routes";
 import { useColumnWidth } from "../../theme";
 import { EmptyHint, Loading } from "../../ui";
-import { useChat, useOwnId } from "../../use-client";
+import { useChat, useDriver, useOwnId } from "../../use-client";
 import type { Attempt } from "../use-attempt";
 import { messageRows } from "./message-rows";
 import { MessageList } from "./MessageList";
@@ -25,6 +24,7 @@ const words = text.chat.conversation;
 
 /** The messages of a conversation, or the reason why there are none to show. */
 export function ConversationBody({ channel, conversation, attempt }: Props): ReactElement {
+  const driver = useDriver();
   const navigation = useNavigation<StackNavigation>();
   const ownId = useOwnId();
   const width = useColumnWidth();
@@ -50,7 +50,7 @@ export function ConversationBody({ channel, conversation, attempt }: Props): Rea
 
   if (rows.length === 0 && loading === "opening") return <Loading />;
   if (rows.length === 0 && loading === "failed") {
-    const action = { label: text.common.retry, onPress: () => void client.chat.loadOlder(channel.id) };
+    const action = { label: text.common.retry, onPress: () => void driver.chat.loadOlder(channel.id) };
     return <EmptyHint icon={CloudOff} title={words.notLoaded} hint={words.notLoadedHint} action={action} />;
   }
   if (rows.length === 0) {

@@ -1,3 +1,4 @@
+import type { Chat } from "@haulpost/client";
 import { type Channel, text } from "@haulpost/core";
 import { useNavigation } from "@react-navigation/native";
 import Ban from "lucide-react-native/icons/ban";
@@ -6,16 +7,16 @@ import BellOff from "lucide-react-native/icons/bell-off";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import LogOut from "lucide-react-native/icons/log-out";
 import { useState, type ReactElement } from "react";
-import { client } from "../../client";
+import { useDriver } from "../../use-client";
 import { RoundButton } from "../../ui";
 import type { Attempt } from "../use-attempt";
 import { type Option, OptionSheet } from "./OptionSheet";
 
-export const blockOption = (driver: { id: string; name: string }, attempt: Attempt): Option => ({
+export const blockOption = (chat: Chat, driver: { id: string; name: string }, attempt: Attempt): Option => ({
   label: text.chat.actions.block(driver.name),
   icon: Ban,
   question: text.chat.questions.block(driver.name),
-  run: () => attempt.run(() => client.chat.setBlocked(driver.id, true)),
+  run: () => attempt.run(() => chat.setBlocked(driver.id, true)),
 });
 
 interface Props {
@@ -28,14 +29,15 @@ const { actions } = text.chat;
 
 /** The button in a conversation's title bar: mute, and leave or block where those apply. */
 export function ConversationMenu({ channel, isBlocked, attempt }: Props): ReactElement {
+  const driver = useDriver();
   const navigation = useNavigation();
   const [isOpen, setOpen] = useState(false);
   const { id, title, scope, muted, peerId } = channel;
 
   const muteLabel = muted ? actions.unmute : actions.mute;
-  const toggleMute = (): void => attempt.run(() => client.chat.setMuted(id, !muted));
+  const toggleMute = (): void => attempt.run(() => driver.chat.setMuted(id, !muted));
   const leave = async (): Promise<void> => {
-    await client.chat.setJoined(id, false);
+    await driver.chat.setJoined(id, false);
     if (navigation.isFocused()) navigation.goBack();
   };
 
@@ -69,7 +71,7 @@ export function ConversationMenu({ channel, isBlocked, attempt }: Props): ReactE
               run: toggleMute,
             },
             scope === "regional" && { label: actions.leave, icon: LogOut, run: () => attempt.run(leave) },
-            peerId !== null && !isBlocked && blockOption({ id: peerId, name: title }, attempt),
+            peerId !== null && !isBlocked && blockOption(driver.chat, { id: peerId, name: title }, attempt),
           ]}
         />
       )}

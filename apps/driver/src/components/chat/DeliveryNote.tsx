@@ -5,7 +5,7 @@ import Clock from "lucide-react-native/icons/clock";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
-import { client } from "../../client";
+import { useDriver } from "../../use-client";
 import { gap, size } from "../../theme";
 import { AppText, Glyph } from "../../ui";
 import type { ShownMessage } from "./message-rows";
@@ -14,6 +14,7 @@ const ICONS = { sending: Clock, sent: Check, read: CheckCheck };
 
 /** The line under a run of bubbles: its time, and how far an own message has got. */
 export function DeliveryNote({ message }: { message: ShownMessage }): ReactElement {
+  const driver = useDriver();
   const { id, at, delivery, problem } = message;
 
   if (delivery === "failed") {
@@ -21,7 +22,7 @@ export function DeliveryNote({ message }: { message: ShownMessage }): ReactEleme
       <View role="alert">
         <Pressable
           role="button"
-          onPress={() => client.chat.retry(id)}
+          onPress={() => driver.chat.retry(id)}
           testID="retry-message"
           style={({ pressed }) => [styles.retry, pressed && styles.pressed]}
         >

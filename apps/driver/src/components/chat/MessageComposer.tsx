@@ -6,11 +6,10 @@ import Images from "lucide-react-native/icons/images";
 import X from "lucide-react-native/icons/x";
 import { useEffect, useState, type ReactElement } from "react";
 import { Keyboard, View } from "react-native";
-import { client } from "../../client";
 import { pickPhoto, recoverPhoto, takePhoto, type PhotoOutcome } from "../../platform/camera";
 import { canOpenSettings, openSettings } from "../../platform/permissions";
 import { Avatar, Banner, Composer, ErrorNote, ListRow, RoundButton } from "../../ui";
-import { useChat } from "../../use-client";
+import { useChat, useDriver } from "../../use-client";
 import { useAttempt } from "../use-attempt";
 import { AttachedPhoto } from "./AttachedPhoto";
 import { DiscardPhotoDialog } from "./DiscardPhotoDialog";
@@ -20,6 +19,7 @@ const TO_SETTINGS = canOpenSettings ? { label: text.common.openSettings, onPress
 
 /** Writes a message: its text, which is kept as a draft, and at most one photo. */
 export function MessageComposer({ channelId }: { channelId: string }): ReactElement {
+  const driver = useDriver();
   const draft = useChat((chat) => chat.drafts[channelId] ?? "");
   const [photo, setPhoto] = useState<LocalPhoto | null>(null);
   const [lastPick, setLastPick] = useState<PhotoOutcome["kind"] | null>(null);
@@ -40,7 +40,7 @@ export function MessageComposer({ channelId }: { channelId: string }): ReactElem
     });
   const send = (): void =>
     sending.run(async () => {
-      await client.chat.send(channelId, { text: draft, photo });
+      await driver.chat.send(channelId, { text: draft, photo });
       setPhoto(null);
       setLastPick(null);
     });
@@ -90,7 +90,7 @@ export function MessageComposer({ channelId }: { channelId: string }): ReactElem
         label={composer.label}
         placeholder={photo ? composer.caption : composer.label}
         value={draft}
-        onChangeText={(typed) => client.chat.setDraft(channelId, typed)}
+        onChangeText={(typed) => driver.chat.setDraft(channelId, typed)}
         canSend={(length > 0 || photo !== null) && !isTooLong && !sending.busy}
         onSend={send}
         onFocus={() => setChoosing(false)}

@@ -4,10 +4,9 @@ import { FlashList } from "@shopify/flash-list";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useCallback, useEffect, type ReactElement } from "react";
 import { ActivityIndicator, View } from "react-native";
-import { client } from "../../client";
 import { corner, elevation, gap, size, themedStyles, usePalette } from "../../theme";
 import { CountBadge, PillButton, RoundButton, useNow } from "../../ui";
-import { useChat } from "../../use-client";
+import { useChat, useDriver } from "../../use-client";
 import type { MessageRow } from "./message-rows";
 import { MessageItem } from "./MessageItem";
 import { useListPosition } from "./use-list-position";
@@ -28,6 +27,7 @@ const keyOf = (row: MessageRow): string => row.message.id;
 const typeOf = (row: MessageRow): string => (row.message.photo ? "photo" : "text");
 
 export function MessageList({ channel, conversation, rows, onOptions, onPhoto }: Props): ReactElement {
+  const driver = useDriver();
   const { id, kind, unread } = channel;
   const { hasOlder, loading } = conversation;
   const styles = useStyles();
@@ -40,8 +40,8 @@ export function MessageList({ channel, conversation, rows, onOptions, onPhoto }:
   const loadAhead = useCallback(() => {
     if (!list.current || !isLaidOut || !isOnline || !hasOlder) return;
     const screensAbove = list.current.getAbsoluteLastScrollOffset() / list.current.getWindowSize().height;
-    if (screensAbove < SCREENS_LOADED_AHEAD) void client.chat.loadOlder(id);
-  }, [list, isLaidOut, isOnline, hasOlder, id]);
+    if (screensAbove < SCREENS_LOADED_AHEAD) void driver.chat.loadOlder(id);
+  }, [driver, list, isLaidOut, isOnline, hasOlder, id]);
   // Also without a scroll: when the connection returns, or a page was too short to move the top away.
   useEffect(loadAhead, [loadAhead, rows.length]);
 

@@ -8,7 +8,7 @@ import MessageSquare from "lucide-react-native/icons/message-square";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
-import { client } from "../../client";
+import { useDriver } from "../../use-client";
 import type { StackNavigation } from "../../navigation/routes";
 import type { Attempt } from "../use-attempt";
 import { blockOption } from "./ConversationMenu";
@@ -29,6 +29,7 @@ const MOST_LINKS = 3;
 
 /** What can be done with one message, or about its sender. */
 export function MessageOptions({ message, channel, attempt, onClose }: Props): ReactElement {
+  const { chat } = useDriver();
   const navigation = useNavigation<StackNavigation>();
   const { id, sender, photo, delivery } = message;
   const driver = channel.kind === "group" && sender?.id !== DISPATCHER_ID ? sender : null;
@@ -40,7 +41,7 @@ export function MessageOptions({ message, channel, attempt, onClose }: Props): R
       : [{ label: actions.openLink, hint: href, icon: ExternalLink, run: () => openLink(href) }],
   );
   const writeTo = async (userId: string): Promise<void> =>
-    navigation.push("Conversation", { channelId: await client.chat.openThread(userId) });
+    navigation.push("Conversation", { channelId: await chat.openThread(userId) });
 
   return (
     <OptionSheet
@@ -52,7 +53,7 @@ export function MessageOptions({ message, channel, attempt, onClose }: Props): R
           icon: MessageSquare,
           run: () => attempt.run(() => writeTo(driver.id)),
         },
-        delivery === "failed" && { label: actions.resend, icon: RotateCw, run: () => client.chat.retry(id) },
+        delivery === "failed" && { label: actions.resend, icon: RotateCw, run: () => chat.retry(id) },
         message.text !== "" && {
           label: actions.copy,
           icon: Copy,
@@ -68,15 +69,15 @@ export function MessageOptions({ message, channel, attempt, onClose }: Props): R
           label: actions.discard,
           icon: Trash,
           question: questions.discard,
-          run: () => client.chat.discard(id),
+          run: () => chat.discard(id),
         },
         (delivery === "sent" || delivery === "read") && {
           label: actions.remove,
           icon: Trash,
           question: questions.remove,
-          run: () => attempt.run(() => client.chat.remove(id)),
+          run: () => attempt.run(() => chat.remove(id)),
         },
-        driver && blockOption(driver, attempt),
+        driver && blockOption(chat, driver, attempt),
       ]}
     />
   );

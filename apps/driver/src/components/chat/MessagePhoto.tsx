@@ -3,7 +3,7 @@ import { Image } from "expo-image";
 import ImageIcon from "lucide-react-native/icons/image";
 import { useCallback, useEffect, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { client } from "../../client";
+import { useDriver } from "../../use-client";
 import { usePhotoSource } from "../../platform/remote-photo";
 import { corner, gap, themedStyles, useColumnWidth } from "../../theme";
 import { AppText, Glyph } from "../../ui";
@@ -49,14 +49,15 @@ export function MessagePhoto({ photo, uploadProgress }: Props): ReactElement {
 
 /** Gives a picture that failed to load a new key, and so a new try, each time the connection returns. */
 function useRetryWhenOnline(): { attempt: number; onError: () => void } {
+  const driver = useDriver();
   const [attempt, setAttempt] = useState(0);
   const [failedAttempt, setFailedAttempt] = useState<number | null>(null);
   useEffect(() => {
     if (failedAttempt !== attempt) return;
-    return client.chat.store.subscribe((chat, before) => {
+    return driver.chat.store.subscribe((chat, before) => {
       if (chat.connection === "online" && before.connection !== "online") setAttempt(attempt + 1);
     });
-  }, [attempt, failedAttempt]);
+  }, [driver, attempt, failedAttempt]);
   return { attempt, onError: useCallback(() => setFailedAttempt(attempt), [attempt]) };
 }
 

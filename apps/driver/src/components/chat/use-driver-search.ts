@@ -1,8 +1,7 @@
 import { describeError } from "@haulpost/client";
 import type { DriverName } from "@haulpost/core";
 import { useEffect, useState } from "react";
-import { client } from "../../client";
-import { useChat } from "../../use-client";
+import { useChat, useDriver } from "../../use-client";
 
 type Answer = { drivers: DriverName[] } | { problem: string };
 
@@ -10,6 +9,7 @@ const TYPING_PAUSE_MS = 200;
 
 /** The latest answer stays up while the next one is fetched. Null before the first, and for a blank query. */
 export function useDriverSearch(query: string): { answer: Answer | null; retry: () => void } {
+  const driver = useDriver();
   const connection = useChat((chat) => chat.connection);
   const [answer, setAnswer] = useState<Answer | null>(null);
   const [retries, setRetries] = useState(0);
@@ -19,7 +19,7 @@ export function useDriverSearch(query: string): { answer: Answer | null; retry: 
     if (query === "") return;
     let isCurrent = true;
     const timer = setTimeout(() => {
-      client.chat.searchDrivers(query).then(
+      driver.chat.searchDrivers(query).then(
         (drivers) => isCurrent && setAnswer({ drivers }),
         (error: unknown) => isCurrent && setAnswer({ problem: describeError(error) }),
       );
@@ -28,7 +28,7 @@ export function useDriverSearch(query: string): { answer: Answer | null; retry: 
       isCurrent = false;
       clearTimeout(timer);
     };
-  }, [query, retries, connection]);
+  }, [driver, query, retries, connection]);
 
   const retry = (): void => {
     setAnswer(null);

@@ -1,7 +1,7 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { useCallback, useEffect, useLayoutEffect, useRef, useState, type RefObject } from "react";
 import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
-import { client } from "../../client";
+import { useDriver } from "../../use-client";
 import { size } from "../../theme";
 import type { MessageRow } from "./message-rows";
 
@@ -39,6 +39,7 @@ function placeOf(hiddenBelow: number): Place {
  * FlashList's own following gives up when messages arrive faster than it scrolls.
  */
 export function useListPosition(rows: MessageRow[]): ListPosition {
+  const driver = useDriver();
   const list = useRef<FlashListRef<MessageRow>>(null);
   const [unreadIndex] = useState(() => rows.findIndex((row) => row.unreadFromHere > 0));
   const [isLaidOut, setLaidOut] = useState(false);
@@ -79,8 +80,8 @@ export function useListPosition(rows: MessageRow[]): ListPosition {
   // Writing a message brings it into view, wherever the driver was reading.
   useEffect(
     () =>
-      client.chat.store.subscribe((chat, before) => chat.unsent.length > before.unsent.length && toLatest()),
-    [toLatest],
+      driver.chat.store.subscribe((chat, before) => chat.unsent.length > before.unsent.length && toLatest()),
+    [driver, toLatest],
   );
 
   function onLoad(): void {

@@ -2,7 +2,7 @@ import { type Draft, type FormRef, type TaskView, draftOf } from "@haulpost/clie
 import { incidentReportSchema, readWith, text } from "@haulpost/core";
 import { useState } from "react";
 import { useStore } from "zustand";
-import { client } from "../../client";
+import { useDriver } from "../../use-client";
 import { haptics } from "../../platform/haptics";
 import { useAttempt } from "../use-attempt";
 
@@ -31,9 +31,10 @@ export function useIncidentForm(
   correctsId: string | undefined,
   { onInvalid, onSaved }: SendOutcomes,
 ): IncidentForm {
+  const driver = useDriver();
   const formRef: FormRef = { kind: "incident", correctsId };
-  const stored = useStore(client.drafts.store, (state) => draftOf(state, formRef));
-  const tasks = useStore(client.tasks.store, (state) => state.tasks);
+  const stored = useStore(driver.drafts.store, (state) => draftOf(state, formRef));
+  const tasks = useStore(driver.tasks.store, (state) => state.tasks);
   const attempt = useAttempt();
   const [wasSendPressed, setSendPressed] = useState(false);
   // Saving clears the stored draft, which would empty the form as it slides away.
@@ -55,7 +56,7 @@ export function useIncidentForm(
     }
     setBeingSent(draft);
     attempt.run(async () => {
-      await client.outbox.reportIncident({ type, comment: comment.value ?? "", taskId, photos, correctsId });
+      await driver.outbox.reportIncident({ type, comment: comment.value ?? "", taskId, photos, correctsId });
       haptics.success();
       onSaved();
     });
@@ -64,7 +65,7 @@ export function useIncidentForm(
   return {
     formRef,
     draft,
-    edit: (change) => void client.drafts.edit(formRef, change),
+    edit: (change) => void driver.drafts.edit(formRef, change),
     linkable,
     taskId,
     typeProblem: isTypeMissing ? text.incidents.form.typeMissing : null,

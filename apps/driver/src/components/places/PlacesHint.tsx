@@ -1,4 +1,4 @@
-import type { PlacesOutcome } from "@haulpost/client";
+import type { DriverSession, PlacesOutcome } from "@haulpost/client";
 import { text } from "@haulpost/core";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import CloudOff from "lucide-react-native/icons/cloud-off";
@@ -6,20 +6,19 @@ import Locate from "lucide-react-native/icons/locate";
 import LocateOff from "lucide-react-native/icons/locate-off";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import type { ComponentProps, ReactElement } from "react";
-import { client } from "../../client";
+import { useDriver } from "../../use-client";
 import { canOpenSettings, openLocationSwitch, openSettings } from "../../platform/permissions";
 import { EmptyHint } from "../../ui";
 import { allowForegroundLocation } from "../LocationPermissionDialog";
 
 const { hints, deniedInBrowser, failed, allowLocation } = text.places;
 
-async function askAndSearch(): Promise<void> {
-  await allowForegroundLocation();
-  await client.places.search();
-}
-
-function hintFor(outcome: PlacesOutcome): ComponentProps<typeof EmptyHint> {
-  const retry = { label: text.common.retry, onPress: client.places.search };
+function hintFor(
+  outcome: PlacesOutcome,
+  { places, tracker }: DriverSession,
+): ComponentProps<typeof EmptyHint> {
+  const retry = { label: text.common.retry, onPress: places.search };
+  const askAndSearch = (): Promise<void> => allowForegroundLocation(tracker).then(places.search);
   const settings = (onPress: () => void): { label: string; onPress: () => void } =>
     canOpenSettings ? { label: text.common.openSettings, onPress } : retry;
   switch (outcome.kind) {
@@ -44,5 +43,5 @@ function hintFor(outcome: PlacesOutcome): ComponentProps<typeof EmptyHint> {
 
 /** Why a search has no places to show, and what to do about it. */
 export function PlacesHint({ outcome }: { outcome: PlacesOutcome }): ReactElement {
-  return <EmptyHint {...hintFor(outcome)} testID="places-hint" />;
+  return <EmptyHint {...hintFor(outcome, useDriver())} testID="places-hint" />;
 }

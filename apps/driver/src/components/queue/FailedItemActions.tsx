@@ -1,6 +1,6 @@
 import { text } from "@haulpost/core";
 import { type ReactElement, useState } from "react";
-import { client } from "../../client";
+import { useDriver } from "../../use-client";
 import { ConfirmDialog, ErrorNote, PillButton } from "../../ui";
 import { useWriteToDispatcher } from "../chat/use-write-to-dispatcher";
 import { useAttempt } from "../use-attempt";
@@ -13,6 +13,7 @@ interface Props {
 
 /** For a record that will not go by itself: tell the dispatcher about it, or delete it. */
 export function FailedItemActions({ itemId, message }: Props): ReactElement {
+  const driver = useDriver();
   const writeToDispatcher = useWriteToDispatcher();
   const [isAsking, setAsking] = useState(false);
   const { run, problem } = useAttempt();
@@ -20,7 +21,7 @@ export function FailedItemActions({ itemId, message }: Props): ReactElement {
 
   function dismiss(): void {
     setAsking(false);
-    run(() => client.outbox.dismiss(itemId));
+    run(() => driver.outbox.dismiss(itemId));
   }
 
   return (

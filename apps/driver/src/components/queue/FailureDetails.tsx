@@ -2,20 +2,21 @@ import type { OutboxItem } from "@haulpost/client";
 import { stepKey, text } from "@haulpost/core";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { client } from "../../client";
+import { useDriver } from "../../use-client";
 import type { StackNavigation } from "../../navigation/routes";
 import { ErrorNote, PillButton } from "../../ui";
 import { useAttempt } from "../use-attempt";
 
 /** Why a report failed, and the button that puts it right if there is one. */
 export function FailureDetails({ item }: { item: OutboxItem }): ReactElement | null {
+  const driver = useDriver();
   const navigation = useNavigation<StackNavigation>();
   const { run, problem } = useAttempt();
   if (!item.failure) return null;
 
   function applyRemedy(): void {
     const correctsId = item.id;
-    if (item.remedy === "send_without_task") run(() => client.outbox.sendWithoutTask(item.id));
+    if (item.remedy === "send_without_task") run(() => driver.outbox.sendWithoutTask(item.id));
     else if (item.kind === "incident") navigation.navigate("IncidentReport", { correctsId });
     else
       navigation.navigate("StatusConfirm", {

@@ -3,14 +3,15 @@ import { text } from "@haulpost/core";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { client } from "../../client";
+import { useDriver } from "../../use-client";
 import { corner, gap, themedStyles } from "../../theme";
 import { AppText } from "../../ui";
 import { FailureDetails } from "./FailureDetails";
 
 /** What is happening to an unsent report: it has failed, is uploading, or waits for the driver. */
 export function QueuedState({ item }: { item: OutboxItem }): ReactElement | null {
-  const upload = useStore(client.outbox.store, (state) =>
+  const driver = useDriver();
+  const upload = useStore(driver.outbox.store, (state) =>
     state.upload?.itemId === item.id ? state.upload : null,
   );
   if (item.failure) return <FailureDetails item={item} />;

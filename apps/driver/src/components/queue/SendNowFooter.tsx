@@ -2,12 +2,14 @@ import { text } from "@haulpost/core";
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 import { client } from "../../client";
+import { useDriver } from "../../use-client";
 import { AppText, PillButton, useNow } from "../../ui";
 
 /** Counts down to the next attempt, over the button that makes one at once. */
 export function SendNowFooter(): ReactElement {
-  const isSending = useStore(client.outbox.store, (state) => state.isSending);
-  const nextRetryAt = useStore(client.outbox.store, (state) => state.nextRetryAt);
+  const driver = useDriver();
+  const isSending = useStore(driver.outbox.store, (state) => state.isSending);
+  const nextRetryAt = useStore(driver.outbox.store, (state) => state.nextRetryAt);
   const isOnline = useStore(client.connection.store, (state) => state.isOnline);
   const now = useNow(1000);
   const countdown = nextRetryAt && text.queue.nextRetry(Math.max(0, Math.floor((nextRetryAt - now) / 1000)));
@@ -21,7 +23,7 @@ export function SendNowFooter(): ReactElement {
           {progress}
         </AppText>
       )}
-      <PillButton label={text.queue.sendNow} onPress={() => void client.outbox.sendNow()} testID="send-now" />
+      <PillButton label={text.queue.sendNow} onPress={() => void driver.outbox.sendNow()} testID="send-now" />
     </>
   );
 }

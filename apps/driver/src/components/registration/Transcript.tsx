@@ -16,11 +16,13 @@ export function shownAnswer(field: RegistrationField, answer = ""): string {
 const { greeting, questions, summary } = text.account.registration;
 
 /** The conversation so far: what is settled, then the open question with each refused answer to it. */
-export function Transcript(props: Pick<RegistrationState, "answers" | "asking" | "slips">): ReactElement {
-  const { answers, asking, slips } = props;
+export function Transcript(
+  props: Pick<RegistrationState, "answers" | "asking" | "refusedAnswers">,
+): ReactElement {
+  const { answers, asking, refusedAnswers } = props;
   const settled = REGISTRATION_FIELDS.filter((field) => field !== asking && answers[field] !== undefined);
   const prompt = asking ? questions[asking] : summary;
-  useAnnouncement(`${slips.at(-1)?.problem ?? ""} ${prompt}`);
+  useAnnouncement(`${refusedAnswers.at(-1)?.problem ?? ""} ${prompt}`);
 
   return (
     <View role="log" style={styles.transcript} testID="transcript">
@@ -32,7 +34,7 @@ export function Transcript(props: Pick<RegistrationState, "answers" | "asking" |
         </Fragment>
       ))}
       {asking &&
-        slips.map(({ typed, problem }, index) => (
+        refusedAnswers.map(({ typed, problem }, index) => (
           <Fragment key={index}>
             <Bubble own={false}>{prompt}</Bubble>
             <Bubble own>{shownAnswer(asking, typed)}</Bubble>

@@ -6,7 +6,7 @@ import { type ReactElement, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
-import { client } from "../../client";
+import { useDriver } from "../../use-client";
 import { haptics } from "../../platform/haptics";
 import { AppText, Banner, ErrorNote, PageFrame, PillButton, useHasLasted, useNow } from "../../ui";
 import { LocationPermissionDialog } from "../LocationPermissionDialog";
@@ -30,10 +30,11 @@ interface Props {
 const DOUBLE_TAP_MS = 400;
 
 export function StatusForm({ subject, sending, onSend, onBack }: Props): ReactElement {
+  const driver = useDriver();
   const { task, step, corrects } = subject;
   const form = useReportForm(subject, sending.busy);
-  const isDraftUnsaved = useStore(client.drafts.store, (state) => state.isUnsaved);
-  const mayCarryPosition = useStore(client.tracker.store, ({ access }) => allowsSharing(access));
+  const isDraftUnsaved = useStore(driver.drafts.store, (state) => state.isUnsaved);
+  const mayCarryPosition = useStore(driver.tracker.store, ({ access }) => allowsSharing(access));
   const [isAskingLocation, setAskingLocation] = useState(step.status === "accepted");
   const [isConfirmingOdometer, setConfirmingOdometer] = useState(false);
   const [isPhotoBusy, setPhotoBusy] = useState(false);

@@ -3,7 +3,7 @@ import { type Step, fieldsFor, stepKey, text } from "@haulpost/core";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { client } from "../../client";
+import { useDriver } from "../../use-client";
 import { AppText, Panel, PillButton } from "../../ui";
 import { useWriteToDispatcher } from "../chat/use-write-to-dispatcher";
 import { PhotoStrip } from "../PhotoStrip";
@@ -12,8 +12,9 @@ const words = text.report.unsentForm;
 
 /** What the driver had put in a step's form when its task was withdrawn. The work may really have been done. */
 export function UnsentForm({ task, step }: { task: TaskView; step: Step }): ReactElement | null {
+  const driver = useDriver();
   const writeToDispatcher = useWriteToDispatcher();
-  const { typed, photos } = useStore(client.drafts.store, (state) =>
+  const { typed, photos } = useStore(driver.drafts.store, (state) =>
     draftOf(state, { kind: "status", taskId: task.id, stepKey: stepKey(step) }),
   );
   const entries = fieldsFor(step.status).flatMap((field) =>

@@ -11,7 +11,7 @@ import {
 } from "@haulpost/core";
 import { useState } from "react";
 import { useStore } from "zustand";
-import { client } from "../../client";
+import { useDriver } from "../../use-client";
 
 export interface ReportSubject {
   task: TaskView;
@@ -35,13 +35,14 @@ export interface ReportForm extends ParsedReportForm {
 const digitsIn = (km: number | null | undefined): number => String(km ?? "").length;
 
 export function useReportForm({ task, step, corrects }: ReportSubject, isSending: boolean): ReportForm {
+  const driver = useDriver();
   const formRef: FormRef = {
     kind: "status",
     taskId: task.id,
     stepKey: stepKey(step),
     correctsId: corrects?.id,
   };
-  const stored = useStore(client.drafts.store, (state) => draftOf(state, formRef));
+  const stored = useStore(driver.drafts.store, (state) => draftOf(state, formRef));
   // Sending clears the stored draft, which would empty the form as it slides away.
   const [draft, setDraft] = useState(stored);
   if (!isSending && draft !== stored) setDraft(stored);
@@ -49,7 +50,7 @@ export function useReportForm({ task, step, corrects }: ReportSubject, isSending
   // Not on blur: the message would shift the photo tile from under the very tap that caused it.
   const [judged, setJudged] = useState<readonly ReportField[]>(corrects ? fieldsFor(step.status) : []);
 
-  const lastOdometerKm = corrects ? client.tasks.odometerBefore(corrects.id) : task.lastOdometerKm;
+  const lastOdometerKm = corrects ? driver.tasks.odometerBefore(corrects.id) : task.lastOdometerKm;
   const reading = readReportForm({
     status: step.status,
     typed: draft.typed,
@@ -70,7 +71,7 @@ export function useReportForm({ task, step, corrects }: ReportSubject, isSending
         : undefined,
     type(field, typed) {
       setJudged((fields) => fields.filter((other) => other !== field));
-      void client.drafts.edit(formRef, { typed: { [field]: typed } });
+      void driver.drafts.edit(formRef, { typed: { [field]: typed } });
     },
     moveTo(field) {
       const finished = fieldsFor(step.status).filter(

@@ -5,7 +5,7 @@ import Navigation from "lucide-react-native/icons/navigation";
 import { type ReactElement, useState } from "react";
 import { Linking, Platform, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { client } from "../../client";
+import { useDriver } from "../../use-client";
 import { MapCanvas } from "../../platform/MapCanvas";
 import { useOwnPosition } from "../../platform/position";
 import { gap, usePalette } from "../../theme";
@@ -24,9 +24,10 @@ function headingOf(stop: Stop, isCurrent: boolean): string {
 
 /** The map, over the stop to drive to. A tap on another pin offers that stop instead. */
 export function RouteCard({ task }: { task: TaskView }): ReactElement {
+  const driver = useDriver();
   const palette = usePalette();
   const mayLocate = useStore(
-    client.tracker.store,
+    driver.tracker.store,
     ({ access }) => access === "always" || access === "approximate" || access === "foreground",
   );
   const showsPosition = mayLocate && task.stage !== "ended";

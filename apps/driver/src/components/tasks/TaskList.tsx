@@ -7,6 +7,7 @@ import Truck from "lucide-react-native/icons/truck";
 import { Fragment, type ReactElement } from "react";
 import { useStore } from "zustand";
 import { client } from "../../client";
+import { useDriver } from "../../use-client";
 import type { StackNavigation } from "../../navigation/routes";
 import { Banner, EmptyHint, Loading, SectionLabel, useNow } from "../../ui";
 import { LocationBanner } from "../LocationBanner";
@@ -31,7 +32,8 @@ function Cards({ tasks }: { tasks: TaskView[] }): ReactElement[] {
 
 /** An approved driver's tasks. Loading, offline, failed and empty each look different. */
 export function TaskList({ onRetry }: { onRetry: () => void }): ReactElement {
-  const { tasks, hasLoaded, refreshProblem } = useStore(client.tasks.store);
+  const driver = useDriver();
+  const { tasks, hasLoaded, refreshProblem } = useStore(driver.tasks.store);
   const isOnline = useStore(client.connection.store, (state) => state.isOnline);
   const words = text.tasks;
   const retry = { label: text.common.retry, onPress: onRetry };

@@ -1,0 +1,79 @@
+// Sends one queued item, its photos first, and notes what the answer means for it.
+import type { DriverContext } from "../context";
+import { Refusal } from "../errors";
+import { PhotoLost, uploadPhoto } from "../photos/upload";
+import { versionOf } from "../queue/order";
+import type { Outcome, ReportRecord } from "../queue/records";
+import { type OutboxData, type QueuedItem, failed, kindOf } from "./kinds";
+
+export interface UploadProgress {
+  itemId: string;
+  /** Counted from 1. */
+  photoNumber: number;
+  photoCount: number;
+  /** Of this photo, from 0 to 1. */
+  fraction: number;
+}
+
+/** Rejects when the item should simply be tried again later. */
+export type Deliver = (item: QueuedItem) => Promise<Outcome>;
+
+const isFinalRefusal = (error: unknown): error is Refusal => error instanceof Refusal && !error.isTemporary;
+
+export function createDeliver(
+  context: DriverContext,
+  { queue, tasks }: OutboxData,
+  onUpload: (progress: UploadProgress | null) => void,
+): Deliver {
+  /** Null once the server has every photo. */
+  async function uploadPhotos(record: ReportRecord, alreadyUploaded: string[]): Promise<Outcome | null> {
+    let uploadedIds = alreadyUploaded;
+    const problems = new Map<string, string>();
+    for (const [index, photo] of record.photos.entries()) {
+      if (uploadedIds.includes(photo.id)) continue;
+      const show = (fraction: number): void =>
+        onUpload({
+          itemId: record.report.id,
+          photoNumber: index + 1,
+          photoCount: record.photos.length,
+          fraction,
+        });
+      try {
+        show(0);
+        await uploadPhoto(context, photo, "queue", show);
+        uploadedIds = [...uploadedIds, photo.id];
+        await queue.reports.note(record, { uploadedIds });
+      } catch (error) {
+        if (!(error instanceof PhotoLost || isFinalRefusal(error))) throw error;
+        problems.set(photo.id, error.message);
+      } finally {
+        onUpload(null);
+      }
+    }
+    const [message] = problems.values();
+    return message === undefined ? null : failed("photo", message, { photoIds: [...problems.keys()] });
+  }
+
+  async function offer(item: QueuedItem, isRepeat = false): Promise<Outcome> {
+    const isReport = "report" in item;
+    const photoFailure = isReport ? await uploadPhotos(item, isRepeat ? [] : item.uploadedIds) : null;
+    const taskVersion = versionOf(tasks.find((isReport ? item.report : item).taskId ?? ""));
+    try {
+      // Offered even with a photo lost: the server may hold it, or the whole report, from an answer that never came.
+      return await kindOf(item).send(item, context.http.at("queue"));
+    } catch (error) {
+      if (!isFinalRefusal(error)) throw error;
+      if (error.code !== "photo_missing") return kindOf(item).refused(item, error, taskVersion);
+      if (photoFailure) return photoFailure;
+      // The server has lost or swept an upload. Twice in a row is its own fault, and waits for the next retry.
+      if (isRepeat) throw error;
+      return offer(item, true);
+    }
+  }
+
+  return async (item) => {
+    const outcome = await offer(item);
+    await kindOf(item).storedIn(queue).note(item, outcome);
+    return outcome;
+  };
+}

@@ -1,0 +1,104 @@
+// What waits to be sent, and the forms it is written in. One value holds all that must change together.
+import {
+  type IncidentReport,
+  type StatusReport,
+  incidentTypeSchema,
+  isStorableTime,
+  reportStatusSchema,
+} from "@haulpost/core";
+import { z } from "zod";
+import { type EveryField, storedPhotoSchema, storedStopSchema } from "./stored-values";
+
+const failure = z.object({
+  /**
+   * - `task_changed`: the task was cancelled or reassigned.
+   * - `invalid`: the server refused the value in `field`.
+   * - `photo`: the photos in `photoIds` are lost from the phone, or were refused.
+   * - `refused`: anything else, such as a status already reported from another phone.
+   */
+  kind: z.enum(["task_changed", "invalid", "photo", "refused"]),
+  /** Why, in the driver's words. */
+  message: z.string(),
+  field: z.string().nullable(),
+  photoIds: z.array(z.string()),
+});
+export type Failure = z.infer<typeof failure>;
+
+const progress = z.object({
+  /** A sent record stays until the server's own list shows it, so that a status never goes back. */
+  syncState: z.enum(["pending", "sent", "failed"]),
+  failure: failure.nullable(),
+  uploadedIds: z.array(z.string()),
+  /** The task's version when the server said "out of order". Any other version is worth another try. */
+  outOfOrderAt: z.number().nullable(),
+});
+export type Progress = z.infer<typeof progress>;
+
+const queued = progress.extend({ photos: z.array(storedPhotoSchema), taskNumber: z.string().nullable() });
+
+const everyReport = {
+  id: z.string(),
+  at: z.string(),
+  lat: z.number().nullish(),
+  lng: z.number().nullish(),
+  comment: z.string().nullish(),
+  timeInDoubt: z.boolean().nullish(),
+  photoIds: z.array(z.string()).nullish(),
+};
+
+const status = z.object({
+  ...everyReport,
+  taskId: z.string(),
+  pointId: z.string().nullish(),
+  vehicleId: z.string().nullish(),
+  stop: storedStopSchema.nullish(),
+  returnStops: z.array(storedStopSchema).nullish(),
+  status: reportStatusSchema,
+  odometerKm: z.number().nullish(),
+  fuelLevelPct: z.number().nullish(),
+  weightKg: z.number().nullish(),
+  waybillNo: z.string().nullish(),
+} satisfies EveryField<StatusReport>);
+
+const incident = z.object({
+  ...everyReport,
+  taskId: z.string().nullish(),
+  type: incidentTypeSchema,
+} satisfies EveryField<IncidentReport>);
+
+export const storedReportSchema = z.discriminatedUnion("kind", [
+  queued.extend({ kind: z.literal("status"), report: status }),
+  queued.extend({ kind: z.literal("incident"), report: incident }),
+]);
+export type StoredReport = z.infer<typeof storedReportSchema>;
+
+/** A rounded tuple takes about 45 bytes, so that a full queue fits Android's store. */
+export type StoredPing = [at: number, lat: number, lng: number, accuracyM: number, speedKmh: number | null];
+
+export const storedPingsSchema: z.ZodType<StoredPing[]> = z.array(
+  z.tuple([z.number().refine(isStorableTime), z.number(), z.number(), z.number(), z.number().nullable()]),
+);
+
+const correctsId = z.string().optional();
+
+export const storedFormSchema = z.discriminatedUnion("kind", [
+  z.object({ kind: z.literal("status"), taskId: z.string(), stepKey: z.string(), correctsId }),
+  z.object({ kind: z.literal("incident"), correctsId }),
+]);
+/** Names a form. With `correctsId` it is the form that corrects that failed report. */
+export type FormRef = z.infer<typeof storedFormSchema>;
+
+const draft = z.object({
+  photos: z.array(storedPhotoSchema),
+  /** A status's figures, by field. */
+  typed: z.record(z.string(), z.string().optional()),
+  incidentType: incidentTypeSchema.nullable(),
+  comment: z.string(),
+  /** An incident's task: null for none, and undefined until the driver chooses. */
+  taskId: z.string().nullish(),
+});
+/** What a form holds. */
+export type Draft = z.infer<typeof draft>;
+
+export const storedDraftSchema = z.object({ form: storedFormSchema, draft });
+export type StoredDraft = z.infer<typeof storedDraftSchema>;
