@@ -43,7 +43,7 @@ const isStoreOpen = ({ phase }: SessionState): boolean => phase === "signed_in" 
 export function createClient({ device, adapter, serverUrl }: ClientOptions): Client {
   const log = createLog(device);
   const connection = createConnection();
-  const server = { url: serverUrl.replace(/\/+$/, ""), connection, adapter };
+  const server = { url: serverUrl.replace(/\/+$/, ""), connection, clock: device.clock, adapter };
   const phone: Phone = { device, log, server, records: openRecords(device.storage, log) };
   const session = createSession(phone);
 
@@ -70,7 +70,7 @@ export function createClient({ device, adapter, serverUrl }: ClientOptions): Cli
 
     setForeground(isForeground) {
       if (isForeground === connection.store.getState().isForeground) return;
-      connection.store.setState({ isForeground });
+      connection.store.setState(({ hasScreen }) => ({ isForeground, hasScreen: hasScreen || isForeground }));
       if (isForeground) wake();
     },
 

@@ -3,9 +3,11 @@ import type { StoreApi } from "zustand/vanilla";
 import type { Device } from "./device";
 import type { Connection } from "./link/connection";
 import type { Http } from "./link/http";
+import type { LinkMeter } from "./link/meter";
 import type { Scheduler } from "./link/scheduler";
 import type { Log } from "./log";
 import type { Records } from "./storage/records";
+import type { TrueTime } from "./true-time";
 
 /** What the parts of one driver's session are built from. None of it acts for anyone else. */
 export interface DriverContext {
@@ -18,4 +20,6 @@ export interface DriverContext {
   records: Records;
   http: Http;
   scheduler: Scheduler;
+  meter: LinkMeter;
+  time: TrueTime;
 }

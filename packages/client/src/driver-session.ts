@@ -7,6 +7,7 @@ import type { DriverContext } from "./context";
 import { type Drafts, openDrafts } from "./drafts/drafts";
 import { type Incidents, openIncidents } from "./incidents";
 import { type AccessToken, type Server, createHttp } from "./link/http";
+import { createLinkMeter } from "./link/meter";
 import { NETWORK, openScheduler } from "./link/scheduler";
 import { type Outbox, createOutbox } from "./outbox/outbox";
 import { createSender, sendableKeys } from "./outbox/sender";
@@ -18,6 +19,7 @@ import { createSocket } from "./socket/socket";
 import { type TaskList, openTaskList } from "./tasks/task-list";
 import { type Tasks, createTasks } from "./tasks/tasks";
 import { type Tracker, openTracker } from "./tracker/tracker";
+import { openTrueTime } from "./true-time";
 
 export interface DriverSession extends Pick<DriverContext, "user"> {
   tasks: Tasks;
@@ -60,7 +62,9 @@ export async function openDriverSession(
   const user = createStore(() => driver);
   const records = phone.records.ofUser(driver.id);
   const scheduler = await openScheduler(device.clock, records, log);
-  const http = createHttp(server, token, scheduler);
+  const meter = createLinkMeter(connection);
+  const http = createHttp(server, token, { scheduler, meter });
+  const time = await openTrueTime(device.clock, phone.records, log);
   const context: DriverContext = {
     userId: driver.id,
     user,
@@ -70,6 +74,8 @@ export async function openDriverSession(
     records,
     http,
     scheduler,
+    meter,
+    time,
   };
 
   const queue = await openQueue(context);

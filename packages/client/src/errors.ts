@@ -18,12 +18,15 @@ export class Refusal extends ClientError {
   readonly status: number;
   readonly code: string;
   readonly field: string | null;
+  /** How long a 429 asks to be left alone. */
+  readonly retryAfterMs: number | null;
 
-  constructor(status: number, body: RefusalBody) {
+  constructor(status: number, body: RefusalBody, retryAfterMs: number | null = null) {
     super(body.message);
     this.status = status;
     this.code = body.code;
     this.field = body.field ?? null;
+    this.retryAfterMs = retryAfterMs;
   }
 
   /** Whether the very same request may succeed later. */

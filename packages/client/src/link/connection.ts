@@ -5,6 +5,8 @@ export interface ConnectionState {
   isOnline: boolean;
   /** False until the app says otherwise, since Android can run the client with no screen. */
   isForeground: boolean;
+  /** Whether the app has been in front since this process started. */
+  hasScreen: boolean;
 }
 
 export interface Connection {
@@ -14,7 +16,11 @@ export interface Connection {
 }
 
 export function createConnection(): Connection {
-  const store = createStore<ConnectionState>(() => ({ isOnline: true, isForeground: false }));
+  const store = createStore<ConnectionState>(() => ({
+    isOnline: true,
+    isForeground: false,
+    hasScreen: false,
+  }));
   return {
     store,
     setOnline(isOnline) {

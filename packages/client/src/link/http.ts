@@ -1,9 +1,16 @@
-import { refusalSchema } from "@haulpost/core";
-import axios, { type AxiosAdapter, type AxiosRequestConfig } from "axios";
+import { LONGEST_RETRY_DELAY_MS, refusalSchema, retryDelayMs } from "@haulpost/core";
+import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from "axios";
 import type { z } from "zod";
+import type { Clock } from "../device";
 import { Refusal, Unreachable } from "../errors";
 import type { Connection } from "./connection";
+import type { LinkMeter } from "./meter";
 import type { Priority, Scheduler } from "./scheduler";
+
+export interface RequestConfig extends AxiosRequestConfig {
+  /** The size of a photo's piece. Such a request can be cut on a link that works, so it never means offline. */
+  uploadBytes?: number;
+}
 
 /**
  * Calls resolve only with an answer that fits `answer`, so a Wi-Fi portal's page is never a success.
@@ -13,15 +20,18 @@ export interface Http {
   get<Answer>(url: string, answer: z.ZodType<Answer>, params?: object): Promise<Answer>;
   post<Answer>(url: string, data: unknown, answer: z.ZodType<Answer>): Promise<Answer>;
   /** For any other method or option. */
-  request<Answer>(config: AxiosRequestConfig, answer: z.ZodType<Answer>): Promise<Answer>;
+  request<Answer>(config: RequestConfig, answer: z.ZodType<Answer>): Promise<Answer>;
   /** The same, for requests that no driver is waiting for on screen. */
   at(priority: Priority): Http;
+  /** Fails those of them that are under way, since they may hang on a network that is gone. */
+  abandonRequests(): void;
 }
 
 export interface Server {
   /** Without a trailing slash. */
   url: string;
   connection: Connection;
+  clock: Clock;
   adapter?: AxiosAdapter;
 }
 
@@ -34,10 +44,26 @@ export interface AccessToken {
 }
 
 const TIMEOUT_MS = 15_000;
+const HEADER_BYTES = 400;
+/** Roughly what gzip leaves of an answer. */
+const COMPRESSED_SHARE = 0.25;
 
-export function createHttp(server: Server, token?: AccessToken, scheduler?: Scheduler): Http {
-  const { url: baseURL, connection, adapter } = server;
+function retryAfterMs({ status, headers }: AxiosResponse): number | null {
+  if (status !== 429) return null;
+  return Math.min(Number(headers["retry-after"]) * 1000 || retryDelayMs(1), LONGEST_RETRY_DELAY_MS);
+}
+
+export function createHttp(
+  server: Server,
+  token?: AccessToken,
+  { scheduler, meter }: { scheduler?: Scheduler; meter?: LinkMeter } = {},
+): Http {
+  const { url: baseURL, connection, clock, adapter } = server;
+  // The timeout is native on Android, so it works with timers paused.
   const instance = axios.create({ baseURL, timeout: TIMEOUT_MS, validateStatus: null, adapter });
+  // A truck sends these headers 120 times an hour.
+  instance.defaults.headers.common.Accept = false;
+  const abandonable = new Set<AbortController>();
 
   if (token) {
     instance.interceptors.request.use(async (config) => {
@@ -51,15 +77,34 @@ export function createHttp(server: Server, token?: AccessToken, scheduler?: Sche
     return new Unreachable(cause);
   }
 
+  async function exchange(config: RequestConfig, priority: Priority): Promise<AxiosResponse<unknown>> {
+    const startedAt = clock.now();
+    const sentBytes = config.uploadBytes ?? JSON.stringify(config.data ?? "").length;
+    const abort = new AbortController();
+    // iOS times only a request's silences, and never one whose file part it cannot read.
+    const cancelTimer = clock.after(config.timeout ?? TIMEOUT_MS, () => abort.abort());
+    if (priority !== "screen") abandonable.add(abort);
+    try {
+      const response = await instance.request<unknown>({ ...config, signal: abort.signal });
+      const answerBytes = JSON.stringify(response.data ?? "").length * COMPRESSED_SHARE;
+      meter?.noteAnswered(HEADER_BYTES + sentBytes + answerBytes, clock.now() - startedAt);
+      return response;
+    } catch (error) {
+      if (!axios.isAxiosError(error)) throw error;
+      meter?.noteCut(sentBytes, clock.now() - startedAt >= TIMEOUT_MS);
+      throw config.uploadBytes === undefined ? unreachable(error) : new Unreachable(error);
+    } finally {
+      cancelTimer();
+      abandonable.delete(abort);
+    }
+  }
+
   function noteAnswer(): void {
     connection.setOnline(true);
     scheduler?.noteReachable(true);
   }
 
-  async function send<Answer>(config: AxiosRequestConfig, answer: z.ZodType<Answer>): Promise<Answer> {
-    const response = await instance.request<unknown>(config).catch((error: unknown) => {
-      throw axios.isAxiosError(error) ? unreachable(error) : error;
-    });
+  function read<Answer>(response: AxiosResponse<unknown>, answer: z.ZodType<Answer>): Answer {
     if (response.status >= 200 && response.status < 300) {
       const accepted = answer.safeParse(response.data);
       if (!accepted.success) throw unreachable(accepted.error);
@@ -70,17 +115,21 @@ export function createHttp(server: Server, token?: AccessToken, scheduler?: Sche
     if (!refusal.success || response.status < 400) throw unreachable(response.status);
     if (response.status === 401) token?.reportExpired();
     noteAnswer();
-    throw new Refusal(response.status, refusal.data);
+    throw new Refusal(response.status, refusal.data, retryAfterMs(response));
   }
 
   function at(priority: Priority): Http {
-    const request: Http["request"] = (config, answer) =>
-      scheduler?.run(priority, () => send(config, answer)) ?? send(config, answer);
+    const request: Http["request"] = (config, answer) => {
+      const send = async (): Promise<z.infer<typeof answer>> =>
+        read(await exchange(config, priority), answer);
+      return scheduler?.run(priority, send) ?? send();
+    };
     return {
       at,
       request,
       get: (url, answer, params) => request({ url, params }, answer),
       post: (url, data, answer) => request({ method: "post", url, data }, answer),
+      abandonRequests: () => abandonable.forEach((abort) => abort.abort()),
     };
   }
 
