@@ -3,6 +3,7 @@ import { type StoreLocation, openStore } from "./db/open-store";
 import { createWrite } from "./db/write";
 import { EventBus } from "./events/event-bus";
 import { FEATURES } from "./features";
+import { addCompression } from "./http/compression";
 import { type HttpOptions, createApp } from "./http/create-app";
 import { addOpenApi } from "./openapi";
 import { declareRestoreOfBackup } from "./restore";
@@ -55,6 +56,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
   try {
     const backupAt = await declareRestoreOfBackup(services);
     if (backupAt !== null) app.log.warn(`Restored from the backup of ${backupAt}`);
+    await addCompression(app);
     await addOpenApi(app);
     for (const feature of FEATURES) await app.register(feature, services);
   } catch (error) {

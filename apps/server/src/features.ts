@@ -1,5 +1,6 @@
 import { accountRoutes } from "./accounts/routes";
 import { isVisibleToDispatcher, isVisibleToDriver } from "./chat/photo-visibility";
+import { checkInRoutes } from "./check-in/routes";
 import { feedRoutes } from "./feed/routes";
 import { fleetRoutes } from "./fleet/routes";
 import { healthRoutes } from "./health-routes";
@@ -28,6 +29,7 @@ export const FEATURES: readonly Feature[] = [
   reportRoutes,
   pingRoutes,
   incidentRoutes,
+  checkInRoutes,
   feedRoutes,
   placeRoutes,
   chatFeature,

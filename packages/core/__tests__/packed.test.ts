@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { packLine, packPings, unpackLine, unpackPings } from "../src/wire/packed";
+import { packLine, packPings, unpackLine, unpackPings } from "../src";
 
 const scaled = (min, max, by) => fc.integer({ min: min * by, max: max * by }).map((value) => value / by);
 const ping = fc.record({

@@ -28,6 +28,7 @@ export * from "./wire/incidents";
 export * from "./wire/packed";
 export * from "./wire/paging";
 export * from "./wire/phone-tasks";
+export * from "./wire/photos";
 export * from "./wire/pings";
 export * from "./wire/places";
 export * from "./wire/reports";

@@ -1,6 +1,7 @@
 // A valid request for every route, about things that belong to one driver: the owner.
 import { randomUUID } from "node:crypto";
 import type { ReportStatus } from "@haulpost/core";
+import { batchOf } from "../check-in/phone";
 import {
   type Caller,
   type Json,
@@ -24,6 +25,8 @@ export interface Cast {
   owner: TestDriver;
   /** The other end of the owner's direct thread. */
   peer: TestDriver;
+  /** Made once, since a check-in is never refused and so is sampled anew for every bad value. */
+  checkInTaskId?: string;
 }
 
 export interface SampleRequest {
@@ -78,6 +81,26 @@ export const SAMPLE_REQUESTS: Record<string, (cast: Cast) => Promise<SampleReque
   "POST /auth/register": async () => ({ body: registrationBody() }),
   "GET /me": async () => ({}),
   "GET /tasks": async () => ({}),
+  "GET /tasks/:id/route": async (cast) => ({ id: await task(cast) }),
+  "POST /check-in": async (cast) => {
+    const taskId = (cast.checkInTaskId ??= await task(cast, "accepted"));
+    return {
+      body: {
+        ...{
+          cursor: "",
+          maxBytes: 0,
+          clock: Date.now(),
+          sharing: "on",
+          batteryPct: 50,
+          waiting: { pings: 1 },
+        },
+        statuses: [{ taskId, status: "loaded", at: now() }],
+        seen: [{ taskId, version: 1 }],
+        incidents: [{ id: randomUUID(), taskId, type: "delay", comment: "Fog", at: now(), ...POSITION }],
+        pings: [batchOf(taskId, Date.now())],
+      },
+    };
+  },
   "POST /photos": async () => ({ body: photoForm(await makeJpeg()) }),
   "GET /photos/:id": reportPhoto,
   "POST /status-events": async (cast) => ({
@@ -173,6 +196,9 @@ export const SAMPLE_REQUESTS: Record<string, (cast: Cast) => Promise<SampleReque
   },
   "GET /dispatch/positions": async () => ({}),
   "GET /dispatch/tasks/:id/track": async (cast) => ({ id: await task(cast), query: { format: "geojson" } }),
+  "GET /dispatch/pings": async () => PAGE,
+  "GET /dispatch/phones": async () => ({}),
+  "POST /dispatch/photos": async () => ({ body: photoForm(await makeJpeg()) }),
   "GET /dispatch/photos/:id": reportPhoto,
   "GET /dispatch/feed": async () => ({ query: { ...PAGE.query, wait: "0" } }),
   "GET /dispatch/channels": async () => ({}),

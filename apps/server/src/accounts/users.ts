@@ -7,7 +7,10 @@ import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
 import { refuse } from "../http/refusal";
 
-export async function listUsers(db: Db, filter: { id?: string; approval?: Approval }): Promise<User[]> {
+export async function listUsers(
+  db: Db,
+  filter: { ids?: readonly string[]; approval?: Approval },
+): Promise<User[]> {
   let query = db
     .selectFrom("users")
     .leftJoin("vehicles", "vehicles.id", "users.vehicleId")
@@ -15,7 +18,7 @@ export async function listUsers(db: Db, filter: { id?: string; approval?: Approv
     .select(["licenceNo", "licenceCategory", "vehicleId", "createdAt"])
     .select(["plate", "type", "ownership", "capacityKg"])
     .orderBy("createdAt");
-  if (filter.id) query = query.where("users.id", "=", filter.id);
+  if (filter.ids) query = query.where("users.id", "in", filter.ids);
   if (filter.approval) query = query.where("approval", "=", filter.approval);
   return (await query.execute()).map(({ plate, type, ownership, capacityKg, ...user }) => ({
     ...user,
@@ -29,7 +32,7 @@ export async function listUsers(db: Db, filter: { id?: string; approval?: Approv
 }
 
 export async function readUser(db: Db, id: string): Promise<User> {
-  const [user] = await listUsers(db, { id });
+  const [user] = await listUsers(db, { ids: [id] });
   if (!user) throw refuse.notFound();
   return user;
 }

@@ -9,6 +9,7 @@ import { appendToFeed } from "../feed/entries";
 import { Refusal, refuse } from "../http/refusal";
 import { claimPhotos, claimRefusal } from "../photos/photos";
 import type { Services } from "../services";
+import type { PhotoFiles } from "../services/photo-files";
 import {
   type Member,
   type Reader,
@@ -68,7 +69,7 @@ async function admitSender(batch: Batch, post: Post, channel: ChannelCounters): 
   return refusal ?? chatName(member.fullName);
 }
 
-async function addToBatch(batch: Batch, post: Post): Promise<Message | Refusal> {
+async function addToBatch(batch: Batch, photoFiles: PhotoFiles, post: Post): Promise<Message | Refusal> {
   const { id, channelId, userId, photoId = null, replyToId = null, lat = null, lng = null } = post;
   const earlier = batch.stored.get(id);
   if (earlier)
@@ -82,7 +83,7 @@ async function addToBatch(batch: Batch, post: Post): Promise<Message | Refusal> 
     return refuse.invalid("replyToId", text.chatDelivery.replyElsewhere);
 
   const owner = { type: "message", id, uploaderId: userId } as const;
-  const [photo] = photoId === null ? [] : await claimPhotos(batch.tx, [photoId], owner);
+  const [photo] = photoId === null ? [] : await claimPhotos(batch.tx, photoFiles, [photoId], owner);
   if (photoId !== null && !photo) return claimRefusal(batch.tx, photoId, owner);
 
   channel.lastSeq += 1;
@@ -125,13 +126,13 @@ async function saveBatch({ tx, now, channels, added }: Batch): Promise<void> {
   }
 }
 
-export function createPosting({ write, now }: Pick<Services, "write" | "now">): PostMessage {
+export function createPosting({ write, photoFiles, now }: Services): PostMessage {
   const flood = new FloodLimit();
   const commit = sharedCommit<Post, Message>(write, async (tx, posts) => {
     await lockChat(tx);
     const batch = await openBatch(tx, posts, flood, now());
     const results: (Message | Refusal)[] = [];
-    for (const post of posts) results.push(await addToBatch(batch, post));
+    for (const post of posts) results.push(await addToBatch(batch, photoFiles, post));
     await saveBatch(batch);
     return results;
   });

@@ -6,7 +6,7 @@ import { createFeedTable } from "./schema/feed";
 import { createVehicleTable } from "./schema/fleet";
 import { createIdentityTables } from "./schema/identity";
 import { createIncidentTable } from "./schema/incidents";
-import { createPhotoTable } from "./schema/photos";
+import { addPhotoPieces, createPhotoTable } from "./schema/photos";
 import { createPingTable, storePingsByArrival } from "./schema/pings";
 import { createPlaceTables, indexPlacesByCell } from "./schema/places";
 import { addReportFacts } from "./schema/report-facts";
@@ -31,4 +31,5 @@ export const MIGRATIONS: readonly ((db: MigrationDb, engine: Engine) => Promise<
   indexPlacesByCell,
   addReportFacts,
   storePingsByArrival,
+  addPhotoPieces,
 ];

@@ -5,7 +5,7 @@ import type { FeedRow } from "./schema/feed";
 import type { RecordedReadingRow, VehicleRow } from "./schema/fleet";
 import type { BackupMarkRow, StoreIdentityRow } from "./schema/identity";
 import type { IncidentRow } from "./schema/incidents";
-import type { PhotoRow } from "./schema/photos";
+import type { PartialPhotoRow, PhotoRow } from "./schema/photos";
 import type { FastClockRow, PingByTaskRow, PingIndexMarkRow, PingRow } from "./schema/pings";
 import type { PlaceRow } from "./schema/places";
 import type { CorrectionRow, RefusedReportRow, StatusEventRow } from "./schema/reports";
@@ -25,6 +25,7 @@ export interface Tables {
   reassignments: ReassignmentRow;
   droppedSteps: DroppedStepRow;
   photos: PhotoRow;
+  partialPhotos: PartialPhotoRow;
   statusEvents: StatusEventRow;
   corrections: CorrectionRow;
   refusedReports: RefusedReportRow;

@@ -46,11 +46,20 @@ export function reportIncident(
     const incident = toIncident(row);
     const withdrawal = task && (await withdrawalFrom(tx.db, task, driverId));
     if (withdrawal) {
-      await keepRefused(tx, { ...incident, kind: "incident", reason: withdrawal.reason }, now);
+      await keepRefused(
+        tx,
+        services.photoFiles,
+        { ...incident, kind: "incident", reason: withdrawal.reason },
+        now,
+      );
       return refuse.taskChanged();
     }
 
-    await requirePhotos(tx, incident.photoIds, { type: "incident", id: row.id, uploaderId: driverId });
+    await requirePhotos(tx, services.photoFiles, incident.photoIds, {
+      type: "incident",
+      id: row.id,
+      uploaderId: driverId,
+    });
     await tx.db.insertInto("incidents").values(row).execute();
     await appendToFeed(tx, "incident.reported", incident, now);
     return row;

@@ -16,7 +16,7 @@ export const incidentRoutes: Feature = async (app, services) => {
     "/incidents",
     {
       onRequest: guards.driver,
-      preValidation: answerRepeats(db, INCIDENT_REPORTS),
+      preValidation: answerRepeats(services, INCIDENT_REPORTS),
       schema: {
         operationId: "reportIncident",
         summary: "Report a road incident",

@@ -1,6 +1,6 @@
 import multipart from "@fastify/multipart";
-import { photoReceiptSchema } from "@haulpost/core";
-import type { FastifyReply } from "fastify";
+import { DISPATCHER_ID, type UploadReceipt, text, uploadReceiptSchema } from "@haulpost/core";
+import type { FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
 import type { PhotoRow } from "../db/schema/photos";
 import type { Db } from "../db/store";
@@ -8,11 +8,13 @@ import { refuse } from "../http/refusal";
 import { idParamsSchema } from "../http/schemas";
 import type { Feature } from "../services";
 import type { PhotoSize } from "../services/photo-files";
+import type { Uploader } from "./allowance";
 import { photoFormSchema, readPhotoForm } from "./read-form";
 import { scheduleSweeps } from "./sweep";
 import { uploadPhoto } from "./upload";
+import { UploadSlots } from "./upload-slots";
 
-/** Chat decides this, since a photo in a message is seen by whoever may read that message. */
+/** A photo is seen by whoever may read its message or report, so those features decide this. */
 export interface PhotoVisibility {
   isVisibleToDriver(db: Db, photo: PhotoRow, userId: string): Promise<boolean>;
   isVisibleToDispatcher(db: Db, photo: PhotoRow): Promise<boolean>;
@@ -29,6 +31,15 @@ const imageRequest = {
   },
 };
 
+const uploadRequest = {
+  consumes: ["multipart/form-data"],
+  body: photoFormSchema.extend({ file: z.custom<Buffer>().meta({ type: "string", format: "binary" }) }),
+  response: { 200: uploadReceiptSchema },
+};
+
+/** `readPhotoForm` checks the form as it streams the file to disk. */
+const streamedForm = { validatorCompiler: () => () => true, decompress: false } as const;
+
 const IMAGE_HEADERS = {
   "content-type": "image/jpeg",
   "x-content-type-options": "nosniff",
@@ -41,6 +52,12 @@ export const photoRoutes: Feature<PhotoVisibility> = async (app, services) => {
   const { db, guards, photoFiles, isVisibleToDriver, isVisibleToDispatcher } = services;
   await app.register(multipart);
   scheduleSweeps(app, services);
+  const uploadSlots = new UploadSlots(services.now);
+
+  const receive = (request: FastifyRequest, uploader: Uploader): Promise<UploadReceipt> =>
+    photoFiles.withTemporary(async (path) =>
+      uploadPhoto(services, uploader, await readPhotoForm(request, path)),
+    );
 
   async function serve(
     reply: FastifyReply,
@@ -51,6 +68,7 @@ export const photoRoutes: Feature<PhotoVisibility> = async (app, services) => {
     const photo = await db.selectFrom("photos").selectAll().where("id", "=", id).executeTakeFirst();
     if (!photo || !(await isVisible(photo))) throw refuse.notFound();
     const image = await photoFiles.read(photo.fileKey, size);
+    if (image === null) throw refuse.notFound(text.refusals.photoMissing);
     reply.headers(IMAGE_HEADERS);
     return image;
   }
@@ -59,22 +77,36 @@ export const photoRoutes: Feature<PhotoVisibility> = async (app, services) => {
     "/photos",
     {
       onRequest: guards.driver,
-      preValidation: readPhotoForm,
+      ...streamedForm,
       schema: {
-        summary: "Upload a JPEG, PNG or WebP photo, ahead of the report or message that uses it",
-        consumes: ["multipart/form-data"],
-        body: photoFormSchema,
-        response: { 200: photoReceiptSchema },
+        operationId: "uploadOwnPhoto",
+        summary: "Upload a JPEG, PNG or WebP photo, whole or in pieces, ahead of what uses it",
+        ...uploadRequest,
       },
     },
-    async ({ session, body }) => ({ remoteKey: await uploadPhoto(services, session, body) }),
+    (request) =>
+      uploadSlots.hold(request.session.userId, request.raw, () => receive(request, request.session)),
+  );
+
+  app.post(
+    "/dispatch/photos",
+    {
+      onRequest: guards.dispatch,
+      ...streamedForm,
+      schema: { operationId: "uploadPhoto", summary: "Upload a photo for a message", ...uploadRequest },
+    },
+    (request) => receive(request, { userId: DISPATCHER_ID, approval: "approved" }),
   );
 
   app.get(
     "/photos/:id",
     {
       onRequest: guards.driver,
-      schema: { summary: "A photo the driver uploaded, or one posted in their chats", ...imageRequest },
+      schema: {
+        operationId: "readOwnPhoto",
+        summary: "A photo that the driver uploaded, or one of their tasks or chats",
+        ...imageRequest,
+      },
     },
     ({ session, params, query }, reply) =>
       serve(reply, params.id, query.size, (photo) => isVisibleToDriver(db, photo, session.userId)),
@@ -84,7 +116,11 @@ export const photoRoutes: Feature<PhotoVisibility> = async (app, services) => {
     "/dispatch/photos/:id",
     {
       onRequest: guards.dispatch,
-      schema: { summary: "A photo, unless it was posted only between drivers", ...imageRequest },
+      schema: {
+        operationId: "readPhoto",
+        summary: "A photo, unless it was posted only between drivers",
+        ...imageRequest,
+      },
     },
     ({ params, query }, reply) =>
       serve(reply, params.id, query.size, (photo) => isVisibleToDispatcher(db, photo)),

@@ -1,13 +1,15 @@
 // What statuses and incidents share: each is taken once per id, and one that comes too late is still kept.
 import { type FeedData, acknowledgementSchema, text } from "@haulpost/core";
 import type { FastifyReply, FastifyRequest } from "fastify";
+import { idsColumn } from "../db/schema/task-json";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
 import { appendToFeed } from "../feed/entries";
 import { Refusal, refuse } from "../http/refusal";
-import { claimPhotos } from "../photos/photos";
+import { claimPhotos, requireStillOnDisk } from "../photos/photos";
 import type { Services } from "../services";
 import { requireApproval } from "../services/guards";
+import type { PhotoFiles } from "../services/photo-files";
 
 interface ReportKey {
   id: string;
@@ -33,12 +35,16 @@ export const doubtOfTime = (
  * A `preValidation` hook that answers a repeat before anything else is checked, approval included.
  * Whatever has changed since, a report that was accepted must not look refused to the phone that sent it.
  */
-export function answerRepeats<Row extends ReportKey>(db: Db, kind: ReportKind<Row, unknown>) {
+export function answerRepeats<Row extends ReportKey & { photoIds: string }>(
+  { db, photoFiles }: Services,
+  kind: ReportKind<Row, unknown>,
+) {
   return async ({ body, session }: FastifyRequest, reply: FastifyReply): Promise<unknown> => {
     const sent = acknowledgementSchema.safeParse(body).data;
     const row = sent && (await kind.find(db, sent.id));
-    if (row?.driverId === session.userId) return reply.send(await kind.toReceipt(db, row));
-    return requireApproval(session);
+    if (row?.driverId !== session.userId) return requireApproval(session);
+    await requireStillOnDisk(db, photoFiles, idsColumn.read(row.photoIds));
+    return reply.send(await kind.toReceipt(db, row));
   };
 }
 
@@ -59,7 +65,12 @@ export async function acceptOnce<Row extends ReportKey, Receipt>(
 }
 
 /** The work was really done, so the dispatcher gets the record, once, with those of its photos that arrived. */
-export async function keepRefused(tx: Tx, record: FeedData<"report.refused">, now: number): Promise<void> {
+export async function keepRefused(
+  tx: Tx,
+  photoFiles: PhotoFiles,
+  record: FeedData<"report.refused">,
+  now: number,
+): Promise<void> {
   const { kind, id, driverId } = record;
   const isFirst = await tx.db
     .insertInto("refusedReports")
@@ -68,7 +79,11 @@ export async function keepRefused(tx: Tx, record: FeedData<"report.refused">, no
     .returning("id")
     .executeTakeFirst();
   if (isFirst) {
-    const photos = await claimPhotos(tx, record.photoIds, { type: kind, id, uploaderId: driverId });
+    const photos = await claimPhotos(tx, photoFiles, record.photoIds, {
+      type: kind,
+      id,
+      uploaderId: driverId,
+    });
     const photoIds = record.photoIds.filter((photoId) => photos.some((photo) => photo.id === photoId));
     await appendToFeed(tx, "report.refused", { ...record, photoIds }, now);
   }

@@ -21,6 +21,7 @@ import { appendToFeed } from "../feed/entries";
 import { type Refusal, refuse } from "../http/refusal";
 import { requirePhotos } from "../photos/photos";
 import type { Services } from "../services";
+import type { PhotoFiles } from "../services/photo-files";
 import { findDroppedStep } from "../tasks/dropped-steps";
 import { progressOf, readHistory, toStatusEvent } from "../tasks/history";
 import { lastReading, lastRecorded, readOdometerUpdate } from "../tasks/odometer";
@@ -111,13 +112,14 @@ async function placeReading(
 
 async function keepRefusedStatus(
   tx: Tx,
+  photoFiles: PhotoFiles,
   row: StatusEventRow,
   reason: FeedData<"report.refused">["reason"],
   taskNumber: string,
 ): Promise<void> {
   const event = toStatusEvent(row);
   await inheritPhotos(tx.db, event);
-  await keepRefused(tx, { ...event, taskNumber, kind: "status", reason }, row.receivedAt);
+  await keepRefused(tx, photoFiles, { ...event, taskNumber, kind: "status", reason }, row.receivedAt);
 }
 
 /** One that never was this driver's is not found. */
@@ -136,6 +138,7 @@ async function asLastHeldBy(
 
 async function acceptStatus(
   tx: Tx,
+  photoFiles: PhotoFiles,
   task: TaskRow,
   sent: SentReport,
   now: number,
@@ -156,7 +159,7 @@ async function acceptStatus(
     if (!(withdrawn || dropped || sent.stop || sent.returnStops))
       throw refuse.invalid(isReportedAtPoint(sent.status) ? "pointId" : "status", text.refusals.notInTask);
     const refused = toRow({ ...report, stop: report.stop ?? dropped?.stop }, task, now);
-    await keepRefusedStatus(tx, refused, withdrawn ?? "rerouted", task.number);
+    await keepRefusedStatus(tx, photoFiles, refused, withdrawn ?? "rerouted", task.number);
     return withdrawn ? refuse.taskChanged() : refuse.rule("rerouted", "pointId", text.refusals.taskChanged);
   }
 
@@ -167,7 +170,11 @@ async function acceptStatus(
   row.readingAt = await placeReading(tx.db, task, history, row);
   const event = toStatusEvent(row);
   await inheritPhotos(tx.db, event);
-  await requirePhotos(tx, event.photoIds, { type: "status", id: row.id, uploaderId: row.driverId });
+  await requirePhotos(tx, photoFiles, event.photoIds, {
+    type: "status",
+    id: row.id,
+    uploaderId: row.driverId,
+  });
 
   await tx.db.insertInto("statusEvents").values(row).execute();
   await reviseTask(tx, task, progressOf(task, [...history, row], now), now);
@@ -182,5 +189,11 @@ export const reportStatus = (
   report: StatusReport,
 ): Promise<StatusReceipt> =>
   acceptOnce(services, STATUS_REPORTS, { id: report.id, driverId }, async (tx) =>
-    acceptStatus(tx, requireTask(await lockTask(tx, report.taskId)), { ...report, driverId }, services.now()),
+    acceptStatus(
+      tx,
+      services.photoFiles,
+      requireTask(await lockTask(tx, report.taskId)),
+      { ...report, driverId },
+      services.now(),
+    ),
   );

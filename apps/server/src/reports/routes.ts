@@ -12,13 +12,13 @@ import { correctReport } from "./correct";
 import { STATUS_REPORTS, reportStatus } from "./report-status";
 
 export const reportRoutes: Feature = async (app, services) => {
-  const { db, write, guards, now } = services;
+  const { write, guards, now } = services;
 
   app.post(
     "/status-events",
     {
       onRequest: guards.driver,
-      preValidation: answerRepeats(db, STATUS_REPORTS),
+      preValidation: answerRepeats(services, STATUS_REPORTS),
       schema: {
         operationId: "reportStatus",
         summary: "Report a task's next status",

@@ -14,7 +14,7 @@ export interface Session {
   lastUsedAt: number;
 }
 
-const IDLE_LIMIT_MS = 30 * 24 * 3_600_000;
+export const IDLE_LIMIT_MS = 30 * 24 * 3_600_000;
 /** A session in use is read and marked as used this often. In between, a request costs no query. */
 const RENEW_AFTER_MS = 3_600_000;
 const CACHED_SESSIONS = 50_000;

@@ -23,7 +23,7 @@ export const incidentNoticeSchema = z
     id: idSchema,
     taskId: idSchema.nullish(),
     type: incidentTypeSchema,
-    comment: freeText(LIMITS.announcedCommentChars).nullish(),
+    comment: freeText(LIMITS.messageChars).nullish().describe("Only its start is announced."),
     lat: latSchema.nullish(),
     lng: lngSchema.nullish(),
     at: timeSchema,
