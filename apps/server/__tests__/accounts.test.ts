@@ -48,13 +48,37 @@ describe("signing in", () => {
     expect((await signIn(victim.login)).status).toBe(200);
   });
 
+  const signInFrom = (address: string, login: string, password: string) =>
+    suite.server.anonymous.send("POST", "/auth/login", { login, password }, { "x-forwarded-for": address });
+
+  test("behind a proxy on this computer, a stranger's guesses lock out only the stranger", async () => {
+    const { login } = await suite.server.dispatch.issueDriver();
+    await atOnce(10, (index) => signInFrom(`198.51.100.${index}, 192.0.2.1:${index}`, login, "a-guess-1"));
+    expect((await signInFrom("192.0.2.2", login, PASSWORD)).status).toBe(200);
+    expect((await signInFrom("192.0.2.1", login, PASSWORD)).status).toBe(429);
+  });
+
+  test("guesses stay bounded whatever the header says, and a password reset lifts the lockout", async () => {
+    const user = await suite.server.dispatch.issueDriver();
+    const answered = async (count: number, addressOf: (index: number) => string) =>
+      (await atOnce(count, (index) => signInFrom(addressOf(index), user.login, "a-guess-1"))).filter(
+        ({ status }) => status !== 429,
+      ).length;
+    expect(await answered(12, (index) => `no address ${index}`)).toBe(10);
+    expect(await answered(45, (index) => `2001:db8::${index}`)).toBe(40);
+    expect((await signIn(user.login)).status).toBe(429);
+
+    await suite.server.dispatch.resetPassword(user, "a-new-password-1");
+    expect((await signIn(user.login, "a-new-password-1")).status).toBe(200);
+  });
+
   test("right sign-ins are never limited", async () => {
     const { login } = await suite.server.dispatch.issueDriver();
     expect(await atOnce(12, () => outcome(signIn(login)))).toEqual(Array(12).fill("200"));
   });
 
   test.each([
-    [undefined, 429],
+    ["10.0.0.0/8", 429],
     ["127.0.0.1", 401],
   ])(
     "with trusted proxy %s, a new forwarded address after ten failures gets %d",

@@ -1,5 +1,5 @@
 import type { Engine, MigrationDb } from "./columns";
-import { createAccountTables } from "./schema/accounts";
+import { addAttemptAddresses, addErasure, createAccountTables } from "./schema/accounts";
 import { addRepliesAndLocations, createChatTables } from "./schema/chat";
 import { createCheckInTables } from "./schema/check-in";
 import { createFeedTable } from "./schema/feed";
@@ -32,4 +32,6 @@ export const MIGRATIONS: readonly ((db: MigrationDb, engine: Engine) => Promise<
   addReportFacts,
   storePingsByArrival,
   addPhotoPieces,
+  addAttemptAddresses,
+  addErasure,
 ];

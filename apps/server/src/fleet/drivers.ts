@@ -1,5 +1,6 @@
 import { type ApprovalDecision, DISPATCHER_ID, type DriverInput, type User } from "@haulpost/core";
 import { hash, verify } from "@node-rs/argon2";
+import { clearFailedSignIns } from "../accounts/attempts";
 import { findUserRow, lockUser, readUser, saveUser } from "../accounts/users";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
@@ -20,6 +21,7 @@ export async function saveDriver(services: Services, id: string, input: DriverIn
   const newHash = password == null ? null : await hashIfNew(db, id, password);
 
   return write(async (tx) => {
+    if (password != null) await clearFailedSignIns(tx, details.login);
     const stored = await lockUser(tx, id);
     const passwordHash = newHash ?? stored?.passwordHash;
     if (passwordHash === undefined) throw refuse.invalid("password", "A new driver needs a password.");

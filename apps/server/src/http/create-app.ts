@@ -16,7 +16,7 @@ import { SocketAwareRequest } from "./upgrade-request";
 export interface HttpOptions {
   /** Nothing is logged without it. */
   logger?: LogOptions;
-  /** The proxies whose forwarded address is believed: addresses or ranges, separated by commas. */
+  /** The proxies whose forwarded address is believed, separated by commas. By default, this computer. */
   trustProxy?: string;
 }
 
@@ -79,7 +79,7 @@ export function createApp({ logger, trustProxy }: HttpOptions): FastifyInstance 
     logController: new LogController({ disableRequestLogging: true }),
     // Only failures are logged, so a logger per request would be made for nothing.
     childLoggerFactory: (parent) => parent,
-    trustProxy: trustProxy ?? false,
+    trustProxy: trustProxy ?? "loopback",
     bodyLimit: LIMITS.jsonBodyBytes,
     http: { IncomingMessage: SocketAwareRequest },
     requestTimeout: REQUEST_TIMEOUT_MS,

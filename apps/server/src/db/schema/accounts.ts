@@ -14,6 +14,8 @@ export interface UserRow {
   licenceCategory: string;
   vehicleId: string | null;
   createdAt: number;
+  /** An erased driver's row stays, emptied, since tasks and reports refer to it. */
+  erasedAt?: number | null;
 }
 
 export interface SessionRow {
@@ -26,6 +28,7 @@ export interface SessionRow {
 /** One failed sign-in or one registration, counted against its `key` until it expires. */
 export interface AttemptRow {
   key: string;
+  address: string;
   expiresAt: number;
 }
 
@@ -62,4 +65,25 @@ export async function createAccountTables({ schema }: MigrationDb): Promise<void
     .execute();
   await schema.createIndex("attemptsByKey").on("attempts").columns(["key", "expiresAt"]).execute();
   await schema.createIndex("attemptsByExpiry").on("attempts").column("expiresAt").execute();
+}
+
+/** The address used to be the second word of the key. */
+export async function addAttemptAddresses(migrating: MigrationDb): Promise<void> {
+  const db = migrating.withTables<{ attempts: AttemptRow }>();
+  await db.schema
+    .alterTable("attempts")
+    .addColumn("address", "text", (column) => column.notNull().defaultTo(""))
+    .execute();
+  for (const { key } of await db.selectFrom("attempts").select("key").distinct().execute()) {
+    const [kind, address, ...login] = key.split(" ");
+    await db
+      .updateTable("attempts")
+      .set({ key: [kind, ...login].join(" "), address })
+      .where("key", "=", key)
+      .execute();
+  }
+}
+
+export async function addErasure({ schema }: MigrationDb): Promise<void> {
+  await schema.alterTable("users").addColumn("erasedAt", "bigint").execute();
 }
