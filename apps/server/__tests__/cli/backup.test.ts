@@ -1,6 +1,6 @@
-import { mkdirSync, readdirSync, writeFileSync } from "node:fs";
+import { cpSync, mkdirSync, readdirSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
-import { TestDispatcher, succeeded } from "../support";
+import { TestDispatcher, eventually, succeeded } from "../support";
 import { runCli } from "../support/cli";
 import { cliForSuite, failureSaying } from "../support/cli-suite";
 import { MixedLoad } from "../support/mixed-load";
@@ -67,4 +67,41 @@ test("a backup that fails half way cannot be served", async () => {
   mkdirSync(join(dataDir, "photos", "unreadable.jpg"), { recursive: true });
   expect(await runCli(["backup", destination, "--data", dataDir])).toEqual(failureSaying("EISDIR"));
   expect(await runCli(["serve", "--port", "0", "--data", destination])).toEqual(failureSaying("cut short"));
+});
+
+test("with photos lost, `serve` says so, and `backup` copies the rest, names them and fails", async () => {
+  const [server, destination] = [await start(), folder()];
+  const { dataDir } = server;
+  const driver = await server.dispatch.addDriver();
+  const lost = [await driver.uploadPhoto(), await driver.uploadPhoto()];
+  rmSync(join(dataDir, "photos"), { recursive: true });
+  const kept = await driver.uploadPhoto();
+
+  const { code, stdout, stderr } = await runCli(["backup", destination, "--data", dataDir]);
+  expect([code, stderr]).toEqual([1, expect.stringContaining("is missing 2 photos")]);
+  expect(stdout.match(/(?<=Missing photo: ).+/g)?.sort()).toEqual(lost.sort());
+  const restored = await start({ dataDir: destination });
+  expect((await restored.dispatch.get(`/dispatch/photos/${kept}`)).status).toBe(200);
+
+  await server.stop();
+  const { output } = await start({ dataDir });
+  await eventually(() => expect(output()).toMatch(/warning: .*photos is missing 2 photos/));
+});
+
+test("a plain copy of the folder refuses a reader who is ahead, until it is marked as restored", async () => {
+  const [first, copy] = [await start(), folder()];
+  const driver = await first.dispatch.addDriver();
+  const task = await first.dispatch.assignTask(driver.id);
+  await first.stop();
+  cpSync(first.dataDir, copy, { recursive: true });
+  const { url } = await start({ dataDir: first.dataDir });
+  await driver.on(url).reportNext(task.id);
+
+  const { dispatch } = await start({ dataDir: copy });
+  expect((await dispatch.get("/dispatch/feed?after=1")).body.code).toBe("cursor_ahead");
+  expect(await runCli(["mark-restored", "--data", copy])).toMatchObject({ code: 0, stderr: "" });
+  expect((await dispatch.get("/dispatch/feed?after=1")).body.entries).toMatchObject([
+    { type: "server.restored", data: { backupAt: task.updatedAt } },
+  ]);
+  expect(await runCli(["mark-restored", "--data", folder()])).toEqual(failureSaying("holds no database"));
 });

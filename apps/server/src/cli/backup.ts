@@ -4,11 +4,21 @@ import { dirname, join } from "node:path";
 import Sqlite from "better-sqlite3";
 import { createBackupMarkTable } from "../db/schema/identity";
 import { SQLITE_FILE, openSqlite } from "../db/sqlite";
+import type { Db } from "../db/store";
+import { declareRestore } from "../restore";
 import { PHOTO_FOLDER } from "../services/photo-files";
-import { DEMO_MARK_FILE, UNFINISHED_BACKUP_FILE, makeWritableFolder, storeIn } from "./data-folder";
+import { chooseStore, requireEmbeddedStore, storeIn, withStore } from "./choose-store";
+import { DEMO_MARK_FILE, UNFINISHED_BACKUP_FILE, makeWritableFolder } from "./data-folder";
 import { DISPATCH_KEY_FILE } from "./dispatch-key";
+import { describeMissingPhotos, findMissingPhotos, stillOnRecord } from "./missing-photos";
 import type { Settings } from "./settings";
-import { print } from "./terminal";
+import { fail, print } from "./terminal";
+
+/** Migrates nothing, so that a backup taken before an upgrade still opens with the older version. */
+function withDatabase<Result>(file: string, work: (db: Db) => Promise<Result>): Promise<Result> {
+  const store = openSqlite(file);
+  return work(store.db).finally(() => store.close());
+}
 
 /** One read transaction, so the copy is of one moment and no writer waits for it. */
 export async function copyDatabase(from: string, to: string, takenAt: number): Promise<void> {
@@ -20,13 +30,10 @@ export async function copyDatabase(from: string, to: string, takenAt: number): P
     database.close();
   }
   // The mark is inside the copy, so that the file opens as a restore wherever it is put.
-  const copy = openSqlite(to);
-  try {
-    await createBackupMarkTable(copy.db);
-    await copy.db.insertInto("backupMarks").values({ takenAt }).execute();
-  } finally {
-    await copy.close();
-  }
+  await withDatabase(to, async (copy) => {
+    await createBackupMarkTable(copy);
+    await copy.insertInto("backupMarks").values({ takenAt }).execute();
+  });
 }
 
 /** Files still being written have no extension, and no record yet. */
@@ -52,8 +59,7 @@ export async function backUp(destination: string, dataDir: string, settings: Set
     throw new Error(
       `DATABASE_URL is set. Back PostgreSQL up with pg_dump, then copy ${join(dataDir, PHOTO_FOLDER)}.`,
     );
-  if (!existsSync(join(dataDir, SQLITE_FILE)))
-    throw new Error(`${dataDir} holds no database. Name the server's folder with --data.`);
+  requireEmbeddedStore(dataDir);
   await makeWritableFolder(destination);
   if ((await readdir(destination)).length > 0)
     throw new Error(`${destination} is not empty. A backup goes into a new folder.`);
@@ -66,4 +72,20 @@ export async function backUp(destination: string, dataDir: string, settings: Set
     await copyIfThere(join(dataDir, name), join(destination, name));
   await rename(unfinished, join(destination, SQLITE_FILE));
   print(`Backed up to ${destination}`);
+
+  const notCopied = await withDatabase(join(destination, SQLITE_FILE), (db) =>
+    findMissingPhotos(db, destination),
+  );
+  const missing = await withDatabase(join(dataDir, SQLITE_FILE), (db) => stillOnRecord(db, notCopied));
+  for (const id of missing) print(`Missing photo: ${id}`);
+  if (missing.length > 0) fail(describeMissingPhotos(missing.length, dataDir));
+}
+
+export async function markRestored(dataDir: string, settings: Settings): Promise<void> {
+  const location = await chooseStore(dataDir, settings);
+  if (location.databaseUrl === undefined) requireEmbeddedStore(dataDir);
+  const backupAt = await withStore(location, (_store, write) =>
+    write((tx) => declareRestore(tx, Date.now())),
+  );
+  print(`Marked as restored. The dispatch system must repeat its changes since ${backupAt}.`);
 }

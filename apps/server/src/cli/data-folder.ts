@@ -2,27 +2,19 @@
 import { constants, existsSync } from "node:fs";
 import { access, mkdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import type { StoreLocation } from "../db/open-store";
 import { SQLITE_FILE } from "../db/sqlite";
 import { PHOTO_FOLDER } from "../services/photo-files";
 import { DISPATCH_KEY_FILE } from "./dispatch-key";
-import type { Settings } from "./settings";
 import { orFail } from "./terminal";
 
 export const DEMO_MARK_FILE = "DEMO.txt";
 /** The name of a backup's database until the rest is copied. */
 export const UNFINISHED_BACKUP_FILE = `${SQLITE_FILE}.unfinished`;
 
-const isDemoFolder = (dataDir: string): boolean => existsSync(join(dataDir, DEMO_MARK_FILE));
+export const isDemoFolder = (dataDir: string): boolean => existsSync(join(dataDir, DEMO_MARK_FILE));
 
 const holdsData = (dataDir: string): boolean =>
   [SQLITE_FILE, PHOTO_FOLDER, DISPATCH_KEY_FILE].some((name) => existsSync(join(dataDir, name)));
-
-/** A demo's store is always the embedded one. */
-export const storeIn = (dataDir: string, settings: Settings): StoreLocation => ({
-  dataDir,
-  databaseUrl: isDemoFolder(dataDir) ? undefined : settings.DATABASE_URL,
-});
 
 export const makeWritableFolder = (path: string): Promise<void> =>
   orFail(`Cannot write to ${path}`, async () => {

@@ -1,9 +1,10 @@
 import { resolve } from "node:path";
 import { Command, Option } from "commander";
 import { description, version } from "../../../../package.json";
-import { backUp } from "./backup";
+import { backUp, markRestored } from "./backup";
 import { type DemoFlags, demo } from "./demo";
 import { type ImportFlags, importPlaces } from "./import-places";
+import { moveToPostgres } from "./move-to-postgres";
 import type { ServerFlags } from "./run-server";
 import { serve } from "./serve";
 import { type Settings, readFilled, readPort, readSettings } from "./settings";
@@ -16,7 +17,7 @@ const SETTINGS_HELP = `
 Settings, from the environment:
   HAULPOST_DISPATCH_KEY  the dispatch system's key (default: made at first start, kept in the data folder)
   DATABASE_URL           a PostgreSQL database to use in place of the embedded one
-  HAULPOST_TRUST_PROXY   addresses of the reverse proxies whose X-Forwarded-For is believed
+  HAULPOST_TRUST_PROXY   the reverse proxies whose X-Forwarded-For is believed (default: on this computer)
   HAULPOST_LOG_LEVEL     error, warn (default) or info
   HAULPOST_WEB_DIR       another web build to serve at /app/`;
 
@@ -63,6 +64,18 @@ program
   .argument("<dest>", "a new or empty folder", readPath)
   .addOption(dataOption(REAL_FOLDER))
   .action((destination: string, { data }: { data: string }) => backUp(destination, data, settings()));
+
+program
+  .command("mark-restored")
+  .description("declare a restore that the server cannot see for itself, such as pg_restore")
+  .addOption(dataOption(REAL_FOLDER))
+  .action(({ data }: { data: string }) => markRestored(data, settings()));
+
+program
+  .command("move-to-postgres")
+  .description("move a stopped server's embedded database into the empty one at DATABASE_URL")
+  .addOption(dataOption(REAL_FOLDER))
+  .action(({ data }: { data: string }) => moveToPostgres(data, settings()));
 
 // Every file and folder this program makes is for its owner's eyes only.
 process.umask(0o077);

@@ -7,7 +7,7 @@ import type { FastifyInstance } from "fastify";
 import { buildServer } from "../app";
 import type { StandInSignIn } from "../services";
 import { webApp } from "../web-app";
-import { storeIn } from "./data-folder";
+import { chooseStore } from "./choose-store";
 import { storedDispatchKey } from "./dispatch-key";
 import { lockFolder } from "./folder-lock";
 import type { Settings } from "./settings";
@@ -53,7 +53,7 @@ export async function runServer(
   standInSignIn?: StandInSignIn,
 ): Promise<RunningServer> {
   const webDir = findWebBuild(settings);
-  const store = storeIn(data, settings);
+  const store = await chooseStore(data, settings);
   const unlock = store.databaseUrl === undefined ? lockFolder(data) : undefined;
   const dispatchKey = settings.HAULPOST_DISPATCH_KEY ?? storedDispatchKey(data);
 

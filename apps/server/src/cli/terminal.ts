@@ -20,3 +20,11 @@ export async function orFail<Result>(what: string, work: () => Promise<Result>):
     throw new Error(`${what}: ${reasonOf(cause)}`, { cause });
   }
 }
+
+export const warn = (line: string): void => console.error(asOneLine(`warning: ${line}`));
+
+/** Unlike a throw, it lets a long list that was printed to a pipe drain before the program ends. */
+export function fail(line: string): void {
+  console.error(asOneLine(`error: ${line}`));
+  process.exitCode = 1;
+}
