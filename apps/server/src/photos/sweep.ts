@@ -1,5 +1,6 @@
 import type { FastifyInstance } from "fastify";
 import type { Db } from "../db/store";
+import { runHourly } from "../http/hourly";
 import type { Services } from "../services";
 import { type KeyedFile, removeIfOlder } from "../services/photo-files";
 import { deleteUnusedPhotos } from "./photos";
@@ -49,20 +50,10 @@ export async function sweepPhotos(services: Services, stop?: AbortSignal): Promi
   await sweepStrayFiles(services, stop);
 }
 
-/** At the start and then daily, in the background, since it reads the whole folder. */
+/** At the start and then only daily, since it reads the whole folder. */
 export function scheduleSweeps(app: FastifyInstance, services: Services): void {
-  const closing = new AbortController();
-  let sweeping: Promise<void> | undefined;
-  const sweep = (): void => {
-    sweeping = sweepPhotos(services, closing.signal).catch((error: unknown) =>
-      app.log.error({ err: error }, "Sweeping photos failed"),
-    );
-  };
-  const timer = setInterval(sweep, DAY_MS).unref();
-  app.addHook("onReady", async () => sweep());
-  app.addHook("onClose", async () => {
-    clearInterval(timer);
-    closing.abort();
-    await sweeping;
+  let hours = 0;
+  runHourly(app, "Sweeping photos", async (stop) => {
+    if (hours++ % 24 === 0) await sweepPhotos(services, stop);
   });
 }
