@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import { type ApprovalDecision, DISPATCHER_ID, type DriverInput, type User } from "@haulpost/core";
 import { hash, verify } from "@node-rs/argon2";
 import { clearFailedSignIns } from "../accounts/attempts";
@@ -23,6 +24,7 @@ export async function saveDriver(services: Services, id: string, input: DriverIn
   return write(async (tx) => {
     if (password != null) await clearFailedSignIns(tx, details.login);
     const stored = await lockUser(tx, id);
+    const before = stored && (await readUser(tx.db, id));
     const passwordHash = newHash ?? stored?.passwordHash;
     if (passwordHash === undefined) throw refuse.invalid("password", "A new driver needs a password.");
     if (vehicleId) await requireVehicle(tx.db, vehicleId);
@@ -41,7 +43,9 @@ export async function saveDriver(services: Services, id: string, input: DriverIn
       vehicleId: vehicleId === undefined ? (stored?.vehicleId ?? null) : vehicleId,
     });
     if (stored && newHash !== null) await sessions.end(tx, id, null);
-    return readUser(tx.db, id);
+    const user = await readUser(tx.db, id);
+    if (before && !isDeepStrictEqual(before, user)) tx.publish("account-changed", { userId: id });
+    return user;
   });
 }
 

@@ -1,4 +1,4 @@
-import type { DispatchVehicle, OdometerInput, VehicleInput } from "@haulpost/core";
+import { type DispatchVehicle, type OdometerInput, type VehicleInput, vehicleSchema } from "@haulpost/core";
 import type { VehicleRow } from "../db/schema/fleet";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
@@ -41,6 +41,10 @@ export async function saveVehicle(tx: Tx, id: string, input: VehicleInput): Prom
   const vehicle = await readVehicle(tx.db, id);
   if (before && before.plate !== vehicle.plate) noteVehicleChange(tx, id);
   if (before && before.lastOdometerKm !== vehicle.lastOdometerKm) await announceReading(tx, id);
+  if (before && vehicleSchema.keyof().options.some((field) => before[field] !== vehicle[field])) {
+    const drivers = await tx.db.selectFrom("users").select("id").where("vehicleId", "=", id).execute();
+    for (const driver of drivers) tx.publish("account-changed", { userId: driver.id });
+  }
   return vehicle;
 }
 
