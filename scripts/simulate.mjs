@@ -17,13 +17,13 @@ const SABOTAGE = {
     put: "void (",
   },
   "delete-before-acknowledgement": {
-    file: "packages/client/src/outbox/deliver-report.ts",
-    find: "await delivery.account.http.post(",
-    put: "await delivery.reports.remove(report.id); $&",
+    file: "packages/client/src/outbox/deliver.ts",
+    find: "return await kindOf(item).send(",
+    put: "if (item.report) await queue.reports.remove(item.report.id); $&",
   },
   "no-photo-upload": {
-    file: "packages/client/src/photos/upload.ts",
-    find: "const form = new FormData();",
+    file: "packages/client/src/outbox/deliver.ts",
+    find: "await uploadPhoto(",
     put: "throw new PhotoLost(); $&",
   },
   "refuse-incidents": {
