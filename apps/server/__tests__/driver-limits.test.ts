@@ -5,7 +5,7 @@ import { MINUTE_MS, atOnce, outcome, serverForSuite } from "./support/suite";
 const suite = serverForSuite();
 const twoDrivers = () => atOnce(2, () => suite.server.dispatch.addDriver());
 
-test("a driver's requests are bounded on all their phones together, and nobody else's are", async () => {
+test("a driver's requests are bounded on all their phones together, but not their check-ins or a colleague's requests", async () => {
   const [driver, colleague] = await twoDrivers();
   const tablet = await TestDriver.signIn(suite.server.url, driver.login);
   for (let sent = 0; sent < LIMITS.requestsPerMinute; sent += 20)
@@ -13,6 +13,7 @@ test("a driver's requests are bounded on all their phones together, and nobody e
 
   const refused = await tablet.get("/incidents");
   expect(await outcome(refused)).toBe("429 rate_limited");
+  expect(await outcome(driver.post("/check-in", {}))).toBe("200");
   expect(await outcome(colleague.get("/me"))).toBe("200");
   suite.clock.advance(Number(refused.headers.get("retry-after")) * 1000);
   expect(await outcome(tablet.get("/me"))).toBe("200");

@@ -5,7 +5,7 @@ import { EventBus } from "./events/event-bus";
 import { FEATURES } from "./features";
 import { addCompression } from "./http/compression";
 import { type HttpOptions, createApp } from "./http/create-app";
-import { addOpenApi } from "./openapi";
+import { addOpenApi } from "./openapi/document";
 import { declareRestoreOfBackup } from "./restore";
 import type { Services, StandInSignIn } from "./services";
 import { createGuards } from "./services/guards";
@@ -34,7 +34,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
   const store = await openStore(options, eventBus);
   app.addHook("onClose", () => store.close());
 
-  const { db } = store;
+  const { db, emptyJournal } = store;
   const write = createWrite(store, eventBus);
   const sessions = new Sessions({ db, write, eventBus, now });
   const guards = createGuards(sessions, dispatchKey, now);
@@ -42,6 +42,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
   const services: Services = {
     db,
     write,
+    emptyJournal,
     eventBus,
     now,
     sessions,

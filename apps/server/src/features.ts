@@ -1,6 +1,7 @@
 import { accountRoutes } from "./accounts/routes";
 import { isVisibleToDispatcher, isVisibleToDriver } from "./chat/photo-visibility";
 import { checkInRoutes } from "./check-in/routes";
+import { erasureRoutes } from "./erasure/routes";
 import { feedRoutes } from "./feed/routes";
 import { fleetRoutes } from "./fleet/routes";
 import { healthRoutes } from "./health-routes";
@@ -18,6 +19,7 @@ export const FEATURES: readonly Feature[] = [
   healthRoutes,
   accountRoutes,
   fleetRoutes,
+  erasureRoutes,
   taskRoutes,
   (app, services) =>
     photoRoutes(app, {

@@ -6,6 +6,7 @@ export const healthRoutes: Feature = async (app, { db }) => {
     "/health",
     {
       schema: {
+        operationId: "readHealth",
         summary: "Whether the server is up and reaches its database",
         response: { 200: z.object({ status: z.literal("ok") }) },
       },

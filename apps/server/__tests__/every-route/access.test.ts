@@ -52,6 +52,7 @@ const ACCESS: Record<string, number[]> = {
   "PUT /dispatch/drivers/:id": DISPATCH,
   "GET /dispatch/drivers": DISPATCH,
   "POST /dispatch/drivers/:id/approval": DISPATCH,
+  "POST /dispatch/drivers/:id/erase": DISPATCH,
   "PUT /dispatch/tasks/:id": DISPATCH,
   "GET /dispatch/tasks": DISPATCH,
   "GET /dispatch/tasks/:id": DISPATCH,

@@ -164,6 +164,7 @@ export const SAMPLE_REQUESTS: Record<string, (cast: Cast) => Promise<SampleReque
     id: (await dispatch.issueDriver()).id,
     body: { approval: "rejected", reason: "Licence expired" },
   }),
+  "POST /dispatch/drivers/:id/erase": async ({ dispatch }) => ({ id: (await dispatch.issueDriver()).id }),
   "PUT /dispatch/tasks/:id": async ({ owner }) => ({
     id: randomUUID(),
     body: taskBody(owner.id, {

@@ -16,7 +16,14 @@ export const accountRoutes: Feature = async (app, services) => {
 
   app.post(
     "/auth/login",
-    { schema: { summary: "Sign in", body: credentialsSchema, response: { 200: sessionGrantSchema } } },
+    {
+      schema: {
+        operationId: "signIn",
+        summary: "Sign in",
+        body: credentialsSchema,
+        response: { 200: sessionGrantSchema },
+      },
+    },
     ({ body, ip }) => signIn(services, body, ip),
   );
 
@@ -24,6 +31,7 @@ export const accountRoutes: Feature = async (app, services) => {
     "/auth/register",
     {
       schema: {
+        operationId: "register",
         summary: "Register as a driver, to be approved by the dispatcher",
         body: registrationSchema,
         response: { 200: registrationReceiptSchema },
@@ -37,7 +45,10 @@ export const accountRoutes: Feature = async (app, services) => {
 
   app.post(
     "/auth/logout",
-    { onRequest: guards.driver, schema: { summary: "End this session", response: { 200: doneSchema } } },
+    {
+      onRequest: guards.driver,
+      schema: { operationId: "signOut", summary: "End this session", response: { 200: doneSchema } },
+    },
     async ({ session }) => {
       await write((tx) => sessions.end(tx, session.userId, session.id));
       return {};
@@ -46,7 +57,14 @@ export const accountRoutes: Feature = async (app, services) => {
 
   app.get(
     "/me",
-    { onRequest: guards.driver, schema: { summary: "The signed-in driver", response: { 200: userSchema } } },
+    {
+      onRequest: guards.driver,
+      schema: {
+        operationId: "readOwnAccount",
+        summary: "The signed-in driver",
+        response: { 200: userSchema },
+      },
+    },
     ({ session }) => readUser(db, session.userId),
   );
 };

@@ -48,6 +48,8 @@ export async function lockUser(tx: Tx, id: string): Promise<UserRow | undefined>
 
 /** The one place where a user is added or changed. */
 export async function saveUser(tx: Tx, user: UserRow): Promise<void> {
+  if (user.erasedAt)
+    throw refuse.rule("driver_erased", undefined, "This driver was erased. Issue an account under a new id.");
   await tx.lock(`login ${user.login}`);
   const holder = await findUserRow(tx.db, "login", user.login);
   if (holder && holder.id !== user.id) throw refuse.rule("login_taken", "login", text.refusals.loginTaken);

@@ -78,6 +78,7 @@ export async function openPostgres(url: string, eventBus: EventBus): Promise<Sto
         transaction,
       );
     },
+    emptyJournal: async () => {},
     close: async () => {
       await stopListening();
       await db.destroy();

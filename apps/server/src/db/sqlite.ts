@@ -1,5 +1,5 @@
 import Sqlite from "better-sqlite3";
-import { Kysely, type SqliteDatabase, SqliteDialect } from "kysely";
+import { Kysely, type SqliteDatabase, SqliteDialect, sql } from "kysely";
 import { LRUCache } from "lru-cache";
 import type { Store } from "./store";
 import type { Tables } from "./tables";
@@ -35,6 +35,8 @@ export function openSqlite(file: string): Store {
   sqlite.pragma("wal_autocheckpoint = 10000");
   // Otherwise a many-row insert spills its undo pages to a temporary file.
   sqlite.pragma("temp_store = MEMORY");
+  // Otherwise erased text stays readable in the file's free space.
+  sqlite.pragma("secure_delete = ON");
   const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: withStatementCache(sqlite) }) });
   return {
     engine: "sqlite",
@@ -43,6 +45,7 @@ export function openSqlite(file: string): Store {
     // Transactions run one at a time here, and there is no other node.
     lock: async () => {},
     broadcast: async () => {},
+    emptyJournal: async () => void (await sql`pragma wal_checkpoint(truncate)`.execute(db)),
     close: async () => {
       await db.destroy();
       sqlite.close();

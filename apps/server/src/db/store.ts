@@ -20,6 +20,8 @@ export interface Store {
   lock(transaction: Db, name: string): Promise<void>;
   /** Tells the other nodes, if and when the transaction commits. */
   broadcast(transaction: Db, events: readonly BusEvent[]): Promise<void>;
+  /** SQLite's journal keeps the old content of changed pages, which an erasure must not leave behind. */
+  emptyJournal(): Promise<void>;
   close(): Promise<void>;
 }
 

@@ -1,5 +1,6 @@
 import type { FeedData, FeedType } from "@haulpost/core";
 import { sql } from "kysely";
+import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
 
 /**
@@ -25,15 +26,23 @@ export async function appendToFeed<Type extends FeedType>(
   tx.publish("feed-appended", null);
 }
 
-/** Overwrites fields of a record's entry, if it has one. The entry keeps its place, so nobody reads it twice. */
-export async function amendFeed({ db }: Tx, type: FeedType, recordId: string, fields: object): Promise<void> {
+export async function findFeedEntry<Type extends FeedType>(
+  db: Db,
+  type: Type,
+  recordId: string,
+): Promise<{ seq: number; data: FeedData<Type> } | undefined> {
   const entry = await db
     .selectFrom("feed")
     .select(["seq", "data"])
-    .where("recordId", "=", recordId)
-    .where("type", "=", type)
+    .where((is) => is.and({ recordId, type }))
     .executeTakeFirst();
+  return entry && { seq: entry.seq, data: JSON.parse(entry.data) as FeedData<Type> };
+}
+
+/** Overwrites fields of a record's entry, if it has one. The entry keeps its place, so nobody reads it twice. */
+export async function amendFeed({ db }: Tx, type: FeedType, recordId: string, fields: object): Promise<void> {
+  const entry = await findFeedEntry(db, type, recordId);
   if (!entry) return;
-  const data = JSON.stringify({ ...(JSON.parse(entry.data) as object), ...fields });
+  const data = JSON.stringify({ ...entry.data, ...fields });
   await db.updateTable("feed").set({ data }).where("seq", "=", entry.seq).execute();
 }

@@ -58,6 +58,7 @@ export const feedRoutes: Feature = async (app, { db, guards, eventBus }) => {
     {
       onRequest: guards.dispatch,
       schema: {
+        operationId: "readFeed",
         summary: "Read what drivers sent, in order, optionally waiting for more",
         querystring: feedQuerySchema,
         response: { 200: feedPageSchema },

@@ -11,6 +11,7 @@ export const placeRoutes: Feature = async (app, { db, guards }) => {
     {
       onRequest: guards.approved,
       schema: {
+        operationId: "listNearbyPlaces",
         summary: `List the ${NEAREST_COUNT} nearest road services, nearest first`,
         querystring: placesQuerySchema,
         response: { 200: z.array(nearbyPlaceSchema) },

@@ -13,6 +13,7 @@ export const pushRoutes: FastifyPluginAsyncZod<{ guards: Guards; push: ServerPus
     {
       onRequest: guards.approved,
       schema: {
+        operationId: "registerPushToken",
         summary: "Register this phone's push token",
         body: pushRegistrationSchema,
         response: { 200: doneSchema },

@@ -1,6 +1,6 @@
 import type { Credentials } from "@haulpost/core";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
-import type { Db } from "../db/store";
+import type { Db, Store } from "../db/store";
 import type { Write } from "../db/write";
 import type { EventBus } from "../events/event-bus";
 import type { Guards } from "./guards";
@@ -16,6 +16,7 @@ export interface Services {
   /** For reading. */
   db: Db;
   write: Write;
+  emptyJournal: Store["emptyJournal"];
   eventBus: EventBus;
   /** Epoch milliseconds. */
   now: () => number;

@@ -1,4 +1,5 @@
 export const common = {
+  erasedDriver: "Former driver",
   appName: "Haulpost",
   back: "Back",
   cancel: "Cancel",
