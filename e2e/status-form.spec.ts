@@ -103,6 +103,7 @@ test("a report takes ten photos at most, and no file that is not a picture", asy
   await inspectScreen(page, "ten-photos");
 
   await page.getByRole("button", { name: "Remove photo 3" }).click();
+  await page.getByTestId("photo-removal-confirm").click();
   await expect(page.getByText("Photos · 9 of 10")).toBeVisible();
   await expect(page.getByTestId("add-photo")).toBeVisible();
 });

@@ -5,9 +5,9 @@ import {
   addPhoto,
   expectSharing,
   expectTrackLength,
-  fill,
   killApp,
   openApp,
+  openLoadedForm,
   openTaskAt,
   receivedReport,
   seeGone,
@@ -23,14 +23,6 @@ async function followLinkToSettings(bannerId) {
   const banner = within(await screen.findByTestId(bannerId));
   await userEvent.press(banner.getByRole("button", { name: "Open settings" }));
   expect(world.phone.settingsOpened).toBe(1);
-}
-
-async function openLoadedForm() {
-  const task = await openTaskAt("arrived_at_loading");
-  await tap("next-status");
-  await fill("field-weightKg", "18500");
-  await fill("field-waybillNo", "AB-12/7");
-  return task;
 }
 
 describe("in the background", () => {
@@ -185,66 +177,6 @@ describe("location access", () => {
     await tap("send-status");
 
     await expectSharing(true);
-  });
-});
-
-describe("the camera", () => {
-  test("a refusal blocks the step and links to the settings", async () => {
-    world.phone.isCameraAllowed = false;
-    const task = await openLoadedForm();
-
-    await tap("add-photo");
-    await followLinkToSettings("camera-refused");
-    await tap("send-status");
-
-    await seeIn("photos-error", "Add at least one photo");
-    expect((await world.dispatcher.task(task.id)).status).toBe("arrived_at_loading");
-  });
-
-  test("a permission prompt that fails leaves the form usable", async () => {
-    world.phone.isCameraPromptBroken = true;
-    await openLoadedForm();
-    await tap("add-photo");
-    await seeIn("photos-error", text.report.photos.failed);
-
-    world.phone.isCameraPromptBroken = false;
-    await addPhoto();
-  });
-
-  test("a form that closed while the app was dead behind the camera is reopened only once", async () => {
-    const { phone } = world;
-    phone.losesActivityInCamera = true;
-    const task = await openLoadedForm();
-    await tap("add-photo");
-    await waitFor(() => expect(phone.heldShot).not.toBeNull());
-    await world.dispatcher.cancelTask(task.id);
-    startHeadless();
-    await phone.runPeriodicTask();
-
-    openApp();
-    await screen.findByTestId("form-closed");
-
-    expect(world.app.client.session.store.getState().driver.drafts.store.getState().interrupted).toBeNull();
-  });
-
-  test.each([
-    ["the activity", () => world.app.showScreen()],
-    ["the whole process", () => openApp()],
-  ])("the form and its shot come back after %s died behind the camera", async (_lost, comeBack) => {
-    const { phone } = world;
-    phone.losesActivityInCamera = true;
-    const task = await openLoadedForm();
-    await tap("add-photo");
-    await waitFor(() => expect(phone.heldShot).not.toBeNull());
-
-    comeBack();
-
-    await screen.findByTestId("remove-photo");
-    await tap("send-status");
-    expect(await receivedReport(task.id, "loaded")).toMatchObject({
-      weightKg: 18_500,
-      photoIds: [expect.any(String)],
-    });
   });
 });
 

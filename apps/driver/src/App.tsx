@@ -14,6 +14,7 @@ import { NoticeToasts } from "./components/NoticeToasts";
 import { StartupCheck } from "./components/StartupCheck";
 import { Navigation } from "./navigation/Navigation";
 import { size, themedStyles } from "./theme";
+import { SecondTapBlocker } from "./ui";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -36,8 +37,10 @@ export function App(): ReactElement | null {
           <KeyboardProvider>
             <ErrorBoundary>
               <StartupCheck>
-                <Navigation />
-                <NoticeToasts />
+                <SecondTapBlocker style={styles.fill}>
+                  <Navigation />
+                  <NoticeToasts />
+                </SecondTapBlocker>
               </StartupCheck>
             </ErrorBoundary>
           </KeyboardProvider>
@@ -49,6 +52,7 @@ export function App(): ReactElement | null {
 
 const useStyles = themedStyles((palette) => ({
   window: { flex: 1, alignItems: "center", backgroundColor: palette.soft },
+  fill: { flex: 1 },
   column: {
     flex: 1,
     width: "100%",

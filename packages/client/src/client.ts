@@ -10,6 +10,7 @@ import { createRegistration } from "./registration/registration";
 import type { RegistrationAssistant } from "./registration/types";
 import { type Session, type SessionState, createSession } from "./sign-in";
 import { openRecords } from "./storage/records";
+import { announceUnsent } from "./unsent-notice";
 
 export interface ClientOptions {
   serverUrl: string;
@@ -54,9 +55,15 @@ export function createClient({ device, adapter, serverUrl }: ClientOptions): Cli
       await log.attempt("stop location updates", device.locator.stopSharing());
   }
 
+  let stopAnnouncing: (() => void) | null = null;
   session.store.subscribe((state, before) => {
     if (isStoreOpen(state) && !isStoreOpen(before)) void log.attempt("sweep the photos", sweepPhotos(phone));
     void stopUnusedUpdates();
+    if (state.driver === before.driver) return;
+    stopAnnouncing?.();
+    // One driver's notices are not for the next.
+    if (before.driver) device.notices.clearAll();
+    stopAnnouncing = state.driver && announceUnsent(state.driver, connection, device.notices);
   });
 
   /** A session that opens in front wakes by itself. */

@@ -52,13 +52,31 @@ export interface Locator {
   locate(): Promise<Fix | null>;
 }
 
-/** What a tap on a notification opens. */
-export type NoticeTarget = { taskId: string } | { channelId: string } | null;
+/** What a notice is about, and so what a tap on it opens. Null is the driver's account. */
+export type NoticeTarget =
+  { taskId: string } | { channelId: string } | { topic: "unsent" | "sharing" } | null;
+
+export function noticeKey(target: NoticeTarget): string {
+  if (target === null) return "account";
+  if ("topic" in target) return target.topic;
+  return "taskId" in target ? `task/${target.taskId}` : `channel/${target.channelId}`;
+}
 
 export interface Notice {
   title: string;
   body: string;
   target: NoticeTarget;
+}
+
+/** The phone's notifications. A target has one at most, so a new one replaces the last. */
+export interface Notices {
+  show(notice: Notice): void;
+  /** The OS shows it after the delay, even if the app is dead by then. Another call moves that moment. */
+  showLater(notice: Notice, delayMs: number): void;
+  /** Takes it back, whether it is shown or still to come. */
+  clear(target: NoticeTarget): void;
+  /** Takes back all that are shown. */
+  clearAll(): void;
 }
 
 export interface Device {
@@ -67,7 +85,9 @@ export interface Device {
   photoFiles: PhotoFiles;
   locator: Locator;
   clock: Clock;
-  notify(notice: Notice): void;
+  notices: Notices;
+  /** A whole number from 0 to 100, or null when the phone does not say. Never rejects. */
+  batteryPct(): Promise<number | null>;
   /** One line about a failure that the driver is not shown. It holds no token, text or position. */
   log(line: string): void;
   openSocket(url: string): WebSocket;

@@ -16,7 +16,7 @@ function causesOf(error: unknown): string[] {
   return [code ?? name ?? "unknown", ...causesOf(cause)];
 }
 
-export function createLog(device: Device): Log {
+export function createLog(device: Pick<Device, "log">): Log {
   const failure: Log["failure"] = (action, error) =>
     device.log(`Could not ${action}: ${causesOf(error).join(", ")}`);
   const orNull: Log["orNull"] = (action, work) =>

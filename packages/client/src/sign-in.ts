@@ -78,7 +78,7 @@ export function createSession(phone: Phone): Session {
     driver?.expire(expired.at);
     store.setState({ phase: "signed_out", user: null, expired });
     const { sessionExpired, sessionExpiredBody } = text.sync.notices;
-    device.notify({ title: sessionExpired, body: sessionExpiredBody, target: null });
+    device.notices.show({ title: sessionExpired, body: sessionExpiredBody, target: null });
     void serially(async () => {
       // A sign-out or sign-in that was already under way has the last word.
       if (store.getState().expired !== expired) return;
@@ -89,9 +89,9 @@ export function createSession(phone: Phone): Session {
 
   function announceApproval({ approval, rejectionReason }: User): void {
     const { approved, approvedBody, rejected, rejectedBody } = text.sync.notices;
-    if (approval === "approved") device.notify({ title: approved, body: approvedBody, target: null });
+    if (approval === "approved") device.notices.show({ title: approved, body: approvedBody, target: null });
     if (approval === "rejected")
-      device.notify({ title: rejected, body: rejectionReason ?? rejectedBody, target: null });
+      device.notices.show({ title: rejected, body: rejectionReason ?? rejectedBody, target: null });
   }
 
   /** `isSaved` says whether the phone will reopen into this sign-in. */

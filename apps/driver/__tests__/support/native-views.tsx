@@ -1,22 +1,15 @@
 // Libraries that draw natively, as their own test doubles or as plain views.
 jest.mock("react-native-gesture-handler", () => ({ GestureHandlerRootView: "GestureRoot" }));
-jest.mock("react-native-zoom-toolkit", () => ({ ResumableZoom: "Zoom" }));
+jest.mock("react-native-zoom-toolkit", () => ({
+  ResumableZoom: "Zoom",
+  fitContainer: (_shape, stage) => stage,
+}));
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
-jest.mock("react-native-maps", () => {
-  const { View } = require("react-native");
-  return {
-    __esModule: true,
-    default: (props) => <View {...props} testID="google-map" />,
-    Marker: (props) => <View {...props} testID="google-marker" />,
-    Polyline: View,
-  };
-});
 jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
-jest.mock("expo-image", () => ({ Image: "ExpoImage" }));
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const window = () => ({ x: 0, y: 0, width: 390, height: 844 });
   return {
@@ -31,3 +24,11 @@ for (const view of ["AndroidSvgView", "IOSSvgView", "Path", "Circle", "Ellipse",
     __esModule: true,
     default: require("./native/svg").strictSvgView(`RNSVG${view}`),
   }));
+jest.mock("react-native-screens", () => {
+  const screens = jest.requireActual("react-native-screens");
+  return { ...screens, ScreenStackItem: require("./native/screens").withTransition(screens.ScreenStackItem) };
+});
+jest.mock("react-native/Libraries/Modal/Modal", () => ({
+  __esModule: true,
+  default: require("./native/screens").Modal,
+}));

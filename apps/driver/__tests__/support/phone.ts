@@ -5,6 +5,7 @@ import { join } from "node:path";
 import { makeTempDir, removeDir } from "../../../server/__tests__/support/cli";
 
 export type LocationGrant = "unasked" | "denied" | "foreground" | "always";
+type Notification = { identifier: string; title: string; body: string; data: object };
 type TaskRunner = (body: { data: unknown; error: null }) => Promise<unknown>;
 
 const METRES_PER_DEGREE = 111_195;
@@ -16,13 +17,22 @@ export class Phone {
   readonly storage = new Map<string, string>();
   readonly keychain = new Map<string, string>();
 
-  /** Carries "appState", "network" and "tap" to the running app. */
+  /** Carries "appState", "focus", "network" and "tap" to the running app. */
   readonly events = new EventEmitter();
   appState = "background";
+  hasActivity = false;
   isConnected = true;
+  /** Nothing but a sign-in is ever answered. */
+  isLinkStalled = false;
   /** The origin of every request and socket the app has opened. */
   readonly contacted = new Set<string>();
   settingsOpened = 0;
+  readonly intents: string[] = [];
+  /** What the app has handed to the share sheet. */
+  readonly shared: string[] = [];
+  timeZone = "Europe/Warsaw";
+  batteryLevel = 0.57;
+  isBatteryOptimised = false;
   /** Whether the installed build was given a Google Maps key. */
   hasMapKey = true;
 
@@ -30,20 +40,27 @@ export class Phone {
   isLocationOn = true;
   isLocationPrecise = true;
   position = { lat: 52.2, lng: 21.0 };
+  metresPerSecond = 20;
 
   isCameraAllowed = true;
   isCameraPromptBroken = false;
+  /** Android 7 to 9 want this permission too, and ask for it as the camera opens. */
+  lacksStoragePermission = false;
+  /** How many the driver would choose in the library. */
+  photosToPick = 1;
+  readonly imageCaches = { disk: new Set<string>(), memory: new Set<string>() };
   /** A shot that Android holds for an activity it destroyed. */
-  heldShot: string | null = null;
+  heldShot: string[] | null = null;
   /** Set to make Android destroy the activity during the next shot. */
   losesActivityInCamera = false;
 
   notificationsGrant: "unasked" | "granted" = "granted";
-  readonly notifications: { title: string; body: string; data: object }[] = [];
+  readonly shown = new Map<string, Notification>();
+  readonly scheduled = new Map<string, { notification: Notification; dueAt: number }>();
   lastTap: object | null = null;
 
   /** What the OS has been asked to run, by name. It survives the process. */
-  readonly osTasks = new Map<string, { kind: "location" | "periodic"; options: object }>();
+  readonly osTasks = new Map<string, { kind: "location" | "periodic" | "idle"; options: object }>();
   /** What the running process has defined. */
   readonly runners = new Map<string, TaskRunner>();
 
@@ -68,7 +85,10 @@ export class Phone {
 
   get currentLocation() {
     const { lat, lng } = this.position;
-    return { coords: { latitude: lat, longitude: lng, accuracy: 8, speed: 20 }, timestamp: Date.now() };
+    return {
+      coords: { latitude: lat, longitude: lng, accuracy: 8, speed: this.metresPerSecond },
+      timestamp: Date.now(),
+    };
   }
 
   /** Resolves when the app's background handler has, if the OS has one to call. */
@@ -79,7 +99,22 @@ export class Phone {
 
   runPeriodicTask = () => this.runOsTasks("periodic", null);
 
-  tapNotification(content: object) {
+  get notifications() {
+    return [...this.shown.values()];
+  }
+
+  showNotification(notification: Notification) {
+    if (this.notificationsGrant === "granted") this.shown.set(notification.identifier, notification);
+  }
+
+  /** The titles of what would show if the app did nothing more for this long. */
+  dueWithin = (minutes: number) =>
+    [...this.scheduled.values()]
+      .filter(({ dueAt }) => dueAt <= Date.now() + minutes * 60_000)
+      .map(({ notification }) => notification.title);
+
+  tapNotification(content: Notification) {
+    this.shown.delete(content.identifier);
     this.lastTap = { notification: { request: { content } } };
     this.events.emit("tap", this.lastTap);
   }

@@ -1,9 +1,12 @@
 // Starts and kills the app's process on a phone. Each start loads the app's own code afresh from index.ts.
+import { setInterval } from "node:timers";
 import { render, screen } from "@testing-library/react-native";
-import { AppState, Linking } from "react-native";
+import { AppState, Linking, Platform, Share } from "react-native";
 import { dependencies } from "../../package.json";
 import { locationModules } from "./native/location";
+import { mapModules } from "./native/maps";
 import { networkModules, socketClassFor } from "./native/network";
+import { notificationModules } from "./native/notifications";
 import { photoModules } from "./native/photos";
 import { subscribe, systemModules } from "./native/system";
 import type { Phone } from "./phone";
@@ -35,40 +38,66 @@ function replaceGlobals(values: object) {
 }
 
 /** Loads the bundle with no screen, as Android does for a background task. */
-export function startProcess(phone: Phone, serverUrl: string) {
+export function startProcess(phone: Phone, serverUrl: string, reload: () => void) {
   const life = new AbortController();
   const modules = {
     ...locationModules(phone),
+    ...mapModules(phone),
+    ...notificationModules(phone, life.signal),
     ...photoModules(phone),
     ...systemModules(phone, life.signal),
     ...networkModules(phone, life.signal),
   };
   for (const [name, fake] of Object.entries(modules)) jest.doMock(name, () => fake);
   Object.defineProperty(AppState, "currentState", { get: () => phone.appState, configurable: true });
-  AppState.addEventListener = (event, listener) =>
-    subscribe(phone, event === "change" ? "appState" : event, listener);
+  AppState.addEventListener = (event, listener) => {
+    if (event !== "change" && Platform.OS === "ios")
+      throw new Error(`${event} is not a supported event type`);
+    return subscribe(phone, event === "change" ? "appState" : event, listener);
+  };
+  Linking.sendIntent = async (action) => {
+    if (Platform.OS === "ios") throw new Error("Unsupported");
+    phone.intents.push(action);
+  };
+  Share.share = async ({ message }) => void phone.shared.push(message);
+  globalThis.expo.reloadAppAsync = async () => {
+    // The activity has already handed its shot to the old module.
+    phone.heldShot = null;
+    setTimeout(reload);
+  };
   Linking.openSettings = async () => void phone.settingsOpened++;
   process.env.EXPO_PUBLIC_SERVER_URL = serverUrl;
 
-  let App, client, restoreGlobals;
+  const intervals = [];
+  let App, client, device, navigator, restoreGlobals;
   jest.isolateModules(() => {
     restoreGlobals = replaceGlobals({
       ...MISSING_ON_PHONES,
+      setInterval(run, ms) {
+        const timer = setInterval(run, ms);
+        intervals.push(timer);
+        return timer;
+      },
       FormData: require("react-native/Libraries/Network/FormData").default,
       XMLHttpRequest: require("react-native/Libraries/Network/XMLHttpRequest").default,
       WebSocket: socketClassFor(phone, life.signal),
     });
     require("../../index");
     ({ App } = require("../../src/App"));
+    ({ device } = require("../../src/platform/device"));
+    ({ navigator } = require("../../src/navigation/navigator"));
     ({ client } = require("../../src/client"));
   });
 
   let hasScreen = false;
   return {
     client,
+    device,
+    navigator,
     /** A second call is a new activity in the same process. */
     showScreen() {
       if (hasScreen) screen.unmount();
+      phone.hasActivity = true;
       phone.setAppState("active");
       render(<App />);
       hasScreen = true;
@@ -76,11 +105,13 @@ export function startProcess(phone: Phone, serverUrl: string) {
     /** Nothing is saved or sent on the way out: storage and the network die first. */
     kill() {
       life.abort();
+      intervals.forEach(clearInterval);
       if (hasScreen) screen.unmount();
       client.close();
       phone.events.removeAllListeners();
       phone.runners.clear();
       phone.appState = "background";
+      phone.hasActivity = false;
       restoreGlobals();
     },
   };

@@ -54,7 +54,7 @@ export function killApp() {
 /** Kills the app if it runs, and starts it with no screen. */
 export function startHeadless(serverUrl = world.server.url) {
   killApp();
-  return (world.app = startProcess(world.phone, serverUrl));
+  return (world.app = startProcess(world.phone, serverUrl, () => openApp(serverUrl)));
 }
 
 export const openApp = (serverUrl?: string) => startHeadless(serverUrl).showScreen();
@@ -92,6 +92,14 @@ export async function openTaskAt(status) {
   return task;
 }
 
+export async function openLoadedForm() {
+  const task = await openTaskAt("arrived_at_loading");
+  await tap("next-status");
+  await fill("field-weightKg", "18500");
+  await fill("field-waybillNo", "AB-12/7");
+  return task;
+}
+
 /** For a step with no fields. */
 export async function sendNextStatus() {
   await tap("next-status");
@@ -117,3 +125,10 @@ export const expectTrackLength = (taskId: string, length: number) =>
 
 export const expectSharing = (isSharing: boolean) =>
   waitFor(() => expect(world.phone.isSharingLocation).toBe(isSharing));
+
+export async function signOut() {
+  await tap("tab-profile");
+  await tap("sign-out");
+  await tap("sign-out-question-confirm");
+  await screen.findByTestId("sign-in-screen");
+}

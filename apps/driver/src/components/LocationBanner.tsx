@@ -6,6 +6,7 @@ import { useStore } from "zustand";
 import { useDriver } from "../use-client";
 import { canOpenSettings, openLocationSwitch, openSettings } from "../platform/permissions";
 import { Banner } from "../ui";
+import { BatteryBanner } from "./BatteryBanner";
 import { LocationPermissionDialog } from "./LocationPermissionDialog";
 
 type SharingProblem = keyof typeof text.location.reasons;
@@ -20,6 +21,7 @@ function sharingProblem({ sharing, access }: TrackerState): SharingProblem | nul
 export function LocationBanner(): ReactElement | null {
   const driver = useDriver();
   const problem = useStore(driver.tracker.store, sharingProblem);
+  const hasTask = useStore(driver.tracker.store, ({ sharing }) => sharing !== "no_task");
   const [isAsking, setAsking] = useState(false);
   const words = text.location;
 
@@ -33,7 +35,7 @@ export function LocationBanner(): ReactElement | null {
     };
   }
 
-  if (problem === null) return null;
+  if (problem === null) return hasTask ? <BatteryBanner /> : null;
   return (
     <>
       <Banner

@@ -2,34 +2,38 @@ import { text } from "@haulpost/core";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import Truck from "lucide-react-native/icons/truck";
 import X from "lucide-react-native/icons/x";
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { client } from "../client";
-import { inAppNotices } from "../platform/in-app-notices";
+import { openNotice } from "../navigation/navigator";
+import { inAppNotice } from "../platform/in-app-notices";
 import { corner, elevation, gap, size, themedStyles } from "../theme";
-import { AppText, Avatar, RoundButton } from "../ui";
+import { AppText, Avatar, blockSecondTap, RoundButton } from "../ui";
 
-const dismissAll = (): void => inAppNotices.getState().notices.forEach(({ dismiss }) => dismiss());
+function dismiss(): void {
+  blockSecondTap();
+  inAppNotice.setState(null);
+}
 
 /** The browser's stand-in for a notification: the latest one, over the top of the page. */
 export function NoticeToasts(): ReactElement {
   const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  // Sign in says for itself that a session has ended.
   const isSignedIn = useStore(client.session.store, (session) => session.user !== null);
-  const notice = useStore(inAppNotices, ({ notices }) => notices.at(-1));
-
-  // One driver's notices are not for the next, and Sign in says for itself that a session has ended.
-  useEffect(() => (isSignedIn ? undefined : dismissAll), [isSignedIn]);
+  const notice = useStore(inAppNotice);
 
   return (
-    <View role="status" style={styles.layer}>
+    <View role="status" style={[styles.layer, { marginTop: top }]}>
       {isSignedIn && notice && (
         <View style={styles.toast} testID="notice">
           <Pressable
             role="button"
             onPress={() => {
-              dismissAll();
-              notice.open();
+              dismiss();
+              openNotice(notice.target);
             }}
             style={({ pressed }) => [styles.open, pressed && styles.pressed]}
             testID="open-notice"
@@ -47,12 +51,7 @@ export function NoticeToasts(): ReactElement {
               </AppText>
             </View>
           </Pressable>
-          <RoundButton
-            icon={X}
-            label={text.common.dismissNotice}
-            onPress={dismissAll}
-            testID="dismiss-notice"
-          />
+          <RoundButton icon={X} label={text.common.dismissNotice} onPress={dismiss} testID="dismiss-notice" />
         </View>
       )}
     </View>

@@ -1,17 +1,17 @@
 import { type FormRef, draftOf } from "@haulpost/client";
 import { LIMITS, text } from "@haulpost/core";
 import Camera from "lucide-react-native/icons/camera";
-import CameraOff from "lucide-react-native/icons/camera-off";
-import X from "lucide-react-native/icons/x";
-import { type ReactElement, useState } from "react";
+import Trash from "lucide-react-native/icons/trash";
+import { type ReactElement, useEffect, useState } from "react";
 import { ActivityIndicator, Pressable, View } from "react-native";
 import { useStore } from "zustand";
-import { useDriver } from "../use-client";
-import { type PhotoOutcome, takePhoto } from "../platform/camera";
-import { openSettings } from "../platform/permissions";
 import { corner, gap, size, themedStyles, usePalette } from "../theme";
-import { AppText, Banner, ErrorNote, Glyph } from "../ui";
+import { AppText, ErrorNote, Glyph, Question, Sheet } from "../ui";
+import { useDriver } from "../use-client";
+import { CameraProblem } from "./CameraProblem";
+import { Photo } from "./Photo";
 import { PhotoTile } from "./PhotoTile";
+import { useCamera } from "./use-camera";
 
 interface Props {
   /** The photos are read from, and saved to, this form's draft. */
@@ -24,56 +24,77 @@ interface Props {
 // Three fit across the narrowest phone.
 const TILE_SIDE = 90;
 
-/** The photos of a report being written: tiles to preview or remove, then a dashed one for the camera. */
+const words = text.photos;
+
+/** Removal has its own button under the tile, where a gloved tap on the picture cannot reach, and asks first. */
+function RemovableTile(props: { photoId: string; number: number; onRemove: () => void }): ReactElement {
+  const { photoId, number, onRemove } = props;
+  const styles = useStyles();
+  const [isAsking, setAsking] = useState(false);
+  const { action, title, message, keep } = words.removal;
+  const close = (): void => setAsking(false);
+  return (
+    <View style={styles.tile}>
+      <PhotoTile photoId={photoId} number={number} side={TILE_SIDE} />
+      <Pressable
+        role="button"
+        aria-label={words.remove(number)}
+        onPress={() => setAsking(true)}
+        style={({ pressed }) => [styles.remove, pressed && styles.pressed]}
+        testID="remove-photo"
+      >
+        <Glyph icon={Trash} ink="quiet" scale="smallIcon" />
+        <AppText variant="small" ink="quiet" maxFontSizeMultiplier={1.6}>
+          {action}
+        </AppText>
+      </Pressable>
+      <Sheet visible={isAsking} title={title(number)} onClose={close} testID="photo-removal">
+        <Photo photoId={photoId} style={styles.preview} />
+        <Question
+          message={message}
+          confirmLabel={action}
+          cancelLabel={keep}
+          onConfirm={onRemove}
+          onCancel={close}
+          testID="photo-removal"
+        />
+      </Sheet>
+    </View>
+  );
+}
+
+/** The photos of a report being written: tiles to open or remove, then a dashed one for the camera. */
 export function PhotoField({ form, problem, onBusyChange }: Props): ReactElement {
-  const driver = useDriver();
+  const { drafts } = useDriver();
   const styles = useStyles();
   const palette = usePalette();
-  const { photos } = useStore(driver.drafts.store, (state) => draftOf(state, form));
-  const [camera, setCamera] = useState<PhotoOutcome["kind"] | "open">("cancelled");
-  const words = text.report.photos;
-  const error = camera === "failed" ? words.failed : problem;
-
-  async function addPhoto(): Promise<void> {
-    setCamera("open");
-    onBusyChange?.(true);
-    await driver.drafts.cameraOpened(form);
-    const outcome = await takePhoto();
-    if (outcome.kind === "taken") await driver.drafts.addPhoto(form, outcome.photo);
-    setCamera(outcome.kind);
-    onBusyChange?.(false);
-    await driver.drafts.cameraClosed();
-  }
+  const { photos } = useStore(drafts.store, (state) => draftOf(state, form));
+  const camera = useCamera(form, (taken) => Promise.all(taken.map((photo) => drafts.addPhoto(form, photo))));
+  const isFull = photos.length >= LIMITS.photosPerReport;
+  useEffect(() => void onBusyChange?.(camera.isBusy), [onBusyChange, camera.isBusy]);
 
   return (
     <View style={styles.field}>
       <AppText variant="label">{words.label(photos.length)}</AppText>
+      <CameraProblem problem={camera.problem} />
       <View style={styles.tiles}>
         {photos.map(({ id }, index) => (
-          <View key={id}>
-            <PhotoTile photoId={id} number={index + 1} side={TILE_SIDE} />
-            <Pressable
-              role="button"
-              aria-label={words.remove(index + 1)}
-              onPress={() => void driver.drafts.removePhoto(form, id)}
-              style={({ pressed }) => [styles.remove, pressed && styles.removePressed]}
-              testID="remove-photo"
-            >
-              <View style={styles.removeDisc}>
-                <Glyph icon={X} ink="onBrand" scale="smallIcon" />
-              </View>
-            </Pressable>
-          </View>
+          <RemovableTile
+            key={id}
+            photoId={id}
+            number={index + 1}
+            onRemove={() => void drafts.removePhoto(form, id)}
+          />
         ))}
-        {photos.length < LIMITS.photosPerReport && (
+        {!isFull && (
           <Pressable
             role="button"
-            disabled={camera === "open"}
-            onPress={() => void addPhoto()}
-            style={({ pressed }) => [styles.add, !!error && styles.invalid, pressed && styles.addPressed]}
+            disabled={camera.isBusy}
+            onPress={camera.take}
+            style={({ pressed }) => [styles.add, !!problem && styles.invalid, pressed && styles.pressed]}
             testID="add-photo"
           >
-            {camera === "open" ? (
+            {camera.isBusy ? (
               <ActivityIndicator aria-hidden color={palette.quiet} />
             ) : (
               <Glyph icon={Camera} />
@@ -84,24 +105,20 @@ export function PhotoField({ form, problem, onBusyChange }: Props): ReactElement
           </Pressable>
         )}
       </View>
-      {!!error && <ErrorNote message={error} testID="photos-error" />}
-      {camera === "refused" && (
-        <Banner
-          tone="danger"
-          icon={CameraOff}
-          title={words.refusedTitle}
-          message={words.refused}
-          action={{ label: text.common.openSettings, onPress: openSettings }}
-          testID="camera-refused"
-        />
+      {isFull && (
+        <AppText variant="detail" ink="quiet" testID="photos-full">
+          {words.full}
+        </AppText>
       )}
+      {!!problem && <ErrorNote message={problem} testID="photos-error" />}
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
   field: { gap: gap.sm },
-  tiles: { flexDirection: "row", flexWrap: "wrap", gap: gap.sm },
+  tiles: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-start", gap: gap.sm },
+  tile: { width: TILE_SIDE },
   add: {
     minWidth: TILE_SIDE,
     minHeight: TILE_SIDE,
@@ -115,16 +132,16 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: corner.panel,
   },
   invalid: { borderColor: palette.brandText },
-  addPressed: { backgroundColor: palette.soft },
+  pressed: { backgroundColor: palette.softPressed },
   remove: {
-    position: "absolute",
-    top: -gap.xs,
-    right: -gap.xs,
-    width: size.target,
-    height: size.target,
-    alignItems: "flex-end",
-    padding: gap.sm,
+    minHeight: size.target,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    alignItems: "center",
+    justifyContent: "center",
+    columnGap: gap.xs,
+    borderRadius: corner.panel,
   },
-  removePressed: { opacity: 0.6 },
-  removeDisc: { padding: gap.xs, borderRadius: corner.pill, backgroundColor: palette.scrim },
+  preview: { height: 2 * size.ring, borderRadius: corner.panel },
 }));

@@ -1,13 +1,10 @@
 import { text } from "@haulpost/core";
 import { useNavigation } from "@react-navigation/native";
-import { Image } from "expo-image";
-import ImageIcon from "lucide-react-native/icons/image";
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import type { StackNavigation } from "../navigation/routes";
-import { usePhotoSource } from "../platform/remote-photo";
-import { corner, themedStyles } from "../theme";
-import { Glyph } from "../ui";
+import { corner } from "../theme";
+import { Photo } from "./Photo";
 
 interface Props {
   photoId: string;
@@ -16,32 +13,20 @@ interface Props {
   side: number;
 }
 
-/** A square thumbnail that opens the photo. The icon under it shows while the picture can't be had. */
+/** A square thumbnail that opens the photo. */
 export function PhotoTile({ photoId, number, side }: Props): ReactElement {
-  const styles = useStyles();
   const navigation = useNavigation<StackNavigation>();
-  const source = usePhotoSource(photoId, "thumb");
   return (
     <Pressable
       role="button"
-      aria-label={text.report.photos.open(number)}
+      aria-label={text.photos.open(number)}
       onPress={() => navigation.navigate("PhotoViewer", { photoId })}
-      style={({ pressed }) => [styles.tile, { width: side, height: side }, pressed && styles.pressed]}
+      style={({ pressed }) => pressed && styles.pressed}
       testID="photo-tile"
     >
-      <Glyph icon={ImageIcon} ink="quiet" />
-      <Image source={source} accessibilityLabel="" contentFit="cover" style={StyleSheet.absoluteFill} />
+      <Photo photoId={photoId} style={{ width: side, height: side, borderRadius: corner.panel }} />
     </Pressable>
   );
 }
 
-const useStyles = themedStyles((palette) => ({
-  tile: {
-    alignItems: "center",
-    justifyContent: "center",
-    overflow: "hidden",
-    borderRadius: corner.panel,
-    backgroundColor: palette.soft,
-  },
-  pressed: { opacity: 0.7 },
-}));
+const styles = StyleSheet.create({ pressed: { opacity: 0.7 } });

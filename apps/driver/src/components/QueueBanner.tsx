@@ -1,3 +1,4 @@
+import { sendsInBackground } from "@haulpost/client";
 import { text } from "@haulpost/core";
 import { useNavigation } from "@react-navigation/native";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
@@ -23,8 +24,12 @@ export function QueueBanner(): ReactElement {
   const failedCount = useStore(driver.outbox.store, (state) => state.failedCount + state.unreadable.length);
   const hasPings = useStore(driver.outbox.store, (state) => state.pingCount > 0);
   const isTrying = useStore(driver.outbox.store, (state) => state.items.some(canGo));
+  const needsAppOpen = useStore(driver.tracker.store, ({ sharing }) => !sendsInBackground(sharing));
   const isSlow = useHasLasted(isTrying, USUAL_SEND_MS);
   const words = text.queue.banner;
+  const saved = needsAppOpen
+    ? `${words.waiting(pendingCount)} ${words.sendLater}`
+    : words.saved(pendingCount);
   const open = { label: words.open, onPress: () => navigation.navigate("Outbox") };
 
   return (
@@ -44,7 +49,7 @@ export function QueueBanner(): ReactElement {
           tone="warning"
           icon={CloudOff}
           title={words.offline}
-          message={pendingCount > 0 ? words.saved(pendingCount) : words.keepWorking}
+          message={pendingCount > 0 ? saved : words.keepWorking}
           action={pendingCount > 0 || hasPings ? open : undefined}
           testID="queue-banner"
         />
@@ -53,6 +58,7 @@ export function QueueBanner(): ReactElement {
         <Banner
           tone="info"
           icon={CloudUpload}
+          title={needsAppOpen ? words.keepOpen : undefined}
           message={words.waiting(pendingCount)}
           action={open}
           testID="queue-banner"

@@ -1,46 +1,36 @@
-import type { Drafts, FormRef, NoticeTarget } from "@haulpost/client";
+import type { NoticeTarget } from "@haulpost/client";
 import { text } from "@haulpost/core";
-import {
-  createNavigationContainerRef,
-  DefaultTheme,
-  NavigationContainer,
-  type Theme,
-} from "@react-navigation/native";
+import { DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
 import { useEffect, useMemo, useState, type ReactElement } from "react";
+import { AppState } from "react-native";
 import { useStore } from "zustand";
 import { client } from "../client";
-import { recoverPhoto } from "../platform/camera";
-import { onNoticeTap } from "../platform/notifications";
+import { resumeAfterCamera } from "../components/use-camera";
+import { notices, onNoticeTap } from "../platform/notifications";
+import { forgetShownPhotos } from "../platform/remote-photo";
 import { usePalette } from "../theme";
 import { CurrentDriver } from "../use-client";
 import { addresses } from "./addresses";
+import { navigator, openNotice, targetInView } from "./navigator";
 import { RootStack } from "./RootStack";
-import type { StackRoutes } from "./routes";
 
-const navigator = createNavigationContainerRef<StackRoutes>();
 const DOCUMENT_TITLE = { formatter: () => text.common.appName };
 
-function openNotice(target: NoticeTarget): void {
-  if (target === null) return;
-  if ("channelId" in target) navigator.navigate("Conversation", target);
-  else navigator.navigate("TaskDetail", target);
-}
-
-function reopenForm(form: FormRef): void {
-  if (form.kind === "incident") return navigator.navigate("IncidentReport", { correctsId: form.correctsId });
-  const { taskId, stepKey, correctsId } = form;
-  navigator.navigate("TaskDetail", { taskId });
-  navigator.navigate("StatusConfirm", { taskId, stepKey, correctsId });
-}
-
-/** Android may kill the app while its camera is open. The form comes back once, with the shot. */
-async function resumeAfterCamera(drafts: Drafts): Promise<void> {
-  const { interrupted } = drafts.store.getState();
-  if (!interrupted) return;
-  const shot = await recoverPhoto();
-  if (shot) await drafts.addPhoto(interrupted, shot);
-  await drafts.cameraClosed();
-  reopenForm(interrupted);
+/** Clears a task's or a conversation's notice as the driver comes to it, and as they leave it. */
+function clearSeenNotices(): () => void {
+  let inView: NoticeTarget = null;
+  function clear(): void {
+    if (AppState.currentState !== "active") return;
+    if (inView) notices.clear(inView);
+    inView = targetInView();
+    if (inView) notices.clear(inView);
+  }
+  const stopListening = navigator.addListener("state", clear);
+  const appState = AppState.addEventListener("change", clear);
+  return () => {
+    stopListening();
+    appState.remove();
+  };
 }
 
 export function Navigation(): ReactElement {
@@ -53,9 +43,11 @@ export function Navigation(): ReactElement {
   const [isReady, setReady] = useState(false);
 
   useEffect(() => {
-    if (!isReady || !driver) return;
+    if (!driver) return forgetShownPhotos();
+    if (!isReady) return;
     void resumeAfterCamera(driver.drafts);
-    return onNoticeTap(openNotice);
+    const stops = [clearSeenNotices(), onNoticeTap(openNotice)];
+    return () => stops.forEach((stop) => stop());
   }, [isReady, driver]);
 
   return (

@@ -21,7 +21,7 @@ import { TaskDetail } from "../screens/TaskDetail";
 import { useIsApproved } from "../use-client";
 import { MainTabs } from "./MainTabs";
 import type { StackRoutes } from "./routes";
-import { ScreenLayout } from "./ScreenLayout";
+import { StackScreenLayout } from "./ScreenLayout";
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -40,11 +40,7 @@ export function RootStack(): ReactElement {
   return (
     <Stack.Navigator
       screenOptions={OPTIONS}
-      screenLayout={({ children, navigation }) => (
-        <ScreenLayout onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
-          {children}
-        </ScreenLayout>
-      )}
+      screenLayout={({ children }) => <StackScreenLayout>{children}</StackScreenLayout>}
     >
       {!isSignedIn && (
         <Stack.Group>

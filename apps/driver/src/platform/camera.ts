@@ -1,13 +1,17 @@
 import type { LocalPhoto } from "@haulpost/client";
-import { LIMITS } from "@haulpost/core";
+import { LIMITS, type text } from "@haulpost/core";
+import { reloadAppAsync } from "expo";
 import { randomUUID } from "expo-crypto";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
+import { log } from "./log";
 import { discardTemporary, keepPhoto } from "./photo-files";
 
-/** `refused`: no camera permission, so offer the settings. `failed`: not an image, no camera, or no room. */
-export type PhotoOutcome =
-  { kind: "taken"; photo: LocalPhoto } | { kind: "cancelled" } | { kind: "refused" } | { kind: "failed" };
+/** Neither a photo nor a problem means that the driver backed out. */
+export interface PhotoOutcome {
+  photos: LocalPhoto[];
+  problem: keyof typeof text.photos.problems | null;
+}
 
 const JPEG_QUALITY = 0.7;
 const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: ["images"] };
@@ -32,31 +36,56 @@ async function shrinkAndKeep(originalUri: string): Promise<LocalPhoto> {
   }
 }
 
-async function outcomeOf(picking: Promise<ImagePicker.ImagePickerResult>): Promise<PhotoOutcome> {
+/** One at a time, since each original takes tens of megabytes to decode. A bad one costs only itself. */
+async function keepAll({ assets }: ImagePicker.ImagePickerResult, most = Infinity): Promise<PhotoOutcome> {
+  const outcome: PhotoOutcome = { photos: [], problem: null };
+  for (const { uri } of assets?.slice(0, most) ?? []) {
+    const photo = await log.orNull("keep a photo", shrinkAndKeep(uri));
+    if (photo) outcome.photos.push(photo);
+    else outcome.problem = "failed";
+  }
+  return outcome;
+}
+
+let openLaunches = 0;
+
+async function launch(work: () => Promise<PhotoOutcome>): Promise<PhotoOutcome> {
+  openLaunches++;
   try {
-    const original = (await picking).assets?.[0];
-    return original ? { kind: "taken", photo: await shrinkAndKeep(original.uri) } : { kind: "cancelled" };
-  } catch {
-    return { kind: "failed" };
+    return await work();
+  } catch (error) {
+    log.failure("get a photo", error);
+    // With the camera granted, this is the storage permission that Android 7 to 9 ask for as it opens.
+    const isRefused = (error as { code?: string }).code === "ERR_USER_REJECTED_PERMISSIONS";
+    return { photos: [], problem: isRefused ? "storage_refused" : "failed" };
+  } finally {
+    openLaunches--;
   }
 }
 
 /** Opens the camera. Save the form first: Android may destroy the activity meanwhile. */
-export async function takePhoto(): Promise<PhotoOutcome> {
-  const permission = await ImagePicker.requestCameraPermissionsAsync().catch(() => null);
-  if (!permission) return { kind: "failed" };
-  return permission.granted ? outcomeOf(ImagePicker.launchCameraAsync(PICKER_OPTIONS)) : { kind: "refused" };
+export const takePhoto = (): Promise<PhotoOutcome> =>
+  launch(async () =>
+    (await ImagePicker.requestCameraPermissionsAsync()).granted
+      ? keepAll(await ImagePicker.launchCameraAsync(PICKER_OPTIONS))
+      : { photos: [], problem: "camera_refused" },
+  );
+
+/** Opens the system's photo picker, which needs no permission. Browsers and older pickers ignore its limit. */
+export function pickPhotos(most: number): Promise<PhotoOutcome> {
+  const options = { allowsMultipleSelection: most > 1, selectionLimit: most, orderedSelection: true };
+  return launch(async () =>
+    keepAll(await ImagePicker.launchImageLibraryAsync({ ...PICKER_OPTIONS, ...options }), most),
+  );
 }
 
-/** Opens the system's photo picker, which needs no permission. */
-export function pickPhoto(): Promise<PhotoOutcome> {
-  return outcomeOf(ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS));
-}
-
-/** The shot taken while Android had destroyed the activity, handed over once. Null everywhere else. */
-export async function recoverPhoto(): Promise<LocalPhoto | null> {
-  const pending = await ImagePicker.getPendingResultAsync().catch(() => null);
-  if (!pending || !("assets" in pending)) return null;
-  const outcome = await outcomeOf(Promise.resolve(pending));
-  return outcome.kind === "taken" ? outcome.photo : null;
+/**
+ * Call as the screens mount, for the shot that Android held while the app was dead.
+ * A launch that is still open then belongs to a destroyed activity. It never ends, and until the picker's
+ * module is made anew every other launch answers "cancelled". So the app reloads, and this gives null.
+ */
+export async function recoverPhotos(): Promise<PhotoOutcome | null> {
+  if (openLaunches > 0 && (await log.attempt("reload the app", reloadAppAsync()))) return null;
+  const pending = await log.orNull("recover a photo", ImagePicker.getPendingResultAsync());
+  return pending && "assets" in pending ? keepAll(pending) : { photos: [], problem: "lost" };
 }

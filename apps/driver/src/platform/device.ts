@@ -1,7 +1,9 @@
 import type { Device } from "@haulpost/client";
 import { randomUUID } from "expo-crypto";
+import { batteryPct } from "./battery";
 import { locator } from "./locator";
-import { notify } from "./notifications";
+import { appendToLog } from "./log";
+import { notices } from "./notifications";
 import { photoFiles } from "./photo-files";
 import { storage, tokenVault } from "./storage";
 
@@ -10,8 +12,9 @@ export const device: Device = {
   tokenVault,
   photoFiles,
   locator,
-  notify,
-  log: (line) => console.info(line),
+  notices,
+  batteryPct,
+  log: appendToLog,
   clock: {
     now: () => Date.now(),
     after(ms, run) {

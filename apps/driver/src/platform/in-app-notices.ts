@@ -1,13 +1,5 @@
-// What the browser shows in place of notifications. On a phone the list stays empty.
+// What the browser shows in place of notifications: the latest one. On a phone it stays null.
 import type { Notice } from "@haulpost/client";
 import { createStore } from "zustand/vanilla";
 
-export interface InAppNotice extends Notice {
-  id: string;
-  /** Opens the notice's target and dismisses it. */
-  open(): void;
-  dismiss(): void;
-}
-
-/** Oldest first. */
-export const inAppNotices = createStore<{ notices: InAppNotice[] }>(() => ({ notices: [] }));
+export const inAppNotice = createStore<Notice | null>(() => null);

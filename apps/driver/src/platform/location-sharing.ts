@@ -3,6 +3,7 @@ import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
 import { AppState, Platform } from "react-native";
 import { toFix } from "./fix";
+import { cancelSharingWarning, postponeSharingWarning, startSharingWarning } from "./sharing-warning";
 
 // The OS remembers this name across updates, and drops a task whose name is no longer defined.
 const TASK = "haulpost-location";
@@ -25,16 +26,21 @@ const OPTIONS: Location.LocationTaskOptions = {
 
 /** Call while the bundle loads: the OS may deliver fixes with no screen mounted. */
 export function onSharedFixes(handle: (fixes: Fix[]) => Promise<void>): void {
-  TaskManager.defineTask<{ locations: Location.LocationObject[] } | null>(TASK, ({ data }) =>
-    handle(data?.locations?.map(toFix) ?? []),
-  );
+  TaskManager.defineTask<{ locations: Location.LocationObject[] } | null>(TASK, ({ data }) => {
+    const fixes = data?.locations?.map(toFix) ?? [];
+    postponeSharingWarning(fixes);
+    return handle(fixes);
+  });
 }
 
 /** Android refuses to start the service behind a paused activity. The next return to the app starts it. */
 export async function startSharing(): Promise<void> {
-  if (AppState.currentState === "active") await Location.startLocationUpdatesAsync(TASK, OPTIONS);
+  if (AppState.currentState !== "active") return;
+  await Location.startLocationUpdatesAsync(TASK, OPTIONS);
+  startSharingWarning();
 }
 
 export async function stopSharing(): Promise<void> {
+  cancelSharingWarning();
   if (await TaskManager.isTaskRegisteredAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
 }

@@ -1,8 +1,9 @@
 // Local notifications only. Asking for a push token would contact Expo, Google or Apple.
-import type { Notice, NoticeTarget } from "@haulpost/client";
+/* eslint-disable import/namespace -- the rule cannot parse the files that export the enums */
+import { type Notice, type Notices, type NoticeTarget, createSerial, noticeKey } from "@haulpost/client";
 import { text } from "@haulpost/core";
 import * as Notifications from "expo-notifications";
-import { newLocalId } from "./local-id";
+import { log } from "./log";
 
 const CHANNEL_ID = "notices";
 
@@ -10,7 +11,6 @@ const CHANNEL_ID = "notices";
 const ensureChannel = (): Promise<unknown> =>
   Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: text.device.noticeChannel,
-    // eslint-disable-next-line import/namespace -- the rule cannot parse the file that exports it
     importance: Notifications.AndroidImportance.HIGH,
   });
 
@@ -25,21 +25,41 @@ export async function canAskNotifications(): Promise<boolean> {
   return !granted && canAskAgain;
 }
 
-export function notify({ title, body, target }: Notice): void {
-  ensureChannel()
-    .then(() =>
-      Notifications.scheduleNotificationAsync({
-        identifier: newLocalId(),
-        content: { title, body, sound: true, data: target ?? {} },
-        trigger: { channelId: CHANNEL_ID },
-      }),
-    )
-    // Notifications may be switched off, and the lists show the same news.
-    .catch(() => undefined);
+// In turn, or taking a notice back could overtake showing it.
+const serially = createSerial();
+const change = (action: string, work: () => Promise<unknown>): void =>
+  void log.attempt(action, serially(work));
+
+function schedule({ title, body, target }: Notice, trigger: Notifications.NotificationTriggerInput): void {
+  change("show a notification", async () => {
+    await ensureChannel();
+    await Notifications.scheduleNotificationAsync({
+      identifier: noticeKey(target),
+      content: { title, body, sound: true, data: target ?? {} },
+      trigger,
+    });
+  });
 }
 
+export const notices: Notices = {
+  show: (notice) => schedule(notice, { channelId: CHANNEL_ID }),
+  showLater: (notice, delayMs) =>
+    schedule(notice, {
+      type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+      seconds: Math.ceil(delayMs / 1000),
+      channelId: CHANNEL_ID,
+    }),
+  clear: (target) =>
+    change("clear a notification", async () => {
+      await Notifications.cancelScheduledNotificationAsync(noticeKey(target));
+      await Notifications.dismissNotificationAsync(noticeKey(target));
+    }),
+  clearAll: () => change("clear the notifications", () => Notifications.dismissAllNotificationsAsync()),
+};
+
 function targetOf({ notification }: Notifications.NotificationResponse): NoticeTarget {
-  const { taskId, channelId } = notification.request.content.data ?? {};
+  const { taskId, channelId, topic } = notification.request.content.data ?? {};
+  if (topic === "unsent") return { topic };
   if (typeof taskId === "string") return { taskId };
   return typeof channelId === "string" ? { channelId } : null;
 }

@@ -1,28 +1,27 @@
-import type { Notice, NoticeTarget } from "@haulpost/client";
-import { inAppNotices } from "./in-app-notices";
-import { newLocalId } from "./local-id";
+import { type NoticeTarget, type Notices, noticeKey } from "@haulpost/client";
+import { inAppNotice } from "./in-app-notices";
 
 const SHOWN_MS = 8000;
-
-const tapListeners = new Set<(target: NoticeTarget) => void>();
 
 /** Notices inside the page need no permission. */
 export const askNotifications = async (): Promise<boolean> => true;
 export const canAskNotifications = async (): Promise<boolean> => false;
 
-export function notify(notice: Notice): void {
-  const id = newLocalId();
-  const dismiss = (): void =>
-    inAppNotices.setState(({ notices }) => ({ notices: notices.filter((shown) => shown.id !== id) }));
-  const open = (): void => {
-    dismiss();
-    tapListeners.forEach((listener) => listener(notice.target));
-  };
-  inAppNotices.setState(({ notices }) => ({ notices: [...notices, { ...notice, id, open, dismiss }] }));
-  setTimeout(dismiss, SHOWN_MS);
-}
+const clearAll = (): void => inAppNotice.setState(null);
 
-export function onNoticeTap(open: (target: NoticeTarget) => void): () => void {
-  tapListeners.add(open);
-  return () => tapListeners.delete(open);
-}
+export const notices: Notices = {
+  show(notice) {
+    inAppNotice.setState(notice, true);
+    setTimeout(() => inAppNotice.getState() === notice && clearAll(), SHOWN_MS);
+  },
+  // These are for a driver who has left the app, and a page cannot reach them.
+  showLater() {},
+  clear(target) {
+    const shown = inAppNotice.getState();
+    if (shown && noticeKey(shown.target) === noticeKey(target)) clearAll();
+  },
+  clearAll,
+};
+
+/** The page's own notice opens its target. */
+export const onNoticeTap: (open: (target: NoticeTarget) => void) => () => void = () => () => undefined;

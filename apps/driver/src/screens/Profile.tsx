@@ -5,6 +5,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { type ReactElement, useCallback } from "react";
 import { useStore } from "zustand";
 import { FactList } from "../components/account/FactList";
+import { ShareLogRow } from "../components/account/ShareLogRow";
 import { SharingPanel } from "../components/account/SharingPanel";
 import { SignOutButton } from "../components/account/SignOutButton";
 import { LocationBanner } from "../components/LocationBanner";
@@ -59,6 +60,7 @@ export function Profile({ navigation }: TabProps<"Profile">): ReactElement {
         <AppText ink="quiet">{words.noVehicle}</AppText>
       )}
 
+      <ShareLogRow />
       <SignOutButton />
     </PageFrame>
   );

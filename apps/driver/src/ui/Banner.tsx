@@ -1,9 +1,13 @@
+import { text } from "@haulpost/core";
 import type { LucideIcon } from "lucide-react-native";
+import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 import { corner, font, gap, size, usePalette, type Tone } from "../theme";
 import { AppText } from "./AppText";
 import { Glyph } from "./Glyph";
+import { RoundButton } from "./RoundButton";
+import { blockSecondTap } from "./SecondTapBlocker";
 import { useAnnouncement } from "./use-announcement";
 
 interface Props {
@@ -14,12 +18,18 @@ interface Props {
   message: string;
   /** Underlined after the message. The whole banner is then its button. */
   action?: { label: string; onPress: () => void };
+  /** Adds a close button. */
+  onDismiss?: () => void;
   testID?: string;
 }
 
 /** A tinted note about the state of things. A `danger` one is announced. */
-export function Banner({ tone, icon, title, message, action, testID }: Props): ReactElement {
-  const look = [styles.banner, { backgroundColor: usePalette().tone[tone].fill }];
+export function Banner({ tone, icon, title, message, action, onDismiss, testID }: Props): ReactElement {
+  const look = [
+    styles.banner,
+    onDismiss && styles.dismissible,
+    { backgroundColor: usePalette().tone[tone].fill },
+  ];
   useAnnouncement(tone === "danger" ? message : null);
 
   const content = (
@@ -57,6 +67,20 @@ export function Banner({ tone, icon, title, message, action, testID }: Props): R
       ) : (
         <View style={look}>{content}</View>
       )}
+      {onDismiss && (
+        <View style={styles.dismiss}>
+          <RoundButton
+            look="plain"
+            icon={X}
+            label={text.common.dismissNotice}
+            onPress={() => {
+              blockSecondTap();
+              onDismiss();
+            }}
+            testID={testID && `${testID}-dismiss`}
+          />
+        </View>
+      )}
     </View>
   );
 }
@@ -70,6 +94,8 @@ const styles = StyleSheet.create({
     padding: gap.md,
     borderRadius: corner.panel,
   },
+  dismissible: { paddingRight: size.target },
+  dismiss: { position: "absolute", top: 0, right: 0 },
   pressed: { opacity: 0.7 },
   words: { flex: 1, gap: gap.xs },
   action: { fontFamily: font.bold, textDecorationLine: "underline" },

@@ -1,11 +1,12 @@
 import { text } from "@haulpost/core";
 import X from "lucide-react-native/icons/x";
-import type { ReactElement, ReactNode } from "react";
+import { createContext, type ReactElement, type ReactNode, use } from "react";
 import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { corner, gap, size, themedStyles } from "../theme";
 import { AppText } from "./AppText";
 import { RoundButton } from "./RoundButton";
+import { SecondTapBlocker, useSecondTapBlock } from "./SecondTapBlocker";
 
 interface Props {
   visible: boolean;
@@ -16,11 +17,18 @@ interface Props {
   testID?: string;
 }
 
+/** True while the screen slides in. iOS may drop a modal presented then, and never tries it again. */
+export const IsScreenArriving = createContext(false);
+
 /** A panel over the bottom of the page, within reach of a thumb. It is not for typing into. */
-export function Sheet({ visible, title, onClose, children, testID }: Props): ReactElement | null {
+export function Sheet({ visible, ...sheet }: Props): ReactElement | null {
+  return !use(IsScreenArriving) && visible ? <OpenSheet {...sheet} /> : null;
+}
+
+function OpenSheet({ title, onClose, children, testID }: Omit<Props, "visible">): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
+  useSecondTapBlock(title);
   return (
     <Modal
       transparent
@@ -30,7 +38,7 @@ export function Sheet({ visible, title, onClose, children, testID }: Props): Rea
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View style={[styles.scrim, { paddingTop: insets.top + gap.xxl }]}>
+      <SecondTapBlocker style={[styles.scrim, { paddingTop: insets.top + gap.xxl }]}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
         <View style={[styles.sheet, { paddingBottom: insets.bottom }]} testID={testID}>
           <View style={styles.top}>
@@ -43,7 +51,7 @@ export function Sheet({ visible, title, onClose, children, testID }: Props): Rea
             {children}
           </ScrollView>
         </View>
-      </View>
+      </SecondTapBlocker>
     </Modal>
   );
 }

@@ -9,6 +9,7 @@ import {
   type LocalPhoto,
   type Notice,
   createClient,
+  noticeKey,
 } from "../../src";
 import { ManualClock } from "./clock";
 import { FakeLocator } from "./locator";
@@ -34,7 +35,10 @@ export class Phone {
   readonly vault = new FakeVault();
   readonly photoFiles = new FakePhotoFiles();
   readonly locator = new FakeLocator();
+  /** Every notice ever shown, and by key those that still are. */
   readonly notices: Notice[] = [];
+  readonly shownNotices = new Map<string, Notice>();
+  batteryPct: number | null = 80;
   readonly clock: ManualClock;
   readonly network: FaultyNetwork;
   readonly logged: string[] = [];
@@ -78,7 +82,17 @@ export class Phone {
       photoFiles: this.mortal(this.photoFiles, process),
       locator: this.mortal(this.locator, process),
       clock: { now: this.clock.now, after: (ms, run) => this.clock.after(ms, () => process.isDead || run()) },
-      notify: (notice) => void (process.isDead || this.notices.push(notice)),
+      notices: {
+        show: (notice) => {
+          if (process.isDead) return;
+          this.notices.push(notice);
+          this.shownNotices.set(noticeKey(notice.target), notice);
+        },
+        showLater() {},
+        clear: (target) => void (process.isDead || this.shownNotices.delete(noticeKey(target))),
+        clearAll: () => void (process.isDead || this.shownNotices.clear()),
+      },
+      batteryPct: async () => this.batteryPct,
       log: (line) => void this.logged.push(line),
       openSocket: this.options.openSocket ?? silentSocket,
       newId: randomUUID,

@@ -8,7 +8,11 @@ export function announceMessages({ connection, device }: DriverContext, model: C
     const isInView = model.getState().onScreenId === id && connection.store.getState().isForeground;
     if (isInView || !lastMessage || lastMessage.removed || !model.countsAsUnread(lastMessage.senderId))
       return;
-    device.notify({ title, body: lastMessage.text || text.chatDelivery.photo, target: { channelId: id } });
+    device.notices.show({
+      title,
+      body: lastMessage.text || text.chatDelivery.photo,
+      target: { channelId: id },
+    });
   }
 
   return model.subscribe(({ channels }, { channels: before }) => {

@@ -1,4 +1,5 @@
 // One driver's half-filled forms, saved as they are typed.
+import { z } from "zod";
 import { type StoreApi, createStore } from "zustand/vanilla";
 import type { DriverContext } from "../context";
 import type { LocalPhoto } from "../device";
@@ -16,11 +17,18 @@ import {
 import type { TaskList } from "../tasks/task-list";
 import { correctionDraft, correctionKey, draftOf, formKey } from "./form";
 
+const cameraOwnerSchema = z.union([
+  storedFormSchema,
+  z.object({ kind: z.literal("chat"), channelId: z.string() }),
+]);
+/** The form or conversation that a photo is being taken for. */
+export type CameraOwner = z.infer<typeof cameraOwnerSchema>;
+
 export interface DraftsState {
   /** Read with `draftOf(state, form)`. A failed report's correction is here from the start, filled in. */
   drafts: Record<string, Draft>;
-  /** The form waiting for the camera. If it is set as the screens mount, Android destroyed them meanwhile. */
-  interrupted: FormRef | null;
+  /** What waits for the camera. If it is set as the screens mount, Android destroyed them meanwhile. */
+  interrupted: CameraOwner | null;
   /** The last change is on screen but not in storage. */
   isUnsaved: boolean;
 }
@@ -36,7 +44,7 @@ export interface Drafts {
   discard(form: FormRef): Promise<void>;
   discardCorrection(reportId: string): Promise<void>;
   /** Await this before opening the camera, since Android may kill the app meanwhile. */
-  cameraOpened(form: FormRef): Promise<void>;
+  cameraOpened(owner: CameraOwner): Promise<void>;
   /** Call when the camera returns, and after going back to `interrupted`, which this clears. */
   cameraClosed(): Promise<void>;
 }
@@ -56,7 +64,7 @@ export async function openDrafts(
   );
   const edited = new Map(saved.map(({ form, draft }) => [formKey(form), draft]));
   const corrections = new WeakMap<ReportRecord, Draft>();
-  const interrupted = await records.readCached(CAMERA, storedFormSchema);
+  const interrupted = await records.readCached(CAMERA, cameraOwnerSchema);
   const store = createStore<DraftsState>(() => ({ drafts: {}, interrupted, isUnsaved: false }));
 
   function show(): void {
@@ -96,7 +104,7 @@ export async function openDrafts(
     return save(formKey(form), { form, draft: { ...draft, ...change(draft) } });
   }
 
-  async function setCameraForm(form: FormRef | null): Promise<void> {
+  async function setCameraForm(form: CameraOwner | null): Promise<void> {
     store.setState({ interrupted: form });
     await log.attempt("note the camera's form", form ? records.write(CAMERA, form) : records.remove(CAMERA));
   }

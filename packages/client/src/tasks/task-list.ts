@@ -75,7 +75,7 @@ export async function openTaskList(
     const notice = noticeOfChange(before, after);
     if (!notice) return;
     unannounced.delete(after.id);
-    device.notify(notice);
+    device.notices.show(notice);
   }
 
   async function fetchTasks(): Promise<void> {

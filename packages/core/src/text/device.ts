@@ -1,7 +1,27 @@
+import { countOf } from "./format";
+
 export const device = {
   sharingTitle: "Sharing your position",
   sharingBody: "The dispatcher sees where you are until the task is completed.",
   noticeChannel: "Tasks and messages",
+  sharingStopped: {
+    title: "Haulpost has stopped sharing your position",
+    body: "Open Haulpost so that the dispatcher sees you again.",
+  },
+  unsent: {
+    title: (count: number): string => `${countOf(count, "report")} not sent yet`,
+    body: "Open Haulpost where there is signal, and keep it open until all is sent.",
+  },
+  battery: {
+    title: "Android may pause Haulpost to save battery.",
+    message: "So that the dispatcher keeps seeing you, choose All apps, then Haulpost, then Don’t optimise.",
+    action: "Open battery settings",
+  },
+  log: {
+    share: "Share the app’s log",
+    hint: "Recent faults, for support. It holds no messages or positions.",
+    empty: "Nothing has gone wrong lately.",
+  },
   /** The reasons that iOS shows in its own permission prompts. */
   usage: {
     location: "Haulpost shows your position on the route and finds road services near you.",

@@ -6,6 +6,7 @@ import { common } from "./common";
 import { device } from "./device";
 import { incidents } from "./incidents";
 import { location } from "./location";
+import { photos } from "./photos";
 import { places } from "./places";
 import { queue } from "./queue";
 import { refusals } from "./refusals";
@@ -23,6 +24,7 @@ export const text = {
   device,
   incidents,
   location,
+  photos,
   places,
   queue,
   refusals,

@@ -15,6 +15,8 @@ export const queue = {
   },
 
   banner: {
+    keepOpen: "Keep Haulpost open.",
+    sendLater: "Open Haulpost again when you have signal, or it may take hours.",
     offline: "Offline.",
     keepWorking: "Carry on: what you report is saved, and sent when the connection returns.",
     saved: (count: number): string =>

@@ -1,5 +1,4 @@
 // The status form, and the photos and position that any report carries.
-import { LIMITS } from "../limits";
 import type { FigureField, Figures } from "../wire/figures";
 import type { ReportStatus } from "../wire/statuses";
 import { formatKg, formatKm } from "./format";
@@ -76,15 +75,6 @@ export const report = {
   odometerMessage: (taskNumber: string, km: number, lastKm: number): string =>
     `Task ${taskNumber}: my odometer shows ${formatKm(km)}, but the vehicle’s last reading is ${formatKm(lastKm)}. Please correct that reading.`,
 
-  photos: {
-    label: (count: number): string => `Photos · ${count} of ${LIMITS.photosPerReport}`,
-    take: "Take photo",
-    open: (number: number): string => `Open photo ${number}`,
-    remove: (number: number): string => `Remove photo ${number}`,
-    refusedTitle: "No camera access.",
-    refused: "Allow Haulpost to use the camera, then take the photo.",
-    failed: "That photo could not be read or saved. Check that the phone has free space, and take it again.",
-  },
   position: {
     found: (time: string): string => `Position found · ${time}`,
     searching: "Finding your position. You can send without it.",

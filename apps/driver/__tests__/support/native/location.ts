@@ -46,7 +46,9 @@ export function locationModules(phone: Phone) {
         if (!foreground().granted) throw new Error("Not authorized to use location services");
         if (isAndroid && phone.appState !== "active")
           throw new Error("Couldn't start the foreground service");
-        phone.osTasks.set(name, { kind: "location", options });
+        if (!isAndroid && !phone.isLocationOn) throw new Error("Location services are disabled");
+        // With location off, Android registers the task and asks for no fixes.
+        phone.osTasks.set(name, { kind: phone.isLocationOn ? "location" : "idle", options });
       },
       async stopLocationUpdatesAsync(name) {
         if (!phone.osTasks.delete(name) && isAndroid) throw new Error(`Task '${name}' not found`);

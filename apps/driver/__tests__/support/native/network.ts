@@ -32,6 +32,7 @@ function fakeNetworking(phone: Phone, killed: AbortSignal) {
     if (isMultipart) headers.delete("content-type");
     const body = isMultipart ? await multipartOf(data.getParts()) : data;
     if (!phone.isConnected) throw new Error("Unable to resolve host");
+    if (phone.isLinkStalled && !url.endsWith("/auth/login")) await new Promise(() => {});
     const response = await fetch(url, { method, headers, body, signal: killed });
     const answer = await response.text();
     emit("didReceiveNetworkResponse", id, response.status, Object.fromEntries(response.headers), url);
@@ -79,5 +80,9 @@ export const socketClassFor = (phone: Phone, killed: AbortSignal) =>
         killed.removeEventListener("abort", vanish);
       });
       dropIfOffline();
+    }
+
+    emit(event, ...values) {
+      return phone.isLinkStalled || super.emit(event, ...values);
     }
   };

@@ -2,6 +2,8 @@
 import { randomUUID } from "node:crypto";
 import { existsSync, mkdirSync, readdirSync, renameSync, unlinkSync, writeFileSync } from "node:fs";
 import { basename, join } from "node:path";
+import { createElement } from "react";
+import { Platform } from "react-native";
 import sharp from "sharp";
 import { makeJpeg } from "../../../../server/__tests__/support/samples";
 import type { Phone } from "../phone";
@@ -42,7 +44,7 @@ export function photoModules(phone: Phone) {
     return SCHEME + path;
   }
 
-  const resultOf = (uri: string) => ({ canceled: false, assets: [{ uri }] });
+  const resultOf = (uris: string[]) => ({ canceled: false, assets: uris.map((uri) => ({ uri })) });
   const shoot = async () => cached(await makeJpeg(2400, 3200));
 
   async function render(uri: string, { maxWidth, maxHeight }) {
@@ -55,7 +57,33 @@ export function photoModules(phone: Phone) {
     };
   }
 
+  // Android keeps this in the module, and clears it only when a launch settles.
+  let isPickerOpen = false;
+  async function launch(count: number) {
+    if (isPickerOpen) return { canceled: true, assets: null };
+    const uris = await Promise.all(Array.from({ length: count }, shoot));
+    if (!phone.losesActivityInCamera) return resultOf(uris);
+    phone.losesActivityInCamera = false;
+    isPickerOpen = true;
+    phone.heldShot = uris;
+    return new Promise(() => {});
+  }
+
+  /** Android clears nothing without an activity. */
+  const clearImages = (cache: Set<string>) => async () => {
+    if (Platform.OS === "android" && !phone.hasActivity) return false;
+    cache.clear();
+    return true;
+  };
+  function Image(props) {
+    if (props.source) Object.values(phone.imageCaches).forEach((cache) => cache.add(props.source.uri));
+    return createElement("ExpoImage", props);
+  }
+  Image.clearDiskCache = clearImages(phone.imageCaches.disk);
+  Image.clearMemoryCache = clearImages(phone.imageCaches.memory);
+
   return {
+    "expo-image": { Image },
     "expo-file-system": { File, Directory, Paths: { document: new Directory(SCHEME + phone.documents) } },
     "expo-image-manipulator": {
       SaveFormat: { JPEG: "jpeg" },
@@ -68,17 +96,20 @@ export function photoModules(phone: Phone) {
         if (phone.isCameraPromptBroken) throw new Error("The current activity is no longer available");
         return { granted: phone.isCameraAllowed };
       },
-      launchImageLibraryAsync: async () => resultOf(await shoot()),
+      launchImageLibraryAsync: ({ allowsMultipleSelection, selectionLimit }) =>
+        launch(allowsMultipleSelection ? Math.min(phone.photosToPick, selectionLimit || Infinity) : 1),
       async launchCameraAsync() {
-        if (!phone.isCameraAllowed) throw new Error("User rejected permissions");
-        if (!phone.losesActivityInCamera) return resultOf(await shoot());
-        phone.heldShot = await shoot();
-        return new Promise(() => {});
+        if (phone.isCameraAllowed && !phone.lacksStoragePermission) return launch(1);
+        throw Object.assign(new Error("User rejected permissions"), {
+          code: "ERR_USER_REJECTED_PERMISSIONS",
+        });
       },
+      /** The module that launched the camera never hears of the shot. Only a new process does. */
       async getPendingResultAsync() {
-        const uri = phone.heldShot;
+        if (isPickerOpen) return null;
+        const uris = phone.heldShot;
         phone.heldShot = null;
-        return uri && resultOf(uri);
+        return uris && resultOf(uris);
       },
     },
   };

@@ -1,4 +1,4 @@
-// Storage, ids, notifications and the other small modules.
+// Storage, ids and the other small modules.
 import { randomBytes, randomUUID } from "node:crypto";
 import { Platform } from "react-native";
 import type { Phone } from "../phone";
@@ -9,17 +9,14 @@ export function subscribe(phone: Phone, event: string, listener: (value) => void
 }
 
 /** A killed process stops at its next storage call, which never answers. */
+export const untilKilled =
+  (killed: AbortSignal) =>
+  (call) =>
+  async (...args) =>
+    killed.aborted ? new Promise(() => {}) : call(...args);
+
 export function systemModules(phone: Phone, killed: AbortSignal) {
-  const whileAlive =
-    (call) =>
-    async (...args) =>
-      killed.aborted ? new Promise(() => {}) : call(...args);
-
-  const notificationPermission = () => ({
-    granted: phone.notificationsGrant === "granted",
-    canAskAgain: true,
-  });
-
+  const whileAlive = untilKilled(killed);
   return {
     "@react-native-async-storage/async-storage": {
       getItem: whileAlive((key) => phone.storage.get(key) ?? null),
@@ -35,18 +32,11 @@ export function systemModules(phone: Phone, killed: AbortSignal) {
     "expo-crypto": { randomUUID, getRandomValues: (array) => (array.set(randomBytes(array.length)), array) },
     "expo-constants": { expoConfig: { extra: { hasMapKey: { [Platform.OS]: phone.hasMapKey } } } },
     "expo-network": { addNetworkStateListener: (listener) => subscribe(phone, "network", listener) },
-    "expo-notifications": {
-      AndroidImportance: { HIGH: 6 },
-      setNotificationChannelAsync: async () => null,
-      getPermissionsAsync: async () => notificationPermission(),
-      async requestPermissionsAsync() {
-        phone.notificationsGrant = "granted";
-        return notificationPermission();
-      },
-      scheduleNotificationAsync: async ({ content }) => phone.notifications.push(content),
-      getLastNotificationResponse: () => phone.lastTap,
-      clearLastNotificationResponse: () => (phone.lastTap = null),
-      addNotificationResponseReceivedListener: (listener) => subscribe(phone, "tap", listener),
+    "expo-localization": { getCalendars: () => [{ timeZone: phone.timeZone }] },
+    "expo-battery": {
+      // A 32-bit float on both systems, and -1 when unknown.
+      getBatteryLevelAsync: async () => Math.fround(phone.batteryLevel),
+      isBatteryOptimizationEnabledAsync: async () => Platform.OS === "android" && phone.isBatteryOptimised,
     },
   };
 }

@@ -1,48 +1,37 @@
 import type { LocalPhoto } from "@haulpost/client";
 import { LIMITS, text } from "@haulpost/core";
 import Camera from "lucide-react-native/icons/camera";
-import CameraOff from "lucide-react-native/icons/camera-off";
 import Images from "lucide-react-native/icons/images";
 import X from "lucide-react-native/icons/x";
-import { useEffect, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { Keyboard, View } from "react-native";
-import { pickPhoto, recoverPhoto, takePhoto, type PhotoOutcome } from "../../platform/camera";
-import { canOpenSettings, openSettings } from "../../platform/permissions";
-import { Avatar, Banner, Composer, ErrorNote, ListRow, RoundButton } from "../../ui";
+import { Avatar, Composer, ErrorNote, ListRow, RoundButton } from "../../ui";
 import { useChat, useDriver } from "../../use-client";
+import { CameraProblem } from "../CameraProblem";
 import { useAttempt } from "../use-attempt";
+import { useCamera } from "../use-camera";
 import { AttachedPhoto } from "./AttachedPhoto";
 import { DiscardPhotoDialog } from "./DiscardPhotoDialog";
 
 const { composer } = text.chat;
-const TO_SETTINGS = canOpenSettings ? { label: text.common.openSettings, onPress: openSettings } : undefined;
 
 /** Writes a message: its text, which is kept as a draft, and at most one photo. */
 export function MessageComposer({ channelId }: { channelId: string }): ReactElement {
   const driver = useDriver();
   const draft = useChat((chat) => chat.drafts[channelId] ?? "");
   const [photo, setPhoto] = useState<LocalPhoto | null>(null);
-  const [lastPick, setLastPick] = useState<PhotoOutcome["kind"] | null>(null);
   const [isChoosing, setChoosing] = useState(false);
-  const picking = useAttempt();
+  const camera = useCamera({ kind: "chat", channelId }, ([taken = null]) => setPhoto(taken));
   const sending = useAttempt();
 
-  useEffect(() => {
-    void recoverPhoto().then((shot) => shot && setPhoto(shot));
-  }, []);
-
-  const attach = (source: () => Promise<PhotoOutcome>): void =>
-    picking.run(async () => {
-      setChoosing(false);
-      const outcome = await source();
-      setLastPick(outcome.kind);
-      if (outcome.kind === "taken") setPhoto(outcome.photo);
-    });
+  const attach = (open: () => void): void => {
+    setChoosing(false);
+    open();
+  };
   const send = (): void =>
     sending.run(async () => {
       await driver.chat.send(channelId, { text: draft, photo });
       setPhoto(null);
-      setLastPick(null);
     });
 
   const toggleChoices = (): void => {
@@ -54,16 +43,7 @@ export function MessageComposer({ channelId }: { channelId: string }): ReactElem
   const isTooLong = length > LIMITS.messageChars;
   return (
     <>
-      {lastPick === "refused" && (
-        <Banner
-          tone="warning"
-          icon={CameraOff}
-          message={composer.cameraRefused}
-          action={TO_SETTINGS}
-          testID="camera-refused"
-        />
-      )}
-      {(lastPick === "failed" || picking.problem !== null) && <ErrorNote message={composer.photoFailed} />}
+      <CameraProblem problem={camera.problem} />
       {isTooLong && <ErrorNote message={composer.tooLong(length)} />}
       {sending.problem !== null && <ErrorNote message={sending.problem} />}
       {photo && <AttachedPhoto photoId={photo.id} onRemove={() => setPhoto(null)} />}
@@ -74,13 +54,13 @@ export function MessageComposer({ channelId }: { channelId: string }): ReactElem
           <ListRow
             title={composer.takePhoto}
             leading={<Avatar icon={Camera} />}
-            onPress={() => attach(takePhoto)}
+            onPress={() => attach(camera.take)}
             testID="take-photo"
           />
           <ListRow
             title={composer.pickPhoto}
             leading={<Avatar icon={Images} />}
-            onPress={() => attach(pickPhoto)}
+            onPress={() => attach(() => camera.pick(1))}
             testID="pick-photo"
           />
         </View>

@@ -1,0 +1,113 @@
+import { text } from "@haulpost/core";
+import { screen, waitFor } from "@testing-library/react-native";
+import {
+  addPhoto,
+  openApp,
+  openLoadedForm,
+  receivedReport,
+  seeGone,
+  seeIn,
+  signIn,
+  startHeadless,
+  tap,
+  world,
+} from "./support/world";
+
+const { problems } = text.photos;
+
+async function loseActivityBehind(control) {
+  world.phone.losesActivityInCamera = true;
+  await tap(control);
+  await waitFor(() => expect(world.phone.heldShot).not.toBeNull());
+}
+
+test.each([
+  ["camera_refused", { isCameraAllowed: false }],
+  ["storage_refused", { lacksStoragePermission: true }],
+])("%s blocks the step, names the permission and links to the settings", async (problem, setting) => {
+  Object.assign(world.phone, setting);
+  const task = await openLoadedForm();
+
+  await tap("add-photo");
+  await tap("camera-refused-action");
+  await seeIn("camera-refused", problems[problem].message);
+  expect(world.phone.settingsOpened).toBe(1);
+  await tap("send-status");
+
+  await seeIn("photos-error", "Add at least one photo");
+  expect((await world.dispatcher.task(task.id)).status).toBe("arrived_at_loading");
+});
+
+test("a permission prompt that fails leaves the form usable", async () => {
+  world.phone.isCameraPromptBroken = true;
+  await openLoadedForm();
+  await tap("add-photo");
+  await seeIn("camera-problem", problems.failed.message);
+
+  world.phone.isCameraPromptBroken = false;
+  await addPhoto();
+});
+
+test("a form that closed while the app was dead behind the camera is reopened only once", async () => {
+  const task = await openLoadedForm();
+  await loseActivityBehind("add-photo");
+  await world.dispatcher.cancelTask(task.id);
+  startHeadless();
+  await world.phone.runPeriodicTask();
+
+  openApp();
+  await screen.findByTestId("form-closed");
+
+  openApp();
+  await tap(`task-card-${task.number}`);
+  await screen.findByTestId("photo-tile");
+  expect(screen.queryByTestId("form-closed")).toBeNull();
+});
+
+test("when the process dies behind the camera, the form comes back with its shot", async () => {
+  const task = await openLoadedForm();
+  await loseActivityBehind("add-photo");
+
+  openApp();
+
+  await screen.findByTestId("remove-photo");
+  expect(screen.queryByTestId("camera-problem")).toBeNull();
+  await tap("send-status");
+  expect(await receivedReport(task.id, "loaded")).toMatchObject({
+    weightKg: 18_500,
+    photoIds: [expect.any(String)],
+  });
+});
+
+test("when only the activity dies, the form comes back, says the shot was lost, and the camera works", async () => {
+  const task = await openLoadedForm();
+  await loseActivityBehind("add-photo");
+
+  world.app.showScreen();
+
+  await seeIn("camera-problem", problems.lost.message);
+  await addPhoto();
+  await seeGone("camera-problem");
+  await tap("send-status");
+  expect(await receivedReport(task.id, "loaded")).toMatchObject({
+    weightKg: 18_500,
+    photoIds: [expect.any(String)],
+  });
+});
+
+test("a recovered chat photo returns to its own conversation", async () => {
+  const { dispatcher, driver } = world;
+  await signIn();
+  await tap("tab-chat");
+  await tap("channel-support");
+  await tap("add-photo");
+  await loseActivityBehind("take-photo");
+
+  openApp();
+
+  await screen.findByTestId("attached-photo");
+  await tap("composer-send");
+  await seeIn("delivery-note", "Sent");
+  const { body } = await dispatcher.get(`/dispatch/drivers/${driver.id}/messages`);
+  expect(body).toMatchObject([{ photoId: expect.any(String) }]);
+});
