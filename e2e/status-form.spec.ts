@@ -96,7 +96,7 @@ test("a report takes ten photos at most, and no file that is not a picture", asy
   const chooser = page.waitForEvent("filechooser");
   await page.getByTestId("add-photo").click();
   await (await chooser).setFiles({ name: "notes.jpg", mimeType: "image/jpeg", buffer: Buffer.from("notes") });
-  await expect(page.getByTestId("photos-error")).toContainText("could not be read");
+  await expect(page.getByTestId("camera-problem")).toContainText("could not be added");
 
   for (let count = 0; count < 10; count++) await addPhoto(page);
   await expect(page.getByTestId("add-photo")).toHaveCount(0);

@@ -16,7 +16,7 @@ export const photos = {
       message: "This Android needs it to take a photo. Allow Storage in the settings.",
     },
     failed: {
-      title: "That photo couldn’t be added.",
+      title: "That photo could not be added.",
       message: "Check that the phone has free storage, and try again.",
     },
     lost: {
