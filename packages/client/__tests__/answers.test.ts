@@ -44,7 +44,7 @@ describe("an answer that may change", () => {
       await phone.wait(delay - 1);
       expect(phone.network.routes()).toEqual([]);
       await phone.wait(1);
-      expect(phone.network.routes()).toEqual([STATUS, "GET /health"]);
+      expect(phone.network.routes()).toEqual(["POST /check-in", STATUS]);
     }
   });
 
@@ -103,7 +103,11 @@ describe("an answer that may change", () => {
   test("pings go in smaller requests over a link too weak for a full one", async () => {
     const { phone, dispatch, taskId } = await phoneOnTask(suite.server);
     await reportNext(phone, taskId);
-    phone.network.fault = ({ body }) => (body?.length > 200 ? "lost_request" : null);
+    phone.network.fault = ({ body }) => {
+      const bytes = body?.packed?.length ?? 0;
+      phone.clock.sleep(600 + Math.min(bytes, 5000));
+      return bytes > 5000 ? "lost_request" : null;
+    };
     await driveFor(phone, 1000);
     await phone.wait(5000);
     expect(await dispatch.track(taskId)).toHaveLength(1000);
@@ -112,6 +116,7 @@ describe("an answer that may change", () => {
   test("a hung upload times out, and holds back only its task's later statuses", async () => {
     const { phone, dispatch, user, taskId } = await phoneOnTask(suite.server);
     const other = await dispatch.assignTask(user.id);
+    await phone.client.refresh();
     await reportUntil(phone, taskId, "arrived_at_loading");
     phone.network.fail("POST /photos", "hang");
     const loaded = await reportNext(phone, taskId);
@@ -301,7 +306,7 @@ describe("a refusal for good", () => {
     await phone.goOnline();
 
     expect((await dispatch.task(taskId)).status).toBe("en_route_to_loading");
-    await phone.wait(30 * 24 * 3_600_000);
+    phone.clock.sleep(29 * 24 * 3_600_000);
     await phone.launch();
     expect(phone.outbox.items).toMatchObject([{ id: twice, failure: { kind: "refused" }, remedy: null }]);
     await phone.client.outbox.dismiss(twice);
@@ -320,6 +325,7 @@ describe("a refusal for good", () => {
   test("refused pings are set aside and shown, and Send now offers them again", async () => {
     const { phone, dispatch, taskId } = await phoneOnTask(suite.server);
     await reportNext(phone, taskId);
+    phone.network.fail("POST /check-in", refusal(500, "internal"), 2);
     phone.network.fail("POST /pings", refusal(404, "not_found"), 1);
     await driveFor(phone, 2);
     expect(phone.outbox.unreadable).toMatchObject([{ kind: "pings", refusal: "Refused: not_found" }]);

@@ -10,6 +10,7 @@ const HOUR_MS = 3_600_000;
 test("a lost reply and its retry make one record, shown as sent", async () => {
   const { phone, taskId } = await phoneOnTask(suite.server);
   phone.network.fail("POST /status-events", "lost_reply", 1);
+  phone.network.fail("POST /check-in", "lost_request", 2);
   const id = await reportNext(phone, taskId);
   expect(phone.task(taskId).syncState).toBe("pending");
   await phone.wait(5000);
@@ -47,6 +48,7 @@ test("a multi-stop task is worked offline across restarts, and each report keeps
 
   await phone.goOnline();
   expect((await dispatch.task(taskId)).events).toMatchObject(queued);
+  await phone.client.session.signOut();
   expect(phone.photoFiles.files.size).toBe(0);
   expect(phone.storage.keysWith("unsent/")).toEqual([]);
 });
@@ -63,15 +65,15 @@ test("items go in creation order, a photo before its report, and neighbouring pi
 
   phone.network.requests.length = 0;
   await phone.goOnline();
-  const posts = phone.network.requests.filter(({ route }) => route.startsWith("POST"));
-  expect(posts.map(({ route, body }) => `${route} ${body.length ?? ""}`.trim())).toEqual([
-    "POST /pings 1000",
-    "POST /pings 300",
+  expect(phone.network.routes().filter((route) => route !== "POST /check-in")).toEqual([
+    "POST /pings",
+    "POST /pings",
     "POST /photos",
     "POST /status-events",
-    "POST /pings 2",
+    "POST /pings",
     "POST /incidents",
   ]);
+  expect(phone.network.sentPings().map((pings) => pings.length)).toEqual([1, 1000, 300, 2]);
 });
 
 test("two days of backlog drain in at most 100 requests", async () => {

@@ -60,9 +60,10 @@ describe("a long backlog of pings", () => {
     phone.network.requests.length = 0;
     await phone.client.outbox.sendNow();
     const minutes = phone.network
-      .sentTo("POST /pings")
+      .sentPings()
+      .filter((pings) => pings.length > 1)
       .flat()
-      .map(({ at }) => (Date.parse(at) - start) / 60_000);
+      .map(({ at }) => (at - start) / 60_000);
     expect([minutes.slice(0, 3), minutes.slice(-3)]).toEqual([
       [2, 4, 6],
       [50_998, 50_999, 51_000],
@@ -82,15 +83,15 @@ test("a ping added while its chunk is on the way is not removed with it", async 
   const { phone, dispatch, taskId } = await phoneOnTask(suite.server);
   await reportNext(phone, taskId);
   phone.network.fail(
-    "POST /pings",
-    { replyAfter: new Promise<void>((resolve) => phone.clock.after(70_000, resolve)) },
+    "POST /check-in",
+    { replyAfter: new Promise<void>((resolve) => phone.clock.after(10_000, resolve)) },
     1,
   );
   for (let count = 0; count < 2; count++) {
-    void phone.client.handleFixes([phone.fix()]);
-    await phone.wait(60_000);
+    void phone.client.handleFixes([phone.fix({ lat: 52.2 + count / 400 })]);
+    await phone.wait(8000);
   }
-  expect(phone.network.sentTo("POST /pings").map((pings) => pings.length)).toEqual([1, 1]);
+  expect(phone.network.sentPings().map((pings) => pings.length)).toEqual([1, 1]);
   expect(await dispatch.track(taskId)).toHaveLength(2);
 });
 
@@ -129,7 +130,7 @@ describe("an unreadable record", () => {
   test("is sent once it can be read again", async () => {
     const { phone, dispatch, taskId } = await offlineOnTask();
     await reportNext(phone, taskId);
-    phone.storage.failsToRead = (key) => key.includes("/report/");
+    phone.storage.failsToRead = (key) => key === phone.storage.keysWith("/report/").at(-1);
     expect((await phone.launch()).outbox.unreadable).toHaveLength(1);
     phone.storage.failsToRead = () => false;
     await phone.goOnline();
@@ -155,7 +156,7 @@ test("a store from a newer app is refused untouched", async () => {
   const { phone, user, taskId } = await offlineOnTask();
   await reportNext(phone, taskId);
   await phone.takePhoto();
-  await phone.storage.setItem("haulpost/format", "2");
+  await phone.storage.setItem("haulpost/format", "99");
   const contents = () =>
     JSON.stringify([[...phone.storage.values], phone.vault.token, phone.photoFiles.files.size]);
   const before = contents();

@@ -67,7 +67,7 @@ describe("a ping", () => {
   test("goes to each active task, from fixes in any order", async () => {
     const { phone, dispatch, user, track } = await tracking();
     const [second, upcoming] = [await dispatch.assignTask(user.id), await dispatch.assignTask(user.id)];
-    await phone.client.tasks.refresh();
+    await phone.client.refresh();
     await reportNext(phone, second.id);
     phone.clock.sleep(2 * MINUTE_MS);
     await phone.client.handleFixes([phone.fix(), phone.fix({ at: phone.clock.now() - MINUTE_MS })]);

@@ -83,7 +83,9 @@ export function createClient({ device, adapter, serverUrl }: ClientOptions): Cli
 
     setConnected(isConnected) {
       connection.setOnline(isConnected);
-      if (isConnected) wake();
+      if (!isConnected) return;
+      session.store.getState().driver?.abandonRequests();
+      wake();
     },
 
     async handleFixes(fixes) {

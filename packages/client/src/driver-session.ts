@@ -1,22 +1,23 @@
 // All that belongs to one driver. It opens and closes as a whole, for screens and background runs alike.
-import { type Fix, type PushGateway, type User, userSchema } from "@haulpost/core";
+import type { Fix, PushGateway, User } from "@haulpost/core";
 import { createStore } from "zustand/vanilla";
 import { createChat } from "./chat/chat";
 import type { Chat } from "./chat/types";
+import { type CheckIn, openCheckIn } from "./check-in/check-in";
 import type { DriverContext } from "./context";
 import { type Drafts, openDrafts } from "./drafts/drafts";
 import { type Incidents, openIncidents } from "./incidents";
 import { type AccessToken, type Server, createHttp } from "./link/http";
 import { createLinkMeter } from "./link/meter";
-import { NETWORK, openScheduler } from "./link/scheduler";
+import { openScheduler } from "./link/scheduler";
 import { type Outbox, createOutbox } from "./outbox/outbox";
-import { createSender, sendableKeys } from "./outbox/sender";
+import { createSender } from "./outbox/sender";
 import { type Places, createPlaces } from "./places";
 import { openQueue } from "./queue/queue";
-import { isIncident } from "./queue/records";
 import { createPushGateway } from "./socket/push";
 import { createSocket } from "./socket/socket";
-import { type TaskList, openTaskList } from "./tasks/task-list";
+import { fetchRoutesAsNeeded } from "./tasks/routes";
+import { openTaskList } from "./tasks/task-list";
 import { type Tasks, createTasks } from "./tasks/tasks";
 import { type Tracker, openTracker } from "./tracker/tracker";
 import { openTrueTime } from "./true-time";
@@ -30,16 +31,19 @@ export interface DriverSession extends Pick<DriverContext, "user"> {
   chat: Chat;
   push: PushGateway;
   places: Places;
-  /** Fetches the driver's record and tasks. Never rejects. */
+  checkIn: Pick<CheckIn, "store">;
+  /** Checks in, which brings what has changed among tasks, account and chat. Never rejects. */
   refresh(): Promise<void>;
   /** The app came to the front, found a network or was given time in the background. Never rejects. */
   wake(): Promise<void>;
+  /** The phone is on another network, where requests already made would only time out. */
+  abandonRequests(): void;
   /** Stores the pings that are due, and gives sending a moment. Never rejects. */
   handleFixes(fixes: readonly Fix[]): Promise<void>;
   /** The server ended the sign-in. Nothing more is sent, and positions are still queued. */
   expire(at: number): void;
   /** Erases what the next user of the phone should not find. Unsent items and drafts stay. */
-  eraseHistory(): void;
+  eraseHistory(): Promise<void>;
   close(): void;
 }
 
@@ -79,40 +83,26 @@ export async function openDriverSession(
   };
 
   const queue = await openQueue(context);
-  // While the queue has retries of its own, those find out when the network is back.
-  const shouldProbe = (): boolean =>
-    !connection.store.getState().isOnline && sendableKeys({ queue, tasks: taskList }).length === 0;
-  const taskList: TaskList = await openTaskList(context, queue.reports, shouldProbe);
+  const taskList = await openTaskList(context);
   const tasks = createTasks(taskList, queue.reports);
   const incidents = await openIncidents(context, queue.reports);
   const drafts = await openDrafts(context, queue.reports, taskList);
   const tracker = await openTracker(context, tasks, queue.pings);
-  const data = { queue, tasks: taskList, incidents };
-  const sender = createSender(context, data);
   const socket = createSocket(context, server.url, token);
   const push = createPushGateway(context, phone.records, socket);
   const chat = createChat(context, socket);
+  const checkIn = await openCheckIn(context, { queue, taskList, tasks, tracker, chat });
+  const data = { queue, tasks: taskList, incidents, checkIn };
+  const sender = createSender(context, data);
+  fetchRoutesAsNeeded(context, taskList);
   void queue.pings.reread();
 
-  async function refresh(): Promise<void> {
-    const [fetched] = await Promise.all([
-      log.orNull("fetch the account", http.at("check_in").get("/me", userSchema)),
-      tasks.refresh(),
-    ]);
-    if (fetched) user.setState(fetched);
-  }
-
-  // A push only says what to fetch, so a change is announced once, whatever finds it first.
-  push.onMessage(({ taskId }) => void (taskId === undefined ? refresh() : tasks.handlePush(taskId)));
-  socket.events.on("resumed", () => void refresh());
+  // A push only says to check in, so a change is announced once, whatever finds it first.
+  push.onMessage(({ taskId = "" }) => void checkIn.runNow().then(() => taskList.announceIfMissed(taskId)));
+  socket.events.on("resumed", () => void checkIn.runNow());
   const unsubscribe = connection.store.subscribe(
     ({ isOnline }) => isOnline || scheduler.noteReachable(false),
   );
-
-  async function sendAndPoll(): Promise<void> {
-    await sender.runIfDue();
-    if (scheduler.isDue(NETWORK)) await taskList.poll();
-  }
 
   function disconnect(): void {
     unsubscribe();
@@ -131,26 +121,22 @@ export async function openDriverSession(
     chat,
     push,
     places: createPlaces(context),
-    refresh,
+    checkIn,
+    refresh: checkIn.runNow,
+    abandonRequests: http.abandonRequests,
 
     async wake() {
       socket.wakeIfInUse();
-      const hasSentIncident = queue.reports
-        .all()
-        .some((record) => isIncident(record) && record.syncState === "sent");
-      await Promise.all([
-        tracker.recheck(),
-        refresh(),
-        sender.sendAll(),
-        hasSentIncident && incidents.refresh(),
-      ]);
+      await Promise.all([tracker.recheck(), sender.sendAll()]);
+      // A background run ends as soon as this resolves.
+      await scheduler.idle();
     },
 
     async handleFixes(fixes) {
       await tracker.record(fixes);
       await new Promise<void>((resolve) => {
         const cancel = device.clock.after(SEND_WAIT_MS, resolve);
-        void sendAndPoll().then(cancel).then(resolve);
+        void Promise.all([checkIn.runIfNews(), sender.runIfDue()]).then(cancel).then(resolve);
       });
     },
 
@@ -160,9 +146,10 @@ export async function openDriverSession(
       chat.eraseHistory();
     },
 
-    eraseHistory() {
+    async eraseHistory() {
       disconnect();
       chat.eraseHistory();
+      await log.attempt("erase the sent reports", queue.reports.removeKept());
     },
 
     close() {

@@ -26,16 +26,19 @@ export interface Incidents {
   store: StoreApi<IncidentsState>;
   /** Call it when the history opens. Never rejects. */
   refresh(): Promise<void>;
+  /** Takes one that the server has just acknowledged. Resolves with whether the list was stored. */
+  add(incident: Incident): Promise<boolean>;
 }
 
 const INCIDENTS = "incidents";
-const KEPT_OFFLINE = 100;
+const MOST_SHOWN = 100;
+/** Of one with a long comment, as it travels. */
+const INCIDENT_BYTES = 500;
 
 const latestFirst = (a: { at: string }, b: { at: string }): number => Date.parse(b.at) - Date.parse(a.at);
 
 function viewIncidents(listed: readonly Incident[], records: readonly ReportRecord[]): IncidentView[] {
-  const listedIds = new Set(listed.map(({ id }) => id));
-  const onPhone = records.filter(isIncident).filter(({ report }) => !listedIds.has(report.id));
+  const onPhone = records.filter(isIncident);
   const items = unsentItems(onPhone, () => undefined).filter((item) => item.kind === "incident");
   return [
     ...onPhone.map(({ report, syncState, taskNumber }) => ({
@@ -49,12 +52,14 @@ function viewIncidents(listed: readonly Incident[], records: readonly ReportReco
       syncState,
       queued: items.find(({ id }) => id === report.id) ?? null,
     })),
-    ...listed.map((incident): IncidentView => ({ ...incident, syncState: "sent", queued: null })),
+    ...listed
+      .filter(({ id }) => !onPhone.some(({ report }) => report.id === id))
+      .map((incident): IncidentView => ({ ...incident, syncState: "sent", queued: null })),
   ].sort(latestFirst);
 }
 
 export async function openIncidents(
-  { records, http, log }: DriverContext,
+  { records, http, log, meter }: DriverContext,
   reports: ReportQueue,
 ): Promise<Incidents> {
   let listed: Incident[] | null = await records.readCached(INCIDENTS, z.array(storedIncidentSchema));
@@ -65,16 +70,39 @@ export async function openIncidents(
   const store = createStore<IncidentsState>(() => ({ ...view(), isRefreshing: false, refreshProblem: null }));
   reports.subscribe(() => store.setState(view()));
 
-  async function fetchIncidents(): Promise<void> {
-    const settleReports = reports.expectList("incident");
-    listed = (await http.get("/incidents", z.array(incidentSchema))).sort(latestFirst);
+  function setListed(incidents: Incident[]): Promise<boolean> {
+    listed = incidents.sort(latestFirst).slice(0, MOST_SHOWN);
     store.setState(view());
-    if (await log.attempt("save the incidents", records.write(INCIDENTS, listed.slice(0, KEPT_OFFLINE))))
-      await settleReports(listed.map(({ id }) => id));
+    return log.attempt("save the incidents", records.write(INCIDENTS, listed));
+  }
+
+  /** A page at a time, each small enough for the link. */
+  async function fetchIncidents(): Promise<void> {
+    const keptBefore = new Set(reports.kept());
+    const fetched: Incident[] = [];
+    for (let isDone = false; !isDone && fetched.length < MOST_SHOWN;) {
+      const limit = Math.min(Math.ceil(meter.pieceBytes() / INCIDENT_BYTES), MOST_SHOWN);
+      const page = await http.get("/incidents", z.array(incidentSchema), {
+        limit,
+        before: fetched.at(-1)?.id,
+      });
+      fetched.push(...page);
+      isDone = page.length < limit;
+    }
+    const isFetched = (id: string): boolean => fetched.some((incident) => incident.id === id);
+    const sentSince = reports
+      .kept()
+      .filter((record) => !keptBefore.has(record) && !isFetched(record.report.id));
+    const newer = listed?.filter(({ id }) => sentSince.some(({ report }) => report.id === id)) ?? [];
+    const isKept = await setListed([...newer, ...fetched]);
+    for (const record of reports.all())
+      if (isFetched(record.report.id))
+        await reports.note(record, { syncState: "sent", failure: null, isKept });
   }
 
   return {
     store,
+    add: (incident) => setListed([incident, ...(listed ?? []).filter(({ id }) => id !== incident.id)]),
     refresh: coalesce(
       async () => void (await log.attempt("fetch the incidents", showRefresh(store, fetchIncidents))),
     ),

@@ -111,7 +111,7 @@ export function createSession(phone: Phone): Session {
   async function end(): Promise<void> {
     await records.remove(SESSION);
     const { driver } = store.getState();
-    driver?.eraseHistory();
+    await driver?.eraseHistory();
     driver?.close();
     currentToken = null;
     store.setState(SIGNED_OUT);

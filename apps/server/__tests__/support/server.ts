@@ -15,6 +15,8 @@ export class TestServer {
   dispatch!: TestDispatcher;
   /** Calls with no token. */
   anonymous!: Caller;
+  /** Set when its time can be moved on, so that it passes for its phones and itself alike. */
+  clock?: ReturnType<typeof movableClock>;
 
   constructor(
     readonly options: ServerOptions,

@@ -7,7 +7,10 @@ export const DAY_MS = 24 * 60 * MINUTE_MS;
 /** One server with a movable clock for all the tests of a file. Its fields are set once they start. */
 export function serverForSuite() {
   const suite = { clock: movableClock() } as { clock: ReturnType<typeof movableClock>; server: TestServer };
-  beforeAll(async () => void (suite.server = await startServer({ now: suite.clock.now })));
+  beforeAll(async () => {
+    suite.server = await startServer({ now: suite.clock.now });
+    suite.server.clock = suite.clock;
+  });
   afterAll(() => suite.server.close());
   return suite;
 }

@@ -52,7 +52,7 @@ async function finishQueue(world: World, phone: SimulatedPhone, driver: Driver) 
     await world.pass(1000);
   }
   assert.equal(phone.outbox.pendingCount, 0, "A report waits for nothing that the driver can do");
-  await world.attempt(phone.client.tasks.refresh());
+  await world.attempt(phone.client.refresh());
   for (const { id } of world.ledger.tasks) checkAgreement(phone, await world.dispatch.task(id));
   return phone.outbox.items;
 }
@@ -69,7 +69,7 @@ export async function recover(world: World): Promise<Leftovers> {
   const leftovers: Leftovers = new Map();
   for (const phone of world.phones) {
     // A session that has ended shows itself only at its next request.
-    if (phone.isInUse) await world.attempt(phone.client.tasks.refresh());
+    if (phone.isInUse) await world.attempt(phone.client.refresh());
     else await phone.launch();
     const { user, expired } = phone.session;
     const isLast = ({ id }: Driver) => Number(id === (user ?? expired?.user)?.id);

@@ -10,7 +10,10 @@ export class ManualClock implements Clock {
   private elapsed = 0;
   private readonly timers = new Set<Timer>();
 
-  constructor(private origin = Date.now()) {}
+  constructor(
+    private origin = Date.now(),
+    private readonly onElapsed: (ms: number) => void = () => {},
+  ) {}
 
   now = () => this.origin + this.elapsed;
 
@@ -27,16 +30,17 @@ export class ManualClock implements Clock {
       const [next] = [...this.timers].filter(({ dueAt }) => dueAt <= end).sort((a, b) => a.dueAt - b.dueAt);
       if (!next) break;
       this.timers.delete(next);
-      this.elapsed = Math.max(this.elapsed, next.dueAt);
+      this.sleep(Math.max(0, next.dueAt - this.elapsed));
       next.run();
       await afterEach();
     }
-    this.elapsed = end;
+    this.sleep(end - this.elapsed);
   }
 
   /** Time passes with timers paused, as in the background on Android. */
   sleep(ms: number) {
     this.elapsed += ms;
+    this.onElapsed(ms);
   }
 
   /** The date is changed, forwards or back. */

@@ -2,6 +2,7 @@
 import { type Figures, type ReportStatus, fieldsFor } from "@haulpost/core";
 import type { TestServer } from "../../../../apps/server/__tests__/support";
 import type { StatusInput } from "../../src";
+import { ManualClock } from "./clock";
 import { Phone, type PhoneOptions } from "./phone";
 
 const FIGURES: Figures = { odometerKm: 150_000, fuelLevelPct: 60, weightKg: 20_000, waybillNo: "AB-12/7" };
@@ -55,10 +56,13 @@ export async function driveFor(phone: Phone, count: number) {
   await phone.settle();
 }
 
-/** A new driver, signed in on a new phone. */
-export async function signedInPhone({ url, dispatch }: TestServer, options?: PhoneOptions) {
+/** A new driver, signed in on a new phone. Time that passes on it passes on the server too. */
+export async function signedInPhone({ url, dispatch, clock }: TestServer, options?: PhoneOptions) {
   const user = await dispatch.issueDriver();
-  const phone = await new Phone(url, options).launch();
+  const phone = await new Phone(url, {
+    clock: new ManualClock(clock?.now(), clock?.advance),
+    ...options,
+  }).launch();
   await phone.signIn(user.login);
   return { phone, user, dispatch };
 }
@@ -67,7 +71,7 @@ export async function signedInPhone({ url, dispatch }: TestServer, options?: Pho
 export async function phoneOnTask(server: TestServer, taskChanges: object = {}, options?: PhoneOptions) {
   const { phone, user, dispatch } = await signedInPhone(server, options);
   const { id: taskId } = await dispatch.assignTask(user.id, taskChanges);
-  await phone.client.tasks.refresh();
+  await phone.client.refresh();
   await phone.settle();
   return { phone, user, dispatch, taskId };
 }

@@ -1,4 +1,5 @@
 import { setImmediate } from "node:timers/promises";
+import { unpackPings } from "@haulpost/core";
 import axios, {
   type AxiosAdapter,
   AxiosError,
@@ -16,7 +17,7 @@ export interface SeenRequest {
 
 /**
  * - `lost_request` never reaches the server, and `lost_reply` does.
- * - `hang` reaches nothing and ends at the request's own timeout, on the phone's clock.
+ * - `hang` reaches nothing and ends when the client gives it up.
  * - `portal` is a Wi-Fi sign-in page with status 200.
  * - `status` is answered in the server's place.
  * - `replyAfter` holds the server's real answer back.
@@ -26,7 +27,7 @@ export type Fault =
   | "lost_reply"
   | "hang"
   | "portal"
-  | { status: number; body: unknown }
+  | { status: number; body: unknown; headers?: Record<string, string> }
   | { replyAfter: Promise<unknown> };
 
 const realAdapter = axios.getAdapter("http");
@@ -62,6 +63,12 @@ export class FaultyNetwork {
   sentTo = (route: string) =>
     this.requests.filter((request) => request.route === route).map(({ body }) => body);
 
+  /** The pings of each request that carried any, a check-in included. */
+  sentPings = () =>
+    this.requests
+      .flatMap(({ body }) => body?.pings ?? (body?.packed ? [body] : []))
+      .map(({ packed }) => unpackPings(packed)!);
+
   private async forward(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
     const turn = Promise.allSettled(this.isOneAtATime ? this.inFlight : []).then(() => setImmediate());
     const call = turn.then(() => realAdapter({ ...config, proxy: false, maxRedirects: 0, timeout: 0 }));
@@ -80,11 +87,11 @@ export class FaultyNetwork {
     if (typeof fault === "string") {
       if (fault === "lost_reply") await this.forward(config);
       if (fault === "hang")
-        await new Promise<void>((resolve) => config.timeout && this.clock.after(config.timeout, resolve));
+        await new Promise((resolve) => config.signal?.addEventListener?.("abort", resolve));
       throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, config);
     }
     if ("status" in fault)
-      return { status: fault.status, statusText: "", headers: {}, data: fault.body, config };
+      return { status: fault.status, statusText: "", headers: fault.headers ?? {}, data: fault.body, config };
     const response = await this.forward(config);
     await fault.replyAfter;
     return response;

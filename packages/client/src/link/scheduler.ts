@@ -2,7 +2,7 @@
 import { retryDelayMs } from "@haulpost/core";
 import { z } from "zod";
 import type { Clock } from "../device";
-import { Unreachable } from "../errors";
+import { Refusal, Unreachable } from "../errors";
 import type { Log } from "../log";
 import { coalesce } from "../serial";
 import type { Records } from "../storage/records";
@@ -17,7 +17,7 @@ export interface JobOptions {
   priority: Priority;
   /** If it rejects, it runs again after the backoff. It must not await work of a lower priority. */
   work(): Promise<void>;
-  /** Whether to run unasked when a wait ends. */
+  /** Whether to run unasked, when a wait ends or a check-in has brought news. */
   hasWork?(): boolean;
 }
 
@@ -43,11 +43,17 @@ export interface Scheduler {
   forget(key: string): void;
   /** Ends every wait. The counts of failures stay, so the next wait is still longer. */
   endWaits(): void;
+  /** Call before an attempt. The result says whether waits were ended since, when its failure deserves none. */
+  watchWaits(): () => boolean;
   /** Runs the jobs that have work and are due. */
   resume(): void;
   /** The server answered, or there is a sign that it would not. */
   noteReachable(isReachable: boolean): void;
   onWaitsChanged(listener: () => void): void;
+  /** A timer that ends with the session. */
+  after: Clock["after"];
+  /** Resolves once nothing uses the link. */
+  idle(): Promise<void>;
   close(): void;
 }
 
@@ -72,7 +78,16 @@ export async function openScheduler(clock: Clock, records: Records, log: Log): P
   const jobs: (() => void)[] = [];
   const listeners: (() => void)[] = [];
   const running = new Map<Promise<unknown>, Priority>();
+  const timers = new Set<() => void>();
+  let timesEnded = 0;
   let isClosed = false;
+
+  function after(ms: number, then: () => void): () => void {
+    if (isClosed) return () => {};
+    const cancel = clock.after(ms, () => timers.delete(cancel) && then());
+    timers.add(cancel);
+    return () => timers.delete(cancel) && cancel();
+  }
 
   async function run<Result>(priority: Priority, work: () => Promise<Result>): Promise<Result> {
     const above = priority === "screen" ? [] : PRIORITIES.slice(0, PRIORITIES.indexOf(priority));
@@ -108,7 +123,7 @@ export async function openScheduler(clock: Clock, records: Records, log: Log): P
 
   function startWait(key: string, failures: number, lengthMs: number, retry?: () => void): void {
     if (isClosed) return;
-    const cancelTimer = clock.after(lengthMs, () => {
+    const cancelTimer = after(lengthMs, () => {
       wait.nextAt = 0;
       (retry ?? resume)();
     });
@@ -126,14 +141,23 @@ export async function openScheduler(clock: Clock, records: Records, log: Log): P
   }
   const isDue = (key: string): boolean => (retryAt(key) ?? 0) <= clock.now();
   const failuresOf = (key: string): number => waits.get(key)?.failures ?? 0;
-  const endWaits = (): void => waits.forEach((wait) => (wait.nextAt = 0));
+
+  function endWaits(): void {
+    timesEnded += 1;
+    for (const wait of waits.values()) wait.nextAt = 0;
+  }
+
+  function watchWaits(): () => boolean {
+    const before = timesEnded;
+    return () => timesEnded !== before;
+  }
 
   function addJob({ action, priority, work, hasWork }: JobOptions): Job {
     let isWanted = false;
     let isHurried = false;
     const mayRun = (): boolean => !isClosed && (isHurried || (isDue(NETWORK) && isDue(action)));
 
-    const attempt = coalesce(async () => {
+    const attemptOnce = coalesce(async () => {
       if (!mayRun()) return;
       // Counted now, so that jobs that fail in the same retry lengthen the wait once.
       const networkFailures = isHurried ? 0 : failuresOf(NETWORK);
@@ -141,12 +165,16 @@ export async function openScheduler(clock: Clock, records: Records, log: Log): P
         // Catching up does not try a network that has just been found dead.
         if (isClosed || (priority === "catch_up" && !mayRun())) return;
         isWanted = isHurried = false;
+        const wereWaitsEnded = watchWaits();
         try {
           await work();
           setWait(action, null);
         } catch (error) {
           log.failure(action, error);
           isWanted = true;
+          if (error instanceof Refusal && error.retryAfterMs !== null)
+            return startWait(action, failuresOf(action), error.retryAfterMs);
+          if (wereWaitsEnded()) return void attempt();
           const isNetwork = error instanceof Unreachable && (priority === "check_in" || priority === "queue");
           const failures =
             1 + (isNetwork ? Math.min(networkFailures, failuresOf(NETWORK)) : failuresOf(action));
@@ -154,6 +182,12 @@ export async function openScheduler(clock: Clock, records: Records, log: Log): P
         }
       });
     });
+
+    function attempt(): Promise<void> {
+      const done: Promise<void> = attemptOnce().finally(() => running.delete(done));
+      running.set(done, priority);
+      return done;
+    }
 
     jobs.push(() => void ((isWanted || hasWork?.()) && attempt()));
     return {
@@ -180,7 +214,12 @@ export async function openScheduler(clock: Clock, records: Records, log: Log): P
     retryAt,
     isDue,
     endWaits,
+    watchWaits,
     resume,
+    after,
+    async idle() {
+      while (running.size > 0) await Promise.allSettled(running.keys());
+    },
     backOff: (key) => startWait(key, failuresOf(key) + 1, retryDelayMs(failuresOf(key) + 1)),
     retryLater: (key, delayMs, retry) =>
       startWait(key, failuresOf(key) + 1, delayMs(failuresOf(key) + 1), retry),
@@ -188,13 +227,15 @@ export async function openScheduler(clock: Clock, records: Records, log: Log): P
     noteReachable(isReachable) {
       if (isReachable !== waits.has(NETWORK)) return;
       if (!isReachable) return startWait(NETWORK, 0, retryDelayMs(1));
+      // An answer after a dead network is a regained connection.
+      if (failuresOf(NETWORK) > 0) endWaits();
       setWait(NETWORK, null);
       resume();
     },
     onWaitsChanged: (listener) => void listeners.push(listener),
     close() {
       isClosed = true;
-      waits.forEach((wait) => wait.cancelTimer());
+      timers.forEach((cancel) => cancel());
     },
   };
 }

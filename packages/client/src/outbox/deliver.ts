@@ -22,9 +22,11 @@ const isFinalRefusal = (error: unknown): error is Refusal => error instanceof Re
 
 export function createDeliver(
   context: DriverContext,
-  { queue, tasks }: OutboxData,
+  data: OutboxData,
   onUpload: (progress: UploadProgress | null) => void,
 ): Deliver {
+  const { queue, tasks } = data;
+
   /** Null once the server has every photo. */
   async function uploadPhotos(record: ReportRecord, alreadyUploaded: string[]): Promise<Outcome | null> {
     let uploadedIds = alreadyUploaded;
@@ -57,10 +59,12 @@ export function createDeliver(
   async function offer(item: QueuedItem, isRepeat = false): Promise<Outcome> {
     const isReport = "report" in item;
     const photoFailure = isReport ? await uploadPhotos(item, isRepeat ? [] : item.uploadedIds) : null;
+    // A check-in during the upload may have put its time in doubt.
+    const current = (isReport && queue.reports.find(item.report.id)) || item;
     const taskVersion = versionOf(tasks.find((isReport ? item.report : item).taskId ?? ""));
     try {
       // Offered even with a photo lost: the server may hold it, or the whole report, from an answer that never came.
-      return await kindOf(item).send(item, context.http.at("queue"));
+      return await kindOf(item).send(current, context, data);
     } catch (error) {
       if (!isFinalRefusal(error)) throw error;
       if (error.code !== "photo_missing") return kindOf(item).refused(item, error, taskVersion);

@@ -1,9 +1,17 @@
 // The kinds of queued item: where each is stored, how it is sent, and what a refusal means for it.
-import { acknowledgementSchema, fieldsFor, pingReceiptSchema, text } from "@haulpost/core";
+import {
+  fieldsFor,
+  incidentReceiptSchema,
+  pingReceiptSchema,
+  statusReceiptSchema,
+  text,
+} from "@haulpost/core";
+import type { z } from "zod";
+import type { CheckIn } from "../check-in/check-in";
+import type { DriverContext } from "../context";
 import type { Refusal } from "../errors";
 import type { Incidents } from "../incidents";
-import type { Http } from "../link/http";
-import type { PingBatch } from "../queue/ping-queue";
+import { type PingBatch, toPacked } from "../queue/ping-queue";
 import type { Queue } from "../queue/queue";
 import type { Outcome, ReportRecord } from "../queue/records";
 import type { Failure } from "../storage/stored-queue";
@@ -16,33 +24,33 @@ export interface OutboxData {
   queue: Queue;
   tasks: TaskList;
   incidents: Incidents;
+  checkIn: CheckIn;
 }
 
 interface QueuedKind<Item> {
   storedIn(queue: Queue): { note(item: Item, outcome: Outcome): Promise<void> };
-  /** Resolves once the server has acknowledged it. */
-  send(item: Item, http: Http): Promise<Outcome>;
+  /** Resolves once the server has acknowledged it, and the receipt has been taken in. */
+  send(item: Item, context: DriverContext, data: OutboxData): Promise<Outcome>;
   /** For a refusal that no retry would change. `taskVersion` is as the phone knew it before the request. */
   refused(item: Item, refusal: Refusal, taskVersion: number): Outcome;
-  /** The server's list that an acknowledgement outdates. */
-  listedIn: "tasks" | "incidents" | null;
 }
-
-const SENT: Outcome = { syncState: "sent" };
 
 export const failed = (kind: Failure["kind"], message: string, about: Partial<Failure> = {}): Outcome => ({
   syncState: "failed",
   failure: { kind, message, field: null, photoIds: [], ...about },
 });
 
-async function sendReport(url: string, { report }: ReportRecord, http: Http): Promise<Outcome> {
-  await http.post(
+const postReport = <Receipt extends { id: string }>(
+  { http }: DriverContext,
+  url: string,
+  report: { id: string },
+  receipt: z.ZodType<Receipt>,
+): Promise<Receipt> =>
+  http.at("queue").post(
     url,
     report,
-    acknowledgementSchema.refine(({ id }) => id === report.id),
+    receipt.refine(({ id }) => id === report.id),
   );
-  return SENT;
-}
 
 function refusedReport({ status, code, message, field }: Refusal, correctable: readonly string[]): Outcome {
   if (status === 409) return failed("task_changed", text.sync.taskChanged);
@@ -53,33 +61,39 @@ function refusedReport({ status, code, message, field }: Refusal, correctable: r
 const QUEUED_KINDS: { [Kind in QueuedItem["kind"]]: QueuedKind<Extract<QueuedItem, { kind: Kind }>> } = {
   status: {
     storedIn: ({ reports }) => reports,
-    send: (record, http) => sendReport("/status-events", record, http),
+    async send({ report }, context, { tasks }) {
+      const takeReceipt = tasks.expectReceipt(report.taskId);
+      const receipt = await postReport(context, "/status-events", report, statusReceiptSchema);
+      takeReceipt(receipt);
+      const isListed = tasks.find(report.taskId)?.events.some(({ id }) => id === report.id);
+      const undone = receipt.undone ?? false;
+      return { syncState: "sent", undone, isKept: undone || (isListed === true && (await tasks.save())) };
+    },
     refused: ({ report }, refusal, taskVersion) =>
       refusal.code === "out_of_order"
         ? { outOfOrderAt: taskVersion }
         : refusedReport(refusal, fieldsFor(report.status)),
-    listedIn: "tasks",
   },
 
   incident: {
     storedIn: ({ reports }) => reports,
-    send: (record, http) => sendReport("/incidents", record, http),
+    async send({ report }, context, { incidents }) {
+      const { incident } = await postReport(context, "/incidents", report, incidentReceiptSchema);
+      return { syncState: "sent", isKept: await incidents.add(incident) };
+    },
     refused: (_record, refusal) => refusedReport(refusal, ["comment", "photoIds"]),
-    listedIn: "incidents",
   },
 
   pings: {
     storedIn: ({ pings }) => pings,
-    async send({ taskId, pings }, http) {
-      const body = pings.map(([at, lat, lng, accuracyM, speedKmh]) => {
-        return { taskId, lat, lng, accuracyM, speedKmh, at: new Date(at).toISOString() };
-      });
-      if (body.length > 0) await http.post("/pings", body, pingReceiptSchema);
-      return SENT;
+    async send(batch, { http, device }, { checkIn }) {
+      const body = { ...toPacked(batch), clock: device.clock.now() };
+      if (batch.pings.length > 0) await http.at("queue").post("/pings", body, pingReceiptSchema);
+      checkIn.notePingsStored(batch);
+      return { syncState: "sent" };
     },
     // With a 409 the server has kept the pings from before the change, and the rest are none of its business.
     refused: (_batch, { status, message }) => (status === 409 ? {} : failed("refused", message)),
-    listedIn: null,
   },
 };
 

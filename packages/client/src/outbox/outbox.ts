@@ -65,7 +65,7 @@ export interface Outbox {
 const NONE_UNREADABLE: UnreadableItem[] = [];
 
 export function createOutbox(
-  { device: { clock, newId } }: DriverContext,
+  { device: { newId }, time }: DriverContext,
   data: OutboxData,
   { sender, drafts, tracker }: { sender: Sender; drafts: Drafts; tracker: Tracker },
 ): Outbox {
@@ -98,12 +98,13 @@ export function createOutbox(
   for (const source of [pings.store, sender.store]) source.subscribe(() => store.setState(viewProgress()));
 
   function submit(form: FormRef, compose: (stamp: Stamp) => Composed): Promise<string> {
-    const stamp = { id: newId(), at: new Date(clock.now()).toISOString(), ...tracker.positionFor(form.kind) };
+    const stamp = { id: newId(), at: new Date(time.now()).toISOString(), ...tracker.positionFor(form.kind) };
     return serially(async () => {
       const composed = compose(stamp);
       if ("repeatOf" in composed) return composed.repeatOf;
       await reports.save(composed);
       await drafts.discard(form);
+      if (composed.kind === "incident") void data.checkIn.runNow();
       void sender.runNow();
       return composed.report.id;
     });

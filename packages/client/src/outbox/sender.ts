@@ -1,85 +1,113 @@
 // Works through the queue in creation order, one request at a time.
-import { z } from "zod";
+import { LIMITS } from "@haulpost/core";
 import { type StoreApi, createStore } from "zustand/vanilla";
 import type { DriverContext } from "../context";
+import { Refusal, SignedOut, Unreachable } from "../errors";
 import { type Job, NETWORK } from "../link/scheduler";
 import { sendableReports } from "../queue/order";
+import type { ReportRecord } from "../queue/records";
 import { type UploadProgress, createDeliver } from "./deliver";
-import { type OutboxData, type QueuedItem, kindOf } from "./kinds";
+import type { OutboxData, QueuedItem } from "./kinds";
 
 export interface SendingState {
   isSending: boolean;
   upload: UploadProgress | null;
-  /** Epoch milliseconds. Null when nothing is waiting out a failed attempt. */
+  /** By the phone's own clock. Null when nothing is waiting out a failed attempt. */
   nextRetryAt: number | null;
 }
 
 /** `runNow` also tries a network that was dead last time, as a new report deserves. */
 export interface Sender extends Job {
   store: StoreApi<SendingState>;
-  /** Also tries the items that are waiting out a failure or could not be read. */
+  /** Checks in, and also tries the items that are waiting out a failure or could not be read. */
   sendAll(): Promise<void>;
 }
 
 const ACTION = "send the queue";
-const healthSchema = z.object({ status: z.literal("ok") });
+const PACKED_PING_BYTES = 15;
 
-/** Names the item's wait in the scheduler. */
-const keysOf = (item: QueuedItem): string[] =>
-  "report" in item ? [item.report.id] : item.chunks.map(({ name }) => name);
-
-/** The waits of all that could go now. */
-export const sendableKeys = ({ queue, tasks }: Pick<OutboxData, "queue" | "tasks">): string[] => [
-  ...sendableReports(queue.reports.all(), tasks.find).flatMap(keysOf),
-  ...queue.pings.chunks().map(({ name }) => name),
-];
+/** These name an item's wait in the scheduler. A task's pings share one. */
+const pingsKey = ({ taskId }: { taskId: string }): string => `pings/${taskId}`;
+const keyOf = (item: QueuedItem): string => ("report" in item ? item.report.id : pingsKey(item));
 
 export function createSender(context: DriverContext, data: OutboxData): Sender {
-  const { scheduler, http, log } = context;
+  const { scheduler, meter, log, user } = context;
+  const { checkIn, tasks } = data;
   const { reports, pings } = data.queue;
   const store = createStore<SendingState>(() => ({ isSending: false, upload: null, nextRetryAt: null }));
-  const deliver = createDeliver(context, data, (upload) => store.setState({ upload }));
-  const outdatedLists = new Set<"tasks" | "incidents" | null>();
+  let furthest = { itemId: "", photos: 0 };
+  /** Whether the last check-in went unanswered, and nothing has got through since. */
+  let isNetworkDead = false;
+
+  /** Progress is not failure: an item's backoff starts again once more of it has arrived. */
+  const deliver = createDeliver(context, data, (upload) => {
+    store.setState({ upload });
+    if (!upload) return;
+    const photos = upload.photoNumber - 1 + upload.fraction;
+    if (photos <= (upload.itemId === furthest.itemId ? furthest.photos : 0)) return;
+    furthest = { itemId: upload.itemId, photos };
+    scheduler.forget(upload.itemId);
+  });
+
+  /** A driver who has lost approval keeps the queue, and it goes if approval returns. */
+  const isApproved = (): boolean => user.getState().approval === "approved";
+  const sendable = (): ReportRecord[] => sendableReports(reports.all(), tasks.find);
+  const sendableKeys = (): string[] =>
+    isApproved() ? [...sendable().map(keyOf), ...new Set(pings.chunks().map(pingsKey))] : [];
+  const hasWork = (): boolean => sendableKeys().some(scheduler.isDue);
 
   async function nextItem(): Promise<QueuedItem | undefined> {
-    const record = sendableReports(reports.all(), data.tasks.find).find(({ report }) =>
-      scheduler.isDue(report.id),
-    );
+    if (!isApproved()) return undefined;
+    const record = sendable().find((other) => scheduler.isDue(keyOf(other)));
     const earlier = pings
       .chunks()
-      .filter(({ seq, name }) => seq < (record?.seq ?? Infinity) && scheduler.isDue(name));
+      .filter((chunk) => chunk.seq < (record?.seq ?? Infinity) && scheduler.isDue(pingsKey(chunk)));
     const [first] = earlier;
     if (!first) return record;
-    // A chunk that has failed goes alone, since a weak link may never carry a full request in time.
-    const hasFailed = scheduler.retryAt(first.name) !== null;
+    const most = Math.min(Math.floor(meter.pieceBytes() / PACKED_PING_BYTES), LIMITS.pingsPerRequest);
     return pings.gather(
       first.taskId,
-      hasFailed ? [first] : earlier.filter(({ taskId }) => taskId === first.taskId),
+      earlier.filter(({ taskId }) => taskId === first.taskId),
+      most,
     );
   }
 
   async function sendItems(): Promise<void> {
+    if (!hasWork()) return;
+    store.setState({ isSending: true });
+    // A check-in shows a moved clock or a restored server before any report goes. An item is tried either way.
+    isNetworkDead = !(await checkIn.reachedServerLately());
+    let hasMoved = false;
+    let wasRefused = false;
     for (let item = await nextItem(); item; item = await nextItem()) {
-      store.setState({ isSending: true });
+      const wereWaitsEnded = scheduler.watchWaits();
       try {
         const { syncState } = await deliver(item);
-        outdatedLists.add(syncState === "sent" ? kindOf(item).listedIn : "tasks");
-        keysOf(item).forEach(scheduler.forget);
+        scheduler.forget(keyOf(item));
+        wasRefused ||= syncState !== "sent";
+        hasMoved = true;
+        isNetworkDead = false;
       } catch (error) {
+        if (error instanceof SignedOut || (error instanceof Refusal && error.retryAfterMs !== null))
+          throw error;
+        const isCut = error instanceof Unreachable;
+        if (isCut && wereWaitsEnded()) continue;
+        // A check-in tells a dead network from an item that fails by itself, which must not hold up the rest.
+        if (isCut && !hasMoved && (isNetworkDead || !(await checkIn.reachesServer()))) throw error;
         log.failure(`send ${item.kind}`, error);
-        // One cheap question tells a dead network from an item that fails by itself, and must not hold up the rest.
-        await http.at("queue").get("/health", healthSchema);
-        keysOf(item).forEach(scheduler.backOff);
+        if (!isCut || !hasMoved) scheduler.backOff(keyOf(item));
+        wasRefused ||= error instanceof Refusal && error.status === 403;
+        hasMoved = false;
       }
     }
-    // Once per round rather than once per report, which would double the round trips of a backlog.
-    for (const list of outdatedLists) if (list) void data[list].refresh();
-    outdatedLists.clear();
+    // A refusal means that the task or the account is not as the phone has it.
+    if (wasRefused) void checkIn.runIfDue();
+    else checkIn.runIfOutdated();
   }
 
   function showNextRetry(): void {
     const heldUntil = scheduler.retryAt(NETWORK) ?? scheduler.retryAt(ACTION);
-    const times = sendableKeys(data).flatMap((key) => heldUntil ?? scheduler.retryAt(key) ?? []);
+    const times = sendableKeys().flatMap((key) => heldUntil ?? scheduler.retryAt(key) ?? []);
     store.setState({ nextRetryAt: times.length > 0 ? Math.min(...times) : null });
   }
   scheduler.onWaitsChanged(showNextRetry);
@@ -87,7 +115,7 @@ export function createSender(context: DriverContext, data: OutboxData): Sender {
   const job = scheduler.addJob({
     action: ACTION,
     priority: "queue",
-    hasWork: () => sendableKeys(data).some(scheduler.isDue),
+    hasWork,
     work: () =>
       sendItems().finally(() => {
         store.setState({ isSending: false });
@@ -95,16 +123,13 @@ export function createSender(context: DriverContext, data: OutboxData): Sender {
       }),
   });
 
-  // A changed task may release a status that was out of order.
-  data.tasks.store.subscribe(({ byId }, before) => void (byId !== before.byId && job.runIfDue()));
-
   return {
     ...job,
     store,
     async sendAll() {
-      await Promise.all([reports.reread(), pings.reread()]);
       scheduler.endWaits();
-      await job.runNow();
+      const reread = Promise.all([reports.reread(), pings.reread()]);
+      await Promise.all([checkIn.runNow(), reread.then(job.runNow)]);
     },
   };
 }

@@ -1,5 +1,5 @@
 // Pings wait in chunks of one task each, and adding one rewrites only the last chunk.
-import { type Fix, LIMITS, knownSpeed } from "@haulpost/core";
+import { type Fix, LIMITS, type PackedPingBatch, knownSpeed, packPings } from "@haulpost/core";
 import { type StoreApi, createStore } from "zustand/vanilla";
 import type { DriverContext } from "../context";
 import { createSerial } from "../serial";
@@ -36,8 +36,8 @@ export interface PingQueue {
   store: StoreApi<PingsState>;
   /** Pings that the store refuses stay in memory, to be stored or sent with later ones. */
   add(taskId: string, fixes: readonly Fix[]): Promise<void>;
-  /** As many of these chunks, from the first on, as one request takes. */
-  gather(taskId: string, neighbours: readonly Chunk[]): Promise<PingBatch>;
+  /** The first pings of these chunks, up to `most`. */
+  gather(taskId: string, neighbours: readonly Chunk[], most: number): Promise<PingBatch>;
   /** Pings added to the batch's chunks meanwhile stay. */
   note(batch: PingBatch, outcome: Outcome): Promise<void>;
   /** Reads every chunk not yet read, those set aside included. */
@@ -65,6 +65,13 @@ function pack({ at, lat, lng, accuracyM, speedKmh }: Fix): StoredPing {
     speed && rounded(speed, 1),
   ];
 }
+
+export const toPacked = ({ taskId, pings }: PingBatch): PackedPingBatch => ({
+  taskId,
+  packed: packPings(
+    pings.map(([at, lat, lng, accuracyM, speedKmh]) => ({ at, lat, lng, accuracyM, speedKmh })),
+  ),
+});
 
 /** Reads no chunk yet, so that a long backlog does not delay opening. */
 export function openPingQueue({ records, log }: DriverContext, names: string[], counter: Counter): PingQueue {
@@ -147,15 +154,15 @@ export function openPingQueue({ records, log }: DriverContext, names: string[], 
         await saveChanges();
       }),
 
-    gather: (taskId, neighbours) =>
+    gather: (taskId, neighbours, most) =>
       serially(async () => {
         const batch: PingBatch = { kind: "pings", taskId, chunks: [], pings: [] };
         for (const chunk of neighbours) {
           const pings = await read(chunk);
           if (!pings) continue;
-          if (batch.pings.length > 0 && batch.pings.length + pings.length > LIMITS.pingsPerRequest) break;
           batch.chunks.push(chunk);
-          batch.pings.push(...pings);
+          batch.pings.push(...pings.slice(0, most - batch.pings.length));
+          if (batch.pings.length >= most) break;
         }
         return batch;
       }),

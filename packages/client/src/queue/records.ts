@@ -22,7 +22,15 @@ export type IncidentRecord = Extract<ReportRecord, { kind: "incident" }>;
 /** What an answer changes in an item. */
 export type Outcome = Partial<Progress>;
 
-export const UNTRIED: Progress = { syncState: "pending", failure: null, uploadedIds: [], outOfOrderAt: null };
+export const UNTRIED: Progress = {
+  syncState: "pending",
+  failure: null,
+  uploadedIds: [],
+  outOfOrderAt: null,
+  announced: false,
+  isKept: false,
+  undone: false,
+};
 
 export const isStatus = (record: ReportRecord): record is StatusRecord => record.kind === "status";
 export const isIncident = (record: ReportRecord): record is IncidentRecord => record.kind === "incident";

@@ -1,4 +1,5 @@
-import { type StoreApi, createStore } from "zustand/vanilla";
+import type { StatusReport } from "@haulpost/core";
+import { createStore } from "zustand/vanilla";
 import type { DriverContext } from "../context";
 import { removePhotos } from "../photos/remove";
 import { createSerial } from "../serial";
@@ -6,19 +7,25 @@ import { type StoredReport, storedReportSchema } from "../storage/stored-queue";
 import { type Outcome, type ReportRecord, reportName, seqOf } from "./records";
 
 export interface ReportQueue {
-  /** In creation order. A record is never mutated, only replaced. */
+  /** In creation order, less the kept ones. A record is never mutated, only replaced. */
   all(): readonly ReportRecord[];
-  subscribe: StoreApi<readonly ReportRecord[]>["subscribe"];
+  /** Those that the server has, and that stay only for a restore or an undo. */
+  kept(): readonly ReportRecord[];
+  subscribe(listener: () => void): () => void;
+  /** Among the kept ones too. */
   find(id: string): ReportRecord | undefined;
   unreadableNames(): string[];
   /** Adds a report, or replaces the one with its id. Nothing shows until it is stored. */
   save(report: StoredReport): Promise<void>;
-  /** Notes how sending went. If that cannot be stored, a restart only repeats a request that is safe to repeat. */
-  note(record: ReportRecord, outcome: Outcome): Promise<void>;
+  /**
+   * Notes how sending went, and what the report has turned out to say.
+   * If that cannot be stored, a restart only repeats a request that is safe to repeat.
+   */
+  note(record: { report: { id: string } }, outcome: Outcome, fields?: Partial<StatusReport>): Promise<void>;
   /** Deletes the record, and then its photos. */
   remove(id: string): Promise<void>;
-  /** Call before fetching the server's list. Call the result once that list is stored, with the ids in it. */
-  expectList(kind: ReportRecord["kind"]): (listedIds: string[]) => Promise<void>;
+  /** Deletes the kept ones, and resolves with whether there were any. */
+  removeKept(): Promise<boolean>;
   reread(): Promise<void>;
   removeUnreadable(name: string): Promise<void>;
 }
@@ -28,20 +35,23 @@ export async function openReportQueue(
   names: string[],
   nextSeq: () => number,
 ): Promise<ReportQueue> {
-  const { records, log } = context;
+  const { records, log, time } = context;
   const serially = createSerial();
   const unreadable = new Set<string>();
-  const { getState: all, setState, subscribe } = createStore<readonly ReportRecord[]>(() => []);
+  const bySeq = new Map<number, ReportRecord>();
+  const store = createStore<Record<"all" | "kept", readonly ReportRecord[]>>(() => ({ all: [], kept: [] }));
 
-  const find = (id: string): ReportRecord | undefined => all().find(({ report }) => report.id === id);
+  const find = (id: string): ReportRecord | undefined =>
+    [...bySeq.values()].find(({ report }) => report.id === id);
   const write = ({ seq, ...saved }: ReportRecord): Promise<void> => records.write(reportName(seq), saved);
 
   function show(changed: ReportRecord[]): void {
-    const others = all().filter((record) => !changed.some(({ seq }) => seq === record.seq));
-    setState(
-      [...others, ...changed].sort((a, b) => a.seq - b.seq),
-      true,
-    );
+    for (const record of changed) bySeq.set(record.seq, record);
+    const sorted = [...bySeq.values()].sort((a, b) => a.seq - b.seq);
+    store.setState({
+      all: sorted.filter(({ isKept }) => !isKept),
+      kept: sorted.filter(({ isKept }) => isKept),
+    });
   }
 
   async function read(name: string): Promise<ReportRecord[]> {
@@ -52,58 +62,57 @@ export async function openReportQueue(
   }
   const load = async (toRead: string[]): Promise<void> => show((await Promise.all(toRead.map(read))).flat());
 
-  const remove = (id: string): Promise<void> =>
-    serially(async () => {
-      const record = find(id);
-      if (!record) return;
-      await records.remove(reportName(record.seq));
-      setState(
-        all().filter((other) => other !== record),
-        true,
-      );
-      await removePhotos(context, record.photos);
-    });
+  async function erase(gone: readonly ReportRecord[]): Promise<boolean> {
+    for (const { seq } of gone) {
+      await records.remove(reportName(seq));
+      bySeq.delete(seq);
+    }
+    show([]);
+    await removePhotos(
+      context,
+      gone.flatMap(({ photos }) => photos),
+    );
+    return gone.length > 0;
+  }
+  const eraseKept = (): Promise<boolean> => erase(store.getState().kept);
 
   await load(names);
 
   return {
-    all,
-    subscribe,
+    all: () => store.getState().all,
+    kept: () => store.getState().kept,
+    subscribe: store.subscribe,
     find,
-    remove,
     unreadableNames: () => [...unreadable],
+    remove: (id) => serially(async () => void (await erase([find(id) ?? []].flat()))),
+    removeKept: () => serially(eraseKept),
 
     save: (saved) =>
       serially(async () => {
         const replaced = find(saved.report.id);
-        const record = { ...saved, seq: replaced?.seq ?? nextSeq() };
-        await write(record);
+        const record = { datedWithMs: time.differenceMs(), ...saved, seq: replaced?.seq ?? nextSeq() };
+        await write(record).catch(async (error: unknown) => {
+          // The kept reports are the first to go when space is short.
+          if (!(await eraseKept())) throw error;
+          await write(record);
+        });
         show([record]);
-        await removePhotos(
-          context,
-          replaced?.photos.filter(({ id }) => !saved.report.photoIds?.includes(id)) ?? [],
-        );
+        await removePhotos(context, replaced?.photos ?? []);
       }),
 
-    note: ({ report }, outcome) =>
+    note: ({ report }, outcome, fields) =>
       serially(async () => {
         const before = find(report.id);
-        if (!before) return;
-        const record = { ...before, ...outcome };
-        const isStored = await log.attempt("note how a report went", write(record));
+        // A check-in may have found it listed or undone while its own request was under way.
+        if (!before || before.undone || (before.syncState === "sent" && outcome.syncState === "failed"))
+          return;
+        const sentAt = before.sentAt ?? (outcome.syncState === "sent" ? time.now() : undefined);
+        const changed = { ...before, ...outcome, sentAt, report: { ...before.report, ...fields } };
+        const record = { ...storedReportSchema.parse(changed), seq: before.seq };
+        if (JSON.stringify(record) === JSON.stringify(before)) return;
+        await log.attempt("note how a report went", write(record));
         show([record]);
-        if (isStored && record.syncState === "sent") await removePhotos(context, record.photos);
       }),
-
-    expectList(kind) {
-      // One acknowledged before the fetch began is in the list, unless the dispatcher has undone it.
-      const sent = all().filter((record) => record.kind === kind && record.syncState === "sent");
-      return async (listedIds) => {
-        const settled = new Set([...listedIds, ...sent.map(({ report }) => report.id)]);
-        for (const { report } of all())
-          if (settled.has(report.id)) await log.attempt("remove a sent report", remove(report.id));
-      };
-    },
 
     reread: () => serially(async () => (unreadable.size > 0 ? load([...unreadable]) : undefined)),
 

@@ -1,9 +1,20 @@
 // Brings a store that an earlier release wrote to the shapes in `stored-*.ts`.
+import { packLine } from "@haulpost/core";
 import { z } from "zod";
 import type { Records } from "./records";
 
+/** A route takes a tenth of the room, so this works on a full phone too. */
+async function packRoutes(records: Records): Promise<void> {
+  const line = z.array(z.object({ lat: z.number(), lng: z.number() }));
+  const taskSchema = z.looseObject({ route: z.union([line, z.string()]).nullable() });
+  for (const name of await records.names("user/")) {
+    const task = /^user\/[^/]+\/task\//.test(name) ? await records.readCached(name, taskSchema) : null;
+    if (Array.isArray(task?.route)) await records.write(name, { ...task, route: packLine(task.route) });
+  }
+}
+
 /** The first takes format 1 to 2. Each can be killed at any write and run again. */
-const MIGRATIONS: readonly ((records: Records) => Promise<void>)[] = [];
+const MIGRATIONS: readonly ((records: Records) => Promise<void>)[] = [packRoutes];
 
 export const STORE_FORMAT = 1 + MIGRATIONS.length;
 

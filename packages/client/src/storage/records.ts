@@ -22,6 +22,8 @@ export interface Records {
   remove(name: string): Promise<void>;
   /** The whole names that start so, sorted, once every earlier write has landed. */
   names(start: string): Promise<string[]>;
+  /** Every value under these names, unparsed, so that a garbled one counts too. Null for one that has vanished. */
+  readTexts(names: readonly string[]): Promise<(string | null)[]>;
   ofUser(userId: string): Records;
   /** Refuses later writes, so that a closed session cannot overwrite what the next one stores. */
   close(): void;
@@ -58,6 +60,7 @@ export function openRecords(store: KeyValueStore, log: Log): Records {
           .filter((key) => key.startsWith(prefix + start))
           .map((key) => key.slice(prefix.length))
           .sort(),
+      readTexts: (names) => serially(() => Promise.all(names.map((name) => store.getItem(prefix + name)))),
       ofUser: (userId) => recordsUnder(`${prefix}user/${userId}/`),
       close: () => void (isClosed = true),
     };

@@ -25,12 +25,21 @@ const failure = z.object({
 export type Failure = z.infer<typeof failure>;
 
 const progress = z.object({
-  /** A sent record stays until the server's own list shows it, so that a status never goes back. */
   syncState: z.enum(["pending", "sent", "failed"]),
   failure: failure.nullable(),
   uploadedIds: z.array(z.string()),
   /** The task's version when the server said "out of order". Any other version is worth another try. */
   outOfOrderAt: z.number().nullable(),
+  /** A check-in has told the dispatcher of this incident. */
+  announced: z.boolean().default(false),
+  /** It is sent, and the phone's copy of the server's list accounts for it. Until then it shows by itself. */
+  isKept: z.boolean().default(false),
+  /** The dispatcher took it back, so it is never sent again. */
+  undone: z.boolean().default(false),
+  /** When it was first acknowledged. */
+  sentAt: z.number().optional(),
+  /** The clock's difference that it was dated with. Null once a check-in has checked that. */
+  datedWithMs: z.number().nullish(),
 });
 export type Progress = z.infer<typeof progress>;
 

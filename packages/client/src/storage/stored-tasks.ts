@@ -2,7 +2,7 @@
 import {
   type Incident,
   type StatusEvent,
-  type Task,
+  type PhoneTask,
   type TaskPoint,
   incidentTypeSchema,
   pointKindSchema,
@@ -51,30 +51,37 @@ const event = z.object({
   corrected: z.boolean(),
 } satisfies EveryField<StatusEvent>);
 
-export const storedTaskSchema = z.object({
-  id: z.string(),
-  number: z.string(),
-  driverId: z.string(),
-  vehicleId: z.string().nullable(),
-  cargoDescription: z.string(),
-  plannedMassKg: z.number(),
-  windowStart: z.string(),
-  windowEnd: z.string(),
-  status: taskStatusSchema,
-  updatedAt: z.string(),
-  version: z.number(),
-  withdrawn: z.enum(["cancelled", "reassigned"]).nullable(),
-  lastOdometerKm: z.number().nullable(),
-  lastOdometerAt: z.string().nullable(),
-  route: z.array(z.object({ lat: z.number(), lng: z.number() })).nullable(),
-  distanceKm: z.number(),
-  vehiclePlate: addedText,
-  seenVersion: z.number().default(0),
-  // A change in a shape that this app no longer knows is only a mark lost.
-  changes: z.array(taskChangeSchema).catch([]),
-  points: z.array(point),
-  events: z.array(event),
-} satisfies EveryField<Task>);
+export const storedTaskSchema = z
+  .object({
+    id: z.string(),
+    number: z.string(),
+    driverId: z.string(),
+    vehicleId: z.string().nullable(),
+    cargoDescription: z.string(),
+    plannedMassKg: z.number(),
+    windowStart: z.string(),
+    windowEnd: z.string(),
+    status: taskStatusSchema,
+    updatedAt: z.string(),
+    version: z.number(),
+    withdrawn: z.enum(["cancelled", "reassigned"]).nullable(),
+    lastOdometerKm: z.number().nullable(),
+    lastOdometerAt: z.string().nullable(),
+    routeKey: addedText,
+    endedAt: addedText,
+    distanceKm: z.number(),
+    vehiclePlate: addedText,
+    seenVersion: z.number().default(0),
+    // A change in a shape that this app no longer knows is only a mark lost.
+    changes: z.array(taskChangeSchema).catch([]),
+    points: z.array(point),
+    events: z.array(event),
+  } satisfies EveryField<PhoneTask>)
+  .extend({
+    /** As core packs a line. */
+    route: z.string().nullable(),
+    isSeenOwed: z.boolean().default(false),
+  });
 
 export const storedIncidentSchema = z.object({
   id: z.string(),

@@ -10,7 +10,7 @@ export interface TasksState extends ListState {
   tasks: TaskView[];
 }
 
-export interface Tasks extends Pick<TaskList, "refresh" | "handlePush"> {
+export interface Tasks extends Pick<TaskList, "markSeen"> {
   store: StoreApi<TasksState>;
   /** The reading that a failed report is corrected against: the last one before that report's own time. */
   odometerBefore(reportId: string): number | null;
@@ -27,8 +27,7 @@ export function createTasks(list: TaskList, reports: ReportQueue): Tasks {
 
   return {
     store,
-    refresh: list.refresh,
-    handlePush: list.handlePush,
+    markSeen: list.markSeen,
 
     odometerBefore(reportId) {
       const report = reports.find(reportId)?.report;
