@@ -75,7 +75,8 @@ export function startProcess(phone: Phone, serverUrl: string, reload: () => void
       ...MISSING_ON_PHONES,
       setInterval(run, ms) {
         const timer = setInterval(run, ms);
-        intervals.push(timer);
+        // The quick ones are the testing library's, and must outlive a reload.
+        if (ms >= 1000) intervals.push(timer);
         return timer;
       },
       FormData: require("react-native/Libraries/Network/FormData").default,
