@@ -23,8 +23,8 @@ test("erasing a driver's pings takes them from every task they drove, and leaves
   await send(driver, pingBody(second.id, ago(1)));
   const cursor = (await followPings(server)).next;
 
-  const { db, write } = server.app.services;
-  await write((tx) => erasePings(tx, driver.id));
+  const { db } = server.app.services;
+  await erasePings(server.app.services, driver.id);
   expect([await dispatch.track(id), await dispatch.track(second.id)]).toMatchObject([[kept], []]);
   expect((await followPings(server)).pings).toMatchObject([kept]);
   expect(await db.selectFrom("pingsByTask").selectAll().execute()).toHaveLength(1);

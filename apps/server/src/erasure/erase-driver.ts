@@ -76,9 +76,7 @@ export async function eraseDriver(services: Services, id: string): Promise<void>
   for (const key of await write((tx) => eraseChat(tx, id))) await photoFiles.remove(key);
   for (const key of await write((tx) => deleteUnusedPhotos(tx, "uploaderId", "=", id)))
     await photoFiles.remove(key);
-  await write(async (tx) => {
-    await erasePings(tx, id);
-    await tx.db.deleteFrom("phones").where("driverId", "=", id).execute();
-  });
+  await erasePings(services, id);
+  await write((tx) => tx.db.deleteFrom("phones").where("driverId", "=", id).execute());
   await emptyJournal();
 }
