@@ -2,6 +2,7 @@ import { LIMITS, text } from "@haulpost/core";
 import { eventually, pageOf, regionalChannel } from "../../../apps/server/__tests__/support";
 import { serverForSuite } from "../../../apps/server/__tests__/support/suite";
 import { twoPhones } from "./support/chat-phone";
+import { slowDown, takePhotoOf } from "./support/slow-link";
 
 const suite = serverForSuite();
 
@@ -154,12 +155,12 @@ describe("photos", () => {
 
   test("a slow upload is not failed at 15 s", async () => {
     const { olga, threadId, stored } = await inThread();
-    let finish = () => {};
-    olga.network.fail("POST /photos", { replyAfter: new Promise<void>((resolve) => (finish = resolve)) });
-    await olga.say(threadId, "", await olga.takePhoto());
-    await olga.wait(60_000);
+    await olga.wait(30_000);
+    slowDown(olga);
+    await olga.say(threadId, "", await takePhotoOf(olga, 150_000));
+    await olga.wait(25_000);
     expect(olga.state.unsent).toMatchObject([{ deliveryState: "sending" }]);
-    finish();
+    await olga.wait(20_000);
     await eventually(async () => expect(await stored()).toHaveLength(1));
   });
 

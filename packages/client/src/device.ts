@@ -16,7 +16,7 @@ export interface TokenVault {
   clear(): Promise<void>;
 }
 
-/** A shrunk, upright JPEG kept outside the cache. Its file is named after its id. */
+/** A shrunk, upright image kept outside the cache. Its file is named after its id. */
 export interface LocalPhoto {
   id: string;
   takenAt: string;
@@ -25,12 +25,17 @@ export interface LocalPhoto {
 }
 
 export interface PhotoFiles {
-  exists(id: string): Promise<boolean>;
+  /** In bytes, and 0 when the file is gone. */
+  sizeOf(id: string): Promise<number>;
   listIds(): Promise<string[]>;
   /** Resolves also when the file is already gone. */
   remove(id: string): Promise<void>;
-  /** Adds the file as the part `file`. React Native wants `{uri, name, type}` there, and the rest a Blob. */
-  appendTo(form: FormData, id: string): Promise<void>;
+  /** Adds these bytes as the part `file`, which can be read until `send` settles. */
+  withPiece<Result>(
+    form: FormData,
+    piece: { id: string; start: number; end: number },
+    send: () => Promise<Result>,
+  ): Promise<Result>;
 }
 
 export interface Clock {

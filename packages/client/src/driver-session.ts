@@ -8,7 +8,7 @@ import type { DriverContext } from "./context";
 import { type Drafts, openDrafts } from "./drafts/drafts";
 import { type Incidents, openIncidents } from "./incidents";
 import { type AccessToken, type Server, createHttp } from "./link/http";
-import { createLinkMeter } from "./link/meter";
+import { openLinkMeter } from "./link/meter";
 import { openScheduler } from "./link/scheduler";
 import { type Outbox, createOutbox } from "./outbox/outbox";
 import { createSender } from "./outbox/sender";
@@ -66,7 +66,7 @@ export async function openDriverSession(
   const user = createStore(() => driver);
   const records = phone.records.ofUser(driver.id);
   const scheduler = await openScheduler(device.clock, records, log);
-  const meter = createLinkMeter(connection);
+  const meter = await openLinkMeter(connection, device.clock, records, log);
   const http = createHttp(server, token, { scheduler, meter });
   const time = await openTrueTime(device.clock, phone.records, log);
   const context: DriverContext = {

@@ -2,7 +2,7 @@ import type { LocalPhoto } from "@haulpost/client";
 import { LIMITS, type text } from "@haulpost/core";
 import { reloadAppAsync } from "expo";
 import { randomUUID } from "expo-crypto";
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { ImageManipulator, type ImageRef, type ImageResult, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import { log } from "./log";
 import { discardTemporary, keepPhoto } from "./photo-files";
@@ -13,10 +13,16 @@ export interface PhotoOutcome {
   problem: keyof typeof text.photos.problems | null;
 }
 
-const JPEG_QUALITY = 0.7;
+// A third fewer bytes than this JPEG, and print stays as sharp.
+const WEBP = { format: SaveFormat.WEBP, compress: 0.62 };
+const JPEG = { format: SaveFormat.JPEG, compress: 0.7 };
 const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: ["images"] };
 // Bounds only ever shrink and keep the ratio, where `resize` would also enlarge.
 const BOUNDS = { maxWidth: LIMITS.photoLongEdgePx, maxHeight: LIMITS.photoLongEdgePx };
+
+/** Safari cannot write WebP. */
+const encode = async (image: ImageRef): Promise<ImageResult> =>
+  (await log.orNull("save a photo as WebP", image.saveAsync(WEBP))) ?? image.saveAsync(JPEG);
 
 /** Re-encoding also turns the picture upright, converts HEIC and drops EXIF. */
 async function shrinkAndKeep(originalUri: string): Promise<LocalPhoto> {
@@ -25,9 +31,7 @@ async function shrinkAndKeep(originalUri: string): Promise<LocalPhoto> {
   const context = ImageManipulator.manipulate(originalUri, BOUNDS);
   try {
     const image = await context.renderAsync();
-    const { uri, width, height } = await image
-      .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
-      .finally(() => image.release());
+    const { uri, width, height } = await encode(image).finally(() => image.release());
     await keepPhoto(id, uri);
     return { id, takenAt, width, height };
   } finally {

@@ -8,17 +8,18 @@ const readBlob = (id: string): Promise<Blob | undefined> => get<Blob>(id, blobs)
 const shownUris = new Map<string, string>();
 
 export const photoFiles: PhotoFiles = {
-  exists: async (id) => (await readBlob(id)) !== undefined,
+  sizeOf: async (id) => (await readBlob(id))?.size ?? 0,
   listIds: () => keys<string>(blobs),
   async remove(id) {
     await del(id, blobs);
     URL.revokeObjectURL(shownUris.get(id) ?? "");
     shownUris.delete(id);
   },
-  async appendTo(form, id) {
+  async withPiece(form, { id, start, end }, send) {
     const blob = await readBlob(id);
     if (!blob) throw new Error(`Photo ${id} is not stored`);
-    form.append("file", blob, `${id}.jpg`);
+    form.append("file", blob.slice(start, end), "photo");
+    return send();
   },
 };
 

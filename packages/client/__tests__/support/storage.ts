@@ -63,8 +63,8 @@ export class FakeVault implements TokenVault {
 export class FakePhotoFiles implements PhotoFiles {
   readonly files = new Map<string, Uint8Array>();
 
-  async exists(id: string) {
-    return this.files.has(id);
+  async sizeOf(id: string) {
+    return this.files.get(id)?.length ?? 0;
   }
 
   async listIds() {
@@ -75,9 +75,14 @@ export class FakePhotoFiles implements PhotoFiles {
     this.files.delete(id);
   }
 
-  async appendTo(form: FormData, id: string) {
+  async withPiece(form: FormData, { id, start, end }, send) {
     const bytes = this.files.get(id);
     if (!bytes) throw new Error(`No file for photo ${id}`);
-    form.append("file", new Blob([new Uint8Array(bytes)], { type: "image/jpeg" }), `${id}.jpg`);
+    form.append(
+      "file",
+      new Blob([new Uint8Array(bytes.subarray(start, end))], { type: "application/octet-stream" }),
+      "photo",
+    );
+    return send();
   }
 }

@@ -44,7 +44,7 @@ export interface AccessToken {
 }
 
 const TIMEOUT_MS = 15_000;
-const HEADER_BYTES = 400;
+export const HEADER_BYTES = 400;
 /** Roughly what gzip leaves of an answer. */
 const COMPRESSED_SHARE = 0.25;
 
@@ -79,23 +79,29 @@ export function createHttp(
 
   async function exchange(config: RequestConfig, priority: Priority): Promise<AxiosResponse<unknown>> {
     const startedAt = clock.now();
-    const sentBytes = config.uploadBytes ?? JSON.stringify(config.data ?? "").length;
+    const sentBytes = HEADER_BYTES + (config.uploadBytes ?? JSON.stringify(config.data ?? "").length);
     const abort = new AbortController();
+    const giveUp = (): void => abort.abort();
+    if (config.signal?.aborted) giveUp();
+    config.signal?.addEventListener?.("abort", giveUp);
     // iOS times only a request's silences, and never one whose file part it cannot read.
-    const cancelTimer = clock.after(config.timeout ?? TIMEOUT_MS, () => abort.abort());
+    const cancelTimer = clock.after(config.timeout ?? TIMEOUT_MS, giveUp);
     if (priority !== "screen") abandonable.add(abort);
+    meter?.noteSent(sentBytes);
     try {
       const response = await instance.request<unknown>({ ...config, signal: abort.signal });
       const answerBytes = JSON.stringify(response.data ?? "").length * COMPRESSED_SHARE;
-      meter?.noteAnswered(HEADER_BYTES + sentBytes + answerBytes, clock.now() - startedAt);
+      meter?.noteAnswered(sentBytes + answerBytes, clock.now() - startedAt);
       return response;
     } catch (error) {
       if (!axios.isAxiosError(error)) throw error;
+      if (config.signal?.aborted) throw new Unreachable(error);
       meter?.noteCut(sentBytes, clock.now() - startedAt >= TIMEOUT_MS);
       throw config.uploadBytes === undefined ? unreachable(error) : new Unreachable(error);
     } finally {
       cancelTimer();
       abandonable.delete(abort);
+      config.signal?.removeEventListener?.("abort", giveUp);
     }
   }
 

@@ -1,9 +1,17 @@
 // Sizes requests to the link, so that each can finish on one bar of signal.
+import { z } from "zod";
+import type { Clock } from "../device";
+import type { Log } from "../log";
+import type { Records } from "../storage/records";
 import type { Connection } from "./connection";
 
+/** Bytes are counted as they travel, headers included. */
 export interface LinkMeter {
-  /** How many bytes one request should carry, as they travel. */
+  /** How many bytes one request should carry. */
   pieceBytes(): number;
+  /** From a request's start to its answer. */
+  expectedMs(bytes: number): number;
+  noteSent(bytes: number): void;
   noteAnswered(bytes: number, elapsedMs: number): void;
   noteCut(bytes: number, isTimeout: boolean): void;
 }
@@ -11,27 +19,70 @@ export interface LinkMeter {
 const PIECE_MS = 4000;
 /** Android ends a run with no screen after about 3.5 s. */
 const HEADLESS_PIECE_MS = 1500;
-const BYTES_PER_MS = { unmeasured: 2, least: 0.5, most: 4000 };
+const BYTES_PER_MS = { least: 0.5, unmeasured: 2, outdated: 3, most: 4000 };
+/** A truck leaves the depot's Wi-Fi, or a mast's range, with no word from the OS. */
+const OUTDATED_AFTER_MS = 20_000;
+/** Up to here a request's time is all round trip, and says little of the link's speed. */
+const SMALL_BYTES = 2000;
+const JITTER_MS = 200;
 
-export function createLinkMeter(connection: Connection): LinkMeter {
-  let bytesPerMs = BYTES_PER_MS.unmeasured;
-  const pieceMs = (): number => (connection.store.getState().hasScreen ? PIECE_MS : HEADLESS_PIECE_MS);
+const SAVED_RATE = "link-rate";
 
-  function setRate(rate: number): void {
-    bytesPerMs = Math.min(Math.max(rate, BYTES_PER_MS.least), BYTES_PER_MS.most);
+/** Each run with no screen is a new process, so those keep the rate in the store. */
+export async function openLinkMeter(
+  connection: Connection,
+  clock: Clock,
+  records: Records,
+  log: Log,
+): Promise<LinkMeter> {
+  let saved =
+    (await records.readCached(SAVED_RATE, z.number().min(BYTES_PER_MS.least))) ?? BYTES_PER_MS.unmeasured;
+  let measure = { rate: saved, at: -Infinity, elapsedMs: 0 };
+  let hasCarriedPiece = false;
+
+  const isHeadless = (): boolean => !connection.store.getState().hasScreen;
+  const pieceMs = (): number => (isHeadless() ? HEADLESS_PIECE_MS : PIECE_MS);
+  const bounded = (rate: number, most = BYTES_PER_MS.most): number =>
+    Math.min(Math.max(rate, BYTES_PER_MS.least), most);
+
+  function rate(): number {
+    const isOutdated = Math.abs(clock.now() - measure.at) > OUTDATED_AFTER_MS;
+    return isOutdated ? bounded(measure.rate, BYTES_PER_MS.outdated) : measure.rate;
+  }
+  const halvedFor = (bytes: number): number => Math.min(rate(), bytes / pieceMs() / 2);
+
+  function saveForNextRun(nextRate: number): void {
+    const value = bounded(nextRate, BYTES_PER_MS.outdated);
+    if (!isHeadless() || value === saved) return;
+    saved = value;
+    void log.attempt("save the link's rate", records.write(SAVED_RATE, value));
   }
 
   return {
-    pieceBytes: () => Math.round(bytesPerMs * pieceMs()),
-    noteAnswered(bytes, elapsedMs) {
-      const rate = bytes / Math.max(elapsedMs, 1);
-      // A quick request is mostly round trip, and shows only what the link can do at least.
-      setRate(elapsedMs > pieceMs() ? rate : Math.max(rate, bytesPerMs));
+    pieceBytes: () => Math.round(rate() * pieceMs()),
+    expectedMs: (bytes) => bytes / rate(),
+
+    noteSent(bytes) {
+      // A run that is ended cannot note the cut, so its first piece counts as cut until it is answered.
+      if (bytes > SMALL_BYTES && !hasCarriedPiece) saveForNextRun(halvedFor(bytes));
     },
+
+    noteAnswered(bytes, elapsedMs) {
+      const found = { rate: bounded(bytes / Math.max(elapsedMs, 1)), at: clock.now(), elapsedMs };
+      const isPiece = bytes > SMALL_BYTES;
+      const isFullSized = isPiece && (elapsedMs > pieceMs() || bytes > 0.75 * rate() * pieceMs());
+      // Anything less shows only what the link can do at least, or that it is no longer the one measured.
+      if (isFullSized || found.rate >= rate()) measure = found;
+      else if (elapsedMs > 2 * Math.max(measure.elapsedMs, bytes / rate(), JITTER_MS)) measure.at = -Infinity;
+      hasCarriedPiece ||= isPiece;
+      if (isPiece) saveForNextRun(rate());
+    },
+
     noteCut(bytes, isTimeout) {
-      // A small request that fails says that the link is down, and nothing of its speed.
-      if (bytes <= BYTES_PER_MS.least * PIECE_MS) return;
-      setRate(Math.min(bytesPerMs, bytes / pieceMs() / 2, isTimeout ? BYTES_PER_MS.unmeasured : Infinity));
+      const most = isTimeout ? BYTES_PER_MS.unmeasured : BYTES_PER_MS.most;
+      if (bytes > SMALL_BYTES) measure.rate = bounded(halvedFor(bytes), most);
+      // The link that comes back may be another.
+      measure.at = -Infinity;
     },
   };
 }

@@ -1,6 +1,16 @@
 // The camera, the image manipulator and the file system, on real files.
 import { randomUUID } from "node:crypto";
-import { existsSync, mkdirSync, readdirSync, renameSync, unlinkSync, writeFileSync } from "node:fs";
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  renameSync,
+  rmSync,
+  statSync,
+  unlinkSync,
+  writeFileSync,
+} from "node:fs";
+import { readFile, writeFile } from "node:fs/promises";
 import { basename, join } from "node:path";
 import { createElement } from "react";
 import { Platform } from "react-native";
@@ -28,12 +38,18 @@ class Entry {
 }
 
 class File extends Entry {
+  get size() {
+    return this.exists ? statSync(this.path).size : 0;
+  }
+  bytes = async () => new Uint8Array(await readFile(this.path));
+  write = (bytes: Uint8Array) => writeFile(this.path, bytes);
   delete = () => unlinkSync(this.path);
   move = async (destination: File) => renameSync(this.path, destination.path);
 }
 
 class Directory extends Entry {
   create = ({ idempotent = false } = {}) => void mkdirSync(this.path, { recursive: idempotent });
+  delete = () => rmSync(this.path, { recursive: true });
   list = () => readdirSync(this.path).map((name) => new File(this, name));
 }
 
@@ -52,7 +68,11 @@ export function photoModules(phone: Phone) {
       .resize(maxWidth, maxHeight, { fit: "inside", withoutEnlargement: true })
       .toBuffer({ resolveWithObject: true });
     return {
-      saveAsync: async () => ({ uri: cached(data), width: info.width, height: info.height }),
+      saveAsync: async ({ format }) => ({
+        uri: cached(await sharp(data).toFormat(format, { effort: 0 }).toBuffer()),
+        width: info.width,
+        height: info.height,
+      }),
       release() {},
     };
   }
@@ -84,9 +104,16 @@ export function photoModules(phone: Phone) {
 
   return {
     "expo-image": { Image },
-    "expo-file-system": { File, Directory, Paths: { document: new Directory(SCHEME + phone.documents) } },
+    "expo-file-system": {
+      File,
+      Directory,
+      Paths: {
+        document: new Directory(SCHEME + phone.documents),
+        cache: new Directory(SCHEME + phone.cache),
+      },
+    },
     "expo-image-manipulator": {
-      SaveFormat: { JPEG: "jpeg" },
+      SaveFormat: { JPEG: "jpeg", WEBP: "webp" },
       ImageManipulator: {
         manipulate: (uri, bounds) => ({ renderAsync: () => render(uri, bounds), release() {} }),
       },
