@@ -53,6 +53,12 @@ describe("through a proxy that buffers whole requests, at 40 kbit/s", () => {
       .map(({ length }) => Math.round(0.8 + length / 5000));
     expect(new Set(seconds)).toEqual(new Set([4]));
   });
+
+  test("a cut in the first piece of a later photo is no reason to wait", async () => {
+    const isCut = () => piecesOf(phone).length === 2;
+    phone.network.fault = ({ route }) => (route === UPLOAD && isCut() ? "lost_request" : null);
+    expect(await (await reportWithPhotos(phone, 3000, 3000))()).toBe(true);
+  });
 });
 
 test("on a fast link a photo is one piece, but not on the strength of an old measure", async () => {
@@ -151,4 +157,17 @@ test.each([
   }
   expect(await hasArrived()).toBe(true);
   expect(received.length - new Set(received).size).toBeLessThanOrEqual(allowed);
+});
+
+test("sent photos are kept up to 100 MB, and the oldest go first", async () => {
+  const { phone } = await signedInPhone(suite.server);
+  const { files } = phone.photoFiles;
+  for (let count = 0; count < 3; count++) {
+    phone.clock.sleep(60_000);
+    await reportWithPhotos(phone, 1000);
+  }
+  const ids = [...files.keys()];
+  for (const id of ids) files.set(id, new Uint8Array(40 * 2 ** 20));
+  await phone.launch();
+  expect([...files.keys()]).toEqual(ids.slice(1));
 });

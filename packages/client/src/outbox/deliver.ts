@@ -1,5 +1,6 @@
 // Sends one queued item, its photos first, and notes what the answer means for it.
 import type { DriverContext } from "../context";
+import type { LocalPhoto } from "../device";
 import { Refusal } from "../errors";
 import { PhotoLost, uploadPhoto } from "../photos/upload";
 import { versionOf } from "../queue/order";
@@ -18,6 +19,8 @@ export interface UploadProgress {
 /** Rejects when the item should simply be tried again later. */
 export type Deliver = (item: QueuedItem) => Promise<Outcome>;
 
+const TWO_PHOTOS_BYTES = 2_000_000;
+
 const isFinalRefusal = (error: unknown): error is Refusal => error instanceof Refusal && !error.isTemporary;
 
 export function createDeliver(
@@ -31,26 +34,29 @@ export function createDeliver(
   async function uploadPhotos(record: ReportRecord, alreadyUploaded: string[]): Promise<Outcome | null> {
     let uploadedIds = alreadyUploaded;
     const problems = new Map<string, string>();
-    for (const [index, photo] of record.photos.entries()) {
-      if (uploadedIds.includes(photo.id)) continue;
-      const show = (fraction: number): void =>
-        onUpload({
-          itemId: record.report.id,
-          photoNumber: index + 1,
-          photoCount: record.photos.length,
-          fraction,
-        });
+
+    async function upload(photo: LocalPhoto): Promise<void> {
+      const place = {
+        itemId: record.report.id,
+        photoNumber: record.photos.indexOf(photo) + 1,
+        photoCount: record.photos.length,
+      };
       try {
-        show(0);
-        await uploadPhoto(context, photo, "queue", show);
+        await uploadPhoto(context, photo, "queue", (fraction) => onUpload({ ...place, fraction }));
         uploadedIds = [...uploadedIds, photo.id];
         await queue.reports.note(record, { uploadedIds });
       } catch (error) {
         if (!(error instanceof PhotoLost || isFinalRefusal(error))) throw error;
         problems.set(photo.id, error.message);
-      } finally {
-        onUpload(null);
       }
+    }
+
+    const waiting = record.photos.filter(({ id }) => !uploadedIds.includes(id));
+    while (waiting.length > 0) {
+      // Once a photo has shown the link to be fast, the rest go in pairs and share their round trips.
+      const isFast = uploadedIds !== alreadyUploaded && context.meter.pieceBytes() > TWO_PHOTOS_BYTES;
+      const uploads = waiting.splice(0, isFast ? 2 : 1).map(upload);
+      await Promise.all(uploads).finally(() => Promise.allSettled(uploads));
     }
     const [message] = problems.values();
     return message === undefined ? null : failed("photo", message, { photoIds: [...problems.keys()] });
@@ -58,7 +64,9 @@ export function createDeliver(
 
   async function offer(item: QueuedItem, isRepeat = false): Promise<Outcome> {
     const isReport = "report" in item;
-    const photoFailure = isReport ? await uploadPhotos(item, isRepeat ? [] : item.uploadedIds) : null;
+    const photoFailure = isReport
+      ? await uploadPhotos(item, isRepeat ? [] : item.uploadedIds).finally(() => onUpload(null))
+      : null;
     // A check-in during the upload may have put its time in doubt.
     const current = (isReport && queue.reports.find(item.report.id)) || item;
     const taskVersion = versionOf(tasks.find((isReport ? item.report : item).taskId ?? ""));

@@ -38,6 +38,8 @@ export function createSender(context: DriverContext, data: OutboxData): Sender {
   let furthest = { itemId: "", photos: 0 };
   /** Whether the last check-in went unanswered, and nothing has got through since. */
   let isNetworkDead = false;
+  /** Whether anything has got through in this attempt, since its last failure. */
+  let hasMoved = false;
 
   /** Progress is not failure: an item's backoff starts again once more of it has arrived. */
   const deliver = createDeliver(context, data, (upload) => {
@@ -47,6 +49,7 @@ export function createSender(context: DriverContext, data: OutboxData): Sender {
     if (photos <= (upload.itemId === furthest.itemId ? furthest.photos : 0)) return;
     furthest = { itemId: upload.itemId, photos };
     scheduler.forget(upload.itemId);
+    hasMoved ||= upload.fraction === 1;
   });
 
   /** A driver who has lost approval keeps the queue, and it goes if approval returns. */
@@ -77,7 +80,7 @@ export function createSender(context: DriverContext, data: OutboxData): Sender {
     store.setState({ isSending: true });
     // A check-in shows a moved clock or a restored server before any report goes. An item is tried either way.
     isNetworkDead = !(await checkIn.reachedServerLately());
-    let hasMoved = false;
+    hasMoved = false;
     let wasRefused = false;
     for (let item = await nextItem(); item; item = await nextItem()) {
       const wereWaitsEnded = scheduler.watchWaits();

@@ -5,11 +5,16 @@ import { UNTRIED, isStatus } from "./records";
 import type { ReportQueue } from "./report-queue";
 
 const KEPT_MS = 3 * 24 * 3_600_000;
+const KEPT_PHOTO_BYTES = 100 * 1024 * 1024;
 
-export async function dropOldKept({ time, log }: DriverContext, reports: ReportQueue): Promise<void> {
-  for (const { report, sentAt } of reports.kept())
-    if (time.now() - (sentAt ?? 0) > KEPT_MS)
+export async function dropOldKept({ time, log, device }: DriverContext, reports: ReportQueue): Promise<void> {
+  let bytes = 0;
+  for (const { report, sentAt, photos } of [...reports.kept()].reverse()) {
+    for (const { id } of photos)
+      bytes += (await log.orNull("measure a photo", device.photoFiles.sizeOf(id))) ?? 0;
+    if (time.now() - (sentAt ?? 0) > KEPT_MS || bytes > KEPT_PHOTO_BYTES)
       await log.attempt("remove a sent report", reports.remove(report.id));
+  }
 }
 
 /** After a restore. Their places in the queue are ahead of all that waits. */
