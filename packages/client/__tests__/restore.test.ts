@@ -1,5 +1,5 @@
 // A server restored from a backup, and the sent reports that a phone keeps for it.
-import { announce } from "../../../apps/server/__tests__/support";
+import { announce, taskBody } from "../../../apps/server/__tests__/support";
 import { takeBackup } from "../../../apps/server/__tests__/support/backup";
 import { DAY_MS, feedAbout, serverForSuite } from "../../../apps/server/__tests__/support/suite";
 import { phoneOnTask, reportNext, reportUntil, signedInPhone } from "./support";
@@ -56,14 +56,14 @@ test("kept reports go ahead of one made before the phone knew of the restore", a
 test("reports of a task newer than the backup show as failed, and go once the task is sent again", async () => {
   const { phone, dispatch, user } = await signedInPhone(suite.server);
   const backup = await takeBackup(suite.server);
-  const { id: taskId, ...body } = await dispatch.assignTask(user.id);
+  const { id: taskId } = await dispatch.assignTask(user.id);
   await phone.client.refresh();
   await reportUntil(phone, taskId, "loaded");
   await backup.restore();
   await phone.launch();
   expect(phone.outbox.failedCount).toBeGreaterThan(0);
 
-  await dispatch.put(`/dispatch/tasks/${taskId}`, body);
+  await dispatch.put(`/dispatch/tasks/${taskId}`, taskBody(user.id));
   await phone.launch();
   expect([(await dispatch.task(taskId)).status, phone.outbox.items]).toEqual(["loaded", []]);
 });

@@ -9,6 +9,7 @@ import { useDriver } from "../use-client";
 import { ApprovalNotice } from "../components/account/ApprovalNotice";
 import { SignOutButton } from "../components/account/SignOutButton";
 import { useWriteToDispatcher } from "../components/chat/use-write-to-dispatcher";
+import { KeptWork } from "../components/report/KeptWork";
 import type { StackProps } from "../navigation/routes";
 import { Banner, PageFrame, PillButton } from "../ui";
 
@@ -41,6 +42,7 @@ export function AwaitingApproval({ navigation }: StackProps<"AwaitingApproval">)
         />
       )}
       <ApprovalNotice />
+      <KeptWork />
       <PillButton
         look="plain"
         compact

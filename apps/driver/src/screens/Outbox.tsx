@@ -10,6 +10,7 @@ import { canGo } from "../components/queue/queued-item";
 import { QueuedPanel } from "../components/queue/QueuedPanel";
 import { SendNowFooter } from "../components/queue/SendNowFooter";
 import { ReportSummary } from "../components/ReportSummary";
+import { RefusedReports } from "../components/tasks/RefusedReports";
 import type { StackProps } from "../navigation/routes";
 import { EmptyHint, PageFrame, Panel, SectionLabel, useNow } from "../ui";
 
@@ -38,6 +39,9 @@ export function Outbox({ navigation }: StackProps<"Outbox">): ReactElement {
       {!hasFailed && !hasPending && <EmptyHint icon={CheckCheck} {...words.empty} />}
 
       {hasFailed && <SectionLabel>{words.sections.failed}</SectionLabel>}
+      {[...new Set(failed.flatMap(({ report }) => report.taskId ?? []))].map((taskId) => (
+        <RefusedReports key={taskId} taskId={taskId} />
+      ))}
       {failed.map((item) => (
         <QueuedPanel key={item.id} item={item} now={now} />
       ))}

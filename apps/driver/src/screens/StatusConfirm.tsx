@@ -1,10 +1,10 @@
 // The form for one step of one task. It makes a new report, or corrects one that failed.
-import type { TaskView } from "@haulpost/client";
-import { stepKey, text } from "@haulpost/core";
+import type { ShownStep, TaskView } from "@haulpost/client";
+import { fieldsFor, matchStep, seenStep, stepKey, text } from "@haulpost/core";
 import Ban from "lucide-react-native/icons/ban";
 import { type ReactElement, useState } from "react";
 import { StatusForm } from "../components/report/StatusForm";
-import { UnsentForm } from "../components/report/UnsentForm";
+import { UnsentForms } from "../components/report/UnsentForm";
 import type { ReportForm, ReportSubject } from "../components/report/use-report-form";
 import { useAttempt } from "../components/use-attempt";
 import type { StackProps, StackRoutes } from "../navigation/routes";
@@ -20,13 +20,13 @@ function subjectOf(task: TaskView, params: StackRoutes["StatusConfirm"]): Report
   }
   const corrects = task.history.find(({ id }) => id === params.correctsId)?.queued;
   if (!corrects?.remedy) return null;
-  const { status, pointId } = corrects.report;
-  return { task, step: { status, pointId }, corrects };
+  return { task, step: { ...seenStep(task.points, corrects.report), ...corrects.report }, corrects };
 }
 
-function whyClosed(task: TaskView | undefined, isCorrection: boolean): string {
-  if (!task || task.withdrawn) return text.sync.taskChanged;
-  return isCorrection ? text.sync.notCorrectable : text.sync.stepNotNext;
+/** What is typed belongs to the stop and the truck that the form opened with, so it must not go under others. */
+function hasChangedUnder(opened: ShownStep, task: TaskView): boolean {
+  const isOtherTruck = opened.vehicleId !== task.vehicleId && fieldsFor(opened.status).includes("odometerKm");
+  return isOtherTruck || matchStep(task.points, task.reported, opened) === null;
 }
 
 export function StatusConfirm({ navigation, route: { params } }: StackProps<"StatusConfirm">): ReactElement {
@@ -35,20 +35,22 @@ export function StatusConfirm({ navigation, route: { params } }: StackProps<"Sta
   // Saving moves the task on, and the form must stay as it is while it slides away.
   const [beingSent, setBeingSent] = useState<ReportSubject | null>(null);
   const task = useTask(params.taskId, beingSent?.task);
-  const subject = beingSent ?? (task && subjectOf(task, params));
+  const [opened] = useState(params.correctsId === undefined ? task?.nextStep : null);
+  const hasChanged = !task || task.withdrawn !== null || (!!opened && hasChangedUnder(opened, task));
+  const subject = beingSent ?? (hasChanged ? null : subjectOf(task, params));
 
   if (!subject) {
-    const withdrawnStep = task?.withdrawn && task.steps.find((step) => stepKey(step) === params.stepKey);
+    const movedOn = params.correctsId === undefined ? text.sync.stepNotNext : text.sync.notCorrectable;
     return (
       <PageFrame title={task?.number ?? text.tasks.title} onBack={navigation.goBack}>
         <EmptyHint
           icon={Ban}
           title={text.report.closed.title}
-          hint={whyClosed(task, params.correctsId !== undefined)}
+          hint={hasChanged ? text.sync.taskChanged : movedOn}
           action={{ label: text.report.closed.back, onPress: navigation.goBack }}
           testID="form-closed"
         />
-        {task && withdrawnStep && <UnsentForm task={task} step={withdrawnStep} />}
+        {task && <UnsentForms task={task} closedStepKey={params.stepKey} />}
       </PageFrame>
     );
   }
@@ -62,6 +64,7 @@ export function StatusConfirm({ navigation, route: { params } }: StackProps<"Sta
         step: subject.step,
         figures,
         photos: draft.photos,
+        comment: draft.comment,
         correctsId,
       });
     } catch (error) {

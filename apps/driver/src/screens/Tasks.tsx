@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { RefreshControl } from "react-native";
 import { ApprovalNotice } from "../components/account/ApprovalNotice";
 import { useWriteToDispatcher } from "../components/chat/use-write-to-dispatcher";
+import { KeptWork } from "../components/report/KeptWork";
 import { TaskList } from "../components/tasks/TaskList";
 import { useAttempt } from "../components/use-attempt";
 import { usePalette } from "../theme";
@@ -42,6 +43,7 @@ export function Tasks(): ReactElement {
       testID="tasks"
     >
       {isApproved ? <TaskList onRetry={refresh} /> : <ApprovalNotice />}
+      {!isApproved && <KeptWork />}
     </PageFrame>
   );
 }

@@ -7,6 +7,8 @@ import { ErrorNote } from "./ErrorNote";
 
 interface Props extends Omit<BareInputProps, "style"> {
   label: string;
+  /** Shown opposite the label: the plate beside an odometer. */
+  labelNote?: string | null;
   /** Shown inside the box, on the right: "kg". */
   unit?: string;
   /** A control inside the box, on the right. */
@@ -19,13 +21,20 @@ interface Props extends Omit<BareInputProps, "style"> {
 const MULTILINE_HEIGHT = 112;
 
 /** A labelled input. Its hint and error have the test ids `<testID>-hint` and `<testID>-error`. */
-export function TextField({ label, unit, accessory, hint, error, ...input }: Props): ReactElement {
+export function TextField({ label, labelNote, unit, accessory, hint, error, ...input }: Props): ReactElement {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   const { testID } = input;
   return (
     <View style={styles.field}>
-      <AppText variant="label">{label}</AppText>
+      <View style={styles.labels}>
+        <AppText variant="label">{label}</AppText>
+        {!!labelNote && (
+          <AppText variant="label" ink="quiet">
+            {labelNote}
+          </AppText>
+        )}
+      </View>
       <View style={[styles.box, focused && styles.focused, !!error && styles.invalid]}>
         <BareInput
           aria-label={label}
@@ -61,6 +70,7 @@ export function TextField({ label, unit, accessory, hint, error, ...input }: Pro
 
 const useStyles = themedStyles((palette) => ({
   field: { gap: gap.sm },
+  labels: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: gap.sm },
   box: {
     flexDirection: "row",
     alignItems: "center",

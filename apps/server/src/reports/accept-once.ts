@@ -1,5 +1,5 @@
 // What statuses and incidents share: each is taken once per id, and one that comes too late is still kept.
-import { type FeedData, acknowledgementSchema, text } from "@haulpost/core";
+import { type FeedData, LIMITS, acknowledgementSchema, text } from "@haulpost/core";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { idsColumn } from "../db/schema/task-json";
 import type { Db } from "../db/store";
@@ -23,13 +23,11 @@ export interface ReportKind<Row extends ReportKey, Receipt> {
   toReceipt(db: Db, row: Row): Promise<Receipt>;
 }
 
-const DOUBTED_LEAD_MS = 2 * 60_000;
-
 /** The `timeInDoubt` flag of a report's row. */
 export const doubtOfTime = (
   report: { at: string; timeInDoubt?: boolean | null },
   receivedAt: number,
-): 0 | 1 => (report.timeInDoubt || Date.parse(report.at) > receivedAt + DOUBTED_LEAD_MS ? 1 : 0);
+): 0 | 1 => (report.timeInDoubt || Date.parse(report.at) > receivedAt + LIMITS.clockAheadMs ? 1 : 0);
 
 /**
  * A `preValidation` hook that answers a repeat before anything else is checked, approval included.

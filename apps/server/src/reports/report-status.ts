@@ -5,14 +5,12 @@ import {
   checkStepOrder,
   isReportedAtPoint,
   matchStep,
-  odometerProblem,
-  readingTime,
   stepsOf,
   text,
 } from "@haulpost/core";
 import { toIso } from "../db/columns";
 import type { StatusEventRow } from "../db/schema/reports";
-import { type TaskSnapshot, changesColumn, idsColumn, stopColumn } from "../db/schema/task-json";
+import { type TaskSnapshot, idsColumn, stopColumn } from "../db/schema/task-json";
 import type { TaskRow } from "../db/schema/tasks";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
@@ -24,16 +22,14 @@ import type { Services } from "../services";
 import type { PhotoFiles } from "../services/photo-files";
 import { findDroppedStep } from "../tasks/dropped-steps";
 import { progressOf, readHistory, toStatusEvent } from "../tasks/history";
-import { lastReading, lastRecorded, readOdometerUpdate } from "../tasks/odometer";
+import { readOdometerUpdate } from "../tasks/odometer";
 import { findSnapshot, lockTask, pointsOfRow, requireTask, reviseTask } from "../tasks/task-rows";
 import { hasHadVehicle } from "../tasks/task-vehicle";
 import { type ReportKind, acceptOnce, doubtOfTime, keepRefused } from "./accept-once";
+import { placeReading } from "./place-reading";
 import { inheritPhotos } from "./report-photos";
 
 type SentReport = StatusReport & { driverId: string };
-
-/** A phone leaves a smaller error of its clock uncorrected. */
-const PHONE_CLOCK_ERROR_MS = 30_000;
 
 export const STATUS_REPORTS: ReportKind<StatusEventRow, StatusReceipt> = {
   find: (db, id) => db.selectFrom("statusEvents").selectAll().where("id", "=", id).executeTakeFirst(),
@@ -81,33 +77,6 @@ function toRow(report: SentReport, task: TaskRow, receivedAt: number): StatusEve
     correctedAt: null,
     undoneAt: null,
   };
-}
-
-/** Refuses a reading below the one just before it, and gives the time at which it counts. */
-async function placeReading(
-  db: Db,
-  task: TaskRow,
-  history: StatusEventRow[],
-  row: StatusEventRow,
-): Promise<number> {
-  const { odometerKm: km, vehicleId } = row;
-  if (km === null) return row.readingAt;
-  const stepBefore = history
-    .flatMap((event) =>
-      event.odometerKm !== null && event.vehicleId === vehicleId
-        ? { km: event.odometerKm, at: event.readingAt }
-        : [],
-    )
-    .at(-1);
-  const at = readingTime({ km, at: row.readingAt }, stepBefore, changesColumn.read(task.changes));
-  const problem = odometerProblem(km, (await lastReading(db, { ...task, vehicleId }, at)).km);
-  if (problem === null) return at;
-
-  // A driver who waits for the dispatcher's reading sends at once, and a slow clock dates that before it.
-  const recorded =
-    vehicleId === null ? undefined : await lastRecorded(db, vehicleId, at + PHONE_CLOCK_ERROR_MS);
-  if (recorded && recorded.at > at && odometerProblem(km, recorded.km) === null) return recorded.at;
-  throw refuse.invalid("odometerKm", problem);
 }
 
 async function keepRefusedStatus(

@@ -1,10 +1,11 @@
 // One driver's half-filled forms, saved as they are typed.
+import { LIMITS } from "@haulpost/core";
 import { z } from "zod";
 import { type StoreApi, createStore } from "zustand/vanilla";
 import type { DriverContext } from "../context";
 import type { LocalPhoto } from "../device";
 import { removePhotos } from "../photos/remove";
-import { type ReportRecord, isCorrectable } from "../queue/records";
+import { countsAsReported, isCorrectable } from "../queue/records";
 import type { ReportQueue } from "../queue/report-queue";
 import { UNSENT } from "../storage/records";
 import {
@@ -15,7 +16,7 @@ import {
   storedFormSchema,
 } from "../storage/stored-queue";
 import type { TaskList } from "../tasks/task-list";
-import { correctionDraft, correctionKey, draftOf, formKey } from "./form";
+import { type SpareDraft, correctionKey, draftFromReport, draftOf, formKey, hasEntries, spareDrafts, undoneDrafts } from "./form";
 
 const cameraOwnerSchema = z.union([
   storedFormSchema,
@@ -25,8 +26,11 @@ const cameraOwnerSchema = z.union([
 export type CameraOwner = z.infer<typeof cameraOwnerSchema>;
 
 export interface DraftsState {
-  /** Read with `draftOf(state, form)`. A failed report's correction is here from the start, filled in. */
+  /** Read with `draftOf(state, form)`. The form of a failed or undone report is here from the start, filled in. */
   drafts: Record<string, Draft>;
+  /** The forms of new reports that the driver has put something in. */
+  unsent: StoredDraft[];
+  spares: SpareDraft[];
   /** What waits for the camera. If it is set as the screens mount, Android destroyed them meanwhile. */
   interrupted: CameraOwner | null;
   /** The last change is on screen but not in storage. */
@@ -41,6 +45,8 @@ export interface Drafts {
   addPhoto(form: FormRef, photo: LocalPhoto): Promise<void>;
   /** Deletes its file too. */
   removePhoto(form: FormRef, photoId: string): Promise<void>;
+  /** Moves a spare draft's figures and photos into this form. */
+  reuse(spare: SpareDraft, form: FormRef): Promise<void>;
   discard(form: FormRef): Promise<void>;
   discardCorrection(reportId: string): Promise<void>;
   /** Await this before opening the camera, since Android may kill the app meanwhile. */
@@ -57,38 +63,38 @@ export async function openDrafts(
   reports: ReportQueue,
   tasks: TaskList,
 ): Promise<Drafts> {
-  const { records, log } = context;
+  const { records, log, time, user } = context;
   const names = await records.names(DRAFTS);
   const saved = (await Promise.all(names.map((name) => records.readCached(name, storedDraftSchema)))).filter(
     (entry) => entry !== null,
   );
-  const edited = new Map(saved.map(({ form, draft }) => [formKey(form), draft]));
-  const corrections = new WeakMap<ReportRecord, Draft>();
+  const edited = new Map(saved.map((entry) => [formKey(entry.form), entry]));
   const interrupted = await records.readCached(CAMERA, cameraOwnerSchema);
-  const store = createStore<DraftsState>(() => ({ drafts: {}, interrupted, isUnsaved: false }));
+  const store = createStore<DraftsState>(() => ({ drafts: {}, unsent: [], spares: [], interrupted, isUnsaved: false }));
 
   function show(): void {
-    const untouched = reports
+    const corrections = reports
       .all()
       .filter(isCorrectable)
-      .map((record): [string, Draft] => {
-        const draft = corrections.get(record) ?? correctionDraft(record);
-        corrections.set(record, draft);
-        return [correctionKey(record.report.id), draft];
-      });
-    store.setState({ drafts: Object.fromEntries([...untouched, ...edited]) });
+      .map((record) => [correctionKey(record.report.id), draftFromReport(record)] as const);
+    const undone = tasks.all().flatMap((task) => undoneDrafts(task, reports.find));
+    const typed = [...edited].map(([key, { draft }]) => [key, draft] as const);
+    const unsent = [...edited.values()].filter(({ form, draft }) => form.correctsId === undefined && hasEntries(draft));
+    store.setState({
+      drafts: Object.fromEntries([...corrections, ...undone, ...typed]),
+      unsent,
+      spares: spareDrafts(unsent, [...reports.all(), ...reports.kept()], tasks.find),
+    });
   }
 
   const isQueued = ({ id }: LocalPhoto): boolean =>
-    reports.all().some(({ report }) => report.photoIds?.includes(id));
+    reports.all().some((record) => countsAsReported(record) && record.report.photoIds?.includes(id));
 
   /** The files of dropped photos go only after the draft that named them, and never from under a report. */
   async function save(key: string, entry: StoredDraft | null): Promise<void> {
     const draft = entry?.draft;
-    const dropped = edited
-      .get(key)
-      ?.photos.filter((photo) => !draft?.photos.includes(photo) && !isQueued(photo));
-    if (draft) edited.set(key, draft);
+    const dropped = edited.get(key)?.draft.photos.filter((photo) => !draft?.photos.includes(photo) && !isQueued(photo));
+    if (entry) edited.set(key, entry);
     else if (!edited.delete(key)) return;
     show();
     const isStored = await log.attempt(
@@ -112,11 +118,14 @@ export async function openDrafts(
   /** Its form can no longer be opened, or a kill came between saving its report and clearing it. */
   function isLeftOver(form: FormRef, draft: Draft): boolean {
     if (form.correctsId !== undefined) return reports.find(form.correctsId)?.syncState !== "failed";
-    if (form.kind === "status" && tasks.store.getState().hasLoaded && !tasks.find(form.taskId)) return true;
-    return draft.photos.some(isQueued);
+    if (form.kind === "incident" || tasks.find(form.taskId)) return draft.photos.some(isQueued);
+    // A task also goes missing for a while: from a driver who is not approved, and from a restored server.
+    const isRecent = draft.photos.some(({ takenAt }) => time.now() - Date.parse(takenAt) < LIMITS.endedTaskShownMs);
+    return tasks.store.getState().hasLoaded && user.getState().approval === "approved" && !isRecent;
   }
   for (const { form, draft } of saved) if (isLeftOver(form, draft)) await save(formKey(form), null);
   reports.subscribe(show);
+  tasks.store.subscribe(({ byId }, before) => byId === before.byId || show());
   show();
 
   return {
@@ -126,6 +135,10 @@ export async function openDrafts(
     addPhoto: (form, photo) => update(form, ({ photos }) => ({ photos: [...photos, photo] })),
     removePhoto: (form, photoId) =>
       update(form, ({ photos }) => ({ photos: photos.filter(({ id }) => id !== photoId) })),
+    async reuse(spare, form) {
+      await update(form, () => spare.draft);
+      if (spare.form && !store.getState().isUnsaved) await save(formKey(spare.form), null);
+    },
     discard: (form) => save(formKey(form), null),
     discardCorrection: (reportId) => save(correctionKey(reportId), null),
     cameraOpened: setCameraForm,

@@ -3,8 +3,8 @@ import {
   type Coordinates,
   type Figures,
   type IncidentType,
-  type Step,
   incidentReportSchema,
+  matchStep,
   readWith,
   statusReportSchema,
   stepKey,
@@ -13,17 +13,20 @@ import {
 import type { z } from "zod";
 import type { LocalPhoto } from "../device";
 import { ClientError } from "../errors";
+import { stepInTask } from "../queue/order";
 import { type ReportRecord, UNTRIED, countsAsReported, isCorrectable, isStatus } from "../queue/records";
 import type { StoredReport } from "../storage/stored-queue";
-import { viewTask } from "../tasks/task-view";
+import { type ShownStep, viewTask } from "../tasks/task-view";
 import type { OutboxData } from "./kinds";
 
 export interface StatusInput {
   taskId: string;
-  step: Step;
+  /** The task's `nextStep`, as the form showed it. */
+  step: ShownStep;
   /** As read by core's `readReportForm`. */
   figures?: Figures;
   photos?: LocalPhoto[];
+  comment?: string;
   /** The failed report to replace. It keeps its id, time and position. */
   correctsId?: string;
 }
@@ -69,22 +72,37 @@ function corrected(record: ReportRecord | undefined, changes: object, photos: Lo
 
 export function composeStatus({ queue, tasks }: OutboxData, input: StatusInput, stamp: Stamp): Composed {
   const { taskId, step, figures = {}, photos = [], correctsId } = input;
-  if (correctsId !== undefined) return corrected(queue.reports.find(correctsId), figures, photos);
+  const entered =
+    input.comment === undefined ? figures : { ...figures, comment: input.comment.trim() || null };
+  if (correctsId !== undefined) return corrected(queue.reports.find(correctsId), entered, photos);
 
   const task = tasks.find(taskId);
   if (!task) throw new ClientError(text.sync.taskChanged);
   const records = queue.reports.all();
   const queued = records.filter(isStatus).filter(countsAsReported);
-  const made = [...queued.map(({ report }) => report), ...task.events];
-  const content = { ...figures, taskId, photoIds: idsOf(photos) };
+  const made = [
+    ...queued.map(({ report }) => report).filter((report) => stepInTask(task, report)),
+    ...task.events,
+  ];
+  const content = { ...entered, taskId, photoIds: idsOf(photos) };
   const repeat = made.find((other) => stepKey(other) === stepKey(step) && hasContent(other, content));
   if (repeat) return { repeatOf: repeat.id };
 
-  if (task.withdrawn) throw new ClientError(text.sync.taskChanged);
-  const { nextStep } = viewTask(task, records, tasks.find);
-  if (!nextStep || stepKey(nextStep) !== stepKey(step)) throw new ClientError(text.sync.stepNotNext);
-  const report = checked(statusReportSchema, { ...content, ...nextStep, ...stamp });
-  return { ...UNTRIED, kind: "status", report, photos, taskNumber: task.number };
+  const { nextStep, reported } = viewTask(task, records, tasks.find);
+  const shown = matchStep(task.points, reported, step);
+  if (task.withdrawn || !shown) throw new ClientError(text.sync.taskChanged);
+  if (!nextStep || stepKey(nextStep) !== stepKey(shown)) throw new ClientError(text.sync.stepNotNext);
+  const report = checked(statusReportSchema, { ...nextStep, ...step, ...shown, ...content, ...stamp });
+  // Photos taken over from an undone or refused report are on the server already.
+  const uploadedIds = [...records, ...queue.reports.kept()].flatMap((record) => record.uploadedIds);
+  return {
+    ...UNTRIED,
+    uploadedIds: content.photoIds.filter((id) => uploadedIds.includes(id)),
+    kind: "status",
+    report,
+    photos,
+    taskNumber: task.number,
+  };
 }
 
 export function composeIncident(

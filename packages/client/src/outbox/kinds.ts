@@ -52,8 +52,14 @@ const postReport = <Receipt extends { id: string }>(
     receipt.refine(({ id }) => id === report.id),
   );
 
-function refusedReport({ status, code, message, field }: Refusal, correctable: readonly string[]): Outcome {
-  if (status === 409) return failed("task_changed", text.sync.taskChanged);
+function refusedReport(
+  { status, code, message, field }: Refusal,
+  correctable: readonly string[],
+  taskVersion: number,
+): Outcome {
+  if (status === 409) return failed("task_changed", text.sync.taskChanged, { taskVersion });
+  if (code === "rerouted") return failed("rerouted", text.sync.taskChanged, { taskVersion });
+  if (status === 404 || field === "vehicleId") return failed("task_missing", text.tasks.missingOnServer);
   const canBeCorrected = code === "invalid" && correctable.includes(field ?? "");
   return canBeCorrected ? failed("invalid", message, { field }) : failed("refused", message);
 }
@@ -72,7 +78,7 @@ const QUEUED_KINDS: { [Kind in QueuedItem["kind"]]: QueuedKind<Extract<QueuedIte
     refused: ({ report }, refusal, taskVersion) =>
       refusal.code === "out_of_order"
         ? { outOfOrderAt: taskVersion }
-        : refusedReport(refusal, fieldsFor(report.status)),
+        : refusedReport(refusal, fieldsFor(report.status), taskVersion),
   },
 
   incident: {
@@ -81,7 +87,7 @@ const QUEUED_KINDS: { [Kind in QueuedItem["kind"]]: QueuedKind<Extract<QueuedIte
       const { incident } = await postReport(context, "/incidents", report, incidentReceiptSchema);
       return { syncState: "sent", isKept: await incidents.add(incident) };
     },
-    refused: (_record, refusal) => refusedReport(refusal, ["comment", "photoIds"]),
+    refused: (_record, refusal, taskVersion) => refusedReport(refusal, ["comment", "photoIds"], taskVersion),
   },
 
   pings: {

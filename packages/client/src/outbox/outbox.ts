@@ -5,7 +5,6 @@ import type { DriverContext } from "../context";
 import type { Drafts } from "../drafts/drafts";
 import { ClientError } from "../errors";
 import { type OutboxItem, unsentItems } from "../queue/items";
-import { UNTRIED } from "../queue/records";
 import { createSerial } from "../serial";
 import type { FormRef } from "../storage/stored-queue";
 import type { Tracker } from "../tracker/tracker";
@@ -18,6 +17,7 @@ import {
   composeStatus,
 } from "./compose";
 import type { OutboxData } from "./kinds";
+import { asUntried, resendWhenTasksReturn } from "./resend";
 import type { Sender, SendingState } from "./sender";
 
 /** A record that the phone cannot read back. It stays in storage until the driver dismisses it. */
@@ -54,6 +54,8 @@ export interface Outbox {
   reportStatus(input: StatusInput): Promise<string>;
   /** As `reportStatus`. The same incident again within seconds is a double tap. */
   reportIncident(input: IncidentInput): Promise<string>;
+  /** The remedy `send_again`, for one report or many. */
+  sendAgain(ids: readonly string[]): Promise<void>;
   /** The remedy `send_without_task`. */
   sendWithoutTask(id: string): Promise<void>;
   /** Deletes a failed or unreadable item with its photos. Nothing else ever does, so ask first. */
@@ -65,7 +67,7 @@ export interface Outbox {
 const NONE_UNREADABLE: UnreadableItem[] = [];
 
 export function createOutbox(
-  { device: { newId }, time }: DriverContext,
+  { device: { newId }, time, log }: DriverContext,
   data: OutboxData,
   { sender, drafts, tracker }: { sender: Sender; drafts: Drafts; tracker: Tracker },
 ): Outbox {
@@ -97,6 +99,8 @@ export function createOutbox(
     source.subscribe(() => store.setState({ ...viewItems(), ...viewProgress() }));
   for (const source of [pings.store, sender.store]) source.subscribe(() => store.setState(viewProgress()));
 
+  resendWhenTasksReturn(log, data, sender);
+
   function submit(form: FormRef, compose: (stamp: Stamp) => Composed): Promise<string> {
     const stamp = { id: newId(), at: new Date(time.now()).toISOString(), ...tracker.positionFor(form.kind) };
     return serially(async () => {
@@ -125,19 +129,20 @@ export function createOutbox(
         composeIncident(data, input, stamp),
       ),
 
+    sendAgain: (ids) =>
+      serially(async () => {
+        for (const record of ids.map(reports.find))
+          if (record?.failure) await reports.save(asUntried(record));
+        void sender.runNow();
+      }),
+
     sendWithoutTask: (id) =>
       serially(async () => {
         const record = reports.find(id);
         if (record?.kind !== "incident") throw new ClientError(text.sync.notCorrectable);
         if (record.syncState !== "failed") return;
         const report = { ...record.report, taskId: null };
-        await reports.save({
-          ...record,
-          ...UNTRIED,
-          uploadedIds: record.uploadedIds,
-          report,
-          taskNumber: null,
-        });
+        await reports.save({ ...asUntried(record), report, taskNumber: null });
         void sender.runNow();
       }),
 

@@ -1,5 +1,5 @@
 // Which reports may go now. Only statuses depend on each other: each waits for its task's earlier steps.
-import { type Step, type Task, stepKey, stepsOf } from "@haulpost/core";
+import { type SeenStep, type Step, type Task, matchStep, stepKey, stepsOf } from "@haulpost/core";
 import { type ReportRecord, type StatusRecord, countsAsReported, isStatus } from "./records";
 
 export type FindTask = (taskId: string) => Task | undefined;
@@ -10,6 +10,10 @@ export function byStepOrder(steps: readonly Step[]): (a: Step, b: Step) => numbe
   const rank = (step: Step): number => ranks.get(stepKey(step)) ?? -1;
   return (a, b) => rank(a) - rank(b);
 }
+
+/** Null once the dispatcher has moved or removed the report's stop, and the server will refuse it. */
+export const stepInTask = (task: Task, report: SeenStep): Step | null =>
+  matchStep(task.points, task.events, report);
 
 export const versionOf = (task: Task | undefined): number => task?.version ?? -1;
 
@@ -22,7 +26,12 @@ function holdsInTask(unsent: StatusRecord[], task: Task | undefined): [string, H
   const compare = byStepOrder(task ? stepsOf(task.points) : []);
   const holds: [string, Hold][] = [];
   let hold: Hold | null = null;
-  for (const record of unsent.sort((a, b) => compare(a.report, b.report))) {
+  // One whose stop is gone neither waits nor holds others back.
+  const placed = unsent.flatMap((record) => {
+    const step = task ? stepInTask(task, record.report) : record.report;
+    return step ? [{ record, step }] : [];
+  });
+  for (const { record } of placed.sort((a, b) => compare(a.step, b.step))) {
     if (record.syncState === "failed") hold = "correction";
     else if (record.outOfOrderAt === versionOf(task)) hold ??= "missing_step";
     if (hold) holds.push([record.report.id, hold]);

@@ -1,40 +1,84 @@
-import type { Task } from "@haulpost/core";
-import type { FindTask } from "../queue/order";
+// The reading that a report's odometer is compared with, from the server's last one and this phone's own.
+import {
+  RECORDED_READING_GRACE_MS,
+  type StatusReport,
+  type Step,
+  type Task,
+  type TimedReading,
+  readingTime,
+  stepsOf,
+} from "@haulpost/core";
+import { type FindTask, byStepOrder, stepInTask } from "../queue/order";
 import { type ReportRecord, isStatus } from "../queue/records";
 
-interface OdometerReading {
-  odometerKm?: number | null;
-  /** Null for the dispatcher's baseline, which comes before every report. */
-  at: string | null;
+interface StepReading extends TimedReading {
+  step: Step;
+  isOnServer: boolean;
 }
 
-const timeOf = ({ at }: OdometerReading): number => (at === null ? -Infinity : Date.parse(at));
-const vehicleOf = (task: Task | undefined): string | undefined => task?.vehicleId ?? task?.id;
+/** A report, made or about to be. `at` is infinite for one that comes after all that the phone knows of. */
+export type ReadingPlace = Step & { vehicleId: string | null; at: number };
 
-/** The vehicle's latest reading in time up to `until`, never its highest. */
-export function lastOdometerKm(
+/** One task's readings of a vehicle, in step order, each at the time that it counts. */
+function readingsIn(task: Task, vehicleId: string | null, unsent: readonly StatusReport[]): StepReading[] {
+  const listed = new Set(task.events.map(({ id }) => id));
+  // Once the server lists a report, its figure may have been corrected.
+  const reports = [
+    ...task.events,
+    ...unsent.filter(({ id, taskId }) => taskId === task.id && !listed.has(id)),
+  ];
+  const inStepOrder = byStepOrder(stepsOf(task.points));
+  const readings = reports
+    .flatMap((report): StepReading[] => {
+      if (report.odometerKm == null || (report.vehicleId ?? task.vehicleId) !== vehicleId) return [];
+      const isOnServer = listed.has(report.id);
+      const step = isOnServer ? report : stepInTask(task, report);
+      return step ? [{ step, isOnServer, km: report.odometerKm, at: Date.parse(report.at) }] : [];
+    })
+    .sort((a, b) => inStepOrder(a.step, b.step));
+  // The server counts none later than its last, whatever a wrong clock dated it.
+  const serversLastAt =
+    task.vehicleId === vehicleId && task.lastOdometerAt ? Date.parse(task.lastOdometerAt) : Infinity;
+  for (const [index, reading] of readings.entries()) {
+    const at = readingTime(reading, readings[index - 1], task.changes);
+    reading.at = reading.isOnServer ? Math.min(at, serversLastAt) : at;
+  }
+  return readings;
+}
+
+/** The reading just before: in time, and within its own task in step order. Never the highest. */
+export function odometerBefore(
   task: Task,
+  place: ReadingPlace,
   records: readonly ReportRecord[],
   findTask: FindTask,
-  until = Infinity,
 ): number | null {
-  const onPhone = records.filter(isStatus).filter(({ syncState, report }) => {
-    const own = findTask(report.taskId);
-    // Once the server lists a report, its figure may have been corrected.
-    return (
-      syncState !== "failed" &&
-      vehicleOf(own) === vehicleOf(task) &&
-      !own?.events.some(({ id }) => id === report.id)
-    );
-  });
-  const latestOnServer: OdometerReading = { odometerKm: task.lastOdometerKm, at: task.lastOdometerAt };
-  // The task's own history may be of another vehicle, so it serves only when the server's reading is too late.
-  const onServer = timeOf(latestOnServer) <= until ? [latestOnServer] : task.events;
-  const readings: OdometerReading[] = [...onServer, ...onPhone.map(({ report }) => report)];
-  return (
-    readings
-      .filter((reading) => reading.odometerKm != null && timeOf(reading) <= until)
-      .sort((a, b) => timeOf(a) - timeOf(b))
-      .at(-1)?.odometerKm ?? null
-  );
+  const { vehicleId } = place;
+  const unsent = records
+    .filter(isStatus)
+    .flatMap(({ syncState, report }) => (syncState === "failed" ? [] : [report]));
+  const inStepOrder = byStepOrder(stepsOf(task.points));
+  const earlierSteps = readingsIn(task, vehicleId, unsent).filter(({ step }) => inStepOrder(step, place) < 0);
+  const elsewhere = [...new Set(unsent.map(({ taskId }) => taskId))]
+    .flatMap((id) => (vehicleId !== null && id !== task.id && findTask(id)) || [])
+    .flatMap((other) => readingsIn(other, vehicleId, unsent));
+  const serversLast = {
+    km: task.lastOdometerKm,
+    at: task.lastOdometerAt ? Date.parse(task.lastOdometerAt) : 0,
+  };
+
+  function lastUpTo(at: number): number | null {
+    const known = [...elsewhere, ...earlierSteps].filter((reading) => reading.at <= at);
+    // Reports that the server has serve only when its own last reading is too late, or is another vehicle's.
+    const readings =
+      vehicleId === task.vehicleId && serversLast.at <= at
+        ? [serversLast, ...known.filter(({ isOnServer }) => !isOnServer)]
+        : known;
+    return readings.sort((a, b) => a.at - b.at).at(-1)?.km ?? null;
+  }
+
+  const at = Math.max(place.at, earlierSteps.at(-1)?.at ?? 0);
+  const km = lastUpTo(at);
+  const isJustBefore = serversLast.at > at && serversLast.at <= at + RECORDED_READING_GRACE_MS;
+  return km !== null && isJustBefore ? Math.min(km, lastUpTo(serversLast.at) ?? km) : km;
 }

@@ -127,7 +127,7 @@ export async function openTaskList({ records, device, log, time }: DriverContext
   }
 
   function announce(before: HeldTask | undefined, after: HeldTask): void {
-    const notice = noticeOfChange(before, after);
+    const notice = noticeOfChange(before, after, time.now());
     if (!notice) return;
     unannouncedIds.delete(after.id);
     device.notices.show(notice);

@@ -1,7 +1,8 @@
 // The tasks as the screens see them.
 import { type StoreApi, createStore } from "zustand/vanilla";
+import { stepInTask } from "../queue/order";
 import type { ReportQueue } from "../queue/report-queue";
-import { lastOdometerKm } from "./odometer";
+import { odometerBefore } from "./odometer";
 import type { ListState, TaskList } from "./task-list";
 import { type TaskView, inListOrder, viewTask } from "./task-view";
 
@@ -30,9 +31,16 @@ export function createTasks(list: TaskList, reports: ReportQueue): Tasks {
     markSeen: list.markSeen,
 
     odometerBefore(reportId) {
-      const report = reports.find(reportId)?.report;
-      const task = list.find(report?.taskId ?? "");
-      return report && task ? lastOdometerKm(task, reports.all(), list.find, Date.parse(report.at)) : null;
+      const record = reports.find(reportId);
+      const task = record?.kind === "status" && list.find(record.report.taskId);
+      if (!task) return null;
+      const { report } = record;
+      const place = {
+        ...(stepInTask(task, report) ?? report),
+        vehicleId: report.vehicleId ?? task.vehicleId,
+        at: Date.parse(report.at),
+      };
+      return odometerBefore(task, place, reports.all(), list.find);
     },
   };
 }

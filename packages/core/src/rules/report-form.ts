@@ -15,6 +15,7 @@ import { needsOdometerConfirmation, odometerProblem } from "./odometer";
 import { type Parsed, readWith } from "./parsed";
 import { MISSING_FIELD_PROBLEMS, type ReportField, fieldsFor } from "./report-fields";
 import { readTypedNumber } from "./typed-number";
+import { type WeightPlan, isWeightUnlikely } from "./weight";
 
 type NumberField = Exclude<FigureField, "waybillNo">;
 
@@ -53,6 +54,7 @@ export function readReportForm(form: {
   typed: TypedFigures;
   photoCount: number;
   lastOdometerKm: number | null;
+  weightPlan?: WeightPlan;
 }): ParsedReportForm {
   const figures: Figures = {};
   const problems: ParsedReportForm["problems"] = {};
@@ -68,13 +70,14 @@ export function readReportForm(form: {
     else problems[field] = parsed.problem;
   }
 
-  const km = figures.odometerKm;
+  const { odometerKm: km, weightKg: kg } = figures;
+  const isUnlikely = kg != null && form.weightPlan !== undefined && isWeightUnlikely(kg, form.weightPlan);
   const behind = km == null ? null : odometerProblem(km, form.lastOdometerKm);
   if (behind !== null) problems.odometerKm = behind;
   return {
     figures,
     problems,
     isOdometerBehind: behind !== null,
-    needsConfirmation: km != null && needsOdometerConfirmation(km, form.lastOdometerKm),
+    needsConfirmation: isUnlikely || (km != null && needsOdometerConfirmation(km, form.lastOdometerKm)),
   };
 }

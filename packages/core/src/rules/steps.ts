@@ -40,6 +40,8 @@ export function stepsOf(points: readonly RoutePoint[]): Step[] {
 export const stepKey = ({ status, pointId }: Step): string =>
   isReportedAtPoint(status) ? `${status}@${pointId}` : status;
 
+export const statusOfStepKey = (key: string): ReportStatus => key.split("@")[0] as ReportStatus;
+
 /** The first step with no report. After the dispatcher undoes one, it can lie before reports that wait. */
 export function nextStep(steps: readonly Step[], reported: readonly Step[]): Step | null {
   const done = new Set(reported.map(stepKey));

@@ -1,5 +1,6 @@
 // Every word a driver reads, in English: one file per part of the product.
 import { account } from "./account";
+import { changes } from "./changes";
 import { chat } from "./chat";
 import { chatDelivery } from "./chat-delivery";
 import { common } from "./common";
@@ -18,6 +19,7 @@ import { tasks } from "./tasks";
 
 export const text = {
   account,
+  changes,
   chat,
   chatDelivery,
   common,

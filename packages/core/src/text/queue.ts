@@ -50,6 +50,7 @@ export const queue = {
   remedies: {
     correct: "Correct and resend",
     retake_photo: "Retake the photo",
+    send_again: "Send again",
     send_without_task: "Send without the task",
   },
   dispatcherMessage: (facts: string, reason: string): string =>

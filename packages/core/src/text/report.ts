@@ -1,4 +1,5 @@
 // The status form, and the photos and position that any report carries.
+import type { WeightPlan } from "../rules/weight";
 import type { FigureField, Figures } from "../wire/figures";
 import type { ReportStatus } from "../wire/statuses";
 import { formatKg, formatKm } from "./format";
@@ -59,8 +60,23 @@ export const report = {
   unsentForm: {
     title: (status: string): string => `“${status}” was not sent`,
     hint: "The dispatcher does not have what you entered.",
-    message: (taskNumber: string, status: string, entries: string[]): string =>
-      [`Task ${taskNumber} was withdrawn while I was reporting “${status}”.`, ...entries].join("\n"),
+    incident: "Incident",
+    message: (taskNumber: string | undefined, name: string, entries: string[]): string =>
+      [`I could not send “${name}”${taskNumber ? ` for task ${taskNumber}` : ""}.`, ...entries].join("\n"),
+  },
+  keptUntilApproved:
+    "Nothing has been deleted. Pending reports go by themselves if your account is approved again.",
+  reuse: { title: "Entered before the stop changed:", action: "Use for this stop" },
+  farFromStop: (distance: string): string => `You are ${distance} from this stop.`,
+  comment: { add: "Add a comment", label: "Comment", hint: "Optional: damage, a shortage, a long wait." },
+
+  unlikelyWeight: {
+    title: (kg: number): string => `Is ${formatKg(kg)} right?`,
+    message: ({ plannedKg, expectedKg }: WeightPlan): string =>
+      expectedKg === null || expectedKg === plannedKg
+        ? `The planned mass is ${formatKg(plannedKg)}.`
+        : `By the reports so far, ${formatKg(expectedKg)} is still aboard.`,
+    cancel: "Change the weight",
   },
 
   odometerJump: {
@@ -72,8 +88,8 @@ export const report = {
   },
 
   writeToDispatcher: "Write to the dispatcher",
-  odometerMessage: (taskNumber: string, km: number, lastKm: number): string =>
-    `Task ${taskNumber}: my odometer shows ${formatKm(km)}, but the vehicle’s last reading is ${formatKm(lastKm)}. Please correct that reading.`,
+  odometerMessage: (taskNumber: string, km: number, lastKm: number, when: string | null): string =>
+    `Task ${taskNumber}: my odometer ${when ? `showed ${formatKm(km)} (${when})` : `shows ${formatKm(km)}`}, but the vehicle’s last reading is ${formatKm(lastKm)}. Please correct that reading.`,
 
   position: {
     found: (time: string): string => `Position found · ${time}`,

@@ -1,12 +1,29 @@
 // The task list and a task's own page.
 import type { PointKind } from "../wire/tasks";
-import { formatKg, formatKm, formatMinutes } from "./format";
+import { countOf, formatKg, formatKm, formatMinutes } from "./format";
+import { dayNumber, formatDayAndTime, formatMoment, formatTime, formatZone } from "./time";
+
+export interface TimeWindow {
+  from: string | null;
+  to: string | null;
+}
+
+/** In the stop's zone, which is named when the phone's clock shows another time. */
+function describeWindow({ from, to }: TimeWindow, now: number, zone: string | null): string | null {
+  const named = (times: string, at: string): string =>
+    [times, formatZone(at, zone)].filter(Boolean).join(" ");
+  if (to === null) return from === null ? null : named(`From ${formatMoment(from, now, zone)}`, from);
+  if (from === null) return named(`By ${formatMoment(to, now, zone)}`, to);
+  const end =
+    dayNumber(from, zone) === dayNumber(to, zone) ? formatTime(to, zone) : formatDayAndTime(to, now, zone);
+  return named(`${formatMoment(from, now, zone)} – ${end}`, to);
+}
 
 export const tasks = {
   title: "Tasks",
   refresh: "Refresh the tasks",
   loading: "Loading your tasks…",
-  stages: { active: "Active", upcoming: "Upcoming", ended: "Recently ended" },
+  stages: { unfinished: "Needs a report", active: "Active", upcoming: "Upcoming", ended: "Recently ended" },
   empty: { title: "No tasks yet", hint: "A task appears here as soon as the dispatcher assigns it to you." },
   offline: "This phone has not had your tasks yet. They load when the connection returns.",
   failed: "Your tasks did not load",
@@ -36,6 +53,28 @@ export const tasks = {
     title: "The dispatcher changed this task’s steps.",
     message: (status: string): string => `Report “${status}”, and the reports after it go by themselves.`,
   },
+  undone: {
+    mark: "Undone",
+    title: (status: string): string => `Report “${status}” again.`,
+    message: "The dispatcher undid it.",
+  },
+  handover: {
+    title: "Handover.",
+    message: "Another driver began this task. Their reports are marked in its history.",
+  },
+  refused: {
+    title: (count: number, taskNumber: string): string =>
+      `${countOf(count, "report")} of ${taskNumber} can go again`,
+    givenBack: "The dispatcher has taken back the change that stopped them. Each keeps its own time.",
+    sendAgain: "Send all again",
+    remove: "Remove all from this phone",
+    removeTitle: (count: number): string => `Remove ${countOf(count, "report")} from the phone?`,
+    removeMessage: "Their figures and photos are deleted from this phone. This can’t be undone.",
+  },
+  call: (phone: string): string => `Call ${phone}`,
+  messageAbout: (taskNumber: string): string => `Task ${taskNumber}: `,
+  missingOnServer: "The server does not have this task as you saw it. This goes by itself if it comes back.",
+  noPhoneApp: "This phone could not start the call.",
   odometerChanged: "The dispatcher changed the vehicle’s last odometer reading.",
   gone: { title: "This task is no longer on your list", hint: "Go back to see your current tasks." },
   backToTasks: "Back to tasks",
@@ -48,15 +87,16 @@ export const tasks = {
     nextStop: "Next stop",
     currentStop: "You are at",
     stop: (number: number): string => `Stop ${number}`,
+    returnStop: (number: number): string => `Return · stop ${number}`,
     navigate: "Navigate",
     noMapApp: "No map app on this phone could open the place.",
   },
 
   pointKinds: { load: "Load", unload: "Unload", return: "Return" } satisfies Record<PointKind, string>,
   window: {
-    between: (from: string, to: string): string => `${from} – ${to}`,
-    from: (from: string): string => `From ${from}`,
-    by: (to: string): string => `By ${to}`,
+    describe: describeWindow,
+    ofStop: (number: number, flag: string): string => `Stop ${number}: ${flag}`,
+    ofDeadline: (flag: string): string => `Deadline: ${flag}`,
     closing: (minutes: number): string => `${formatMinutes(minutes)} left`,
     missed: (minutes: number): string => `${formatMinutes(minutes)} late`,
   },
@@ -65,10 +105,14 @@ export const tasks = {
     done: (time: string): string => `Done ${time}`,
   },
 
-  facts: { cargo: "Cargo", start: "Start" },
+  facts: { cargo: "Cargo", truck: "Truck", start: "Start" },
   history: {
     title: "History",
     empty: "Each status you send is listed here.",
     corrected: "Corrected by the dispatcher",
+    byOtherDriver: "Reported by the previous driver",
+    askToCorrect: "Ask to correct",
+    correctionMessage: (taskNumber: string, status: string, facts: string): string =>
+      `Task ${taskNumber}: please correct my “${status}” report (${facts}). What is wrong: `,
   },
 };

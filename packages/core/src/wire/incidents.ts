@@ -34,7 +34,7 @@ export const incidentSchema = z.object({
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   at: z.string(),
-  timeInDoubt: z.boolean().default(false),
+  timeInDoubt: z.boolean(),
   photoIds: z.array(z.string()),
 });
 export type Incident = z.infer<typeof incidentSchema>;

@@ -17,9 +17,9 @@ export const taskPointSchema = z.object({
   lng: z.number(),
   arriveFrom: z.string().nullable(),
   arriveTo: z.string().nullable(),
-  timeZone: z.string().nullable().default(null).describe("The IANA zone that its window is shown in."),
-  notes: z.string().nullable().default(null),
-  contactPhone: z.string().nullable().default(null),
+  timeZone: z.string().nullable().describe("The IANA zone that its window is shown in."),
+  notes: z.string().nullable(),
+  contactPhone: z.string().nullable(),
 });
 export type TaskPoint = z.infer<typeof taskPointSchema>;
 
@@ -28,7 +28,7 @@ export const taskSchema = z.object({
   number: z.string(),
   driverId: z.string(),
   vehicleId: z.string().nullable(),
-  vehiclePlate: z.string().nullable().default(null),
+  vehiclePlate: z.string().nullable(),
   cargoDescription: z.string(),
   plannedMassKg: z.number(),
   windowStart: z.string(),
@@ -38,7 +38,6 @@ export const taskSchema = z.object({
   version: z.number().describe("Grows with every edit, report, correction and withdrawal."),
   seenVersion: z
     .number()
-    .default(0)
     .describe("The driver has seen every change up to this version; 0 before they open it."),
   withdrawn: z.enum(["cancelled", "reassigned"]).nullable(),
   lastOdometerKm: z.number().nullable(),
@@ -53,9 +52,6 @@ export const taskSchema = z.object({
   distanceKm: z.number(),
   points: z.array(taskPointSchema),
   events: z.array(statusEventSchema),
-  changes: z
-    .array(taskChangeSchema)
-    .default([])
-    .describe("The latest ones since the driver got the task, oldest first."),
+  changes: z.array(taskChangeSchema).describe("The latest ones since the driver got the task, oldest first."),
 });
 export type Task = z.infer<typeof taskSchema>;

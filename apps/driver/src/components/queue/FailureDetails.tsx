@@ -17,6 +17,7 @@ export function FailureDetails({ item }: { item: OutboxItem }): ReactElement | n
   function applyRemedy(): void {
     const correctsId = item.id;
     if (item.remedy === "send_without_task") run(() => driver.outbox.sendWithoutTask(item.id));
+    else if (item.remedy === "send_again") run(() => driver.outbox.sendAgain([item.id]));
     else if (item.kind === "incident") navigation.navigate("IncidentReport", { correctsId });
     else
       navigation.navigate("StatusConfirm", {

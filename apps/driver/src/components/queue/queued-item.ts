@@ -9,7 +9,8 @@ export function describeItem(item: OutboxItem, now: number): { title: string; de
       item.kind === "status" ? text.statuses[item.report.status] : text.incidents.types[item.report.type],
     details: [
       [item.taskNumber, formatDayAndTime(at, now)].filter(Boolean).join(" · "),
-      item.kind === "status" ? text.report.figures(item.report) : (item.report.comment ?? ""),
+      ...(item.kind === "status" ? [item.report.stop?.address ?? "", text.report.figures(item.report)] : []),
+      item.report.comment ?? "",
       lat != null && lng != null ? text.queue.madeAt({ lat, lng }) : "",
     ].filter(Boolean),
   };

@@ -1,6 +1,6 @@
-import { type FigureField, type ReportField, fieldsFor, text } from "@haulpost/core";
+import { type FigureField, type ReportField, fieldsFor, formatDayAndTime, text } from "@haulpost/core";
 import { Fragment, type ReactElement, type Ref, useImperativeHandle, useRef } from "react";
-import { type InputHandle, PillButton } from "../../ui";
+import { type InputHandle, PillButton, useNow } from "../../ui";
 import { useWriteToDispatcher } from "../chat/use-write-to-dispatcher";
 import { PhotoField } from "../PhotoField";
 import { FigureInput } from "./FigureInput";
@@ -20,7 +20,11 @@ interface Props {
 const isFigure = (field: ReportField): field is FigureField => field !== "photoIds";
 
 /** The fields that this step needs, and no others. */
-export function ReportFields({ subject: { task, step }, form, onPhotoBusyChange, ref }: Props): ReactElement {
+export function ReportFields({ subject, form, onPhotoBusyChange, ref }: Props): ReactElement {
+  const { task, step, corrects } = subject;
+  // A report made on a truck that the task has since left keeps that truck, whose plate the phone no longer has.
+  const plate = (step.vehicleId ?? task.vehicleId) === task.vehicleId ? task.vehiclePlate : null;
+  const now = useNow();
   const writeToDispatcher = useWriteToDispatcher();
   const inputs = useRef<Partial<Record<FigureField, InputHandle | null>>>({});
   const focus = (field: FigureField): void => inputs.current[field]?.focus();
@@ -40,7 +44,12 @@ export function ReportFields({ subject: { task, step }, form, onPhotoBusyChange,
   // The last reading may be the wrong one, and only the dispatcher can change that.
   const odometerDispute =
     odometerKm !== null && lastOdometerKm !== null && form.shownProblem("odometerKm")
-      ? odometerMessage(task.number, odometerKm, lastOdometerKm)
+      ? odometerMessage(
+          task.number,
+          odometerKm,
+          lastOdometerKm,
+          corrects && formatDayAndTime(corrects.report.at, now),
+        )
       : null;
 
   const fields = fieldsFor(step.status);
@@ -52,6 +61,7 @@ export function ReportFields({ subject: { task, step }, form, onPhotoBusyChange,
           <FigureInput
             ref={(input) => void (inputs.current[field] = input)}
             field={field}
+            labelNote={field === "odometerKm" ? plate : null}
             isLast={index === figures.length - 1}
             value={form.draft.typed[field] ?? ""}
             hint={echoes[field]}

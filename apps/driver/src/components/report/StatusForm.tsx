@@ -8,14 +8,16 @@ import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controlle
 import { useStore } from "zustand";
 import { useDriver } from "../../use-client";
 import { haptics } from "../../platform/haptics";
-import { AppText, Banner, ErrorNote, PageFrame, PillButton, useHasLasted, useNow } from "../../ui";
+import { AppText, Banner, ErrorNote, PageFrame, PillButton, useNow } from "../../ui";
 import { LocationPermissionDialog } from "../LocationPermissionDialog";
 import { PositionLine } from "../PositionLine";
-import { addressOf } from "../tasks/stops";
 import type { Attempt } from "../use-attempt";
-import { OdometerJumpDialog } from "./OdometerJumpDialog";
+import { CommentField } from "./CommentField";
+import { FormStop } from "./FormStop";
 import { ReportFields, type ReportFieldsHandle } from "./ReportFields";
+import { ReuseOffer } from "./ReuseOffer";
 import { StepSummary } from "./StepSummary";
+import { UnlikelyFigureDialog } from "./UnlikelyFigureDialog";
 import { type ReportForm, type ReportSubject, useReportForm } from "./use-report-form";
 
 interface Props {
@@ -26,9 +28,6 @@ interface Props {
   onBack: () => void;
 }
 
-// Send lies where the button that opened the form was, and no field stops a second tap from sending.
-const DOUBLE_TAP_MS = 400;
-
 export function StatusForm({ subject, sending, onSend, onBack }: Props): ReactElement {
   const driver = useDriver();
   const { task, step, corrects } = subject;
@@ -36,14 +35,13 @@ export function StatusForm({ subject, sending, onSend, onBack }: Props): ReactEl
   const isDraftUnsaved = useStore(driver.drafts.store, (state) => state.isUnsaved);
   const mayCarryPosition = useStore(driver.tracker.store, ({ access }) => allowsSharing(access));
   const [isAskingLocation, setAskingLocation] = useState(step.status === "accepted");
-  const [isConfirmingOdometer, setConfirmingOdometer] = useState(false);
+  const [isConfirming, setConfirming] = useState(false);
   const [isPhotoBusy, setPhotoBusy] = useState(false);
   const inputs = useRef<ReportFieldsHandle>(null);
   const page = useRef<KeyboardAwareScrollViewRef>(null);
   const now = useNow();
   const fields = fieldsFor(step.status);
   const hasFields = fields.length > 0;
-  const isSettled = useHasLasted(!hasFields, DOUBLE_TAP_MS);
   const status = text.statuses[step.status];
   const refusal = corrects?.failure?.message;
   const words = text.report;
@@ -56,8 +54,8 @@ export function StatusForm({ subject, sending, onSend, onBack }: Props): ReactEl
       if (firstWrong !== "photoIds") return inputs.current?.focus(firstWrong);
     }
     Keyboard.dismiss();
-    if (firstWrong) page.current?.scrollToEnd();
-    else if (form.needsConfirmation) setConfirmingOdometer(true);
+    if (firstWrong || form.commentProblem) page.current?.scrollToEnd();
+    else if (form.needsConfirmation) setConfirming(true);
     else onSend(form);
   }
 
@@ -69,7 +67,7 @@ export function StatusForm({ subject, sending, onSend, onBack }: Props): ReactEl
       <PillButton
         label={corrects ? words.resend : words.send(status)}
         busy={sending.busy}
-        disabled={hasFields ? isPhotoBusy : !isSettled}
+        disabled={isPhotoBusy}
         onPress={checkAndSend}
         testID="send-status"
       />
@@ -79,7 +77,7 @@ export function StatusForm({ subject, sending, onSend, onBack }: Props): ReactEl
   return (
     <PageFrame
       title={status}
-      subtitle={[task.number, addressOf(task, step.pointId)].filter(Boolean).join(" · ")}
+      subtitle={task.number}
       onBack={onBack}
       footer={footer}
       scrollRef={page}
@@ -88,12 +86,15 @@ export function StatusForm({ subject, sending, onSend, onBack }: Props): ReactEl
       {refusal !== undefined && !Object.values(form.problems).includes(refusal) && (
         <Banner tone="danger" icon={CircleAlert} title={words.correcting.title} message={refusal} />
       )}
+      {step.stop && <FormStop stop={step.stop} isNow={!corrects && !task.isStepMissing} />}
+      <ReuseOffer subject={subject} form={form} />
       {hasFields ? (
         <ReportFields ref={inputs} subject={subject} form={form} onPhotoBusyChange={setPhotoBusy} />
       ) : (
         <StepSummary {...subject} />
       )}
-      {hasFields && isDraftUnsaved && (
+      <CommentField form={form} />
+      {(hasFields || form.draft.comment !== "") && isDraftUnsaved && (
         <Banner tone="warning" icon={TriangleAlert} message={words.draftUnsaved} />
       )}
       {!corrects && <PositionLine isAllowed={mayCarryPosition} />}
@@ -102,14 +103,14 @@ export function StatusForm({ subject, sending, onSend, onBack }: Props): ReactEl
       </AppText>
 
       {isAskingLocation && <LocationPermissionDialog onDone={() => setAskingLocation(false)} />}
-      {isConfirmingOdometer && (
-        <OdometerJumpDialog
+      {isConfirming && (
+        <UnlikelyFigureDialog
           form={form}
           onConfirm={() => {
-            setConfirmingOdometer(false);
+            setConfirming(false);
             onSend(form);
           }}
-          onCancel={() => setConfirmingOdometer(false)}
+          onCancel={() => setConfirming(false)}
         />
       )}
     </PageFrame>

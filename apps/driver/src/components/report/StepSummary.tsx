@@ -7,7 +7,7 @@ import type { ReactElement } from "react";
 import { EmptyHint, Panel, useNow } from "../../ui";
 import { CargoPanel } from "../tasks/CargoPanel";
 import { StopLine } from "../tasks/StopLine";
-import { currentStop } from "../tasks/stops";
+import { currentStops } from "../tasks/stops";
 import type { ReportSubject } from "./use-report-form";
 
 const ICONS: Partial<Record<ReportStatus, LucideIcon>> = { accepted: ClipboardCheck, completed: Flag };
@@ -15,14 +15,16 @@ const ICONS: Partial<Record<ReportStatus, LucideIcon>> = { accepted: ClipboardCh
 /** For a status with nothing to fill in: what sending it means, and where it leads. */
 export function StepSummary({ task, step }: ReportSubject): ReactElement {
   const now = useNow();
-  const stop = step.status === "completed" ? undefined : currentStop(task);
+  const stops = step.status === "completed" ? [] : currentStops(task);
   const question = text.report.questions[step.status];
   return (
     <>
       {question && <EmptyHint icon={ICONS[step.status] ?? Truck} {...question} />}
-      {stop && (
+      {stops.length > 0 && (
         <Panel>
-          <StopLine task={task} stop={stop} now={now} />
+          {stops.map((stop) => (
+            <StopLine key={stop.id} task={task} stop={stop} now={now} />
+          ))}
         </Panel>
       )}
       {step.status === "accepted" && <CargoPanel task={task} now={now} />}

@@ -1,43 +1,65 @@
-import { type TaskView, draftOf } from "@haulpost/client";
-import { type Step, fieldsFor, stepKey, text } from "@haulpost/core";
+import type { Draft, DraftsState, TaskView } from "@haulpost/client";
+import { figuresSchema, statusOfStepKey, stepKey, text } from "@haulpost/core";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { useDriver } from "../../use-client";
 import { AppText, Panel, PillButton } from "../../ui";
+import { useDriver } from "../../use-client";
 import { useWriteToDispatcher } from "../chat/use-write-to-dispatcher";
 import { PhotoStrip } from "../PhotoStrip";
 
+type Props = DraftsState["unsent"][number] & { taskNumber?: string };
+
 const words = text.report.unsentForm;
 
-/** What the driver had put in a step's form when its task was withdrawn. The work may really have been done. */
-export function UnsentForm({ task, step }: { task: TaskView; step: Step }): ReactElement | null {
-  const driver = useDriver();
-  const writeToDispatcher = useWriteToDispatcher();
-  const { typed, photos } = useStore(driver.drafts.store, (state) =>
-    draftOf(state, { kind: "status", taskId: task.id, stepKey: stepKey(step) }),
-  );
-  const entries = fieldsFor(step.status).flatMap((field) =>
-    field !== "photoIds" && typed[field] ? [`${text.report.fields[field].label}: ${typed[field]}`] : [],
-  );
-  if (entries.length === 0 && photos.length === 0) return null;
+export const describeDraft = ({ typed, comment }: Draft): string[] =>
+  figuresSchema
+    .keyof()
+    .options.flatMap((field) => (typed[field] ? [`${text.report.fields[field].label}: ${typed[field]}`] : []))
+    .concat(comment || []);
 
-  const status = text.statuses[step.status];
+/** What the driver had put in a form that can no longer be sent. The work may really have been done. */
+export function UnsentForm({ form, draft, taskNumber }: Props): ReactElement {
+  const writeToDispatcher = useWriteToDispatcher();
+  const entries = describeDraft(draft);
+  const name =
+    form.kind === "status"
+      ? text.statuses[statusOfStepKey(form.stepKey)]
+      : draft.incidentType
+        ? text.incidents.types[draft.incidentType]
+        : words.incident;
   return (
     <Panel testID="unsent-form">
       <View>
-        <AppText variant="strong">{words.title(status)}</AppText>
+        <AppText variant="strong">{words.title(name)}</AppText>
         <AppText variant="detail" ink="quiet">
           {[words.hint, ...entries].join("\n")}
         </AppText>
       </View>
-      <PhotoStrip photoIds={photos.map(({ id }) => id)} />
+      <PhotoStrip photoIds={draft.photos.map(({ id }) => id)} />
       <PillButton
         look="outlined"
         compact
         label={text.report.writeToDispatcher}
-        onPress={() => writeToDispatcher(words.message(task.number, status, entries))}
+        onPress={() => writeToDispatcher(words.message(taskNumber, name, entries))}
       />
     </Panel>
   );
+}
+
+/** The half-filled forms of a withdrawn task, of stops taken out of it, and of one that has just closed. */
+export function UnsentForms({
+  task,
+  closedStepKey,
+}: {
+  task: TaskView;
+  closedStepKey?: string;
+}): ReactElement[] {
+  const unsent = useStore(useDriver().drafts.store, (state) => state.unsent);
+  return unsent.flatMap(({ form, draft }) => {
+    if (form.kind !== "status" || form.taskId !== task.id) return [];
+    const isInTask = !task.withdrawn && task.steps.some((step) => stepKey(step) === form.stepKey);
+    if (isInTask && form.stepKey !== closedStepKey) return [];
+    return <UnsentForm key={form.stepKey} form={form} draft={draft} taskNumber={task.number} />;
+  });
 }

@@ -1,12 +1,22 @@
 // The state of a status form. Core reads what is typed; this decides when to show what core found.
-import { type Draft, type FormRef, type QueuedStatus, type TaskView, draftOf } from "@haulpost/client";
+import {
+  type Draft,
+  type FormRef,
+  type QueuedStatus,
+  type ShownStep,
+  type TaskView,
+  draftOf,
+} from "@haulpost/client";
 import {
   type FigureField,
   type ReportField,
   type ParsedReportForm,
-  type Step,
+  type WeightPlan,
+  expectedWeightKg,
   fieldsFor,
   readReportForm,
+  readWith,
+  statusReportSchema,
   stepKey,
 } from "@haulpost/core";
 import { useState } from "react";
@@ -15,7 +25,7 @@ import { useDriver } from "../../use-client";
 
 export interface ReportSubject {
   task: TaskView;
-  step: Step;
+  step: ShownStep;
   /** The failed report that this form replaces. */
   corrects: QueuedStatus | null;
 }
@@ -24,6 +34,8 @@ export interface ReportForm extends ParsedReportForm {
   formRef: FormRef;
   draft: Draft;
   lastOdometerKm: number | null;
+  weightPlan: WeightPlan;
+  commentProblem: string | null;
   /** A field's problem, once it is fair to show it. */
   shownProblem(field: ReportField): string | undefined;
   type(field: FigureField, typed: string): void;
@@ -50,12 +62,20 @@ export function useReportForm({ task, step, corrects }: ReportSubject, isSending
   // Not on blur: the message would shift the photo tile from under the very tap that caused it.
   const [judged, setJudged] = useState<readonly ReportField[]>(corrects ? fieldsFor(step.status) : []);
 
-  const lastOdometerKm = corrects ? driver.tasks.odometerBefore(corrects.id) : task.lastOdometerKm;
+  const lastOdometerKm = useStore(driver.tasks.store, () =>
+    corrects ? driver.tasks.odometerBefore(corrects.id) : task.lastOdometerKm,
+  );
+  const weightPlan = {
+    plannedKg: task.plannedMassKg,
+    expectedKg: expectedWeightKg(task, task.reported, step),
+  };
+  const comment = readWith(statusReportSchema.shape.comment, draft.comment);
   const reading = readReportForm({
     status: step.status,
     typed: draft.typed,
     photoCount: draft.photos.length,
     lastOdometerKm,
+    weightPlan,
   });
   const isOdometerTypedOut =
     reading.isOdometerBehind && digitsIn(reading.figures.odometerKm) === digitsIn(lastOdometerKm);
@@ -65,6 +85,8 @@ export function useReportForm({ task, step, corrects }: ReportSubject, isSending
     formRef,
     draft,
     lastOdometerKm,
+    weightPlan,
+    commentProblem: comment.ok ? null : comment.problem,
     shownProblem: (field) =>
       judged.includes(field) || (field === "odometerKm" && isOdometerTypedOut)
         ? reading.problems[field]

@@ -11,14 +11,15 @@ import { useOwnPosition } from "../../platform/position";
 import { gap, usePalette } from "../../theme";
 import { AppText, ErrorNote, Panel, PillButton } from "../../ui";
 import { SplitLine } from "../SplitLine";
-import { type Stop, currentStop, pinLookOf, stopsOf } from "./stops";
+import { type Stop, currentStops, pinLookOf, stopsOf } from "./stops";
 import { TaskTag } from "./TaskTag";
 
 const MAP_HEIGHT = 176;
 const NARROWEST_ADDRESS = 160;
 
-function headingOf(stop: Stop, isCurrent: boolean): string {
-  if (!isCurrent) return text.tasks.map.stop(stop.number);
+function headingOf(stop: Stop, current: readonly Stop[]): string {
+  if (!current.some(({ id }) => id === stop.id)) return text.tasks.map.stop(stop.number);
+  if (current.length > 1) return text.tasks.map.returnStop(stop.number);
   return stop.progress === "arrived" ? text.tasks.map.currentStop : text.tasks.map.nextStop;
 }
 
@@ -39,8 +40,8 @@ export function RouteCard({ task }: { task: TaskView }): ReactElement {
   const words = text.tasks.map;
 
   const stops = stopsOf(task);
-  const current = currentStop(task);
-  const shown = stops.find(({ id }) => id === chosenId) ?? current;
+  const current = currentStops(task);
+  const chosen = stops.find(({ id }) => id === chosenId && !current.some((stop) => stop.id === id));
   // A depot is often both the first and the last stop, and then the one still ahead must lie on top.
   const pins = [...stops]
     .sort((a, b) => Number(a.progress === "done") - Number(b.progress === "done"))
@@ -59,7 +60,7 @@ export function RouteCard({ task }: { task: TaskView }): ReactElement {
       <SplitLine style={styles.caption}>
         <TaskTag task={task} />
         <AppText variant="small" ink="quiet">
-          {task.route ? words.route(task.distanceKm) : words.straightLines(task.distanceKm)}
+          {task.routeKey || task.route ? words.route(task.distanceKm) : words.straightLines(task.distanceKm)}
         </AppText>
       </SplitLine>
       <View style={styles.map}>
@@ -72,11 +73,11 @@ export function RouteCard({ task }: { task: TaskView }): ReactElement {
           onPinPress={(stopId) => setChoice({ stopId, atReport: task.reported.length })}
         />
       </View>
-      {shown && (
-        <View style={styles.stop}>
+      {(chosen ? [chosen] : current).map((shown) => (
+        <View key={shown.id} style={styles.stop}>
           <View style={styles.address}>
             <AppText variant="capitals" ink="quiet">
-              {headingOf(shown, shown.id === current?.id)}
+              {headingOf(shown, current)}
             </AppText>
             <AppText variant="strong" numberOfLines={3}>
               {shown.address}
@@ -94,7 +95,7 @@ export function RouteCard({ task }: { task: TaskView }): ReactElement {
             />
           </View>
         </View>
-      )}
+      ))}
     </Panel>
   );
 }

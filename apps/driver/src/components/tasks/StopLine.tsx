@@ -1,13 +1,15 @@
 import type { TaskView } from "@haulpost/client";
-import { formatMoment, text, windowFlag } from "@haulpost/core";
+import { type WindowFlag, formatMoment, stopFlag, text } from "@haulpost/core";
 import isEqual from "fast-deep-equal";
-import { type ReactElement, memo } from "react";
-import { View } from "react-native";
+import Phone from "lucide-react-native/icons/phone";
+import { type ReactElement, memo, useState } from "react";
+import { Linking, View } from "react-native";
 import { gap, size, themedStyles, usePalette } from "../../theme";
-import { AppText, StateTag } from "../../ui";
+import { AppText, ErrorNote, PillButton } from "../../ui";
 import { PinDisc } from "../PinDisc";
 import { SplitLine } from "../SplitLine";
-import { type Stop, pinLookOf, windowOf } from "./stops";
+import { type Stop, pinLookOf } from "./stops";
+import { WindowTag } from "./TaskTag";
 
 interface Props {
   task: TaskView;
@@ -19,22 +21,12 @@ interface Props {
 
 /** All that the line shows of its task, so that a report redraws only its own stop. */
 interface LineProps extends Omit<Props, "task"> {
-  hasTaskEnded: boolean;
+  flag: WindowFlag | null;
   reportedAt: string | undefined;
 }
 
-function StopState({ stop, now, hasTaskEnded, reportedAt }: LineProps): ReactElement | null {
-  if (stop.progress === "ahead") {
-    const flag = hasTaskEnded ? null : windowFlag(stop, stop.progress, now);
-    return (
-      flag && (
-        <StateTag
-          tone={flag.state === "missed" ? "danger" : "warning"}
-          label={text.tasks.window[flag.state](flag.minutes)}
-        />
-      )
-    );
-  }
+function StopState({ stop, now, flag, reportedAt }: LineProps): ReactElement | null {
+  if (stop.progress === "ahead") return flag && <WindowTag flag={flag} />;
   return reportedAt ? (
     <AppText variant="detail" ink="quiet">
       {text.tasks.progress[stop.progress](formatMoment(reportedAt, now))}
@@ -42,12 +34,31 @@ function StopState({ stop, now, hasTaskEnded, reportedAt }: LineProps): ReactEle
   ) : null;
 }
 
+function CallButton({ phone }: { phone: string }): ReactElement {
+  const styles = useStyles();
+  const [hasFailed, setHasFailed] = useState(false);
+  const call = (): void => void Linking.openURL(`tel:${phone}`).catch(() => setHasFailed(true));
+  return (
+    <View style={styles.call}>
+      <PillButton
+        look="outlined"
+        compact
+        icon={Phone}
+        label={text.tasks.call(phone)}
+        onPress={call}
+        testID="call-stop"
+      />
+      {hasFailed && <ErrorNote message={text.tasks.noPhoneApp} />}
+    </View>
+  );
+}
+
 const Line = memo(function Line(props: LineProps): ReactElement {
   const { stop, now, leadsOn } = props;
   const styles = useStyles();
   const palette = usePalette();
   const isDone = stop.progress === "done";
-  const window = windowOf(stop, now);
+  const window = text.tasks.window.describe({ from: stop.arriveFrom, to: stop.arriveTo }, now, stop.timeZone);
   return (
     <View style={styles.stop} testID={`stop-${stop.number}`}>
       <View style={styles.rail}>
@@ -69,6 +80,8 @@ const Line = memo(function Line(props: LineProps): ReactElement {
             {window}
           </AppText>
         )}
+        {!isDone && stop.notes !== null && <AppText selectable>{stop.notes}</AppText>}
+        {!isDone && stop.contactPhone !== null && <CallButton phone={stop.contactPhone} />}
       </View>
     </View>
   );
@@ -77,8 +90,11 @@ const Line = memo(function Line(props: LineProps): ReactElement {
 /** A stop with its time window, and whether the driver is late for it, at it or done with it. */
 export function StopLine({ task, ...line }: Props): ReactElement {
   const { kind, id } = line.stop;
-  const reports = task.history.filter((entry) => kind === "return" || entry.pointId === id);
-  return <Line {...line} hasTaskEnded={task.stage === "ended"} reportedAt={reports.at(-1)?.at} />;
+  const reports = task.reported.filter(({ status, pointId }) =>
+    kind === "return" ? status === "completed" : pointId === id,
+  );
+  const flag = task.stage === "ended" ? null : stopFlag(task.points, line.stop, task.reported, line.now);
+  return <Line {...line} flag={flag} reportedAt={reports.at(-1)?.at} />;
 }
 
 const useStyles = themedStyles((palette) => ({
@@ -87,4 +103,5 @@ const useStyles = themedStyles((palette) => ({
   link: { flex: 1, width: size.outline, backgroundColor: palette.line },
   words: { flex: 1, gap: gap.hair },
   wordsBeforeNext: { paddingBottom: gap.lg },
+  call: { gap: gap.xs, paddingTop: gap.sm },
 }));

@@ -4,32 +4,55 @@ import isEqual from "fast-deep-equal";
 import { type ReactElement, memo } from "react";
 import { View } from "react-native";
 import { gap, size, themedStyles } from "../../theme";
-import { AppText, SectionLabel } from "../../ui";
+import { AppText, PillButton, SectionLabel } from "../../ui";
+import { useWriteToDispatcher } from "../chat/use-write-to-dispatcher";
 import { QueuedState } from "../queue/QueuedState";
 import { ReportSummary } from "../ReportSummary";
-import { addressOf } from "./stops";
 
 interface LineProps {
   entry: HistoryEntry;
-  address: string | undefined;
+  taskNumber: string;
   now: number;
 }
 
+const words = text.tasks.history;
+
 // Compared by content, since each change to a task makes all its entries anew.
-const HistoryLine = memo(function HistoryLine({ entry, address, now }: LineProps): ReactElement {
+const HistoryLine = memo(function HistoryLine({ entry, taskNumber, now }: LineProps): ReactElement {
+  const styles = useStyles();
+  const writeToDispatcher = useWriteToDispatcher();
+  const status = text.statuses[entry.status];
+  const figures = text.report.figures(entry);
+  const joined = (...parts: (string | null)[]): string => parts.filter(Boolean).join(" · ");
+  const whenAndWhere = joined(formatMoment(entry.at, now), entry.address);
   return (
     <ReportSummary
-      title={text.statuses[entry.status]}
+      title={status}
       syncState={entry.syncState}
       details={[
-        [formatMoment(entry.at, now), address].filter(Boolean).join(" · "),
-        text.report.figures(entry),
-        entry.corrected ? text.tasks.history.corrected : "",
+        entry.isOwn ? "" : words.byOtherDriver,
+        whenAndWhere,
+        figures,
+        entry.comment ?? "",
+        entry.corrected ? words.corrected : "",
       ]}
       photoIds={entry.photoIds}
       testID={`report-${stepKey(entry)}`}
     >
       {entry.queued && <QueuedState item={entry.queued} />}
+      {entry.isOwn && entry.syncState === "sent" && (
+        <View style={styles.ask}>
+          <PillButton
+            look="plain"
+            compact
+            label={words.askToCorrect}
+            onPress={() =>
+              writeToDispatcher(words.correctionMessage(taskNumber, status, joined(whenAndWhere, figures)))
+            }
+            testID="ask-to-correct"
+          />
+        </View>
+      )}
     </ReportSummary>
   );
 }, isEqual);
@@ -37,14 +60,13 @@ const HistoryLine = memo(function HistoryLine({ entry, address, now }: LineProps
 /** Every report of a task, the latest first. */
 export function TaskHistory({ task, now }: { task: TaskView; now: number }): ReactElement {
   const styles = useStyles();
-  const words = text.tasks.history;
   return (
     <>
       <SectionLabel>{words.title}</SectionLabel>
       {task.history.length === 0 && <AppText ink="quiet">{words.empty}</AppText>}
       {[...task.history].reverse().map((entry, index) => (
         <View key={entry.id} style={index > 0 && styles.later}>
-          <HistoryLine entry={entry} address={addressOf(task, entry.pointId)} now={now} />
+          <HistoryLine entry={entry} taskNumber={task.number} now={now} />
         </View>
       ))}
     </>
@@ -52,5 +74,7 @@ export function TaskHistory({ task, now }: { task: TaskView; now: number }): Rea
 }
 
 const useStyles = themedStyles((palette) => ({
+  // The label lines up with the text above it.
+  ask: { alignSelf: "flex-start", marginLeft: -gap.lg, marginVertical: -gap.sm },
   later: { paddingTop: gap.md, borderTopWidth: size.line, borderTopColor: palette.line },
 }));
