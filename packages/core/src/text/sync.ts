@@ -10,6 +10,8 @@ export const sync = {
   stepNotNext: "This is no longer the task’s next status. Go back to the task to see what is.",
   notCorrectable: "This report no longer needs correcting.",
   photoLost: "A photo is no longer on this phone. Take it again.",
+  announced: (hasPhotos: boolean): string =>
+    `The dispatcher has been told.${hasPhotos ? " Photos are on their way." : ""}`,
   notices: {
     assigned: (number: string): string => `New task ${number}`,
     changed: (number: string): string => `Task ${number} changed`,

@@ -16,7 +16,7 @@ export function IncidentCard({ incident, now }: { incident: IncidentView; now: n
   ];
   return (
     <Panel testID="incident">
-      {syncState === "pending" && (
+      {syncState === "pending" && !queued?.announced && (
         <Banner
           tone="warning"
           icon={Clock}
