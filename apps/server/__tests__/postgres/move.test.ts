@@ -1,7 +1,8 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { renameSync } from "node:fs";
+import { readFileSync, renameSync } from "node:fs";
 import { join } from "node:path";
+import Sqlite from "better-sqlite3";
 import { sql } from "kysely";
 import { withStore } from "../../src/cli/choose-store";
 import { TestSocket, channelOf, createDatabase, eventually, pingBody, succeeded } from "../support";
@@ -9,7 +10,7 @@ import { currentBundle, runCli } from "../support/cli";
 import { cliForSuite, failureSaying } from "../support/cli-suite";
 import { readEveryTable } from "../support/every-table";
 
-const { start } = cliForSuite();
+const { folder, start } = cliForSuite();
 let database: Awaited<ReturnType<typeof createDatabase>>;
 let env: { DATABASE_URL?: string };
 beforeEach(async () => {
@@ -110,4 +111,14 @@ test("it moves neither a running server's store, nor into a database in use", as
 
   const { dispatch } = await start({ dataDir: running.dataDir, env });
   expect((await dispatch.get("/dispatch/drivers")).body).toEqual([theirs]);
+});
+
+test("a folder of version 0.1 moves whole", async () => {
+  const dataDir = folder();
+  const dump = readFileSync(join(__dirname, "../released/0.1/sqlite.sql"), "utf8");
+  new Sqlite(join(dataDir, "haulpost.db")).exec(dump).close();
+  expect(await move(dataDir)).toMatchObject({ code: 0 });
+
+  renameSync(join(dataDir, "haulpost.db.moved"), join(dataDir, "haulpost.db"));
+  expect(await tablesOf(dataDir, database.url)).toEqual(await tablesOf(dataDir));
 });

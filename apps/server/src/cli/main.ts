@@ -15,11 +15,12 @@ const DEMO_FOLDER = "haulpost-demo-data";
 
 const SETTINGS_HELP = `
 Settings, from the environment:
-  HAULPOST_DISPATCH_KEY  the dispatch system's key (default: made at first start, kept in the data folder)
-  DATABASE_URL           a PostgreSQL database to use in place of the embedded one
-  HAULPOST_TRUST_PROXY   the reverse proxies whose X-Forwarded-For is believed (default: on this computer)
-  HAULPOST_LOG_LEVEL     error, warn (default) or info
-  HAULPOST_WEB_DIR       another web build to serve at /app/`;
+  HAULPOST_DISPATCH_KEY         the dispatch system's key (default: made and kept in the data folder)
+  DATABASE_URL                  a PostgreSQL database to use in place of the embedded one
+  HAULPOST_TRUST_PROXY          the proxies whose X-Forwarded-For is believed (default: this computer)
+  HAULPOST_KEEP_POSITIONS_DAYS  delete positions older than this (default: keep all)
+  HAULPOST_LOG_LEVEL            error, warn (default) or info
+  HAULPOST_WEB_DIR              another web build to serve at /app/`;
 
 const program = new Command("haulpost")
   .description(description)
