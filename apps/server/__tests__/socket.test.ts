@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { request } from "node:http";
 import { LIMITS } from "@haulpost/core";
+import { Delivery } from "../src/socket/delivery";
 import {
   POSTGRES_URL,
   TestDriver,
@@ -119,10 +120,11 @@ test("a socket that stops reading is dropped, and the others get everything", as
 test("a socket that answers no ping is reaped, and one that does is kept", async () => {
   const intervals = jest.spyOn(globalThis, "setInterval");
   const server = await startServer();
-  const [pulse] = intervals.mock.calls.find(([, ms]) => ms === 30_000) as unknown as [() => void];
-  intervals.mockRestore();
   const driver = await server.dispatch.addDriver();
   const [alive, dead] = [await TestSocket.open(driver), await TestSocket.open(driver)];
+  const heartbeats = intervals.mock.calls.filter(([, ms]) => ms === 30_000);
+  const pulse = () => heartbeats.forEach(([beat]) => beat());
+  intervals.mockRestore();
   dead.raw.pong = () => {};
 
   pulse();
@@ -193,7 +195,7 @@ describe("lost events", () => {
   test("a resync delivers what was committed unheard, in order, and tells phones to refresh", async () => {
     const { server, socket, channelId } = await connected();
     const { eventBus } = server.app.services;
-    const deaf = jest.spyOn(eventBus, "deliver").mockImplementation(() => {});
+    const deaf = jest.spyOn(Delivery.prototype, "advance").mockImplementation(() => {});
     const { id } = await socket.say(channelId, "One");
     await socket.say(channelId, "Two");
     await server.dispatch.delete(`/dispatch/messages/${id}`);

@@ -1,5 +1,6 @@
 // Who may read and write a channel.
 import { type Approval, type ChannelScope, DISPATCHER_ID, text } from "@haulpost/core";
+import { prepared } from "../db/prepared";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
 import { type Refusal, refuse } from "../http/refusal";
@@ -30,12 +31,8 @@ export const isOpenTo = (approval: Approval, scope: ChannelScope | null): boolea
 /** Threads between two drivers are theirs alone. */
 export const isOpenToDispatcher = (scope: ChannelScope | null): boolean => scope !== null;
 
-/** Looks up many at once. The lookup gives nothing for a channel that the driver may not use. */
-export async function findMembers(
-  db: Db,
-  wanted: readonly { userId: string; channelId: string }[],
-): Promise<(userId: string, channelId: string) => Member | undefined> {
-  const rows = await db
+const selectMemberships = prepared((db, userIds: string[], channelIds: string[]) =>
+  db
     .selectFrom("memberships")
     .innerJoin("channels", "channels.id", "channelId")
     .innerJoin("users", "users.id", "userId")
@@ -52,9 +49,20 @@ export async function findMembers(
       "lastAlertSeq",
       "joined",
     ])
-    .where("userId", "in", [...new Set(wanted.map(({ userId }) => userId))])
-    .where("channelId", "in", [...new Set(wanted.map(({ channelId }) => channelId))])
-    .execute();
+    .where("userId", "in", userIds)
+    .where("channelId", "in", channelIds),
+);
+
+/** Looks up many at once. The lookup gives nothing for a channel that the driver may not use. */
+export async function findMembers(
+  db: Db,
+  wanted: readonly { userId: string; channelId: string }[],
+): Promise<(userId: string, channelId: string) => Member | undefined> {
+  const rows = await selectMemberships(
+    db,
+    [...new Set(wanted.map(({ userId }) => userId))],
+    [...new Set(wanted.map(({ channelId }) => channelId))],
+  );
   const open = rows.filter(({ joined, approval, scope }) => joined && isOpenTo(approval, scope));
   const members = new Map(open.map((member) => [member.userId + member.channelId, member]));
   return (userId, channelId) => members.get(userId + channelId);

@@ -1,32 +1,40 @@
 import { type DriverName, chatName, text } from "@haulpost/core";
+import { prepared } from "../db/prepared";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
 import { type Refusal, refuse } from "../http/refusal";
 
+const selectPeerWithBlocks = prepared((db, senderId: string, peerId: string) =>
+  db
+    .selectFrom("users")
+    .leftJoin("blocks", (join) =>
+      join.on("userId", "in", [senderId, peerId]).on("blockedId", "in", [senderId, peerId]),
+    )
+    .select(["approval", "userId"])
+    .where("id", "=", peerId),
+);
+
 /** Why one driver cannot write to another. A block closes their thread in both directions. */
 export async function peerRefusal(db: Db, senderId: string, peerId: string): Promise<Refusal | null> {
-  const peer = await db.selectFrom("users").select("approval").where("id", "=", peerId).executeTakeFirst();
-  if (peer?.approval !== "approved") return refuse.notFound(text.chatDelivery.driverUnreachable);
-  const blocks = await db
-    .selectFrom("blocks")
-    .select("userId")
-    .where("userId", "in", [senderId, peerId])
-    .where("blockedId", "in", [senderId, peerId])
-    .execute();
-  if (blocks.length === 0) return null;
+  const blocks = await selectPeerWithBlocks(db, senderId, peerId);
+  if (blocks[0]?.approval !== "approved") return refuse.notFound(text.chatDelivery.driverUnreachable);
+  if (blocks[0].userId === null) return null;
   const { blockedByYou, blockedByPeer } = text.chatDelivery;
   const isSendersOwn = blocks.some(({ userId }) => userId === senderId);
   return refuse.forbidden("blocked", isSendersOwn ? blockedByYou : blockedByPeer);
 }
 
-export async function listBlocked(db: Db, userId: string): Promise<DriverName[]> {
-  const drivers = await db
+const selectBlocked = prepared((db, userId: string) =>
+  db
     .selectFrom("blocks")
     .innerJoin("users", "users.id", "blockedId")
     .select(["users.id", "fullName"])
     .where("userId", "=", userId)
-    .orderBy("fullName")
-    .execute();
+    .orderBy("fullName"),
+);
+
+export async function listBlocked(db: Db, userId: string): Promise<DriverName[]> {
+  const drivers = await selectBlocked(db, userId);
   return drivers.map(({ id, fullName }) => ({ id, fullName: chatName(fullName) }));
 }
 

@@ -1,5 +1,5 @@
 // A driver's channels. The cost grows with neither the history nor the number of members.
-import { createHash } from "node:crypto";
+import { hash } from "node:crypto";
 import {
   type Channel,
   type ChannelChanges,
@@ -12,12 +12,13 @@ import {
   withShortLastMessage,
 } from "@haulpost/core";
 import { sql } from "kysely";
+import { prepared } from "../db/prepared";
 import type { MessageRow } from "../db/schema/chat";
 import type { Db } from "../db/store";
 import { refuse } from "../http/refusal";
 import { type Reader, isOpenTo } from "./access";
 import { listBlocked } from "./blocks";
-import { firstWithin, toMessage } from "./history";
+import { findMessageRows, firstWithin, toMessage } from "./history";
 
 /** Everything after the read mark, less the few messages that do not count. */
 const unreadCount = sql<number>`channels."lastSeq" - own."readSeq"
@@ -42,13 +43,13 @@ const newestAlertId = sql<
 
 async function readExcerpts(db: Db, ids: readonly string[]): Promise<Map<string | null, Excerpt>> {
   if (ids.length === 0) return new Map();
-  const rows = await db.selectFrom("messages").selectAll().where("id", "in", ids).execute();
+  const rows = await findMessageRows(db, ids);
   return new Map(rows.filter((row) => row.removalSeq === null).map((row) => [row.id, excerptOf(row)]));
 }
 
 /** One statement, so that the counts and the last message are of the same moment. */
-async function joinedChannels(db: Db, userId: string): Promise<Channel[]> {
-  const rows = await db
+const selectJoined = prepared((db, userId: string) =>
+  db
     .selectFrom("memberships as own")
     .innerJoin("channels", "channels.id", "own.channelId")
     .leftJoin("users as peer", "peer.id", "own.peerId")
@@ -63,28 +64,31 @@ async function joinedChannels(db: Db, userId: string): Promise<Channel[]> {
     .select(["scope", "title", "memberCount", "lastSeq", "lastRemovalSeq"])
     .select(["peers.readSeq as peerReadSeq", unreadCount.as("unread"), newestAlertId.as("alertId")])
     .where("own.userId", "=", userId)
-    .where("own.joined", "=", 1)
-    .execute();
+    .where("own.joined", "=", 1),
+);
+
+async function joinedChannels(db: Db, userId: string): Promise<Channel[]> {
+  const rows = await selectJoined(db, userId);
   const alerts = await readExcerpts(
     db,
     rows.flatMap((row) => row.alertId ?? []),
   );
 
   return rows.map((row) => {
-    const { ownId, scope, title, fullName, memberCount, muted, peerId, ...rest } = row;
-    const { lastSeq, lastRemovalSeq, readSeq, peerReadSeq, unread, alertId, ...last } = rest;
+    const { ownId, scope, title, fullName, memberCount, muted, peerId } = row;
+    const { lastSeq, lastRemovalSeq, readSeq, peerReadSeq, unread, alertId } = row;
     const isGroup = scope === "general" || scope === "regional";
     return {
       id: ownId,
       scope,
       title: fullName === null ? title : chatName(fullName),
-      ...(isGroup
-        ? { kind: "group", memberCount }
-        : { kind: "direct", memberIds: [userId, peerId ?? DISPATCHER_ID].sort() }),
+      kind: isGroup ? "group" : "direct",
+      memberCount: isGroup ? memberCount : undefined,
+      memberIds: isGroup ? undefined : [userId, peerId ?? DISPATCHER_ID].sort(),
       joined: true,
       muted: Boolean(muted),
       unread,
-      lastMessage: last.id === null ? null : toMessage(last as MessageRow),
+      lastMessage: row.id === null ? null : toMessage(row as MessageRow),
       alert: alerts.get(alertId) ?? null,
       lastSeq,
       lastRemovalSeq,
@@ -95,14 +99,17 @@ async function joinedChannels(db: Db, userId: string): Promise<Channel[]> {
   });
 }
 
-/** Regional channels as seen from outside, which is without their messages. */
-async function regionalChannels(db: Db, userId: string): Promise<Channel[]> {
-  const rows = await db
+const selectRegional = prepared((db, userId: string) =>
+  db
     .selectFrom("channels")
     .leftJoin("memberships", (join) => join.onRef("channelId", "=", "id").on("userId", "=", userId))
     .select(["id", "scope", "title", "memberCount", "muted"])
-    .where("scope", "=", "regional")
-    .execute();
+    .where("scope", "=", "regional"),
+);
+
+/** Regional channels as seen from outside, which is without their messages. */
+async function regionalChannels(db: Db, userId: string): Promise<Channel[]> {
+  const rows = await selectRegional(db, userId);
   return rows.map((row) => ({
     ...row,
     kind: "group",
@@ -133,7 +140,7 @@ export async function readChannel(db: Db, reader: Reader, channelId: string): Pr
 }
 
 const digestOf = (channel: Channel): string =>
-  createHash("sha256").update(JSON.stringify(channel)).digest("base64url").slice(0, 8);
+  hash("sha256", JSON.stringify(channel), "base64url").slice(0, 8);
 
 /** The channels that differ from a phone's, so that a list with nothing new costs a weak link next to nothing. */
 export async function listChannelChanges(

@@ -8,22 +8,40 @@ import {
   type SpanQuery,
   excerptOf,
 } from "@haulpost/core";
+import { sql } from "kysely";
 import { toIso } from "../db/columns";
+import { prepared } from "../db/prepared";
 import type { MessageRow } from "../db/schema/chat";
 import type { Db } from "../db/store";
 import type { Member } from "./access";
 
-export const toMessage = ({ removalSeq, sentAt, ...message }: MessageRow): Message => ({
-  ...message,
-  sentAt: toIso(sentAt),
-  removed: removalSeq !== null,
+/** Field by field, which is many times faster than a rest pattern. */
+export const toMessage = (row: MessageRow): Message => ({
+  id: row.id,
+  channelId: row.channelId,
+  seq: row.seq,
+  senderId: row.senderId,
+  senderName: row.senderName,
+  text: row.text,
+  photoId: row.photoId,
+  photoWidth: row.photoWidth,
+  photoHeight: row.photoHeight,
+  replyToId: row.replyToId,
+  lat: row.lat,
+  lng: row.lng,
+  sentAt: toIso(row.sentAt),
+  removed: row.removalSeq !== null,
 });
+
+export const findMessageRows = prepared<[ids: readonly string[]], MessageRow>((db, ids) =>
+  db.selectFrom("messages").selectAll().where("id", "in", ids),
+);
 
 /** A quote is read from its message each time and never copied, so it goes when that is removed. */
 export async function withQuotes(db: Db, messages: Message[]): Promise<Message[]> {
   const ids = messages.flatMap(({ replyToId }) => replyToId ?? []);
   if (ids.length === 0) return messages;
-  const rows = await db.selectFrom("messages").selectAll().where("id", "in", ids).execute();
+  const rows = await findMessageRows(db, ids);
   const quotes = new Map(rows.map((row) => [row.id, row.removalSeq === null ? excerptOf(row) : null]));
   return messages.map((message) =>
     message.replyToId ? { ...message, quote: quotes.get(message.replyToId) } : message,
@@ -56,30 +74,47 @@ export function firstWithin<Item>(records: readonly Item[], maxBytes: number): I
   return records.slice(0, end === -1 ? undefined : Math.max(end, 1));
 }
 
+interface Side extends Pick<Member, "channelId" | "lastSeq"> {
+  at: number;
+  /** Whose blocks hide messages. Nobody's do in a thread between two. */
+  blockerId: string | null;
+}
+
+/** One more than wanted is read, to learn where the span ends. */
+const shownMessages = (db: Db, { channelId, blockerId }: Side, count: number) =>
+  db
+    .selectFrom("messages")
+    .selectAll()
+    .where("channelId", "=", channelId)
+    .where("senderId", "not in", db.selectFrom("blocks").select("blockedId").where("userId", "=", blockerId))
+    .limit(sql<number>`${count} + 1`);
+
+const selectOlder = prepared((db, side: Side, count: number) =>
+  shownMessages(db, side, count).where("seq", "<=", side.at).orderBy("seq", "desc"),
+);
+const selectNewer = prepared((db, side: Side, count: number) =>
+  shownMessages(db, side, count).where("seq", ">", side.at).where("seq", "<=", side.lastSeq).orderBy("seq"),
+);
+
 /** The messages on both sides of a place, as this member sees them. */
 export async function readSpan(db: Db, member: Member, query: SpanQuery): Promise<Span> {
   const { userId, channelId, scope, lastSeq, lastRemovalSeq } = member;
   const { maxBytes = Infinity } = query;
   const at = Math.min(query.at ?? lastSeq, lastSeq);
-  const blocked = db.selectFrom("blocks").select("blockedId").where("userId", "=", userId);
-  const all = db.selectFrom("messages").selectAll().where("channelId", "=", channelId);
-  const shown = scope === null ? all : all.where("senderId", "not in", blocked);
+  const side: Side = { channelId, lastSeq, at, blockerId: scope === null ? null : userId };
 
-  /** Nearest first. One more than wanted is read, to learn where the span ends. */
-  async function readSide(side: typeof shown, count: number): Promise<[Message[], number | undefined]> {
-    const messages = await withQuotes(db, (await side.limit(count + 1).execute()).map(toMessage));
+  /** Nearest first. */
+  async function readSide(
+    select: typeof selectOlder,
+    count: number,
+  ): Promise<[Message[], number | undefined]> {
+    const messages = await withQuotes(db, (await select(db, side, count)).map(toMessage));
     const taken = firstWithin(messages.slice(0, count), (maxBytes * count) / (query.older + query.newer));
     return [taken, messages[taken.length]?.seq];
   }
 
-  const [older, previousSeq = 0] = await readSide(
-    shown.where("seq", "<=", at).orderBy("seq", "desc"),
-    query.older,
-  );
-  const [newer, nextSeq = lastSeq + 1] = await readSide(
-    shown.where("seq", ">", at).where("seq", "<=", lastSeq).orderBy("seq"),
-    query.newer,
-  );
+  const [older, previousSeq = 0] = await readSide(selectOlder, query.older);
+  const [newer, nextSeq = lastSeq + 1] = await readSide(selectNewer, query.newer);
   const messages = [...older.reverse(), ...newer];
   return { after: previousSeq, upTo: nextSeq - 1, removalSeq: lastRemovalSeq, messages };
 }

@@ -1,6 +1,7 @@
 // Storing messages. Those that arrive together share a commit, and each is checked alone.
 import { randomUUID } from "node:crypto";
 import { DISPATCHER_ID, type Message, type SendFrame, chatName, text } from "@haulpost/core";
+import { prepared } from "../db/prepared";
 import type { MessageRow } from "../db/schema/chat";
 import { sharedCommit } from "../db/shared-commit";
 import type { Tx } from "../db/write";
@@ -21,13 +22,16 @@ import {
 import { peerRefusal } from "./blocks";
 import { readCounters, saveCounters } from "./counters";
 import { FloodLimit } from "./flood-limit";
-import { toMessage } from "./history";
+import { findMessageRows, toMessage } from "./history";
 
 type Content = Omit<SendFrame, "type">;
 type Post = Content & Reader & { id: string };
 
 /** Resolves once the message is durable, and answers the same for a repeat. Rejects with a `Refusal`. */
 export type PostMessage = (sender: Reader, content: Content) => Promise<Message>;
+
+/** Told of a channel's new messages as soon as they are durable. */
+type OnStored = (channel: ChannelCounters, messages: Message[]) => void;
 
 /** One commit's messages, and what was read to check them. */
 interface Batch {
@@ -43,7 +47,7 @@ interface Batch {
 async function openBatch(tx: Tx, posts: readonly Post[], flood: FloodLimit, now: number): Promise<Batch> {
   const { db } = tx;
   const ids = posts.flatMap(({ id, replyToId }) => (replyToId ? [id, replyToId] : id));
-  const stored = await db.selectFrom("messages").selectAll().where("id", "in", ids).execute();
+  const stored = await findMessageRows(db, ids);
   const channels = await readCounters(db, [...new Set(posts.map(({ channelId }) => channelId))]);
   return {
     tx,
@@ -110,11 +114,17 @@ async function addToBatch(batch: Batch, photoFiles: PhotoFiles, post: Post): Pro
   return toMessage(row);
 }
 
-async function saveBatch({ tx, now, channels, added }: Batch): Promise<void> {
+const insertMessages = prepared((db, rows: MessageRow[]) => db.insertInto("messages").values(rows));
+
+async function saveBatch({ tx, now, channels, added }: Batch, onStored: OnStored): Promise<void> {
   if (added.length === 0) return;
-  await tx.db.insertInto("messages").values(added).execute();
-  const channelIds = new Set(added.map(({ channelId }) => channelId));
-  for (const channel of channels.values()) if (channelIds.has(channel.id)) await saveCounters(tx, channel);
+  await insertMessages(tx.db, added);
+  for (const channel of channels.values()) {
+    const messages = added.filter(({ channelId }) => channelId === channel.id).map(toMessage);
+    if (messages.length === 0) continue;
+    await saveCounters(tx, channel);
+    tx.afterCommit(() => onStored(channel, messages));
+  }
 
   for (const row of added.filter(({ channelId }) => channels.get(channelId)?.scope === "support")) {
     const { driverId } = await tx.db
@@ -126,14 +136,14 @@ async function saveBatch({ tx, now, channels, added }: Batch): Promise<void> {
   }
 }
 
-export function createPosting({ write, photoFiles, now }: Services): PostMessage {
+export function createPosting({ write, photoFiles, now }: Services, onStored: OnStored): PostMessage {
   const flood = new FloodLimit();
   const commit = sharedCommit<Post, Message>(write, async (tx, posts) => {
     await lockChat(tx);
     const batch = await openBatch(tx, posts, flood, now());
     const results: (Message | Refusal)[] = [];
     for (const post of posts) results.push(await addToBatch(batch, photoFiles, post));
-    await saveBatch(batch);
+    await saveBatch(batch, onStored);
     return results;
   });
   return ({ userId, approval }, content) =>

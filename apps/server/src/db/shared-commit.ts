@@ -2,6 +2,9 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import type { Tx, Write } from "./write";
 
 const ITEMS_PER_COMMIT = 256;
+const LONGEST_WAIT_MS = 20;
+/** A turn of the event loop with nothing to do is shorter than this. */
+const IDLE_TURN_MS = 0.1;
 
 interface Waiter<Item, Result> {
   item: Item;
@@ -35,10 +38,15 @@ export function sharedCommit<Item, Result>(
     }
   }
 
-  /** Waits only while items keep arriving, so a lone one loses next to nothing. */
+  /** Waits only while items keep arriving or the server has other work, so on a quiet one nothing is lost. */
   async function letOthersJoin(): Promise<void> {
-    for (let seen = 0; seen < waiting.length && seen < ITEMS_PER_COMMIT; await nextTurn())
-      seen = waiting.length;
+    const deadline = performance.now() + LONGEST_WAIT_MS;
+    for (let isBusy = true; isBusy && waiting.length < ITEMS_PER_COMMIT;) {
+      const [seen, turnStart] = [waiting.length, performance.now()];
+      if (turnStart > deadline) return;
+      await nextTurn();
+      isBusy = waiting.length > seen || performance.now() - turnStart > IDLE_TURN_MS;
+    }
   }
 
   async function drain(): Promise<void> {

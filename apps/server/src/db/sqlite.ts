@@ -1,5 +1,5 @@
 import Sqlite from "better-sqlite3";
-import { Kysely, type SqliteDatabase, SqliteDialect, sql } from "kysely";
+import { Kysely, type SqliteDatabase, SqliteDialect, type SqliteStatement, sql } from "kysely";
 import { LRUCache } from "lru-cache";
 import type { Store } from "./store";
 import type { Tables } from "./tables";
@@ -9,16 +9,37 @@ export const SQLITE_FILE = "haulpost.db";
 
 const CACHED_SQL_CHARS = 2_000_000;
 
+/** better-sqlite3 takes nearly twice as long to give rows as objects, and those are slow to read from. */
+function withRowsBuiltHere(statement: Sqlite.Statement): SqliteStatement {
+  if (!statement.reader) return statement;
+  const names = statement.columns().map(({ name }) => name);
+  function toRow(values: unknown): Record<string, unknown> {
+    const row: Record<string, unknown> = {};
+    names.forEach((name, index) => (row[name] = (values as unknown[])[index]));
+    return row;
+  }
+  return {
+    reader: true,
+    all: (parameters) => statement.raw().all(parameters).map(toRow),
+    iterate: (parameters) => statement.raw(false).iterate(parameters),
+    run: (parameters) => statement.run(parameters),
+  };
+}
+
 /** Kysely would prepare every statement anew, which costs more than running most of them. */
 function withStatementCache(sqlite: Sqlite.Database): SqliteDatabase {
-  const statements = new LRUCache<string, Sqlite.Statement>({
+  const statements = new LRUCache<string, SqliteStatement>({
     maxSize: CACHED_SQL_CHARS,
     sizeCalculation: (_statement, sql) => sql.length,
     // A plain "begin" fails at its first write if another process, such as an import, wrote meanwhile.
-    memoMethod: (sql) => sqlite.prepare(sql === "begin" ? "begin immediate" : sql),
+    memoMethod: (sql) => withRowsBuiltHere(sqlite.prepare(sql === "begin" ? "begin immediate" : sql)),
   });
   return {
-    prepare: (sql) => statements.memo(sql),
+    prepare(sql) {
+      // A cached statement would keep the names of its old columns.
+      if (/^(alter|drop) /.test(sql)) statements.clear();
+      return statements.memo(sql);
+    },
     close: () => sqlite.close(),
     get inTransaction() {
       return sqlite.inTransaction;

@@ -5,13 +5,22 @@ import type { Session } from "../services/sessions";
 
 /** A reader this far behind is dropped. It catches up over HTTP when it reconnects. */
 const MOST_UNSENT_BYTES = 512 * 1024;
-const AS_TEXT = { binary: false };
 
-export const encodeFrame = (frame: ServerFrame): Buffer => Buffer.from(JSON.stringify(frame));
+/**
+ * A whole, unmasked text frame of RFC 6455, one character to a byte. `ws` would frame it again for each socket.
+ * The longest message is far below the 64 KB that this header can state, past which `writeUInt16BE` throws.
+ */
+export function encodeFrame(frame: ServerFrame): string {
+  const payload = Buffer.from(JSON.stringify(frame));
+  const header = Buffer.from(payload.length < 126 ? [0x81, payload.length] : [0x81, 126, 0, 0]);
+  if (header.length > 2) header.writeUInt16BE(payload.length, 2);
+  return header.toString("latin1") + payload.toString("latin1");
+}
 
 /** One signed-in phone's socket. */
 export class Connection {
   private hasAnswered = true;
+  private queued = "";
 
   constructor(
     readonly socket: WebSocket,
@@ -23,14 +32,18 @@ export class Connection {
     socket.on("pong", noteAnswer).on("message", noteAnswer);
   }
 
-  /** The frames leave in one write to the network. */
-  write(frames: readonly Buffer[]): void {
-    const { socket, transport } = this;
-    if (socket.readyState !== socket.OPEN) return;
-    if (socket.bufferedAmount > MOST_UNSENT_BYTES) return socket.terminate();
-    transport.cork();
-    for (const frame of frames) socket.send(frame, AS_TEXT);
-    transport.uncork();
+  /** Takes what `encodeFrame` gives. */
+  queue(frames: string): void {
+    this.queued += frames;
+  }
+
+  /** All that is queued leaves in one write to the network. */
+  flush(): void {
+    const { socket, transport, queued } = this;
+    this.queued = "";
+    if (queued === "" || socket.readyState !== socket.OPEN) return;
+    if (socket.bufferedAmount > MOST_UNSENT_BYTES) socket.terminate();
+    else transport.write(queued, "latin1");
   }
 
   /** Drops the socket if nothing was heard since the last call, and otherwise asks for a sign of life. */

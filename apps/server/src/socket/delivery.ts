@@ -1,17 +1,20 @@
 // Fans committed messages and removals out to this node's sockets.
-import { setTimeout as pause, setImmediate as nextTurn } from "node:timers/promises";
-import type { ServerFrame } from "@haulpost/core";
+import { setTimeout as pause } from "node:timers/promises";
+import type { Message, ServerFrame } from "@haulpost/core";
 import { isOpenTo } from "../chat/access";
-import { readCounters } from "../chat/counters";
-import { readMessages, readRemovals } from "../chat/history";
+import { readUsedCounters } from "../chat/counters";
+import { readMessages, readRemovals, withQuotes } from "../chat/history";
+import { prepared } from "../db/prepared";
 import type { Db } from "../db/store";
 import type { ChannelCounters } from "../events/event-bus";
 import type { Connection } from "./connection";
-import { type Connections, broadcast } from "./connections";
+import type { Connections } from "./connections";
 
 const RETRY_MS = 1000;
-/** Writing to a whole fleet in one go would keep its reports and pings waiting. */
-const SOCKETS_PER_BATCH = 500;
+
+const selectMembers = prepared((db, channelId: string) =>
+  db.selectFrom("memberships").select("userId").where("channelId", "=", channelId).where("joined", "=", 1),
+);
 
 interface Progress {
   delivered: { seq: number; removalSeq: number };
@@ -21,7 +24,8 @@ interface Progress {
 
 /**
  * An event says only how far a channel has got, and the frames are read back from the store. So every node
- * sends the same messages in the same order, even when events overtake each other or are lost.
+ * sends the same messages in the same order, even when events overtake each other or are lost. Only what this
+ * node has just stored itself needs no reading back.
  */
 export class Delivery {
   private readonly channels = new Map<string, Progress>();
@@ -35,7 +39,7 @@ export class Delivery {
 
   /** What was stored before now is history, which phones fetch themselves. */
   async start(): Promise<void> {
-    for (const channel of await readCounters(this.db)) {
+    for (const channel of await readUsedCounters(this.db)) {
       const delivered = { seq: channel.lastSeq, removalSeq: channel.lastRemovalSeq };
       this.channels.set(channel.id, { delivered, wanted: channel, isRunning: false });
     }
@@ -45,7 +49,7 @@ export class Delivery {
     this.isStopped = true;
   }
 
-  advance(channel: ChannelCounters): void {
+  advance(channel: ChannelCounters, justStored: Message[] = []): void {
     const progress = this.channels.get(channel.id) ?? {
       delivered: { seq: 0, removalSeq: 0 },
       wanted: channel,
@@ -55,19 +59,19 @@ export class Delivery {
     const { wanted } = progress;
     if (channel.lastSeq > wanted.lastSeq || channel.lastRemovalSeq > wanted.lastRemovalSeq)
       progress.wanted = channel;
-    if (!progress.isRunning) void this.run(progress);
+    if (!progress.isRunning) void this.run(progress, justStored);
   }
 
   /** For when events may have been missed. */
   async recover(): Promise<void> {
-    for (const channel of await readCounters(this.db)) this.advance(channel);
+    for (const channel of await readUsedCounters(this.db)) this.advance(channel);
   }
 
-  private async run(progress: Progress): Promise<void> {
+  private async run(progress: Progress, justStored: Message[]): Promise<void> {
     progress.isRunning = true;
     while (!this.isStopped && isBehind(progress)) {
       try {
-        await this.deliverPage(progress);
+        await this.deliverPage(progress, justStored);
       } catch (error) {
         this.onError(error);
         await pause(RETRY_MS, null, { ref: false });
@@ -77,12 +81,15 @@ export class Delivery {
   }
 
   /** Messages go first, so that nobody hears of a removal before its message. */
-  private async deliverPage({ delivered, wanted }: Progress): Promise<void> {
+  private async deliverPage({ delivered, wanted }: Progress, justStored: Message[]): Promise<void> {
     const { id, lastSeq, lastRemovalSeq } = wanted;
     const audience = await this.audienceOf(wanted);
     let frames: ServerFrame[];
     if (delivered.seq < lastSeq) {
-      const page = await readMessages(this.db, id, { after: delivered.seq, limit: lastSeq - delivered.seq });
+      const page =
+        justStored[0]?.seq === delivered.seq + 1
+          ? await withQuotes(this.db, justStored)
+          : await readMessages(this.db, id, { after: delivered.seq, limit: lastSeq - delivered.seq });
       frames = page.map((message) => ({ type: "message.new", ...message }));
       delivered.seq = page.at(-1)?.seq ?? lastSeq;
     } else {
@@ -96,21 +103,13 @@ export class Delivery {
       delivered.removalSeq = page.at(-1)?.removalSeq ?? lastRemovalSeq;
     }
     const listeners = audience.filter(({ session }) => isOpenTo(session.approval, wanted.scope));
-    for (let done = 0; done < listeners.length; done += SOCKETS_PER_BATCH) {
-      broadcast(listeners.slice(done, done + SOCKETS_PER_BATCH), frames);
-      await nextTurn();
-    }
+    this.connections.broadcast(listeners, frames);
   }
 
   async audienceOf({ id, scope }: Pick<ChannelCounters, "id" | "scope">): Promise<Connection[]> {
     // Every approved driver is in General, which spares reading the whole fleet for each message.
     if (scope === "general") return this.connections.all();
-    const members = await this.db
-      .selectFrom("memberships")
-      .select("userId")
-      .where("channelId", "=", id)
-      .where("joined", "=", 1)
-      .execute();
+    const members = await selectMembers(this.db, id);
     return members.flatMap(({ userId }) => this.connections.of(userId));
   }
 }

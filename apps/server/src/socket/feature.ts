@@ -16,10 +16,10 @@ import { serveSockets } from "./route";
 export const chatFeature: Feature = async (app, services) => {
   const { db, sessions, guards, now } = services;
   const onError = (error: unknown): void => app.log.error({ err: error }, "Chat failed");
-  const post = createPosting(services);
   const push = createPushGateway(services);
-  const connections = new Connections(sessions);
+  const connections = new Connections(sessions, onError);
   const delivery = new Delivery(db, connections, onError);
+  const post = createPosting(services, (channel, messages) => delivery.advance(channel, messages));
 
   await delivery.start();
   forwardEvents(app, services, { connections, delivery, push, onError });

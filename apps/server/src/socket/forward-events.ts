@@ -2,10 +2,9 @@
 import type { FastifyInstance } from "fastify";
 import type { ServerPushGateway } from "../push/gateway";
 import type { Services } from "../services";
-import { type Connections, broadcast } from "./connections";
+import type { Connections } from "./connections";
 import type { Delivery } from "./delivery";
 
-const HEARTBEAT_MS = 30_000;
 /** A failing disk causes a resync with every write, and each one makes all phones refresh. */
 const RESYNC_GAP_MS = 5000;
 
@@ -26,7 +25,7 @@ export function forwardEvents(app: FastifyInstance, { eventBus }: Services, part
   async function resync(): Promise<void> {
     await connections.recheck(connections.all());
     await delivery.recover();
-    broadcast(connections.all(), [{ type: "resync" }]);
+    connections.broadcast(connections.all(), [{ type: "resync" }]);
   }
 
   function resyncIfOwed(): void {
@@ -47,33 +46,27 @@ export function forwardEvents(app: FastifyInstance, { eventBus }: Services, part
     eventBus.on("approval-changed", recheckUser),
     eventBus.on("channel-advanced", (head) => delivery.advance(head)),
     eventBus.on("channels-changed", ({ userId }) =>
-      broadcast(connections.of(userId), [{ type: "channels.changed" }]),
+      connections.broadcast(connections.of(userId), [{ type: "channels.changed" }]),
     ),
     eventBus.on("channel-renamed", async (channel) =>
-      broadcast(await delivery.audienceOf(channel), [{ type: "channels.changed" }]),
+      connections.broadcast(await delivery.audienceOf(channel), [{ type: "channels.changed" }]),
     ),
     // In a group, a mark goes only to the reader's own phones: to all, it would cost members × members.
     eventBus.on("channel-read", ({ peerId, ...mark }) => {
       const audience = [...connections.of(mark.userId), ...(peerId === null ? [] : connections.of(peerId))];
-      broadcast(audience, [{ type: "channel.read", ...mark }]);
+      connections.broadcast(audience, [{ type: "channel.read", ...mark }]);
     }),
     eventBus.on("resync", () => {
       isResyncOwed = true;
       resyncIfOwed();
     }),
     push.onMessage(({ userId, ...message }) =>
-      broadcast(connections.of(userId), [{ type: "push", ...message }]),
+      connections.broadcast(connections.of(userId), [{ type: "push", ...message }]),
     ),
   ];
 
-  const heartbeat = setInterval(() => {
-    for (const connection of connections.all()) connection.pingOrDrop();
-    connections.recheck(connections.all()).catch(onError);
-  }, HEARTBEAT_MS).unref();
-
   app.addHook("preClose", async () => {
     for (const unsubscribe of subscriptions) unsubscribe();
-    clearInterval(heartbeat);
     clearTimeout(resyncPause);
     delivery.stop();
   });

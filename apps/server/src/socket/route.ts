@@ -7,7 +7,7 @@ import { SOCKET_PATH } from "../http/upgrade-request";
 import { RequestLimit } from "../services/request-limit";
 import type { Sessions } from "../services/sessions";
 import type { AnswerFrame } from "./answer";
-import { Connection, encodeFrame } from "./connection";
+import { Connection } from "./connection";
 import { type Connections, TRY_AGAIN_LATER } from "./connections";
 
 const GOING_AWAY = 1001;
@@ -64,7 +64,7 @@ export async function serveSockets(app: FastifyInstance, parts: SocketParts): Pr
       const connection = await admission;
       if (connection && limit.count(connection.session.userId) > 0) socket.close(TRY_AGAIN_LATER);
       if (connection && socket.readyState === socket.OPEN)
-        connection.write([encodeFrame(await answer(connection.session, data))]);
+        connections.broadcast([connection], [await answer(connection.session, data)]);
       if (--unanswered < MOST_UNANSWERED && socket.isPaused) socket.resume();
     }
 
