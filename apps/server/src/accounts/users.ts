@@ -2,25 +2,27 @@ import { type Approval, type User, text } from "@haulpost/core";
 import { lockChat } from "../chat/access";
 import { enrolInChat } from "../chat/enrol";
 import { toIso } from "../db/columns";
+import { prepared } from "../db/prepared";
 import type { UserRow } from "../db/schema/accounts";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
+import { pagesOf } from "../http/json-stream";
 import { refuse } from "../http/refusal";
 
-export async function listUsers(
-  db: Db,
-  filter: { ids?: readonly string[]; approval?: Approval },
-): Promise<User[]> {
-  let query = db
+const selectUsers = prepared((db, ids: readonly string[]) =>
+  db
     .selectFrom("users")
     .leftJoin("vehicles", "vehicles.id", "users.vehicleId")
     .select(["users.id", "login", "fullName", "phone", "origin", "approval", "rejectionReason"])
     .select(["licenceNo", "licenceCategory", "vehicleId", "createdAt"])
     .select(["plate", "type", "ownership", "capacityKg"])
-    .orderBy("createdAt");
-  if (filter.ids) query = query.where("users.id", "in", filter.ids);
-  if (filter.approval) query = query.where("approval", "=", filter.approval);
-  return (await query.execute()).map(({ plate, type, ownership, capacityKg, ...user }) => ({
+    .where("users.id", "in", ids)
+    .orderBy("createdAt"),
+);
+
+/** Oldest first. */
+export async function listUsers(db: Db, ids: readonly string[]): Promise<User[]> {
+  return (await selectUsers(db, ids)).map(({ plate, type, ownership, capacityKg, ...user }) => ({
     ...user,
     role: "driver",
     createdAt: toIso(user.createdAt),
@@ -31,8 +33,15 @@ export async function listUsers(
   }));
 }
 
+/** Every driver, or those of one approval, oldest first and a page at a time. */
+export async function* listAllUsers(db: Db, approval?: Approval): AsyncIterable<User[]> {
+  const all = db.selectFrom("users").select("id").orderBy("createdAt");
+  const users = await (approval ? all.where("approval", "=", approval) : all).execute();
+  for (const ids of pagesOf(users.map(({ id }) => id))) yield listUsers(db, ids);
+}
+
 export async function readUser(db: Db, id: string): Promise<User> {
-  const [user] = await listUsers(db, { ids: [id] });
+  const [user] = await listUsers(db, [id]);
   if (!user) throw refuse.notFound();
   return user;
 }

@@ -3,6 +3,7 @@ import { hash } from "node:crypto";
 import type { CheckIn, CheckInAnswer, User } from "@haulpost/core";
 import DataLoader from "dataloader";
 import { listUsers } from "../accounts/users";
+import { prepared } from "../db/prepared";
 import { type Db, readStoreIdentity } from "../db/store";
 import { readChatMarks } from "../chat/counters";
 import { refuse } from "../http/refusal";
@@ -24,11 +25,15 @@ interface Latest {
 type NewsQuery = Pick<CheckIn, "cursor" | "maxBytes" | "versions">;
 type News = Omit<CheckInAnswer, "now" | "pings" | "announced">;
 
+const selectChangeCounts = prepared((db, ids: readonly string[]) =>
+  db.selectFrom("driverChanges").selectAll().where("driverId", "in", ids),
+);
+
 async function readLatest(db: Db, ids: readonly string[]): Promise<(Latest | Error)[]> {
   const [store, users, counts, chatMarks] = await Promise.all([
     readStoreIdentity(db),
-    listUsers(db, { ids }),
-    db.selectFrom("driverChanges").selectAll().where("driverId", "in", ids).execute(),
+    listUsers(db, ids),
+    selectChangeCounts(db, ids),
     readChatMarks(db, ids),
   ]);
   const usersById = new Map(users.map((user) => [user.id, user]));

@@ -5,6 +5,7 @@ import { prepared } from "../db/prepared";
 import type { PhoneRow } from "../db/schema/check-in";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
+import { pagesOf } from "../http/json-stream";
 import { IDLE_LIMIT_MS, type Session } from "../services/sessions";
 
 type TaskStanding = PhoneState["statuses"][number];
@@ -53,7 +54,7 @@ export async function savePhones({ db }: Tx, rows: readonly PhoneRow[]): Promise
 }
 
 /** The open tasks as the server has them, by driver. */
-async function readOpenTasks(db: Db): Promise<Map<string, TaskStanding[]>> {
+async function readOpenTasks(db: Db, driverIds: string[]): Promise<Map<string, TaskStanding[]>> {
   const tasks = await db
     .selectFrom("tasks")
     .select(["id as taskId", "driverId", "status"])
@@ -67,6 +68,7 @@ async function readOpenTasks(db: Db): Promise<Map<string, TaskStanding[]>> {
         .limit(1)
         .as("at"),
     )
+    .where("driverId", "in", driverIds)
     .where("endedAt", "is", null)
     .orderBy("windowStart")
     .execute();
@@ -97,11 +99,9 @@ function toPhoneState(
   };
 }
 
-/** One for each driver with an open task. */
-export async function listPhones(db: Db, now: number): Promise<PhoneState[]> {
-  const onTask = db.selectFrom("tasks").select("driverId").where("endedAt", "is", null);
+async function readPhones(db: Db, onTask: string[], now: number): Promise<PhoneState[]> {
   const [tasks, phones, sessions] = await Promise.all([
-    readOpenTasks(db),
+    readOpenTasks(db, onTask),
     db.selectFrom("phones").selectAll().where("driverId", "in", onTask).execute(),
     db
       .selectFrom("sessions")
@@ -119,4 +119,11 @@ export async function listPhones(db: Db, now: number): Promise<PhoneState[]> {
     const signedIn = phone ? liveSessions.has(phone.sessionId) : signedInDrivers.has(driverId);
     return { ...toPhoneState(driverId, theirs, phone), signedIn };
   });
+}
+
+/** One for each driver with an open task, a page at a time. */
+export async function* listPhones(db: Db, now: number): AsyncIterable<PhoneState[]> {
+  const onTask = await db.selectFrom("tasks").select("driverId").where("endedAt", "is", null).execute();
+  for (const ids of pagesOf([...new Set(onTask.map(({ driverId }) => driverId))]))
+    yield readPhones(db, ids, now);
 }

@@ -9,6 +9,7 @@ import {
 } from "@haulpost/core";
 import { z } from "zod";
 import { sharedCommit } from "../db/shared-commit";
+import { sendList } from "../http/json-stream";
 import { idParamsSchema } from "../http/schemas";
 import type { Feature } from "../services";
 import { markTaskSeen } from "../tasks/seen";
@@ -94,6 +95,6 @@ export const checkInRoutes: Feature = async (app, services) => {
         response: { 200: z.array(phoneStateSchema) },
       },
     },
-    () => listPhones(db, now()),
+    (_request, reply) => sendList(reply, phoneStateSchema, listPhones(db, now())),
   );
 };

@@ -8,7 +8,8 @@ import {
   vehicleInputSchema,
 } from "@haulpost/core";
 import { z } from "zod";
-import { listUsers, readUser } from "../accounts/users";
+import { listAllUsers, readUser } from "../accounts/users";
+import { sendList } from "../http/json-stream";
 import { idParamsSchema } from "../http/schemas";
 import type { Feature } from "../services";
 import { decideApproval, saveDriver } from "./drivers";
@@ -42,7 +43,7 @@ export const fleetRoutes: Feature = async (app, services) => {
         response: { 200: z.array(dispatchVehicleSchema) },
       },
     },
-    () => listVehicles(db),
+    (_request, reply) => sendList(reply, dispatchVehicleSchema, listVehicles(db)),
   );
 
   app.get(
@@ -114,7 +115,7 @@ export const fleetRoutes: Feature = async (app, services) => {
         response: { 200: z.array(userSchema) },
       },
     },
-    ({ query }) => listUsers(db, query),
+    ({ query }, reply) => sendList(reply, userSchema, listAllUsers(db, query.approval)),
   );
 
   app.post(

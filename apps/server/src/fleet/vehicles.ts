@@ -3,6 +3,7 @@ import type { VehicleRow } from "../db/schema/fleet";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
 import { noteVehicleChange } from "../feed/driver-changes";
+import { pagesOf } from "../http/json-stream";
 import { refuse } from "../http/refusal";
 import { lastRecorded, lastVehicleReading, showReading } from "../tasks/odometer";
 import { announceReading } from "../tasks/task-vehicle";
@@ -21,11 +22,10 @@ export async function readVehicle(db: Db, id: string): Promise<DispatchVehicle> 
   return toVehicle(db, row);
 }
 
-export async function listVehicles(db: Db): Promise<DispatchVehicle[]> {
-  const vehicles: DispatchVehicle[] = [];
-  for (const row of await db.selectFrom("vehicles").selectAll().orderBy("plate").orderBy("id").execute())
-    vehicles.push(await toVehicle(db, row));
-  return vehicles;
+/** A page at a time. */
+export async function* listVehicles(db: Db): AsyncIterable<DispatchVehicle[]> {
+  const vehicles = await db.selectFrom("vehicles").selectAll().orderBy("plate").orderBy("id").execute();
+  for (const rows of pagesOf(vehicles)) yield Promise.all(rows.map((row) => toVehicle(db, row)));
 }
 
 /** An optional figure that is left out keeps its stored value; null clears it. */

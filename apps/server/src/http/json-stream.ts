@@ -2,16 +2,17 @@
 import { Readable } from "node:stream";
 import { setImmediate as nextTurn } from "node:timers/promises";
 import type { FastifyReply } from "fastify";
+import type { z } from "zod";
 
 /** A few milliseconds of work. */
-export const ITEMS_PER_PAGE = 500;
+export const ITEMS_PER_PAGE = 200;
 
 export function* pagesOf<Item>(items: readonly Item[]): Iterable<Item[]> {
   for (let start = 0; start < items.length; start += ITEMS_PER_PAGE)
     yield items.slice(start, start + ITEMS_PER_PAGE);
 }
 
-/** The pieces of one JSON array. No schema strips these items, so `toWire` names each field that it gives. */
+/** The pieces of one JSON array. */
 export async function* jsonList<Item>(
   pages: AsyncIterable<readonly Item[]> | Iterable<readonly Item[]>,
   toWire: (item: Item) => unknown,
@@ -33,9 +34,21 @@ async function* onePerTurn(pieces: AsyncIterable<string>): AsyncIterable<string>
 }
 
 /** Makes each piece only when the reader has taken the one before. A failure midway cuts the connection. */
-export const sendInPieces = (
+export async function sendInPieces(
   reply: FastifyReply,
   pieces: AsyncIterable<string>,
   type = "application/json",
-): FastifyReply =>
-  reply.type(`${type}; charset=utf-8`).send(Readable.from(onePerTurn(pieces), { objectMode: false }));
+): Promise<void> {
+  await reply.type(`${type}; charset=utf-8`).send(Readable.from(onePerTurn(pieces), { objectMode: false }));
+}
+
+/** Like any other answer, each item holds only the fields that its schema names. */
+export const sendList = <Item>(
+  reply: FastifyReply,
+  schema: z.ZodType<Item>,
+  pages: AsyncIterable<readonly Item[]>,
+): Promise<void> =>
+  sendInPieces(
+    reply,
+    jsonList(pages, (item) => schema.parse(item)),
+  );

@@ -6,7 +6,7 @@ import {
   trackLineSchema,
 } from "@haulpost/core";
 import { z } from "zod";
-import { jsonList, sendInPieces } from "../http/json-stream";
+import { sendInPieces, sendList } from "../http/json-stream";
 import { idParamsSchema } from "../http/schemas";
 import type { Feature } from "../services";
 import { findTaskRow, requireTask } from "../tasks/task-rows";
@@ -41,11 +41,7 @@ export const dispatchPingRoutes: Feature = async (app, services) => {
         response: { 200: z.array(currentPositionSchema) },
       },
     },
-    async (_request, reply) =>
-      sendInPieces(
-        reply,
-        jsonList(readPositions(services), (position) => position),
-      ),
+    (_request, reply) => sendList(reply, currentPositionSchema, readPositions(services)),
   );
 
   app.get(

@@ -64,6 +64,7 @@ export const pingRoutes: Feature = async (app, services) => {
     {
       onRequest: guards.approved,
       preValidation: refuseTooMany,
+      compress: false,
       schema: {
         operationId: "sendPings",
         summary: "Send one position, or up to 1,000 for one task",

@@ -1,5 +1,7 @@
 import type { OdometerUpdate } from "@haulpost/core";
+import { sql } from "kysely";
 import { toIso } from "../db/columns";
+import { prepared } from "../db/prepared";
 import type { TaskRow } from "../db/schema/tasks";
 import type { Db } from "../db/store";
 
@@ -18,53 +20,57 @@ type TaskOnVehicle = Pick<TaskRow, "id" | "driverId" | "vehicleId">;
 
 const EVER = Number.MAX_SAFE_INTEGER;
 
-const lastReported = (
-  db: Db,
-  whose: { vehicleId: string } | { taskId: string; driverId: string; vehicleId: null },
-  upTo: number,
-): Promise<DatedReading | undefined> =>
+const lastReported = (db: Db, upTo: number) =>
   db
     .selectFrom("statusEvents")
     .select(["odometerKm as km", "readingAt as at", "receivedAt"])
     .where("odometerKm", "is not", null)
     .where("undoneAt", "is", null)
-    .where((is) => is.and(whose))
     .where("readingAt", "<=", upTo)
     .orderBy("readingAt", "desc")
     .orderBy("receivedAt", "desc")
     .orderBy("taskVersion", "desc")
-    .limit(1)
-    .executeTakeFirst();
+    .limit(sql.lit(1));
 
-/** The latest of the readings that the dispatcher recorded. */
-export const lastRecorded = (
-  db: Db,
-  vehicleId: string,
-  upTo = EVER,
-): Promise<(DatedReading & { km: number; reason: string }) | undefined> =>
+const selectReportedOnVehicle = prepared((db, vehicleId: string, upTo: number) =>
+  lastReported(db, upTo).where("vehicleId", "=", vehicleId),
+);
+
+const selectRecorded = prepared((db, vehicleId: string, upTo: number) =>
   db
     .selectFrom("recordedReadings")
     .select(["odometerKm as km", "readingAt as at", "receivedAt", "reason"])
     .where("vehicleId", "=", vehicleId)
     .where("readingAt", "<=", upTo)
     .orderBy("readingAt", "desc")
-    .limit(1)
-    .executeTakeFirst();
+    .limit(sql.lit(1)),
+);
+
+const selectBaseline = prepared((db, id: string) =>
+  db.selectFrom("vehicles").select("odometerKm").where("id", "=", id),
+);
+
+/** The latest of the readings that the dispatcher recorded. */
+export const lastRecorded = async (
+  db: Db,
+  vehicleId: string,
+  upTo = EVER,
+): Promise<(DatedReading & { km: number; reason: string }) | undefined> =>
+  (await selectRecorded(db, vehicleId, upTo))[0];
 
 /**
  * The latest reading in time, after corrections, and never the highest: one typo must not block every later
  * report. With `upTo`, the latest that is no later than that.
  */
 export async function lastVehicleReading(db: Db, vehicleId: string, upTo = EVER): Promise<OdometerReading> {
-  const [latest] = [await lastReported(db, { vehicleId }, upTo), await lastRecorded(db, vehicleId, upTo)]
+  const [latest] = [
+    ...(await selectReportedOnVehicle(db, vehicleId, upTo)),
+    await lastRecorded(db, vehicleId, upTo),
+  ]
     .filter((reading) => reading !== undefined)
     .sort((a, b) => b.at - a.at || b.receivedAt - a.receivedAt);
   if (latest) return latest;
-  const vehicle = await db
-    .selectFrom("vehicles")
-    .select("odometerKm")
-    .where("id", "=", vehicleId)
-    .executeTakeFirst();
+  const [vehicle] = await selectBaseline(db, vehicleId);
   return { km: vehicle?.odometerKm ?? null, at: null };
 }
 
@@ -75,7 +81,8 @@ export async function lastReading(
   upTo = EVER,
 ): Promise<OdometerReading> {
   if (vehicleId !== null) return lastVehicleReading(db, vehicleId, upTo);
-  return (await lastReported(db, { taskId, driverId, vehicleId }, upTo)) ?? { km: null, at: null };
+  const own = lastReported(db, upTo).where((is) => is.and({ taskId, driverId, vehicleId }));
+  return (await own.executeTakeFirst()) ?? { km: null, at: null };
 }
 
 export const showReading = ({
