@@ -75,11 +75,15 @@ export const seeIn = (testID: string, words: string) =>
 export const seeGone = (testID: string) =>
   waitFor(() => expect(screen.queryAllByTestId(testID).length).toBe(0));
 
-export async function signIn() {
-  openApp();
+export async function enterCredentials() {
   await fill("sign-in-login", world.driver.login);
   await fill("sign-in-password", PASSWORD);
   await tap("sign-in");
+}
+
+export async function signIn() {
+  openApp();
+  await enterCredentials();
   await screen.findByTestId("tasks");
 }
 

@@ -1,6 +1,7 @@
 import { text } from "@haulpost/core";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { Component, type ReactNode } from "react";
+import { log } from "../platform/log";
 import { EmptyHint, PageFrame } from "../ui";
 
 interface Props {
@@ -14,6 +15,10 @@ export class ErrorBoundary extends Component<Props, { hasCrashed: boolean }> {
 
   static getDerivedStateFromError(): { hasCrashed: boolean } {
     return { hasCrashed: true };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    log.failure("draw a screen", error);
   }
 
   override render(): ReactNode {

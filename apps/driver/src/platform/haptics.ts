@@ -1,8 +1,8 @@
 import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
+import { log } from "./log";
 
 function buzz(type: NotificationFeedbackType): void {
-  // A phone with no vibrator has nothing to report.
-  notificationAsync(type).catch(() => undefined);
+  void log.attempt("vibrate", notificationAsync(type));
 }
 
 export const haptics = {

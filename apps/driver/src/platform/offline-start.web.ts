@@ -1,3 +1,5 @@
+import { log } from "./log";
+
 const appRoot = new URL("/app/", window.location.origin).href;
 
 /** One cache per build, named after its hashed bundle. The last build's goes only once this one can start. */
@@ -22,9 +24,7 @@ async function keepAppFiles(): Promise<void> {
 /** Lets the page open with no network, through public/service-worker.js. */
 export function prepareOfflineStart(): void {
   if (__DEV__ || !("serviceWorker" in navigator)) return;
-  navigator.serviceWorker
-    .register(`${appRoot}service-worker.js`)
-    .then(keepAppFiles)
-    // Offline this fails, and the copy from the last visit stays.
-    .catch(() => undefined);
+  const keeping = navigator.serviceWorker.register(`${appRoot}service-worker.js`).then(keepAppFiles);
+  // Offline this fails, and the copy from the last visit stays.
+  void log.attempt("keep the app for offline use", keeping);
 }

@@ -1,6 +1,7 @@
 // The OS's prompts. Each resolves at once when the OS will not ask again; then only the settings help.
 import * as Location from "expo-location";
 import { Linking, Platform } from "react-native";
+import { log } from "./log";
 
 export { askNotifications, canAskNotifications } from "./notifications";
 
@@ -18,11 +19,15 @@ export async function askBackgroundLocation(): Promise<boolean> {
 export const canOpenSettings: boolean = Platform.OS !== "web";
 
 export function openSettings(): void {
-  void Linking.openSettings();
+  void log.attempt("open the settings", Linking.openSettings());
 }
 
 /** Android's switch for location is not on the app's own page. iOS lets an app open nothing else. */
 export function openLocationSwitch(): void {
-  if (Platform.OS === "android") void Linking.sendIntent("android.settings.LOCATION_SOURCE_SETTINGS");
+  if (Platform.OS === "android")
+    void log.attempt(
+      "open the location switch",
+      Linking.sendIntent("android.settings.LOCATION_SOURCE_SETTINGS"),
+    );
   else openSettings();
 }
