@@ -2,8 +2,6 @@ import { readFile } from "node:fs/promises";
 import { expect, inspectScreen, test } from "./support/fixtures";
 import { openTask } from "./support/reporting";
 
-test.use({ serviceWorkers: "block" });
-
 test("a thumbnail that got a 503 loads by itself", async ({ page, dispatch }) => {
   let refusals = 0;
   await page.route(/size=thumb/, (route) => (refusals++, route.fulfill({ status: 503 })), { times: 1 });

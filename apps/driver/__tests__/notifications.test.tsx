@@ -113,7 +113,7 @@ describe("the warning that sharing has stopped", () => {
     expect(phone.dueWithin(20)).toEqual(warning);
   });
 
-  test("outlasts Android's doze in a parked truck, and ends with the task", async () => {
+  test("stays quiet in a parked truck that gets no more fixes, and ends with the task", async () => {
     const { phone } = world;
     await openTaskAt("unloaded");
     await expectSharing(true);
@@ -122,8 +122,13 @@ describe("the warning that sharing has stopped", () => {
 
     phone.metresPerSecond = 0;
     await phone.driveNorth(0);
-    // iOS keeps the app's timers running, which put the warning off.
-    await expectDue(7 * 60, Platform.OS === "android" ? [] : warning);
+    if (Platform.OS === "ios") {
+      passMinutes(15);
+      world.app.runIntervals();
+    }
+    // Android runs no timer in the background, so there the warning must outlast a night of Doze.
+    await expectDue(Platform.OS === "ios" ? 19 : 7 * 60, []);
+    await expectDue(Infinity, warning);
 
     await sendNextStatus();
     await expectDue(Infinity, []);

@@ -27,6 +27,10 @@ test("times follow the phone into another zone without a restart", async () => {
   phone.setAppState("active");
 
   await seeIn(`task-card-${task.number}`, "14:00");
+
+  phone.timeZone = "Europe/Minsk";
+  world.app.runIntervals();
+  await seeIn(`task-card-${task.number}`, "15:00");
 });
 
 test("signing out empties the picture caches", async () => {

@@ -68,7 +68,7 @@ export function startProcess(phone: Phone, serverUrl: string, reload: () => void
   Linking.openSettings = async () => void phone.settingsOpened++;
   process.env.EXPO_PUBLIC_SERVER_URL = serverUrl;
 
-  const intervals = [];
+  const intervals = new Map();
   let App, client, device, navigator, restoreGlobals;
   jest.isolateModules(() => {
     restoreGlobals = replaceGlobals({
@@ -76,7 +76,7 @@ export function startProcess(phone: Phone, serverUrl: string, reload: () => void
       setInterval(run, ms) {
         const timer = setInterval(run, ms);
         // The quick ones are the testing library's, and must outlive a reload.
-        if (ms >= 1000) intervals.push(timer);
+        if (ms >= 1000) intervals.set(timer, run);
         return timer;
       },
       FormData: require("react-native/Libraries/Network/FormData").default,
@@ -95,6 +95,8 @@ export function startProcess(phone: Phone, serverUrl: string, reload: () => void
     client,
     device,
     navigator,
+    /** As if each of the app's repeating timers had come due. */
+    runIntervals: () => intervals.forEach((run) => run()),
     /** A second call is a new activity in the same process. */
     showScreen() {
       if (hasScreen) screen.unmount();
@@ -106,7 +108,7 @@ export function startProcess(phone: Phone, serverUrl: string, reload: () => void
     /** Nothing is saved or sent on the way out: storage and the network die first. */
     kill() {
       life.abort();
-      intervals.forEach(clearInterval);
+      [...intervals.keys()].forEach(clearInterval);
       if (hasScreen) screen.unmount();
       client.close();
       phone.events.removeAllListeners();

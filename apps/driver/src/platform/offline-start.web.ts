@@ -16,7 +16,7 @@ async function keepAppFiles(): Promise<void> {
     for (const { name: url } of loaded.getEntries()) {
       if (!url.startsWith(appRoot) || kept.has(url)) continue;
       kept.add(url);
-      cache.add(url).catch(() => undefined);
+      void log.attempt("keep a file for offline use", cache.add(url));
     }
   }).observe({ type: "resource", buffered: true });
 }
