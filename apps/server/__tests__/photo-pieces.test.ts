@@ -3,7 +3,8 @@ import { once } from "node:events";
 import { connect } from "node:net";
 import { LIMITS } from "@haulpost/core";
 import fc from "fast-check";
-import { TestDriver, eventually, makeJpeg, photoForm } from "./support";
+import { TestDispatcher, TestDriver, eventually, makeJpeg, photoForm } from "./support";
+import { makeTempDir, removeDir, spawnServer } from "./support/cli";
 import { countPhotoFiles, losePhotoFolder, noisyImage } from "./support/photo-folder";
 import { MINUTE_MS, atOnce, driverOnTask, outcome, serverForSuite } from "./support/suite";
 
@@ -62,6 +63,24 @@ test("pieces make the same photo as one upload, across a cut, a restart and a ch
   expect(await countPhotoFiles(suite.server)).toBe(before + 2);
   await expectSameAsWhole();
 });
+
+test("an acknowledged piece outlives kill -9", async () => {
+  const dataDir = makeTempDir();
+  let server = await spawnServer({ dataDir });
+  try {
+    driver = await new TestDispatcher(server.url, server.dispatchKey).addDriver();
+    await send(0, 9000);
+    await send(9000, 20_000);
+    await server.stop("SIGKILL");
+    server = await spawnServer({ dataDir });
+    driver = driver.on(server.url);
+    expect(await send(20_000)).toEqual({ remoteKey: id });
+    await expectSameAsWhole();
+  } finally {
+    await server.stop();
+    removeDir(dataDir);
+  }
+}, 60_000);
 
 test("a wrong offset or a repeat is told where to go on, and changes nothing", async () => {
   expect(await send(500, 900)).toEqual({ received: 0 });

@@ -12,7 +12,7 @@ const served = async (path: string) => sharp((await driver.get(path)).body).meta
 const countFiles = () => countPhotoFiles(suite.server);
 
 test("a photo is served upright, at most 1,600 px long, and with no trace of where it was taken", async () => {
-  const sideways = await plainImage(1800, 1200)
+  const sideways = await plainImage(2400, 1600)
     .withMetadata({ orientation: 6 })
     .withExifMerge({ IFD3: { GPSLatitudeRef: "N", GPSLatitude: "52/1 13/1 0/1" } })
     .jpeg()
@@ -40,6 +40,7 @@ test.each([
   ],
   ["a GIF", () => plainImage().gif().toBuffer(), "422 invalid file"],
   ["half a JPEG", () => halfOf(noisyImage().jpeg().toBuffer()), "422 invalid file"],
+  ["half a large JPEG", () => halfOf(makeJpeg(3000, 2000)), "422 invalid file"],
   ["half a PNG", () => halfOf(noisyImage().png().toBuffer()), "422 invalid file"],
   ["half a WebP", () => halfOf(noisyImage().webp().toBuffer()), "422 invalid file"],
   ["over 10 MB", async () => Buffer.concat([await makeJpeg(), Buffer.alloc(10 * 2 ** 20)]), "413 too_large"],

@@ -1,5 +1,7 @@
 import { metresBetween, unpackLine } from "@haulpost/core";
 import fc from "fast-check";
+import { SHOWN } from "../../../../packages/client/__tests__/released/phone";
+import { startOnReleasedStore } from "../released/server";
 import { type Json, TestDriver, TestSocket, channelOf, succeeded, threadBetween } from "../support";
 import { takeBackup } from "../support/backup";
 import { DAY_MS, atOnce, driverOnTask, serverForSuite } from "../support/suite";
@@ -188,4 +190,16 @@ test("a route's key changes only with the route, and a former driver keeps the o
   expect(key).not.toBe(first.tasks[0].routeKey);
   await dispatch.editTask(task.id, { driverId: (await dispatch.issueDriver()).id, route: longRoute(12) });
   expect((await driver.get(`/tasks/${task.id}/route`)).body.routeKey).toBe(key);
+});
+
+test("the tasks of a store of version 0.1 come too", async () => {
+  const server = await startOnReleasedStore();
+  try {
+    const driver = new TestDriver(server.url, SHOWN.token, SHOWN.user);
+    const expected = numbers({ tasks: await driver.tasks() }).sort();
+    expect(expected).toContain("reassigned");
+    expect(numbers(await checkInsOf(driver)({ maxBytes: 200_000 })).sort()).toEqual(expected);
+  } finally {
+    await server.close();
+  }
 });

@@ -96,7 +96,7 @@ export function createHttp(
     } catch (error) {
       if (!axios.isAxiosError(error)) throw error;
       if (config.signal?.aborted) throw new Unreachable(error);
-      meter?.noteCut(sentBytes, clock.now() - startedAt >= TIMEOUT_MS);
+      meter?.noteCut(sentBytes, clock.now() - startedAt);
       throw config.uploadBytes === undefined ? unreachable(error) : new Unreachable(error);
     } finally {
       cancelTimer();

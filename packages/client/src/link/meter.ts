@@ -13,7 +13,7 @@ export interface LinkMeter {
   expectedMs(bytes: number): number;
   noteSent(bytes: number): void;
   noteAnswered(bytes: number, elapsedMs: number): void;
-  noteCut(bytes: number, isTimeout: boolean): void;
+  noteCut(bytes: number, elapsedMs: number): void;
 }
 
 const PIECE_MS = 4000;
@@ -24,7 +24,7 @@ const BYTES_PER_MS = { least: 0.5, unmeasured: 2, outdated: 3, most: 4000 };
 const OUTDATED_AFTER_MS = 20_000;
 /** Up to here a request's time is all round trip, and says little of the link's speed. */
 const SMALL_BYTES = 2000;
-const JITTER_MS = 200;
+export const AT_ONCE_MS = 200;
 
 const SAVED_RATE = "link-rate";
 
@@ -38,6 +38,7 @@ export async function openLinkMeter(
   let saved =
     (await records.readCached(SAVED_RATE, z.number().min(BYTES_PER_MS.least))) ?? BYTES_PER_MS.unmeasured;
   let measure = { rate: saved, at: -Infinity, elapsedMs: 0 };
+  let bytesAfterCut = Infinity;
   let hasCarriedPiece = false;
 
   const isHeadless = (): boolean => !connection.store.getState().hasScreen;
@@ -49,7 +50,8 @@ export async function openLinkMeter(
     const isOutdated = Math.abs(clock.now() - measure.at) > OUTDATED_AFTER_MS;
     return isOutdated ? bounded(measure.rate, BYTES_PER_MS.outdated) : measure.rate;
   }
-  const halvedFor = (bytes: number): number => Math.min(rate(), bytes / pieceMs() / 2);
+  const fullBytes = (): number => rate() * pieceMs();
+  const halved = (bytes: number): number => Math.min(bytes, fullBytes()) / 2;
 
   function saveForNextRun(nextRate: number): void {
     const value = bounded(nextRate, BYTES_PER_MS.outdated);
@@ -59,30 +61,35 @@ export async function openLinkMeter(
   }
 
   return {
-    pieceBytes: () => Math.round(rate() * pieceMs()),
+    pieceBytes: () => Math.round(Math.min(fullBytes(), bytesAfterCut)),
     expectedMs: (bytes) => bytes / rate(),
 
     noteSent(bytes) {
       // A run that is ended cannot note the cut, so its first piece counts as cut until it is answered.
-      if (bytes > SMALL_BYTES && !hasCarriedPiece) saveForNextRun(halvedFor(bytes));
+      if (bytes > SMALL_BYTES && !hasCarriedPiece) saveForNextRun(halved(bytes) / pieceMs());
     },
 
     noteAnswered(bytes, elapsedMs) {
       const found = { rate: bounded(bytes / Math.max(elapsedMs, 1)), at: clock.now(), elapsedMs };
       const isPiece = bytes > SMALL_BYTES;
-      const isFullSized = isPiece && (elapsedMs > pieceMs() || bytes > 0.75 * rate() * pieceMs());
+      const isFullSized = isPiece && (elapsedMs > pieceMs() || bytes > 0.75 * fullBytes());
+      if (found.rate >= rate()) measure = found;
+      // It may only have shared the link for a moment.
+      else if (isFullSized)
+        measure = { ...found, rate: Math.min((found.rate + rate()) / 2, 1.2 * found.rate) };
       // Anything less shows only what the link can do at least, or that it is no longer the one measured.
-      if (isFullSized || found.rate >= rate()) measure = found;
-      else if (elapsedMs > 2 * Math.max(measure.elapsedMs, bytes / rate(), JITTER_MS)) measure.at = -Infinity;
+      else if (elapsedMs > 2 * Math.max(measure.elapsedMs, bytes / rate(), AT_ONCE_MS))
+        measure.at = -Infinity;
+      if (bytes > bytesAfterCut / 2) bytesAfterCut *= 2;
       hasCarriedPiece ||= isPiece;
       if (isPiece) saveForNextRun(rate());
     },
 
-    noteCut(bytes, isTimeout) {
-      const most = isTimeout ? BYTES_PER_MS.unmeasured : BYTES_PER_MS.most;
-      if (bytes > SMALL_BYTES) measure.rate = bounded(halvedFor(bytes), most);
-      // The link that comes back may be another.
-      measure.at = -Infinity;
+    noteCut(bytes, elapsedMs) {
+      // After a long silence, or with no link at all, the one that comes back may be another.
+      if (bytes <= SMALL_BYTES || elapsedMs > 2 * PIECE_MS) measure.at = -Infinity;
+      // One that fails at once was never under way.
+      if (bytes > SMALL_BYTES && elapsedMs > AT_ONCE_MS) bytesAfterCut = halved(bytes);
     },
   };
 }

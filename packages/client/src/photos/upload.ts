@@ -5,6 +5,7 @@ import type { DriverContext } from "../context";
 import type { LocalPhoto } from "../device";
 import { ClientError, Unreachable } from "../errors";
 import { HEADER_BYTES } from "../link/http";
+import { AT_ONCE_MS } from "../link/meter";
 import type { Priority } from "../link/scheduler";
 
 /** The photo's file is gone from the phone, so no retry can help. */
@@ -20,6 +21,8 @@ const FORM_BYTES = 600;
 const LEAST_PIECE_BYTES = 500;
 /** A piece has left the phone a round trip before its answer comes. The next starts then, or the link would idle. */
 const SENDING_SHARE = 0.8;
+/** A cut also breaks the idle connections, of which Android keeps five, and each fails one try at once. */
+const TRIES_AFTER_PROGRESS = 6;
 
 // Where the latest uploads stand. They only save a piece: the server corrects a wrong offset.
 const OFFSETS = "upload-offsets";
@@ -129,16 +132,21 @@ export async function uploadPhoto(
   const upload: Upload = { context, photo, size, priority, signal, received, onProgress };
   onProgress(received / size);
 
+  let spareTries = 0;
   let wasSentBack = false;
   while (upload.received < size) {
     const before = upload.received;
+    const startedAt = context.device.clock.now();
     upload.failure = undefined;
     await sendRun(upload);
     const { failure } = upload;
-    const hasMoved = upload.received > before;
-    if (failure && upload.received < size && !(hasMoved && failure instanceof Unreachable)) throw failure;
-    // The server may have lost the earlier pieces once. Twice running, it is keeping none.
-    if (!hasMoved && wasSentBack) throw new Unreachable();
-    wasSentBack = !hasMoved;
+    if (upload.received > before) [spareTries, wasSentBack] = [TRIES_AFTER_PROGRESS, false];
+    else if (!failure) {
+      // The server may have lost the earlier pieces once. Twice running, it is keeping none.
+      if (wasSentBack) throw new Unreachable();
+      wasSentBack = true;
+    } else if (context.device.clock.now() - startedAt > AT_ONCE_MS) spareTries = 0;
+    if (failure && upload.received < size && !(failure instanceof Unreachable && spareTries-- > 0))
+      throw failure;
   }
 }
