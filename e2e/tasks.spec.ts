@@ -4,7 +4,7 @@ import { expect, inspectScreen, signIn, test } from "./support/fixtures";
 import { FIVE_STOPS, expectWholeTaskInFeed, openTask, report, wholeTask } from "./support/reporting";
 
 const inMinutes = (minutes: number) => iso(Date.now() + minutes * 60_000);
-const isTaskList = (url: URL) => url.pathname === "/tasks";
+const isTaskList = (url: URL) => url.pathname === "/check-in";
 
 test("acceptance 2: task arrives", async ({ page, dispatch, driver }) => {
   await inspectScreen(page, "empty");

@@ -120,3 +120,13 @@ test("each version that a driver sees reaches the dispatch system once", async (
     [2, 3].map((version) => ({ taskId: task.id, taskNumber: "T-2", driverId: driver.id, version })),
   );
 });
+
+test("a note with no edit reaches the driver, once", async () => {
+  const { dispatch, driver, task } = await driverOnTask(suite.server, { driverNote: "Bring straps" });
+  for (const driverNote of ["Bring straps", "And a tarp", "And a tarp"])
+    await dispatch.editTask(task.id, { driverNote });
+  expect(await changesFor(driver)).toMatchObject([
+    { driverNote: "Bring straps" },
+    { driverNote: "And a tarp", edits: [] },
+  ]);
+});

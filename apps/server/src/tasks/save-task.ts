@@ -62,6 +62,11 @@ function requireOpen({ endedAt, cancelledAt }: TaskRow): void {
   throw refuse.rule("task_ended", undefined, `This task is ${ending}, so it cannot change.`);
 }
 
+const hasNewNote = ({ endedAt, changes }: TaskRow, { driverNote }: TaskInput): boolean =>
+  endedAt === null &&
+  !!driverNote &&
+  !changesColumn.read(changes).some((change) => change.driverNote === driverNote);
+
 async function createTask(
   tx: Tx,
   id: string,
@@ -127,7 +132,7 @@ export async function saveTask(tx: Tx, id: string, input: TaskInput, now: number
   if (!stored) return createTask(tx, id, plan, input, now);
 
   const [before, after] = [showPlan(stored), showPlan(plan)];
-  if (isDeepStrictEqual(before, after)) {
+  if (isDeepStrictEqual(before, after) && !hasNewNote(stored, input)) {
     // Naming the vehicle that it already has shows the driver nothing new.
     if (plan.followsDriver !== stored.followsDriver)
       await tx.db.updateTable("tasks").set({ followsDriver: 0 }).where("id", "=", id).execute();

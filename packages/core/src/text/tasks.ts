@@ -63,9 +63,15 @@ export const tasks = {
     message: "Another driver began this task. Their reports are marked in its history.",
   },
   refused: {
-    title: (count: number, taskNumber: string): string =>
-      `${countOf(count, "report")} of ${taskNumber} can go again`,
-    givenBack: "The dispatcher has taken back the change that stopped them. Each keeps its own time.",
+    givenBack: {
+      title: (count: number, task: string): string => `${countOf(count, "report")} of ${task} can go again`,
+      hint: "The dispatcher has taken the change back. A report keeps the time it was made at.",
+    },
+    withdrawn: {
+      title: (count: number, task: string): string =>
+        `${countOf(count, "report")} of ${task} came after the change`,
+      hint: "The dispatcher has a copy of each.",
+    },
     sendAgain: "Send all again",
     remove: "Remove all from this phone",
     removeTitle: (count: number): string => `Remove ${countOf(count, "report")} from the phone?`,

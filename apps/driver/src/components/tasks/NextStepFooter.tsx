@@ -34,5 +34,11 @@ export function NextStepFooter({ task, step, onPress }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  progress: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", columnGap: gap.lg },
+  progress: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "center",
+    columnGap: gap.lg,
+  },
 });

@@ -8,16 +8,21 @@ import { useAttempt } from "../use-attempt";
 
 const words = text.tasks.refused;
 
-/** Deals at once with all the reports that failed while a task was withdrawn, now that it is back. */
+/** Deals at once with all the reports that failed because the dispatcher changed their task. */
 export function RefusedReports({ taskId }: { taskId: string }): ReactElement | null {
   const { outbox } = useDriver();
   const items = useStore(outbox.store, (state) => state.items);
   const [isAsking, setAsking] = useState(false);
   const { run, problem } = useAttempt();
-  const refused = items.filter(({ report, remedy }) => report.taskId === taskId && remedy === "send_again");
+  const ofTask = items.filter(({ report }) => report.taskId === taskId);
+  const mayGoAgain = ofTask.some(({ remedy }) => remedy === "send_again");
+  const refused = ofTask.filter(({ remedy, failure }) =>
+    mayGoAgain ? remedy === "send_again" : remedy === null && failure?.kind === "task_changed",
+  );
   const ids = refused.map(({ id }) => id);
   const [first] = refused;
-  if (!first) return null;
+  if (!first || (!mayGoAgain && ids.length === 1)) return null;
+  const { title, hint } = mayGoAgain ? words.givenBack : words.withdrawn;
 
   function removeAll(): void {
     setAsking(false);
@@ -27,17 +32,19 @@ export function RefusedReports({ taskId }: { taskId: string }): ReactElement | n
   return (
     <Panel testID="refused-reports">
       <View>
-        <AppText variant="strong">{words.title(ids.length, first.taskNumber ?? "")}</AppText>
+        <AppText variant="strong">{title(ids.length, first.taskNumber ?? "")}</AppText>
         <AppText variant="detail" ink="quiet">
-          {words.givenBack}
+          {hint}
         </AppText>
       </View>
-      <PillButton
-        compact
-        label={words.sendAgain}
-        onPress={() => run(() => outbox.sendAgain(ids))}
-        testID="send-all-again"
-      />
+      {mayGoAgain && (
+        <PillButton
+          compact
+          label={words.sendAgain}
+          onPress={() => run(() => outbox.sendAgain(ids))}
+          testID="send-all-again"
+        />
+      )}
       <PillButton
         look="plain"
         compact

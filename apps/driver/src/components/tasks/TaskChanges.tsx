@@ -69,5 +69,5 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.tone.warning.fill,
   },
   list: { gap: gap.md },
-  change: { gap: gap.xs },
+  change: { gap: gap.sm },
 }));

@@ -10,13 +10,16 @@ import { useDriver } from "../../use-client";
  * still shown as new. They are until the driver leaves the task or sends its next status.
  */
 export function useSeenMark({ id, seenVersion, unseenChanges, history }: TaskView): number {
-  const { tasks } = useDriver();
+  const driver = useDriver();
   const isForeground = useStore(client.connection.store, (state) => state.isForeground);
   const isInFront = useIsFocused() && isForeground;
   const hasNews = seenVersion === 0 || unseenChanges.length > 0;
   useEffect(() => {
-    if (isInFront && hasNews) tasks.markSeen(id);
-  }, [tasks, id, isInFront, hasNews, seenVersion]);
+    if (!isInFront || !hasNews) return;
+    driver.tasks.markSeen(id);
+    // Nothing else checks in while no task is under way, and the dispatcher may be waiting for this.
+    void driver.refresh();
+  }, [driver, id, isInFront, hasNews, seenVersion]);
 
   const [since, setSince] = useState({ version: seenVersion, reports: history.length });
   if (history.length !== since.reports)
