@@ -1,6 +1,8 @@
 import type { Page } from "@playwright/test";
 import type { TestDispatcher } from "../apps/server/__tests__/support/dispatcher";
+import { TestDriver } from "../apps/server/__tests__/support/driver";
 import { START_POSITION, expect, inspectScreen, signIn, test } from "./support/fixtures";
+import { holdFixes } from "./support/position";
 import { addPhoto, openTask } from "./support/reporting";
 
 const COMMENT = "Hit by a van at the lights. Nobody is hurt, but the left mirror is gone.";
@@ -88,6 +90,80 @@ test("an unsent incident says so, and one whose task was cancelled goes without 
   expect(await incidentsInFeed(dispatch)).toMatchObject([
     { taskId: null, comment: COMMENT, photoIds: [expect.any(String)] },
   ]);
+});
+
+async function startWithTwoTasks(page: Page, dispatch: TestDispatcher) {
+  const driver = await TestDriver.signIn(dispatch.url, (await dispatch.issueDriver()).login);
+  const first = await dispatch.assignTask(driver.id);
+  const second = await dispatch.assignTask(driver.id, { number: "T-1002" });
+  for (const { id } of [first, second]) await driver.reportNext(id);
+  await signIn(page, driver.login);
+  await expect(page.getByTestId("task-card-T-1002")).toBeVisible();
+  await openForm(page);
+  await page.getByRole("radio", { name: "Accident" }).click();
+  await page.getByRole("radio", { name: "T-1001" }).click();
+  return { first, second };
+}
+
+test("a draft whose task was reassigned goes with the present task, and can be discarded", async ({
+  page,
+  dispatch,
+}) => {
+  const { first, second } = await startWithTwoTasks(page, dispatch);
+  await page.getByLabel("Comment").fill(COMMENT);
+  await page.getByRole("button", { name: "Back", exact: true }).click();
+  await dispatch.put(`/dispatch/tasks/${first.id}`, {
+    ...first,
+    driverId: (await dispatch.issueDriver()).id,
+  });
+  await page.getByTestId("dismiss-notice").click();
+
+  await openForm(page);
+  await expect(page.getByRole("radio", { name: "T-1002" })).toBeChecked();
+  await page.getByRole("button", { name: "Discard the draft" }).click();
+  await page.getByTestId("discard-draft-confirm").click();
+  await expect(page.getByLabel("Comment")).toHaveValue("");
+  await page.getByRole("radio", { name: "Accident" }).click();
+  await send(page);
+  await expect.poll(() => incidentsInFeed(dispatch)).toMatchObject([{ taskId: second.id, comment: "" }]);
+});
+
+test("when the chosen task is cancelled under the form, the incident goes on no other", async ({
+  page,
+  dispatch,
+}) => {
+  const { first } = await startWithTwoTasks(page, dispatch);
+  await dispatch.cancelTask(first.id);
+  await expect(page.getByRole("radio", { name: "No task" })).toBeChecked();
+  await page.getByTestId("dismiss-notice").click();
+  await page.getByTestId("task-withdrawn").scrollIntoViewIfNeeded();
+  await inspectScreen(page, "withdrawn");
+  await send(page);
+  await expect.poll(() => incidentsInFeed(dispatch)).toMatchObject([{ taskId: null }]);
+});
+
+test("the form says how old its position is until a new fix comes, however late", async ({
+  page,
+  context,
+  dispatch,
+  driver,
+}) => {
+  const line = page.getByTestId("position-line");
+  await openForm(page);
+  await expect(line).toContainText("Position found");
+  await page.getByRole("button", { name: "Back", exact: true }).click();
+  await expect(line).toHaveCount(0);
+  const releaseFixes = await holdFixes(page);
+  const latitude = START_POSITION.latitude + 0.0153;
+  await context.setGeolocation({ ...START_POSITION, latitude });
+
+  await openForm(page);
+  await page.getByRole("radio", { name: "Delay" }).click();
+  await expect(line).toContainText(/Finding your position.* \d+ s ago/);
+  await releaseFixes();
+  await expect(line).toContainText("Position found");
+  await send(page);
+  await expect.poll(() => incidentsInFeed(dispatch)).toMatchObject([{ driverId: driver.id, lat: latitude }]);
 });
 
 test.describe("with no location", () => {

@@ -23,6 +23,42 @@ test("shows the driver and the vehicle, and leads to Incident history", async ({
   await expect(page.getByTestId("no-incidents")).toBeVisible();
 });
 
+test("follows the dispatcher's change of name or truck while it is open", async ({
+  page,
+  dispatch,
+  driver,
+}) => {
+  const profile = page.getByTestId("driver-account");
+  await openProfile(page);
+  await expect(profile).toContainText(driver.fullName);
+  const vehicleId = await dispatch.addVehicle();
+  await dispatch.put(`/dispatch/drivers/${driver.id}`, { ...driver, fullName: "Marek Kowal", vehicleId });
+  await expect(profile).toContainText(/Marek Kowal.*WX 4821K/);
+  await dispatch.put(`/dispatch/vehicles/${vehicleId}`, {
+    plate: "WX 9000A",
+    type: "Tipper",
+    ownership: "own",
+  });
+  await expect(profile).toContainText("WX 9000A");
+});
+
+test("says that the dispatcher sees the position only once the server has taken one", async ({
+  page,
+  dispatch,
+}) => {
+  await openTask(page, dispatch);
+  const failure = { status: 500, json: { code: "server_error", message: "The server failed." } };
+  await page.route(/\/(pings|check-in)$/, (route) => route.fulfill(failure));
+  await report(page, { label: "Task accepted" });
+  await leaveTask(page);
+  await openProfile(page);
+  await expect(page.getByTestId("sharing-state")).toHaveText("Waiting");
+
+  await page.unrouteAll();
+  await page.reload();
+  await expect(page.getByTestId("sharing-state")).toHaveText("On");
+});
+
 test("signing out warns of what is unsent, and keeps it for the next sign-in", async ({
   page,
   dispatch,

@@ -45,6 +45,7 @@ test("acceptance 8: registration validation", async ({ page, dispatch }) => {
   await answer(page, "Password", PASSWORD);
   await expect(page.getByTestId("answer-summary")).toContainText("+48601234567");
   await expect(page.getByTestId("registration-screen")).not.toContainText(new RegExp(`abc|${PASSWORD}`));
+  await expect(page.getByRole("button", { name: /Ольга Петрова/ })).toBeInViewport();
   await inspectScreen(page, "summary");
   await submit(page);
 
@@ -72,6 +73,7 @@ test("the draft survives a restart without its password, and a taken login is as
   await expect(page.getByTestId("answer-summary")).toContainText("WX 9000A");
 
   await page.reload();
+  await page.getByRole("button", { name: "Continue" }).click();
   await answer(page, "Password", PASSWORD);
   await submit(page);
   await expect(page.getByTestId("answer-problem")).toContainText("That login is taken.");
@@ -82,6 +84,43 @@ test("the draft survives a restart without its password, and a taken login is as
   expect(await dispatch.feed("driver.registered")).toMatchObject([
     { data: { vehicle: { plate: "WX 9000A" } } },
   ]);
+});
+
+test("any answer can be tapped and changed, and the next person can start over unseen", async ({ page }) => {
+  await page.goto("/app/");
+  await page.getByRole("button", { name: "Register" }).click();
+  await answer(page, "Full name", "Marek Nowk");
+  await page.getByTestId("answer-input").fill("+48 601");
+  await page.getByRole("button", { name: /Marek Nowk/ }).click();
+  await answer(page, "Full name", "Marek Nowak");
+  await expect(page.getByTestId("answer-input")).toHaveValue("+48 601");
+  await answer(page, "Phone", "+48 601 234 567");
+  await page.getByRole("button", { name: /Marek Nowak/ }).click();
+  await inspectScreen(page, "editing");
+  await page.getByRole("button", { name: "Cancel the edit" }).click();
+  await expect(page.getByTestId("open-question")).toContainText("driving licence");
+
+  await page.getByRole("button", { name: "Back", exact: true }).click();
+  await page.getByRole("button", { name: "Register" }).click();
+  await expect(page.getByTestId("earlier-draft")).toContainText("Continue or start over?");
+  await expect(page.getByText("Marek")).toHaveCount(0);
+  await page.getByRole("button", { name: "Start over" }).click();
+  await expect(page.getByTestId("open-question")).toContainText("full name");
+  await expect(page.getByTestId("answer-input")).toHaveValue("");
+});
+
+test("after a lost reply to Submit and a restart, the driver is led to sign in", async ({ page }) => {
+  await answerAll(page, "olga.p");
+  await page.route("/auth/register", (route) => route.fetch().then(() => route.abort()));
+  await submit(page);
+  await expect(page.getByTestId("submit-problem")).toBeVisible();
+
+  await page.reload();
+  await expect(page.getByTestId("earlier-draft")).toContainText("may have arrived");
+  await inspectScreen(page, "may-have-arrived");
+  await page.getByRole("button", { name: "Go to Sign in" }).click();
+  await signIn(page, "olga.p", PASSWORD);
+  await expect(waitingScreen(page)).toBeVisible();
 });
 
 test("a submit with no connection keeps the answers", async ({ page, network }) => {

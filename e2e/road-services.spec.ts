@@ -2,6 +2,7 @@ import { writeFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import { type SpawnedServer, runCli } from "../apps/server/__tests__/support/cli";
 import { expect, inspectScreen, signIn, test } from "./support/fixtures";
+import { holdFixes } from "./support/position";
 
 const LONG_NAME = "Całodobowy Serwis Samochodów Ciężarowych i Naczep Kowalski i Synowie";
 const ELEMENTS = [
@@ -11,9 +12,9 @@ const ELEMENTS = [
   { lat: 52.07, lon: 21.0, tags: { highway: "rest_area" } },
 ].map((element, id) => ({ type: "node", id, ...element }));
 
-async function importPlaces({ dataDir }: SpawnedServer) {
+async function importPlaces({ dataDir }: SpawnedServer, elements: object[] = ELEMENTS) {
   const file = test.info().outputPath("places.json");
-  await writeFile(file, JSON.stringify({ elements: ELEMENTS }));
+  await writeFile(file, JSON.stringify({ elements }));
   expect(await runCli(["places", "import", file, "--data", dataDir])).toMatchObject({ code: 0 });
 }
 
@@ -68,6 +69,53 @@ test("says Offline, and loads by itself when the connection returns", async ({ p
   await expect(page.getByTestId("places-offline")).toContainText("Offline");
   await expect(page.getByTestId("place-row")).toHaveCount(4);
   await inspectScreen(page, "offline-with-places");
+
+  await page.getByRole("radio", { name: "Fuel" }).click();
+  await expect(page.getByTestId("place-row")).toHaveCount(2);
+  await expect(page.getByTestId("places-offline")).toBeVisible();
+});
+
+test("a first fix that takes longer than usual is used when it comes", async ({ page }) => {
+  await page.clock.install();
+  const releaseFixes = await holdFixes(page);
+  await openTab(page);
+  await expect(page.getByText("Looking around you")).toBeVisible();
+  await page.clock.fastForward(11_000);
+  await expect(page.getByTestId("places-hint")).toContainText("No position yet");
+  await releaseFixes();
+  await expect(page.getByTestId("place-row")).toHaveCount(4);
+});
+
+test("each pin of a heap opens its own place, and neither the driver's dot nor the button covers anything", async ({
+  page,
+  server,
+}) => {
+  const heap = [1, 2, 3, 4, 5, 300].map((n) => ({
+    type: "node",
+    id: 100 + n,
+    lat: 52.053 + n / 1000,
+    lon: 21.02,
+    tags: { shop: "tyres", name: `Opony ${n}` },
+  }));
+  await importPlaces(server, heap);
+  await openTab(page);
+  await expect(page.getByTestId("place-row")).toHaveCount(10);
+  await inspectScreen(page, "heap");
+
+  const list = (await page.getByTestId("road-services-screen").boundingBox())!;
+  expect((await page.getByTestId("report-incident").boundingBox())!.y).toBeGreaterThan(list.y + list.height);
+  const dot = (await page.getByTestId("own-position").locator("circle").last().boundingBox())!;
+  const pins = await page.getByTestId("map-pin").all();
+  expect(pins.length).toBeGreaterThan(3);
+  await expect(pins[0]!).toHaveText("1");
+  for (const pin of pins) {
+    const { x, y, width, height } = (await pin.boundingBox())!;
+    const fromDot = Math.hypot(x + (width - dot.width) / 2 - dot.x, y + (height - dot.height) / 2 - dot.y);
+    expect(fromDot).toBeGreaterThan(24);
+    await pin.click();
+    await expect(page.getByTestId("place-details")).toContainText((await pin.getAttribute("aria-label"))!);
+    await page.keyboard.press("Escape");
+  }
 });
 
 test("a failed search says so and can be tried again", async ({ page }) => {

@@ -79,9 +79,7 @@ export const size = {
   smallIcon: 16,
   largeIcon: 32,
   ring: 80,
-  floatingButton: 60,
-  /** Room under a tab's last row, so that it can scroll clear of the floating incident button. */
-  floatingClearance: 92,
+  floatingButton: 52,
   /** The app is one column, no wider than this on a tablet or in a desktop browser. */
   column: 480,
 } as const;

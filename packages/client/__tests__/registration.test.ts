@@ -20,6 +20,7 @@ const registered = async (login: string) =>
 async function openAfterRestart() {
   await phone.launch();
   await assistant().open();
+  if (state().earlierDraft) await assistant().resume();
 }
 
 async function answerAll(changes: object = {}) {
@@ -92,6 +93,7 @@ test("leaving the assistant forgets the password", async () => {
   await answerAll();
   assistant().close();
   await assistant().open();
+  await assistant().resume();
   expect(state().asking).toBe("password");
 });
 
@@ -147,19 +149,89 @@ test("a lost reply is also made good after a restart", async () => {
   expect(phone.session.user?.login).toBe(login);
 });
 
-test("an answer edited after a lost reply is never passed off as saved", async () => {
-  const { login, plate } = await answerAll();
+test("after a lost reply and a restart, the driver is led to sign in", async () => {
+  const { login } = await answerAll();
   phone.network.fail("POST /auth/register", "lost_reply", 1);
+  await assistant().submit();
+
+  await phone.launch();
+  await assistant().open();
+  expect(state().earlierDraft).toBe("submitted");
+  await assistant().resume();
+  await assistant().answer("another-pass-7");
+  await assistant().submit();
+  expect(state()).toMatchObject({
+    isLoginTaken: true,
+    refusedAnswers: [{ problem: expect.stringContaining("sign in") }],
+  });
+  expect((await phone.signIn(login)).session.user?.login).toBe(login);
+});
+
+test.each([
+  ["someone else's login", "lost_request"],
+  ["the driver's own", "lost_reply"],
+] as const)("with %s, an edit after a %s is kept and not passed off as saved", async (_, fault) => {
+  await answerAll(fault === "lost_request" ? { login: (await server.dispatch.issueDriver()).login } : {});
+  phone.network.fail("POST /auth/register", fault, 1);
   await assistant().submit();
   await assistant().edit("plate");
   await assistant().answer("WX 9000A");
 
   await assistant().submit();
   expect(phone.session.user).toBeNull();
-  expect(state()).toMatchObject({ answers: { plate }, submitProblem: expect.stringContaining("earlier") });
+  expect(state()).toMatchObject({
+    answers: { plate: "WX 9000A" },
+    refusedAnswers: [{ problem: expect.stringContaining("That login is taken") }],
+  });
+});
 
-  await assistant().submit();
-  expect(phone.session.user).toMatchObject({ login, vehicle: { plate } });
+test("a saved draft shows nothing until it is continued, and starting over erases it", async () => {
+  for (const typed of ["Marek Nowak", "+48601234567", "PL-448120"]) await assistant().answer(typed);
+  assistant().close();
+  await assistant().open();
+  expect([state().earlierDraft, state().answers]).toEqual(["unfinished", {}]);
+
+  await assistant().startOver();
+  expect([state().earlierDraft, state().answers, state().asking]).toEqual([null, {}, "fullName"]);
+  expect(phone.storage.keysWith("registration")).toEqual([]);
+});
+
+test("anyone's sign-in clears the draft", async () => {
+  await assistant().answer("Marek Nowak");
+  assistant().close();
+  await phone.signIn((await server.dispatch.issueDriver()).login);
+  expect(phone.storage.keysWith("registration")).toEqual([]);
+});
+
+test("an early answer can be changed, or left as it was, before the summary", async () => {
+  for (const typed of ["Marek Nowk", "+48601234567"]) await assistant().answer(typed);
+  await assistant().edit("fullName");
+  await assistant().answer("Marek Nowak");
+  await assistant().edit("phone");
+  await assistant().answer("601");
+  await assistant().cancelEdit();
+  expect(state()).toMatchObject({
+    asking: "licenceNo",
+    answers: { fullName: "Marek Nowak", phone: "+48601234567" },
+    refusedAnswers: [],
+  });
+});
+
+test.each([
+  ["1", /letter/],
+  ["Dispatcher", /dispatcher/i],
+])("the name %s is explained and asked again, also from an older app's draft", async (name, explanation) => {
+  await assistant().answer(name);
+  expect(state()).toMatchObject({
+    asking: "fullName",
+    refusedAnswers: [{ problem: expect.stringMatching(explanation) }],
+  });
+
+  await answerAll({ fullName: "Marek Nowak" });
+  const key = phone.storage.keysWith("registration")[0]!;
+  await phone.storage.setItem(key, phone.storage.values.get(key)!.replace("Marek Nowak", name));
+  await openAfterRestart();
+  expect(state().asking).toBe("fullName");
 });
 
 test("an answer edited after a lost request is the one saved", async () => {

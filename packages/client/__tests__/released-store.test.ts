@@ -38,6 +38,7 @@ async function expectWhole(phone: Phone) {
 
   await session.signOut();
   await registration.open();
+  await registration.resume();
   expect(registration.store.getState()).toMatchObject(SHOWN.registration);
   registration.close();
 

@@ -115,7 +115,7 @@ describe("sharing", () => {
     expect(sharing()).toBe("searching");
     await deliver(0);
     expect(sharing()).toBe("on");
-    await phone.wait(2 * MINUTE_MS);
+    await phone.wait(2 * MINUTE_MS + 1);
     expect(sharing()).toBe("searching");
     phone.locator.refusesToStart = true;
     await phone.client.tracker.recheck();
@@ -129,7 +129,8 @@ describe("sharing", () => {
       phone.locator.permission = permission;
       phone.locator.fix = phone.fix();
       await deliver(0);
-      await phone.client.tracker.locate();
+      phone.client.tracker.watch();
+      await phone.settle();
       await reportNext(phone, taskId);
       expect([sharing(), phone.locator.isSharing, await track()]).toEqual(["no_access", false, []]);
       expect((await dispatch.task(taskId)).events.at(-1)).toMatchObject({ lat: null, lng: null });
@@ -175,7 +176,8 @@ describe("a report's position", () => {
     const { phone } = await phoneOnTask(suite.server);
     phone.locator.permission = "foreground";
     phone.locator.fix = phone.fix();
-    await phone.client.tracker.locate();
+    phone.client.tracker.watch();
+    await phone.settle();
     await phone.client.outbox.reportIncident({ type: "accident", comment: "", taskId: null, photos: [] });
     expect(phone.client.incidents.store.getState().incidents).toMatchObject([{ lat: 52.2, lng: 21 }]);
   });
@@ -189,4 +191,19 @@ test("the location handler stores its ping, and waits only a moment for a slow n
   await phone.wait(2000);
   expect(handled).toHaveBeenCalled();
   expect(phone.storage.keysWith("/pings/")).toHaveLength(1);
+});
+
+test("screens share one watch, which waits for the permission and ends with the last of them", async () => {
+  const { phone } = await phoneOnTask(suite.server);
+  const { tracker } = phone.client;
+  const watchesAfter = async (_: unknown) => phone.settle().then(() => phone.locator.watches.size);
+  phone.locator.permission = "unasked";
+  const [stopFirst, stopSecond] = [tracker.watch(), tracker.watch()];
+  expect(await watchesAfter(tracker.recheck())).toBe(0);
+  phone.locator.permission = "foreground";
+  expect(await watchesAfter(tracker.recheck())).toBe(1);
+  const stored = phone.storage.bytes;
+  phone.locator.find(phone.fix());
+  expect([await watchesAfter(stopFirst()), await watchesAfter(stopSecond())]).toEqual([1, 0]);
+  expect([tracker.store.getState().lastFix, phone.storage.bytes]).toEqual([phone.fix(), stored]);
 });

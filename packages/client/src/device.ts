@@ -9,7 +9,7 @@ export interface KeyValueStore {
   getAllKeys(): Promise<readonly string[]>;
 }
 
-/** Secure storage for the one access token. A rejected read means "try later", never "signed out". */
+/** Secure storage for one secret value. A rejected read means "try later", never "signed out". */
 export interface TokenVault {
   read(): Promise<string | null>;
   write(token: string): Promise<void>;
@@ -53,8 +53,8 @@ export interface Locator {
   startSharing(): Promise<void>;
   /** Resolves also when nothing is running. */
   stopSharing(): Promise<void>;
-  /** One fix within a few seconds, else the last known one, else null. Needs foreground permission only. */
-  locate(): Promise<Fix | null>;
+  /** Fixes for a screen, with foreground permission only. The first may be old. Resolves with the way to stop. */
+  watch(onFix: (fix: Fix) => void): Promise<() => void>;
 }
 
 /** What a notice is about, and so what a tap on it opens. Null is the driver's account. */
@@ -87,6 +87,8 @@ export interface Notices {
 export interface Device {
   storage: KeyValueStore;
   tokenVault: TokenVault;
+  /** Holds the tokens of sign-outs that the server has not heard of yet. */
+  signOutVault: TokenVault;
   photoFiles: PhotoFiles;
   locator: Locator;
   clock: Clock;

@@ -22,7 +22,7 @@ import { type Tasks, createTasks } from "./tasks/tasks";
 import { type Tracker, openTracker } from "./tracker/tracker";
 import { openTrueTime } from "./true-time";
 
-export interface DriverSession extends Pick<DriverContext, "user"> {
+export interface DriverSession extends Pick<DriverContext, "user" | "time"> {
   tasks: Tasks;
   outbox: Outbox;
   drafts: Drafts;
@@ -113,6 +113,7 @@ export async function openDriverSession(
 
   return {
     user,
+    time,
     tasks,
     outbox: createOutbox(context, data, { sender, drafts, tracker }),
     drafts,
@@ -120,7 +121,7 @@ export async function openDriverSession(
     incidents,
     chat,
     push,
-    places: createPlaces(context),
+    places: createPlaces(context, tracker),
     checkIn,
     refresh: checkIn.runNow,
     abandonRequests: http.abandonRequests,

@@ -20,5 +20,11 @@ export type * from "./sign-in";
 export type { Draft, Failure, FormRef } from "./storage/stored-queue";
 export type * from "./tasks/task-view";
 export type * from "./tasks/tasks";
-export { type Sharing, type Tracker, type TrackerState, allowsSharing } from "./tracker/tracker";
+export {
+  type Sharing,
+  type Tracker,
+  type TrackerState,
+  allowsPosition,
+  allowsSharing,
+} from "./tracker/tracker";
 export { sendsInBackground } from "./unsent-notice";

@@ -6,8 +6,9 @@ import { type DriverSession, type Phone, openDriverSession } from "./driver-sess
 import { ClientError, SignedOut, Unreachable } from "./errors";
 import { type AccessToken, createHttp } from "./link/http";
 import { createSerial } from "./serial";
+import { createSignOuts } from "./sign-out";
 import { migrateStore } from "./storage/migrations";
-import { storedSignInSchema } from "./storage/stored-account";
+import { REGISTRATION_DRAFT, storedSignInSchema } from "./storage/stored-account";
 
 /**
  * `store_too_new`: a newer app wrote the phone's store, and nothing is read or changed.
@@ -45,6 +46,7 @@ export function createSession(phone: Phone): Session {
   const { tokenVault, clock } = device;
   const store = createStore<SessionState>(() => ({ ...SIGNED_OUT, phase: "opening" }));
   const serially = createSerial();
+  const signOuts = createSignOuts(phone);
   let currentToken: AccessToken | null = null;
 
   const clearVault = (): Promise<boolean> => log.attempt("clear the token", tokenVault.clear());
@@ -108,10 +110,11 @@ export function createSession(phone: Phone): Session {
   }
 
   /** The record goes first, so that a kill never pairs one driver's queue with another's token. */
-  async function end(): Promise<void> {
+  async function end(nextUserId: string | null): Promise<void> {
     await records.remove(SESSION);
     const { driver } = store.getState();
-    await driver?.eraseHistory();
+    // A restored server ends newer sessions, and needs the reports that were kept for it.
+    if (driver?.user.getState().id !== nextUserId) await driver?.eraseHistory();
     driver?.close();
     currentToken = null;
     store.setState(SIGNED_OUT);
@@ -145,12 +148,15 @@ export function createSession(phone: Phone): Session {
 
     open: () =>
       serially(async () => {
+        signOuts.sendIfOnline();
         const { phase } = store.getState();
         if (phase !== "opening" && phase !== "store_unreadable") return;
         if (!(await log.attempt("open the store", restore()))) store.setState({ phase: "store_unreadable" });
       }),
 
     async signIn(credentials) {
+      // First, since the demo gives every sign-in the same token, which a late sign-out would end.
+      await signOuts.send();
       const { accessToken, user } = await createHttp(server).post(
         "/auth/login",
         credentials,
@@ -158,7 +164,8 @@ export function createSession(phone: Phone): Session {
       );
       await serially(async () => {
         if (store.getState().phase === "store_too_new") throw new ClientError(text.sync.storeTooNew);
-        await end();
+        await end(user.id);
+        await log.attempt("clear the registration", records.remove(REGISTRATION_DRAFT));
         const token = createToken(accessToken);
         const driver = await openDriverSession(phone, user, token);
         // A full store must not keep a driver out: sending the queue is what empties it.
@@ -170,11 +177,9 @@ export function createSession(phone: Phone): Session {
     signOut: () =>
       serially(async () => {
         const value = await readToken();
-        await end();
+        await end(null);
+        if (value !== null) await signOuts.add(value);
         await clearVault();
-        if (value === null) return;
-        const http = createHttp(server, { read: async () => value, reportExpired() {} });
-        void log.attempt("sign out on the server", http.post("/auth/logout", {}, z.unknown()));
       }),
   };
 }

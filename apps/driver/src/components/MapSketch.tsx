@@ -2,12 +2,13 @@
 import { type Coordinates, formatDistance, metresBetween } from "@haulpost/core";
 import { type ReactElement, useState } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
-import Svg, { Circle, Path, Polyline } from "react-native-svg";
+import Svg, { Circle, Line, Path, Polyline } from "react-native-svg";
 import { corner, gap, size, themedStyles, usePalette } from "../theme";
 import { AppText } from "../ui";
-import { type Projection, fitPlaces, roundDistance } from "./map-projection";
+import { type Spot, fitPlaces, roundDistance } from "./map-projection";
 import type { MapScene } from "./map-scene";
 import { PinDisc } from "./PinDisc";
+import { spreadPins } from "./spread-pins";
 
 interface Frame {
   width: number;
@@ -18,6 +19,7 @@ const MARGIN = 36;
 const WIDEST_GRID_SQUARE = 80;
 const OWN_RADIUS = 8;
 const OWN_HALO_RADIUS = 18;
+const OWN_CLEARANCE = 26;
 const SCALE_CLEARANCE = 44;
 const FARTHEST_FRAMED = 4;
 
@@ -39,15 +41,20 @@ function gridPath({ width, height }: Frame, square: number): string {
   return [...upright, ...level].join("");
 }
 
-function OwnPosition(props: { place: Coordinates; frame: Frame; projection: Projection }): ReactElement {
-  const palette = usePalette();
-  const { x, y } = props.projection.spotOf(props.place);
+type OwnSpot = Spot & { isOffMap: boolean };
+
+function keptInFrame(spot: Spot, { width, height }: Frame): OwnSpot {
   const within = (value: number, side: number): number => Math.min(Math.max(value, gap.lg), side - gap.lg);
-  const [cx, cy] = [within(x, props.frame.width), within(y, props.frame.height)];
-  const isOffMap = cx !== x || cy !== y;
-  const centre = { cx, cy: isOffMap ? Math.min(cy, props.frame.height - SCALE_CLEARANCE) : cy };
+  const [x, y] = [within(spot.x, width), within(spot.y, height)];
+  const isOffMap = x !== spot.x || y !== spot.y;
+  return { x, y: isOffMap ? Math.min(y, height - SCALE_CLEARANCE) : y, isOffMap };
+}
+
+function OwnPosition({ spot: { x, y, isOffMap }, frame }: { spot: OwnSpot; frame: Frame }): ReactElement {
+  const palette = usePalette();
+  const centre = { cx: x, cy: y };
   return (
-    <Svg {...props.frame} style={styles.layer} aria-hidden testID="own-position">
+    <Svg {...frame} style={styles.layer} aria-hidden testID="own-position">
       {!isOffMap && <Circle {...centre} r={OWN_HALO_RADIUS} fill={palette.pin.own} opacity={0.2} />}
       <Circle
         {...centre}
@@ -69,6 +76,16 @@ function Drawing({ scene, frame }: { scene: MapScene; frame: Frame }): ReactElem
   const projection = fitPlaces([first, ...others], { ...frame, margin: MARGIN });
   const squareMetres = roundDistance(WIDEST_GRID_SQUARE * projection.metresPerPoint);
   const square = squareMetres / projection.metresPerPoint;
+  const own = ownPosition && keptInFrame(projection.spotOf(ownPosition), frame);
+  const obstacles = [
+    { x: MARGIN, y: frame.height - gap.xl, clearance: SCALE_CLEARANCE },
+    ...(own ? [{ ...own, clearance: OWN_CLEARANCE }] : []),
+  ];
+  const spread = spreadPins(pins.map(projection.spotOf), obstacles, { ...frame, pinWidth: size.target });
+  const drawn = pins.flatMap((pin, index) => {
+    const spot = spread[index];
+    return spot ? [{ pin, ...spot, trueSpot: projection.spotOf(pin) }] : [];
+  });
 
   return (
     <>
@@ -85,6 +102,18 @@ function Drawing({ scene, frame }: { scene: MapScene; frame: Frame }): ReactElem
             strokeLinejoin="round"
           />
         )}
+        {drawn.map(({ pin, x, y, trueSpot }) => (
+          <Line
+            key={pin.id}
+            x1={trueSpot.x}
+            y1={trueSpot.y}
+            x2={x}
+            y2={y}
+            stroke={palette.quiet}
+            strokeWidth={size.outline}
+            strokeLinecap="round"
+          />
+        ))}
       </Svg>
       <View aria-hidden style={styles.scale}>
         <AppText variant="small" ink="quiet" allowFontScaling={false}>
@@ -92,9 +121,8 @@ function Drawing({ scene, frame }: { scene: MapScene; frame: Frame }): ReactElem
         </AppText>
         <View style={[themed.scaleBar, { width: square }]} />
       </View>
-      {/* Reversed, so that of two overlapping pins the earlier lies on top. */}
-      {[...pins].reverse().map((pin) => {
-        const { x, y } = projection.spotOf(pin);
+      {own && <OwnPosition spot={own} frame={frame} />}
+      {drawn.map(({ pin, x, y }) => {
         const isSelected = pin.id === selectedPinId;
         const place = [styles.pin, { left: x, top: y }, isSelected && themed.selected];
         const disc = <PinDisc fill={pin.fill} mark={pin.mark} isDone={pin.isDone} />;
@@ -115,7 +143,6 @@ function Drawing({ scene, frame }: { scene: MapScene; frame: Frame }): ReactElem
           </View>
         );
       })}
-      {ownPosition && <OwnPosition place={ownPosition} frame={frame} projection={projection} />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { text } from "@haulpost/core";
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { Pressable } from "react-native";
@@ -9,13 +9,12 @@ import type { StackNavigation } from "./routes";
 
 const ICON = 26;
 
-/** Floats over each tab. A tab ends with `size.floatingClearance`, so that nothing stays under it. */
+/** Floats over the end of the tab bar, where it covers none of the page. */
 export function IncidentButton(): ReactElement | null {
   const styles = useStyles();
   const palette = usePalette();
   const navigation = useNavigation<StackNavigation>();
-  const isFocused = useIsFocused();
-  if (!useIsApproved() || !isFocused) return null;
+  if (!useIsApproved()) return null;
   return (
     <Pressable
       role="button"
@@ -31,9 +30,7 @@ export function IncidentButton(): ReactElement | null {
 
 const useStyles = themedStyles((palette) => ({
   button: {
-    position: "absolute",
-    right: gap.gutter,
-    bottom: gap.lg,
+    marginHorizontal: gap.xs,
     width: size.floatingButton,
     height: size.floatingButton,
     alignItems: "center",

@@ -5,7 +5,6 @@ import { Profile } from "../screens/Profile";
 import { RoadServices } from "../screens/RoadServices";
 import { Tasks } from "../screens/Tasks";
 import { useIsApproved } from "../use-client";
-import { IncidentButton } from "./IncidentButton";
 import type { TabRoutes } from "./routes";
 import { ScreenLayout } from "./ScreenLayout";
 import { TabBar } from "./TabBar";
@@ -18,12 +17,7 @@ export function MainTabs(): ReactElement {
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={({ children }) => (
-        <>
-          <ScreenLayout>{children}</ScreenLayout>
-          <IncidentButton />
-        </>
-      )}
+      screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
     >
       <Tab.Screen name="Tasks" component={Tasks} />
       <Tab.Screen name="Chat" component={Chat} />

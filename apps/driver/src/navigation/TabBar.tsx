@@ -9,6 +9,7 @@ import { Pressable, View } from "react-native";
 import { corner, gap, size, themedStyles } from "../theme";
 import { AppText, CountBadge, Glyph } from "../ui";
 import { useChat } from "../use-client";
+import { IncidentButton } from "./IncidentButton";
 import type { TabRoutes } from "./routes";
 
 const TABS = {
@@ -23,35 +24,38 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const totalUnread = useChat((chat) => chat.totalUnread);
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom + gap.xs }]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabRoutes;
-        const isCurrent = index === state.index;
-        const ink = isCurrent ? "brandText" : "quiet";
-        const label = text.common.tabs[name];
-        const unread = name === "Chat" ? totalUnread : 0;
-        return (
-          <Pressable
-            key={route.key}
-            role="tab"
-            aria-selected={isCurrent}
-            aria-label={unread > 0 ? `${label}, ${text.chat.unread(unread)}` : label}
-            onPress={() => navigation.navigate(name)}
-            style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
-            testID={TABS[name].testID}
-          >
-            <Glyph icon={TABS[name].icon} ink={ink} />
-            <AppText variant="small" ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-              {label}
-            </AppText>
-            {unread > 0 && (
-              <View style={styles.badge}>
-                <CountBadge count={unread} label={text.chat.unread(unread)} testID="chat-badge" />
-              </View>
-            )}
-          </Pressable>
-        );
-      })}
+    <View style={[styles.bar, { paddingBottom: insets.bottom + gap.xs }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabRoutes;
+          const isCurrent = index === state.index;
+          const ink = isCurrent ? "brandText" : "quiet";
+          const label = text.common.tabs[name];
+          const unread = name === "Chat" ? totalUnread : 0;
+          return (
+            <Pressable
+              key={route.key}
+              role="tab"
+              aria-selected={isCurrent}
+              aria-label={unread > 0 ? `${label}, ${text.chat.unread(unread)}` : label}
+              onPress={() => navigation.navigate(name)}
+              style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+              testID={TABS[name].testID}
+            >
+              <Glyph icon={TABS[name].icon} ink={ink} />
+              <AppText variant="small" ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                {label}
+              </AppText>
+              {unread > 0 && (
+                <View style={styles.badge}>
+                  <CountBadge count={unread} label={text.chat.unread(unread)} testID="chat-badge" />
+                </View>
+              )}
+            </Pressable>
+          );
+        })}
+      </View>
+      <IncidentButton />
     </View>
   );
 }
@@ -59,15 +63,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 const useStyles = themedStyles((palette) => ({
   bar: {
     flexDirection: "row",
+    alignItems: "center",
     padding: gap.xs,
     borderTopWidth: size.line,
     borderTopColor: palette.line,
     backgroundColor: palette.page,
   },
+  tabs: { flex: 1, flexDirection: "row" },
   // A tab starts from its label's width, so that the longest fits on the narrowest phone.
   tab: {
     flexGrow: 1,
-    minWidth: size.mainButton,
+    flexShrink: 1,
+    minWidth: size.target,
     minHeight: size.field,
     alignItems: "center",
     justifyContent: "center",

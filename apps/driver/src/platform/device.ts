@@ -5,11 +5,12 @@ import { locator } from "./locator";
 import { appendToLog } from "./log";
 import { notices } from "./notifications";
 import { photoFiles } from "./photo-files";
-import { storage, tokenVault } from "./storage";
+import { signOutVault, storage, tokenVault } from "./storage";
 
 export const device: Device = {
   storage,
   tokenVault,
+  signOutVault,
   photoFiles,
   locator,
   notices,

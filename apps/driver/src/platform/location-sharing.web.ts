@@ -10,7 +10,7 @@ export function onSharedFixes(handle: (fixes: Fix[]) => Promise<void>): void {
 }
 
 export async function startSharing(): Promise<void> {
-  stopWatching ??= watchFixes((fix) => void handleFixes?.([fix]));
+  stopWatching ??= await watchFixes((fix) => void handleFixes?.([fix]));
 }
 
 export async function stopSharing(): Promise<void> {

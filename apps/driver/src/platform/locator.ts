@@ -1,10 +1,7 @@
 import type { LocationAccess, Locator } from "@haulpost/client";
-import type { Fix } from "@haulpost/core";
 import * as Location from "expo-location";
 import { startSharing, stopSharing } from "./location-sharing";
-import { readFix } from "./receiver";
-
-const FIX_PATIENCE_MS = 5000;
+import { watchFixes } from "./receiver";
 
 /** A browser has one permission for both foreground and background, so there granted reads as `always`. */
 async function access(): Promise<LocationAccess> {
@@ -17,10 +14,4 @@ async function access(): Promise<LocationAccess> {
   return android?.accuracy === "coarse" || ios?.accuracy === "reduced" ? "approximate" : "always";
 }
 
-/** Checks first, since a browser would otherwise prompt with no explanation. */
-async function locate(): Promise<Fix | null> {
-  const { granted } = await Location.getForegroundPermissionsAsync();
-  return granted ? readFix(FIX_PATIENCE_MS) : null;
-}
-
-export const locator: Locator = { access, locate, startSharing, stopSharing };
+export const locator: Locator = { access, watch: watchFixes, startSharing, stopSharing };

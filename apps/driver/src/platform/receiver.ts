@@ -2,25 +2,20 @@
 import type { Fix } from "@haulpost/core";
 import * as Location from "expo-location";
 import { toFix } from "./fix";
-import { waitAtMost } from "./wait-at-most";
 
-// Left at its default, Android opens a settings dialog in the middle of a report.
 const OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.High,
+  timeInterval: 2000,
+  // With any distance, a parked truck's position would go stale.
+  distanceInterval: 0,
+  // Left at its default, Android opens a settings dialog in the middle of a report.
   mayShowUserSettingsDialog: false,
 };
-const WATCH_STEP_M = 20;
 
-/** `getCurrentPositionAsync` has no timeout of its own, and rejects while location is switched off. */
-export async function readFix(patienceMs: number): Promise<Fix | null> {
-  const current = await waitAtMost(patienceMs, Location.getCurrentPositionAsync(OPTIONS)).catch(() => null);
-  const location = current ?? (await Location.getLastKnownPositionAsync().catch(() => null));
-  return location && toFix(location);
-}
-
-export function watchFixes(onFix: (fix: Fix) => void): () => void {
-  const watching = Location.watchPositionAsync({ ...OPTIONS, distanceInterval: WATCH_STEP_M }, (location) =>
-    onFix(toFix(location)),
-  ).catch(() => null);
-  return () => void watching.then((subscription) => subscription?.remove());
+/** Opens with the last known position, since indoors no other may come. */
+export async function watchFixes(onFix: (fix: Fix) => void): Promise<() => void> {
+  const lastKnown = await Location.getLastKnownPositionAsync();
+  if (lastKnown) onFix(toFix(lastKnown));
+  const subscription = await Location.watchPositionAsync(OPTIONS, (location) => onFix(toFix(location)));
+  return () => subscription.remove();
 }

@@ -2,14 +2,16 @@ import type { KeyValueStore, TokenVault } from "@haulpost/client";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as SecureStore from "expo-secure-store";
 
-const TOKEN_KEY = "haulpost.access-token";
 // The iOS default cannot be read while the phone is locked, which is when most pings are sent.
 const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const storage: KeyValueStore = AsyncStorage;
 
-export const tokenVault: TokenVault = {
-  read: () => SecureStore.getItemAsync(TOKEN_KEY, KEYCHAIN),
-  write: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, KEYCHAIN),
-  clear: () => SecureStore.deleteItemAsync(TOKEN_KEY, KEYCHAIN),
-};
+const vaultAt = (key: string): TokenVault => ({
+  read: () => SecureStore.getItemAsync(key, KEYCHAIN),
+  write: (token) => SecureStore.setItemAsync(key, token, KEYCHAIN),
+  clear: () => SecureStore.deleteItemAsync(key, KEYCHAIN),
+});
+
+export const tokenVault: TokenVault = vaultAt("haulpost.access-token");
+export const signOutVault: TokenVault = vaultAt("haulpost.signed-out-tokens");

@@ -2,8 +2,6 @@ import type { KeyValueStore, TokenVault } from "@haulpost/client";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { ownsStore } from "./start-problem.web";
 
-const TOKEN_KEY = "haulpost.access-token";
-
 /** Every call waits for the tab's lock, so two tabs never write one queue. */
 export const storage: KeyValueStore = {
   getItem: (key) => ownsStore.then(() => AsyncStorage.getItem(key)),
@@ -12,8 +10,11 @@ export const storage: KeyValueStore = {
   getAllKeys: () => ownsStore.then(() => AsyncStorage.getAllKeys()),
 };
 
-export const tokenVault: TokenVault = {
-  read: () => storage.getItem(TOKEN_KEY),
-  write: (token) => storage.setItem(TOKEN_KEY, token),
-  clear: () => storage.removeItem(TOKEN_KEY),
-};
+const vaultAt = (key: string): TokenVault => ({
+  read: () => storage.getItem(key),
+  write: (token) => storage.setItem(key, token),
+  clear: () => storage.removeItem(key),
+});
+
+export const tokenVault: TokenVault = vaultAt("haulpost.access-token");
+export const signOutVault: TokenVault = vaultAt("haulpost.signed-out-tokens");

@@ -8,6 +8,7 @@ import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controlle
 import { useStore } from "zustand";
 import { client } from "../client";
 import { useDriver } from "../use-client";
+import { DiscardDraftButton } from "../components/incidents/DiscardDraftButton";
 import { IncidentPosition } from "../components/incidents/IncidentPosition";
 import { IncidentTypeField } from "../components/incidents/IncidentTypeField";
 import { useIncidentForm } from "../components/incidents/use-incident-form";
@@ -94,13 +95,17 @@ export function IncidentReport({ navigation, route }: StackProps<"IncidentReport
             label={words.link}
             choices={[...taskChoices, { value: NO_TASK, label: words.noTask }]}
             value={form.taskId ?? NO_TASK}
-            onChange={(choice) => form.edit({ taskId: choice === NO_TASK ? null : choice })}
+            onChange={(choice) => form.chooseTask(choice === NO_TASK ? null : choice)}
             testID="incident-task"
           />
         </>
       )}
+      {form.wasTaskWithdrawn && (
+        <Banner tone="warning" icon={TriangleAlert} message={words.taskWithdrawn} testID="task-withdrawn" />
+      )}
       {isDraftUnsaved && <Banner tone="warning" icon={TriangleAlert} message={text.report.draftUnsaved} />}
       {correctsId === undefined && <IncidentPosition />}
+      <DiscardDraftButton hasDraft={form.hasDraft} onDiscard={form.discard} />
     </PageFrame>
   );
 }

@@ -10,22 +10,20 @@ import { useDriver } from "../use-client";
 import { NearbyPlaces } from "../components/places/NearbyPlaces";
 import { PlaceFilter } from "../components/places/PlaceFilter";
 import { PlacesHint } from "../components/places/PlacesHint";
-import { Banner, Loading, PageFrame, RoundButton } from "../ui";
+import { Banner, Loading, PageFrame, RoundButton, useHasLasted } from "../ui";
 
 const words = text.places;
+const USUAL_FIX_MS = 10_000;
 
 export function RoadServices(): ReactElement {
   const driver = useDriver();
   const { category, outcome, isSearching } = useStore(driver.places.store);
   const { isOnline, isForeground } = useStore(client.connection.store);
-
-  // Searches on each visit, and again when the connection returns or the driver comes back from the settings.
   useFocusEffect(
-    useCallback(() => {
-      if (isForeground && (isOnline || driver.places.store.getState().outcome === null))
-        void driver.places.search();
-    }, [driver, isOnline, isForeground]),
+    useCallback(() => (isForeground ? driver.places.follow() : undefined), [driver, isForeground]),
   );
+  const lacksPosition = outcome?.kind === "no_position";
+  const isAwaitingFix = !useHasLasted(lacksPosition, USUAL_FIX_MS) && lacksPosition;
 
   const found = outcome?.kind === "found" && outcome.places.length > 0 ? outcome : null;
   const offlineNote = (
@@ -56,7 +54,7 @@ export function RoadServices(): ReactElement {
       <PlaceFilter category={category} onChange={driver.places.filterBy} />
       {found && <NearbyPlaces places={found.places} from={found.from} />}
       {!found &&
-        (outcome === null || isSearching ? (
+        (outcome === null || isAwaitingFix || isSearching ? (
           <Loading label={words.searching} />
         ) : (
           <PlacesHint outcome={outcome} />

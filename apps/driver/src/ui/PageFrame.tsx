@@ -17,10 +17,7 @@ interface Props extends TitleBarProps {
   banner?: ReactNode;
   /** Fixed at the bottom, above the keyboard: the main button, or a composer. */
   footer?: ReactNode;
-  /**
-   * False when the children bring their own list. They then fill the page with no gutter, and on a tab
-   * end their list with `size.floatingClearance`.
-   */
+  /** False when the children bring their own list. They then fill the page with no gutter. */
   scroll?: boolean;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   refreshControl?: ScrollViewProps["refreshControl"];
@@ -55,7 +52,7 @@ export function PageFrame(props: Props): ReactElement {
             ref={scrollRef}
             tabIndex={0}
             style={styles.fill}
-            contentContainerStyle={[styles.body, isTab && styles.bodyOfTab]}
+            contentContainerStyle={styles.body}
             bottomOffset={footerHeight + ROOM_UNDER_FIELD}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
@@ -85,7 +82,6 @@ const useStyles = themedStyles((palette) => ({
     paddingTop: gap.xs,
     paddingBottom: gap.xl,
   },
-  bodyOfTab: { paddingBottom: size.floatingClearance },
   footer: {
     gap: gap.sm,
     paddingHorizontal: gap.gutter,

@@ -46,7 +46,7 @@ export async function driveFor(phone: Phone, count: number) {
   const fixes = Array.from({ length: count }, (_, index) => {
     phone.clock.sleep(60_000);
     return phone.fix({
-      lat: 52.123_456 + (index % 1000) / 1013,
+      lat: 52.123_456 + (index % 16) / 1013,
       lng: 21.654_321,
       accuracyM: 12.5,
       speedKmh: 78.4,

@@ -3,8 +3,9 @@ import type { LocationAccess, Locator } from "../../src";
 
 export class FakeLocator implements Locator {
   permission: LocationAccess = "always";
-  /** What `locate` gives. */
+  /** What a watch opens with. */
   fix: Fix | null = null;
+  readonly watches = new Set<(fix: Fix) => void>();
   /** Whether the OS's updates are registered. They outlive the app. */
   isSharing = false;
   refusesToStart = false;
@@ -24,7 +25,15 @@ export class FakeLocator implements Locator {
     this.isSharing = false;
   }
 
-  async locate() {
-    return this.fix;
+  async watch(onFix: (fix: Fix) => void) {
+    if (["unasked", "denied"].includes(this.permission)) throw new Error("Not authorized to use location");
+    this.watches.add(onFix);
+    if (this.fix) onFix(this.fix);
+    return () => void this.watches.delete(onFix);
+  }
+
+  find(fix: Fix) {
+    this.fix = fix;
+    this.watches.forEach((onFix) => onFix(fix));
   }
 }

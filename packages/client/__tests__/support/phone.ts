@@ -33,6 +33,7 @@ let sampleJpeg: Promise<Buffer> | undefined;
 export class Phone {
   readonly storage = new CappedStorage();
   readonly vault = new FakeVault();
+  readonly signOutVault = new FakeVault();
   readonly photoFiles = new FakePhotoFiles();
   readonly locator = new FakeLocator();
   /** Every notice ever shown, and by key those that still are. */
@@ -79,6 +80,7 @@ export class Phone {
     const device: Device = {
       storage: this.mortal(this.storage, process),
       tokenVault: this.mortal(this.vault, process),
+      signOutVault: this.mortal(this.signOutVault, process),
       photoFiles: this.mortal(this.photoFiles, process),
       locator: this.mortal(this.locator, process),
       clock: { now: this.clock.now, after: (ms, run) => this.clock.after(ms, () => process.isDead || run()) },

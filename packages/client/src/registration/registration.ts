@@ -9,7 +9,7 @@ import {
 import { createStore } from "zustand/vanilla";
 import type { DriverContext } from "../context";
 import { Refusal, describeError } from "../errors";
-import { storedRegistrationSchema } from "../storage/stored-account";
+import { REGISTRATION_DRAFT, storedRegistrationSchema } from "../storage/stored-account";
 import type {
   RegistrationAnswers,
   RegistrationAssistant,
@@ -20,17 +20,17 @@ import type {
 /** In the order the assistant asks. */
 export const REGISTRATION_FIELDS: readonly RegistrationField[] = registrationSchema.keyof().options;
 
-const DRAFT = "registration";
-
 const KEPT_FIELDS = REGISTRATION_FIELDS.filter((field) => field !== "password");
 const withoutPassword = (answers: RegistrationAnswers): RegistrationAnswers =>
   Object.fromEntries(KEPT_FIELDS.map((field) => [field, answers[field]]));
 
 const CLOSED: RegistrationState = {
   isOpen: false,
+  earlierDraft: null,
   answers: {},
   asking: null,
   refusedAnswers: [],
+  isLoginTaken: false,
   isSubmitting: false,
   submitProblem: null,
   isUnsaved: false,
@@ -38,6 +38,12 @@ const CLOSED: RegistrationState = {
 
 const firstUnanswered = (answers: RegistrationAnswers): RegistrationField | null =>
   REGISTRATION_FIELDS.find((field) => answers[field] === undefined) ?? null;
+
+/** An older version of the app may have accepted what is refused now. */
+const stillValid = (answers: RegistrationAnswers): RegistrationAnswers =>
+  Object.fromEntries(
+    KEPT_FIELDS.map((field) => [field, registrationSchema.shape[field].safeParse(answers[field]).data]),
+  );
 
 /** Takes the phone's own records, and requests that carry no token. */
 export function createRegistration(
@@ -49,7 +55,7 @@ export function createRegistration(
 
   async function change(changes: Partial<RegistrationState>): Promise<void> {
     // A reply to a submit can come after the driver has left.
-    if (!store.getState().isOpen) return;
+    if (!store.getState().isOpen || store.getState().earlierDraft) return;
     store.setState(changes);
     const { answers, asking } = store.getState();
     const draft = {
@@ -58,7 +64,8 @@ export function createRegistration(
       submitted,
       updatedAt: new Date(device.clock.now()).toISOString(),
     };
-    store.setState({ isUnsaved: !(await log.attempt("save the registration", records.write(DRAFT, draft))) });
+    const isSaved = await log.attempt("save the registration", records.write(REGISTRATION_DRAFT, draft));
+    store.setState({ isUnsaved: !isSaved });
   }
 
   const isAsSubmitted = (answers: RegistrationAnswers): boolean =>
@@ -87,10 +94,6 @@ export function createRegistration(
     const { answers } = store.getState();
     const refusal = error instanceof Refusal && !error.isTemporary ? error : null;
     const isTaken = refusal?.code === "login_taken";
-    if (isTaken && !isAsSubmitted(answers)) {
-      const submitProblem = text.account.registration.earlierSubmitStands;
-      return change({ isSubmitting: false, answers: { ...answers, ...submitted }, submitProblem });
-    }
     if (refusal) submitted = null;
     const field = isTaken ? "login" : REGISTRATION_FIELDS.find((name) => name === refusal?.field);
     if (!field) return change({ isSubmitting: false, submitProblem: describeError(error) });
@@ -99,6 +102,7 @@ export function createRegistration(
       isSubmitting: false,
       answers: { ...answers, [field]: undefined },
       asking: field,
+      isLoginTaken: isTaken,
       refusedAnswers: [{ typed: answers[field] ?? "", problem }],
     });
   }
@@ -107,11 +111,23 @@ export function createRegistration(
     store,
 
     async open() {
-      const draft = await records.readCached(DRAFT, storedRegistrationSchema);
-      const answers = draft?.answers ?? {};
+      const draft = await records.readCached(REGISTRATION_DRAFT, storedRegistrationSchema);
+      submitted = null;
+      const earlierDraft = draft && (draft.submitted ? "submitted" : "unfinished");
+      store.setState({ ...CLOSED, isOpen: true, earlierDraft, asking: firstUnanswered({}) });
+    },
+
+    async resume() {
+      const draft = await records.readCached(REGISTRATION_DRAFT, storedRegistrationSchema);
+      const answers = stillValid(draft?.answers ?? {});
       submitted = draft?.submitted ?? null;
       const asking = REGISTRATION_FIELDS[draft?.stepIndex ?? 0] ?? firstUnanswered(answers);
-      store.setState({ ...CLOSED, isOpen: true, answers, asking });
+      store.setState({ earlierDraft: null, answers, asking });
+    },
+
+    async startOver() {
+      store.setState({ earlierDraft: null });
+      await log.attempt("clear the registration", records.remove(REGISTRATION_DRAFT));
     },
 
     close: () => store.setState(CLOSED),
@@ -123,13 +139,20 @@ export function createRegistration(
       if (!reading.ok)
         return store.setState({ refusedAnswers: [...refusedAnswers, { typed, problem: reading.problem }] });
       const answered = { ...answers, [asking]: reading.value };
-      await change({ answers: answered, asking: firstUnanswered(answered), refusedAnswers: [] });
+      await change({
+        answers: answered,
+        asking: firstUnanswered(answered),
+        refusedAnswers: [],
+        isLoginTaken: false,
+      });
     },
 
     async edit(field) {
       if (!store.getState().isSubmitting)
         await change({ asking: field, refusedAnswers: [], submitProblem: null });
     },
+
+    cancelEdit: () => change({ asking: firstUnanswered(store.getState().answers), refusedAnswers: [] }),
 
     async submit() {
       const { answers, asking, isSubmitting } = store.getState();
@@ -142,7 +165,6 @@ export function createRegistration(
         return explain(error);
       }
       store.setState(CLOSED);
-      await log.attempt("clear the registration", records.remove(DRAFT));
     },
   };
 }

@@ -15,11 +15,15 @@ export interface RefusedAnswer {
 export interface RegistrationState {
   /** False until the draft has been read. */
   isOpen: boolean;
+  /** Set while a saved draft, which may be someone else's, waits for "Continue or start over". */
+  earlierDraft: "unfinished" | "submitted" | null;
   answers: RegistrationAnswers;
   /** Null once everything is answered, which is when the summary shows. */
   asking: RegistrationField | null;
   /** The refused answers to the open question, oldest first. */
   refusedAnswers: RefusedAnswer[];
+  /** The server said so of the last login submitted, which may be the driver's own. */
+  isLoginTaken: boolean;
   isSubmitting: boolean;
   /** Why the last submit failed, when no single answer is to blame. */
   submitProblem: string | null;
@@ -30,14 +34,18 @@ export interface RegistrationState {
 /** None of these rejects. */
 export interface RegistrationAssistant {
   store: StoreApi<RegistrationState>;
-  /** Takes up the saved draft. It holds no password, so that is asked again. */
+  /** Looks for a saved draft, and shows none of it yet. */
   open(): Promise<void>;
+  /** Takes up the saved draft. It holds no password, so that is asked again. */
+  resume(): Promise<void>;
+  startOver(): Promise<void>;
   /** Forgets the password. The draft stays. */
   close(): void;
   /** Checks an answer to the open question, and either moves on or explains. */
   answer(typed: string): Promise<void>;
-  /** Asks one question again, and then returns to the summary. */
+  /** Asks one question again, and then returns to where the driver was. */
   edit(field: RegistrationField): Promise<void>;
+  cancelEdit(): Promise<void>;
   /** Registers and signs in. A login that is taken becomes the open question. */
   submit(): Promise<void>;
 }

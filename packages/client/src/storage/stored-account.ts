@@ -28,6 +28,8 @@ const user = z.object({
 
 export const storedSignInSchema = z.object({ user, expiredAt: z.number().nullable() });
 
+export const REGISTRATION_DRAFT = "registration";
+
 const answers = z.record(z.string(), z.string());
 
 export const storedRegistrationSchema = z.object({

@@ -1,5 +1,5 @@
-// Keeps the OS's location updates running exactly while a task is under way.
-import { type Coordinates, type Fix, isFreshFix, isPossibleFix } from "@haulpost/core";
+// Keeps the OS's location updates running exactly while a task is under way or a screen needs the position.
+import { type Coordinates, FRESH_FIX_MS, type Fix, isFreshFix } from "@haulpost/core";
 import { type StoreApi, createStore } from "zustand/vanilla";
 import type { DriverContext } from "../context";
 import type { LocationAccess } from "../device";
@@ -8,6 +8,7 @@ import { createSerial } from "../serial";
 import type { FormRef } from "../storage/stored-queue";
 import type { TaskView } from "../tasks/task-view";
 import type { Tasks } from "../tasks/tasks";
+import { openFixFilter } from "./fix-filter";
 import { openPingRecorder } from "./ping-recorder";
 
 /**
@@ -23,7 +24,7 @@ export interface TrackerState {
   sharing: Sharing;
   /** Null until the OS has answered. */
   access: LocationAccess | null;
-  /** The newest fix seen, which may be old: core's `isFreshFix` tells. */
+  /** The newest believed fix, timed by the phone's own clock. It may be old: core's `isFreshFix` tells. */
   lastFix: Fix | null;
 }
 
@@ -32,8 +33,8 @@ export interface Tracker {
   store: StoreApi<TrackerState>;
   /** Rereads the permission, and starts or stops the OS's updates to match. Call it after a permission prompt. */
   recheck(): Promise<void>;
-  /** Asks for one fix. A form calls this as it opens, so that sending finds a position without waiting. */
-  locate(): Promise<Fix | null>;
+  /** Keeps `lastFix` up to date for a screen, until the returned function is called. */
+  watch(): () => void;
   /** Stores the pings that are due, and stops updates that nothing needs. */
   record(fixes: readonly Fix[]): Promise<void>;
   /** Where a report is being made, if that is known and may be told. */
@@ -45,21 +46,27 @@ export interface Tracker {
 }
 
 const TRACKING_AFTER_EXPIRY_MS = 24 * 3_600_000;
-const SILENCE_MS = 2 * 60_000;
 
 /** Whether pings are taken, and statuses carry coordinates. */
 export const allowsSharing = (access: LocationAccess | null): boolean =>
   access === "always" || access === "approximate";
 
+/** Enough for the map, road services and incidents. */
+export const allowsPosition = (access: LocationAccess | null): boolean =>
+  allowsSharing(access) || access === "foreground";
+
 export async function openTracker(context: DriverContext, tasks: Tasks, pings: PingQueue): Promise<Tracker> {
   const { connection, log } = context;
   const { locator, clock } = context.device;
+  const filter = await openFixFilter(context);
   const recorder = await openPingRecorder(context, pings);
   const store = createStore<TrackerState>(() => ({ sharing: "no_task", access: null, lastFix: null }));
   const serially = createSerial();
   let wasRefused = false;
   let hadTask: boolean | null = null;
   let cancelSilenceTimer: (() => void) | null = null;
+  let watchers = 0;
+  let stopWatch: (() => void) | null = null;
   let expiredAt: number | null = null;
   let isClosed = false;
 
@@ -68,31 +75,30 @@ export async function openTracker(context: DriverContext, tasks: Tasks, pings: P
     return tasks.store.getState().tasks.filter(({ stage }) => stage === "active");
   }
 
+  function freshFix(): Fix | null {
+    const fix = filter.lastFix();
+    return fix && isFreshFix(fix, clock.now()) ? fix : null;
+  }
+
   function sharingNow(): Sharing {
     const { access } = store.getState();
     if (activeTasks().length === 0) return "no_task";
     if (access !== null && !allowsSharing(access)) return "no_access";
-    if (cancelSilenceTimer) return "on";
-    return wasRefused ? "not_started" : "searching";
+    if (wasRefused) return "not_started";
+    return freshFix() ? "on" : "searching";
   }
-  const show = (): void => store.setState({ sharing: sharingNow() });
 
-  function setReceivingFixes(isReceiving: boolean): void {
+  function show(): void {
+    const [sharing, lastFix] = [sharingNow(), filter.lastFix()];
     cancelSilenceTimer?.();
-    cancelSilenceTimer = isReceiving ? clock.after(SILENCE_MS, () => setReceivingFixes(false)) : null;
-    show();
-  }
-
-  function remember(fix: Fix | null | undefined): void {
-    const { lastFix } = store.getState();
-    const isNewest = fix && (!lastFix || fix.at >= lastFix.at || lastFix.at > clock.now());
-    if (isNewest && isPossibleFix(fix)) store.setState({ lastFix: fix });
+    if (sharing === "on" && lastFix && !isClosed)
+      cancelSilenceTimer = clock.after(lastFix.at + FRESH_FIX_MS + 1 - clock.now(), show);
+    store.setState({ sharing, lastFix });
   }
 
   async function readAccess(): Promise<void> {
-    store.setState({
-      access: (await log.orNull("read the location permission", locator.access())) ?? store.getState().access,
-    });
+    const access = await log.orNull("read the location permission", locator.access());
+    if (access) store.setState({ access });
     show();
   }
 
@@ -103,12 +109,38 @@ export async function openTracker(context: DriverContext, tasks: Tasks, pings: P
 
   async function stopUpdates(): Promise<void> {
     await log.attempt("stop location updates", locator.stopSharing());
-    setReceivingFixes(false);
+  }
+
+  async function take(delivered: readonly Fix[]): Promise<void> {
+    const fixes = filter.take(delivered);
+    show();
+    const sharedTasks = allowsSharing(store.getState().access) && !isClosed ? activeTasks() : [];
+    if (sharedTasks.length === 0) return;
+    const hasPinged = await recorder.record(sharedTasks, fixes);
+    // A process with no screen may end before the next delivery.
+    if (hasPinged || !connection.store.getState().hasScreen) await filter.save();
+  }
+
+  /** Never without the permission, since a browser would prompt for it with no explanation. */
+  async function recheckWatch(): Promise<void> {
+    await readAccess();
+    if (watchers > 0 && !isClosed && allowsPosition(store.getState().access)) {
+      const onFix = (fix: Fix): void => void serially(() => take([fix]));
+      stopWatch ??= await log.orNull("watch the position", locator.watch(onFix));
+    } else {
+      stopWatch?.();
+      stopWatch = null;
+    }
+  }
+
+  function addWatchers(count: number): void {
+    watchers += count;
+    void serially(recheckWatch);
   }
 
   const recheck = (): Promise<void> =>
     serially(async () => {
-      await readAccess();
+      await recheckWatch();
       if (isClosed) return;
       if (!needsUpdates()) return stopUpdates();
       // Android throws when updates are started from the background.
@@ -127,41 +159,35 @@ export async function openTracker(context: DriverContext, tasks: Tasks, pings: P
   tasks.store.subscribe(followTasks);
   followTasks();
 
-  async function record(fixes: readonly Fix[]): Promise<void> {
-    await readAccess();
-    if (isClosed) return;
-    if (!needsUpdates()) return stopUpdates();
-    if (sharingNow() === "no_access") return;
-    const possible = fixes.filter(isPossibleFix).sort((a, b) => a.at - b.at);
-    if (possible.length > 0) setReceivingFixes(true);
-    remember(possible.at(-1));
-    await recorder.record(activeTasks(), possible);
-  }
-
   return {
     store,
     recheck,
 
-    async locate() {
-      const [fix] = await Promise.all([log.orNull("get a position", locator.locate()), readAccess()]);
-      remember(fix);
-      return fix && isPossibleFix(fix) ? fix : null;
+    watch() {
+      addWatchers(1);
+      return () => addWatchers(-1);
     },
 
-    record: (fixes) => serially(() => record(fixes)),
+    record: (fixes) =>
+      serially(async () => {
+        await readAccess();
+        if (isClosed) return;
+        if (!needsUpdates()) return stopUpdates();
+        if (fixes.length > 0) wasRefused = false;
+        await take(fixes);
+      }),
+
     noteExpiry: (at) => void (expiredAt = at),
 
     positionFor(kind) {
-      const { access, lastFix } = store.getState();
-      const mayTell = allowsSharing(access) || (kind === "incident" && access === "foreground");
-      return mayTell && lastFix && isFreshFix(lastFix, clock.now())
-        ? { lat: lastFix.lat, lng: lastFix.lng }
-        : null;
+      const mayTell = kind === "incident" ? allowsPosition : allowsSharing;
+      const fix = mayTell(store.getState().access) ? freshFix() : null;
+      return fix && { lat: fix.lat, lng: fix.lng };
     },
 
     close() {
       isClosed = true;
-      setReceivingFixes(false);
+      cancelSilenceTimer?.();
     },
   };
 }

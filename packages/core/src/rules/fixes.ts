@@ -13,8 +13,9 @@ export interface Fix extends TimedPosition {
   speedKmh: number | null;
 }
 
-const FRESH_FIX_MS = 2 * 60_000;
+export const FRESH_FIX_MS = 2 * 60_000;
 const BELIEVED_STAMP_MS = 15 * 60_000;
+const DELIVERY_JITTER_MS = 10_000;
 const JUMP_M = 2000;
 const JUMP_KMH = 250;
 
@@ -49,7 +50,7 @@ export interface DatedDelivery {
 function keepsPace(before: DeliveryTimes, after: DeliveryTimes): boolean {
   const advance = after.stampedAt - before.stampedAt;
   const elapsed = after.receivedAt - before.receivedAt;
-  return Math.abs(advance - elapsed) <= Math.min(advance / 2, FRESH_FIX_MS);
+  return Math.abs(advance - elapsed) <= Math.min(advance / 2, DELIVERY_JITTER_MS);
 }
 
 /**

@@ -32,9 +32,14 @@ export const account = {
       password: "Choose a password: 8 or more characters, with a digit.",
     } satisfies Record<keyof Registration, string>,
     maskedPassword: "••••••••",
-    loginTaken: "That login is taken. If it is yours, go back and sign in.",
-    earlierSubmitStands:
-      "Your earlier try seems to have arrived, so its answers are back. Submit to sign in, then send the dispatcher any change in Chat.",
+    loginTaken: "That login is taken. If it is yours, sign in with the password you first chose.",
+    earlierDraft: "A registration was started on this phone. Continue or start over?",
+    earlierSubmit:
+      "A registration was submitted from this phone, and may have arrived. If it was yours, first try signing in with the login and password you chose.",
+    resume: "Continue",
+    startOver: "Start over",
+    toSignIn: "Go to Sign in",
+    cancelEdit: "Cancel the edit",
     summary: "That’s everything. Tap an answer to edit it, or submit.",
     edit: "Edit",
     submit: "Submit",
@@ -68,6 +73,10 @@ export const account = {
     not_started: { state: "Not running", hint: "A task is under way, but the phone did not start sharing." },
     searching: { state: "No signal", hint: "Sharing is on, but the phone has found no position lately." },
     on: { state: "On", hint: "The dispatcher sees your position until the task is completed." },
+    unconfirmed: {
+      state: "Waiting",
+      hint: "The dispatcher has no recent position from you. Positions are saved, and send by themselves.",
+    },
     offline: { state: "Offline", hint: "Positions are saved, and go to the dispatcher once you are online." },
   },
   signOut: {

@@ -18,8 +18,15 @@ export const incidents = {
     commentPlaceholder: "What should the dispatcher know?",
     link: "Linked task",
     noTask: "No task",
+    taskWithdrawn: "The dispatcher took back the task that was linked. This goes without a task.",
     send: "Send the incident",
     offline: "The incident will be saved, but the dispatcher gets it only once you have a connection.",
+  },
+  discard: {
+    action: "Discard the draft",
+    question: "Discard this incident?",
+    message: "It has not been sent. Its comment and photos are deleted.",
+    confirm: "Discard",
   },
   history: {
     title: "Incident history",

@@ -13,6 +13,8 @@ export const location = {
   },
   deniedInBrowser:
     "Allow location in this site’s browser settings. Statuses still send, without coordinates.",
+  renewing: (seconds: number): string =>
+    `Finding your position. Until then, the one from ${seconds} s ago is used.`,
   allow: "Allow location",
   checkAgain: "Check again",
 

@@ -10,9 +10,13 @@ export interface IncidentForm {
   formRef: FormRef;
   draft: Draft;
   edit(change: Partial<Omit<Draft, "photos">>): void;
-  /** The tasks under way, and the one already chosen even if it has ended since. */
+  /** The tasks under way, and the chosen one even if it was completed since. */
   linkable: TaskView[];
   taskId: string | null;
+  chooseTask(taskId: string | null): void;
+  wasTaskWithdrawn: boolean;
+  hasDraft: boolean;
+  discard(): void;
   typeProblem: string | null;
   commentProblem: string | null;
   /** Why the last press of Send did not save the incident. */
@@ -24,6 +28,17 @@ export interface IncidentForm {
 interface SendOutcomes {
   onInvalid(): void;
   onSaved(): void;
+}
+
+/** A draft's task gives way to the present one once it has ended. A correction keeps the task it was made on. */
+function taskAtOpening(
+  { taskId }: Pick<Draft, "taskId">,
+  tasks: readonly TaskView[],
+  isCorrection: boolean,
+): string | null {
+  if (isCorrection || taskId === null) return taskId ?? null;
+  const active = tasks.filter(({ stage }) => stage === "active");
+  return (active.find(({ id }) => id === taskId) ?? active[0])?.id ?? null;
 }
 
 /** The form's values live in the saved draft, so leaving the screen or a restart loses nothing. */
@@ -41,9 +56,12 @@ export function useIncidentForm(
   const [beingSent, setBeingSent] = useState<Draft | null>(null);
   const draft = beingSent && attempt.problem === null ? beingSent : stored;
 
-  const linkable = tasks.filter(({ id, stage }) => stage === "active" || id === draft.taskId);
-  const linked = draft.taskId === undefined ? linkable[0] : linkable.find(({ id }) => id === draft.taskId);
-  const taskId = linked?.id ?? null;
+  // Settled once, so that the link never moves to another task while the driver is not looking.
+  const [chosenId, setChosenId] = useState(() => taskAtOpening(draft, tasks, correctsId !== undefined));
+  const linkable = tasks.filter(
+    ({ id, stage, withdrawn }) => stage === "active" || (id === chosenId && !withdrawn),
+  );
+  const taskId = linkable.find(({ id }) => id === chosenId)?.id ?? null;
   const comment = readWith(incidentReportSchema.shape.comment, draft.comment);
   const isTypeMissing = wasSendPressed && draft.incidentType === null;
 
@@ -68,6 +86,17 @@ export function useIncidentForm(
     edit: (change) => void driver.drafts.edit(formRef, change),
     linkable,
     taskId,
+    chooseTask(id) {
+      setChosenId(id);
+      void driver.drafts.edit(formRef, { taskId: id });
+    },
+    wasTaskWithdrawn: chosenId !== taskId,
+    hasDraft: correctsId === undefined && Boolean(draft.incidentType || draft.comment || draft.photos.length),
+    discard() {
+      setSendPressed(false);
+      setChosenId(taskAtOpening({}, tasks, false));
+      void driver.drafts.discard(formRef);
+    },
     typeProblem: isTypeMissing ? text.incidents.form.typeMissing : null,
     commentProblem: comment.ok ? null : comment.problem,
     sendProblem: attempt.problem,

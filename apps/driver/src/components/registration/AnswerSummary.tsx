@@ -2,7 +2,8 @@ import { REGISTRATION_FIELDS, type RegistrationAnswers, type RegistrationField }
 import { text } from "@haulpost/core";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { AppText, ListRow, Panel } from "../../ui";
+import { AppText, Bubble, ListRow, Panel } from "../../ui";
+import { useAnnouncement } from "../../ui/use-announcement";
 import { shownAnswer } from "./Transcript";
 
 interface Props {
@@ -10,24 +11,30 @@ interface Props {
   onEdit: (field: RegistrationField) => void;
 }
 
+const { summary, edit } = text.account.registration;
+
 export function AnswerSummary({ answers, onEdit }: Props): ReactElement {
+  useAnnouncement(summary);
   return (
-    <Panel style={styles.rows} testID="answer-summary">
-      {REGISTRATION_FIELDS.map((field) => (
-        <ListRow
-          key={field}
-          title={shownAnswer(field, answers[field])}
-          subtitle={text.account.fields[field]}
-          trailing={
-            <AppText variant="label" ink="brandText">
-              {text.account.registration.edit}
-            </AppText>
-          }
-          last={field === REGISTRATION_FIELDS.at(-1)}
-          onPress={() => onEdit(field)}
-        />
-      ))}
-    </Panel>
+    <>
+      <Bubble own={false}>{summary}</Bubble>
+      <Panel style={styles.rows} testID="answer-summary">
+        {REGISTRATION_FIELDS.map((field) => (
+          <ListRow
+            key={field}
+            title={shownAnswer(field, answers[field])}
+            subtitle={text.account.fields[field]}
+            trailing={
+              <AppText variant="label" ink="brandText">
+                {edit}
+              </AppText>
+            }
+            last={field === REGISTRATION_FIELDS.at(-1)}
+            onPress={() => onEdit(field)}
+          />
+        ))}
+      </Panel>
+    </>
   );
 }
 

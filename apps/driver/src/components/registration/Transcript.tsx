@@ -1,9 +1,9 @@
 import { REGISTRATION_FIELDS, type RegistrationField, type RegistrationState } from "@haulpost/client";
 import { ownershipSchema, text } from "@haulpost/core";
-import { Fragment, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { gap } from "../../theme";
-import { Bubble } from "../../ui";
+import { type ComponentRef, Fragment, type ReactElement, useRef } from "react";
+import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { gap, size } from "../../theme";
+import { AppText, Bubble } from "../../ui";
 import { useAnnouncement } from "../../ui/use-announcement";
 
 /** An answer as the assistant repeats it. The password's mask does not tell its length. */
@@ -13,41 +13,73 @@ export function shownAnswer(field: RegistrationField, answer = ""): string {
   return ownership ? text.account.ownerships[ownership] : answer;
 }
 
-const { greeting, questions, summary } = text.account.registration;
+interface Props extends Pick<RegistrationState, "answers" | "refusedAnswers"> {
+  asking: RegistrationField;
+  onEdit: (field: RegistrationField) => void;
+}
+
+const { greeting, questions, edit } = text.account.registration;
 
 /** The conversation so far: what is settled, then the open question with each refused answer to it. */
-export function Transcript(
-  props: Pick<RegistrationState, "answers" | "asking" | "refusedAnswers">,
-): ReactElement {
-  const { answers, asking, refusedAnswers } = props;
+export function Transcript({ answers, asking, refusedAnswers, onEdit }: Props): ReactElement {
+  const scroll = useRef<ComponentRef<typeof ScrollView>>(null);
+  const showLatest = (): void => scroll.current?.scrollToEnd({ animated: false });
   const settled = REGISTRATION_FIELDS.filter((field) => field !== asking && answers[field] !== undefined);
-  const prompt = asking ? questions[asking] : summary;
-  useAnnouncement(`${refusedAnswers.at(-1)?.problem ?? ""} ${prompt}`);
+  useAnnouncement(`${refusedAnswers.at(-1)?.problem ?? ""} ${questions[asking]}`);
 
   return (
-    <View role="log" style={styles.transcript} testID="transcript">
-      <Bubble own={false}>{greeting}</Bubble>
-      {settled.map((field) => (
-        <Fragment key={field}>
-          <Bubble own={false}>{questions[field]}</Bubble>
-          <Bubble own>{shownAnswer(field, answers[field])}</Bubble>
-        </Fragment>
-      ))}
-      {asking &&
-        refusedAnswers.map(({ typed, problem }, index) => (
+    <ScrollView
+      ref={scroll}
+      tabIndex={0}
+      contentContainerStyle={styles.page}
+      keyboardShouldPersistTaps="handled"
+      onContentSizeChange={showLatest}
+      onLayout={showLatest}
+    >
+      <View role="log" style={styles.transcript} testID="transcript">
+        <Bubble own={false}>{greeting}</Bubble>
+        {settled.map((field) => (
+          <Fragment key={field}>
+            <Bubble own={false}>{questions[field]}</Bubble>
+            <Pressable
+              role="button"
+              onPress={() => onEdit(field)}
+              style={({ pressed }) => [styles.answer, pressed && styles.pressed]}
+            >
+              <AppText variant="label" ink="brandText">
+                {edit}
+              </AppText>
+              <Bubble own>{shownAnswer(field, answers[field])}</Bubble>
+            </Pressable>
+          </Fragment>
+        ))}
+        {refusedAnswers.map(({ typed, problem }, index) => (
           <Fragment key={index}>
-            <Bubble own={false}>{prompt}</Bubble>
+            <Bubble own={false}>{questions[asking]}</Bubble>
             <Bubble own>{shownAnswer(asking, typed)}</Bubble>
             <Bubble own={false} testID="answer-problem">
               {problem}
             </Bubble>
           </Fragment>
         ))}
-      <Bubble own={false} testID="open-question">
-        {prompt}
-      </Bubble>
-    </View>
+        <Bubble own={false} testID="open-question">
+          {questions[asking]}
+        </Bubble>
+      </View>
+    </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ transcript: { gap: gap.sm } });
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, justifyContent: "flex-end", padding: gap.gutter },
+  transcript: { gap: gap.sm },
+  answer: {
+    flexDirection: "row",
+    justifyContent: "flex-end",
+    alignItems: "center",
+    gap: gap.md,
+    paddingVertical: gap.xs,
+    minHeight: size.target,
+  },
+  pressed: { opacity: 0.7 },
+});

@@ -7,7 +7,7 @@ import { Linking, Platform, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useDriver } from "../../use-client";
 import { MapCanvas } from "../../platform/MapCanvas";
-import { useOwnPosition } from "../../platform/position";
+import { useOwnPosition } from "../use-own-position";
 import { gap, usePalette } from "../../theme";
 import { AppText, ErrorNote, Panel, PillButton } from "../../ui";
 import { SplitLine } from "../SplitLine";
