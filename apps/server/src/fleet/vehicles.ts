@@ -1,4 +1,3 @@
-import { setImmediate } from "node:timers/promises";
 import { type DispatchVehicle, type OdometerInput, type VehicleInput, vehicleSchema } from "@haulpost/core";
 import type { VehicleRow } from "../db/schema/fleet";
 import type { Db } from "../db/store";
