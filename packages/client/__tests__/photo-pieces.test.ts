@@ -119,6 +119,13 @@ describe("a photo that is half sent", () => {
     expect(phone.logged).toEqual([]);
   });
 
+  test("is not held up by the idle connections that a cut broke too", async () => {
+    const { phone, hasArrived } = await halfSent();
+    phone.network.fail(UPLOAD, "lost_request", 5);
+    await phone.wait(20_000);
+    expect([await hasArrived(), phone.logged]).toEqual([true, []]);
+  });
+
   test("waits for the backoff when the server keeps nothing", async () => {
     const { phone } = await halfSent();
     phone.network.fail(UPLOAD, { status: 200, body: { received: 0 } });

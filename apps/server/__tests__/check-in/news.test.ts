@@ -19,13 +19,13 @@ async function phoneOnTask(changes?: object) {
 
 test("the first answer has the store, the user and the tasks, and the next only the time", async () => {
   const { driver, checkIn, first } = await phoneOnTask();
-  const [{ route: _route, ...task }] = await driver.tasks();
+  const [task] = await driver.tasks();
   expect(first).toEqual({
     ...NOTHING,
     cursor: expect.any(String),
     storeId: expect.any(String),
     user: driver.user,
-    tasks: [{ ...task, routeKey: null, endedAt: null }],
+    tasks: [{ ...task, route: undefined, routeKey: null, endedAt: null }],
   });
   expect(await checkIn()).toEqual(NOTHING);
 });
