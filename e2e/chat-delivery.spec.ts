@@ -119,7 +119,7 @@ test("a phone that has never had the list shows it loading, then offline, then t
   newPhone,
 }) => {
   const { page, network } = await newPhone();
-  await page.context().route("**/channels", () => undefined);
+  await page.context().route("**/channels/changes", () => undefined);
   await signIn(page, (await dispatch.issueDriver()).login);
   await page.getByRole("tab", { name: "Chat" }).click();
   await expect(shown(page, "loading")).toBeVisible();
@@ -128,7 +128,7 @@ test("a phone that has never had the list shows it loading, then offline, then t
   await expect(page.getByRole("heading", { name: "Offline" })).toBeVisible();
   await inspectScreen(page, "chat-never-loaded");
 
-  await page.context().unroute("**/channels");
+  await page.context().unroute("**/channels/changes");
   await network.goOnline();
   await expect(page.getByTestId("channel-general")).toBeVisible({ timeout: 45_000 });
 });

@@ -1,5 +1,14 @@
 import { succeeded } from "../apps/server/__tests__/support/caller";
-import { bubble, button, generalOf, openChannel, postNotices, shown, write } from "./chat-support";
+import {
+  bubble,
+  button,
+  generalOf,
+  openChannel,
+  postNotices,
+  restingTop,
+  shown,
+  write,
+} from "./chat-support";
 import { expect, inspectScreen, signIn, test as base } from "./support/fixtures";
 
 /** General holds 200 notices, and the driver, who is signed in, has read up to `readUpTo`. */
@@ -19,19 +28,6 @@ const test = base.extend<{ readUpTo: number; general: string }>({
 });
 
 const notice = (page, number) => bubble(page, `Notice ${number}.`);
-
-/** Where an element is once it has stayed there for twenty frames. */
-const restingTop = (locator) =>
-  locator.evaluate(async (element) => {
-    let top = NaN;
-    for (let still = 0; still < 20;) {
-      await new Promise(requestAnimationFrame);
-      const now = Math.round(element.getBoundingClientRect().top);
-      still = now === top ? still + 1 : 0;
-      top = now;
-    }
-    return top;
-  });
 
 const scrollUp = (page, pixels) =>
   shown(page, "message-list").evaluate((list, by) => (list.scrollTop -= by), pixels);
@@ -81,21 +77,21 @@ test("it follows new messages at the end, and holds still under a reader", async
 test("older messages arrive without a jump, back to the first", async ({ page, context }) => {
   let letThrough;
   const gate = new Promise((resolve) => (letThrough = resolve));
-  await context.route(/before=/, async (route) => {
+  await openChannel(page, "General");
+  await restingTop(notice(page, 200));
+  await context.route(/\/span/, async (route) => {
     await gate;
     await route.continue();
   });
-  await openChannel(page, "General");
-  await restingTop(notice(page, 200));
-  await expect(async () => {
-    await scrollUp(page, 100_000);
-    await expect(notice(page, 152)).toBeInViewport({ timeout: 1000 });
-  }).toPass();
-  const top = await restingTop(notice(page, 152));
+  await expect.poll(async () => (await scrollUp(page, 100_000)) + 100_000).toBe(0);
+  await expect(page.getByRole("progressbar")).toBeVisible();
+  const texts = await shown(page, "message-bubble").allTextContents();
+  const oldest = Math.min(...texts.map((text) => parseInt(text.slice("Notice ".length))));
+  const top = await restingTop(notice(page, oldest));
 
   letThrough();
-  await expect(notice(page, 151)).toBeVisible();
-  expect(Math.abs((await restingTop(notice(page, 152))) - top)).toBeLessThanOrEqual(2);
+  await expect(notice(page, oldest - 1)).toBeVisible();
+  expect(Math.abs((await restingTop(notice(page, oldest))) - top)).toBeLessThanOrEqual(2);
 
   await expect(async () => {
     await scrollUp(page, 2000);

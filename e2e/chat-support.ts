@@ -47,6 +47,27 @@ export async function postNotices(dispatch: TestDispatcher, channelId: string, f
   }
 }
 
+/** Quicker than `postNotices`, and in no order. */
+export async function postMany(dispatch: TestDispatcher, channelId: string, count: number) {
+  const post = () =>
+    succeeded(dispatch.post(`/dispatch/channels/${channelId}/messages`, { text: "Later news" }));
+  for (let left = count; left > 0; left -= 50)
+    await Promise.all(Array.from({ length: Math.min(left, 50) }, post));
+}
+
+/** Where an element is once it has stayed there for twenty frames. */
+const restingTop = (locator) =>
+  locator.evaluate(async (element) => {
+    let top = NaN;
+    for (let still = 0; still < 20;) {
+      await new Promise(requestAnimationFrame);
+      const now = Math.round(element.getBoundingClientRect().top);
+      still = now === top ? still + 1 : 0;
+      top = now;
+    }
+    return top;
+  });
+
 export const button = (page: Page, name: string | RegExp): Locator =>
   page.getByRole("button", { name, exact: true });
 

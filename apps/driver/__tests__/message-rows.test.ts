@@ -18,7 +18,12 @@ const message = (seq, senderId, minutes = 0) => ({
 });
 
 const rowsOf = (messages, { unsent = [], peerReadSeq = null, ...rest } = {}) =>
-  messageRows({ messages, hasOlder: false, firstUnread: null, ...rest }, unsent, OWN, peerReadSeq);
+  messageRows(
+    { messages, acknowledged: [], hasOlder: false, firstUnread: null, ...rest },
+    unsent,
+    OWN,
+    peerReadSeq,
+  );
 
 test("a run ends with another sender or a pause of five minutes", () => {
   const rows = rowsOf([
@@ -37,9 +42,10 @@ test("midnight on the phone starts a new day, even within a run", () => {
   expect(rows[2].startsRun).toBe(true);
 });
 
-test("the unread line goes to the next message when the first unread one is hidden", () => {
-  const rows = rowsOf([message(1, "olga"), message(3, "olga")], { firstUnread: { seq: 2, count: 1 } });
+test("the unread line starts a new run, so the message under it is named", () => {
+  const rows = rowsOf([message(1, "olga"), message(3, "olga")], { firstUnread: { seq: 3, count: 1 } });
   expect(rows.map((row) => row.unreadFromHere)).toEqual([0, 1]);
+  expect(rows[1].startsRun).toBe(true);
 });
 
 test("own messages show how far each has got", () => {

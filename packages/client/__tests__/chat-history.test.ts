@@ -8,28 +8,13 @@ import {
   regionalChannel,
   seqsOf,
 } from "../../../apps/server/__tests__/support";
+import { takeBackup } from "../../../apps/server/__tests__/support/backup";
 import { serverForSuite } from "../../../apps/server/__tests__/support/suite";
-import { ChatPhone, twoPhones } from "./support/chat-phone";
+import { ChatPhone, phoneInChannel, twoPhones } from "./support/chat-phone";
 
 const suite = serverForSuite();
 
-async function inChannel(earlier = 0) {
-  const { server } = suite;
-  const driver = await server.dispatch.addDriver();
-  const id = await regionalChannel(server, driver);
-  await announceMany(server, id, earlier);
-  return { server, id, phone: await ChatPhone.of(driver) };
-}
-
-/** Holds back the server's answers on a route until released. */
-function holdAnswers(phone: ChatPhone, route: string) {
-  let release = () => {};
-  phone.network.fail(route, { replyAfter: new Promise<void>((resolve) => (release = resolve)) });
-  return async () => {
-    release();
-    await phone.settle();
-  };
-}
+const inChannel = (unread?: number) => phoneInChannel(suite.server, unread);
 
 describe("catching up", () => {
   test("120 messages missed, and more arrive during catch-up: all, once, in order", async () => {
@@ -38,7 +23,7 @@ describe("catching up", () => {
     await phone.loseSignal();
     await announceMany(server, id, 120);
     phone.network.heal();
-    const release = holdAnswers(phone, `GET /channels/${id}/messages`);
+    const release = phone.holdAnswers(`GET /channels/${id}/span`);
     phone.radio.hasSignal = true;
     phone.client.setConnected(true);
     await phone.settle();
@@ -47,8 +32,9 @@ describe("catching up", () => {
     await phone.hears(id, 138);
     expect(seqsOf(phone.messages(id))).toEqual([1, 2, 3]);
     await release();
-    expect(seqsOf(phone.messages(id))).toEqual(range(1, 138));
     expect(phone.channel(id)?.unread).toBe(138);
+    expect(seqsOf(await phone.scroll(id, "hasNewer"))).toEqual(range(1, 138));
+    expect(seqsOf(phone.messages(id))).toEqual(range(1, 138));
   });
 
   test("a frame that never came is fetched when the next one shows the hole", async () => {
@@ -62,7 +48,7 @@ describe("catching up", () => {
 
   test("a list that was read before a message and answers after it does not lose the message", async () => {
     const { server, id, phone } = await inChannel();
-    const release = holdAnswers(phone, "GET /channels");
+    const release = phone.holdAnswers("POST /channels/changes");
     void phone.chat.refresh();
     await phone.settle();
     await announce(server, id, "Overtook the list");
@@ -77,7 +63,7 @@ describe("catching up", () => {
     const late: object[] = [];
     phone.radio.loses = (frame) => frame.type === "message.new" && late.push(frame) > 0;
     await announce(server, id, "One");
-    const release = holdAnswers(phone, `GET /channels/${id}/messages`);
+    const release = phone.holdAnswers(`GET /channels/${id}/span`);
     void phone.chat.refresh();
     await phone.settle();
     await announce(server, id, "Two");
@@ -87,28 +73,71 @@ describe("catching up", () => {
     expect(phone.texts(id)).toEqual(["One", "Two"]);
   });
 
-  test("after the server is restored from a backup, the phone shows the server's history", async () => {
-    const { server, id, phone } = await inChannel(5);
-    await phone.enter(id);
-    phone.chat.markRead(id, 5);
-    await phone.settle();
-    const { db } = server.app.services;
-    await db.deleteFrom("messages").where("channelId", "=", id).where("seq", ">", 2).execute();
-    await db.updateTable("channels").set({ lastSeq: 2 }).where("id", "=", id).execute();
-    await db.updateTable("memberships").set({ readSeq: 2 }).where("channelId", "=", id).execute();
-    await server.restart();
-    await announce(server, id, "After the restore");
+  test("after a restore chat starts clean: nothing stale shown, nothing new read, nothing unsent lost", async () => {
+    const { server, id, phone } = await inChannel(2);
+    const backup = await takeBackup(server);
+    await announceMany(server, id, 3, "Lost");
     await phone.wait(20_000);
-    expect([phone.texts(id), phone.channel(id)?.unread]).toEqual([
-      ["Notice", "Notice", "After the restore"],
-      1,
-    ]);
+    await phone.hears(id, 5);
+    await phone.loseSignal();
+    await phone.enter(id);
+    await phone.look(id, 1, 5);
+    await phone.say(id, "Unsent");
+    phone.chat.setDraft(id, "Draft");
+    await phone.wait(15_000);
+
+    await backup.restore();
+    await announceMany(server, id, 4, "New");
+    await phone.regainSignal();
+    await phone.enter(id);
+    expect(phone.texts(id)).toEqual(["Notice", "Notice", "New", "New", "New", "New"]);
+    expect([phone.channel(id)?.unread, (await channelOf(phone.driver, id)).readSeq]).toEqual([6, 0]);
+    expect(phone.state).toMatchObject({ unsent: [{ text: "Unsent" }], drafts: { [id]: "Draft" } });
+    expect([...phone.storage.values.values()].join()).not.toContain("Lost");
+  });
+
+  test("of 18 channels the open one comes first and alone, then the rest one by one", async () => {
+    const { server, phone } = await inChannel();
+    const ids = await Promise.all(range(1, 18).map(() => regionalChannel(server, phone.driver)));
+    const [openId = ""] = ids;
+    await phone.chat.refresh();
+    await phone.enter(openId);
+    await phone.loseSignal();
+    for (const id of ids) await announceMany(server, id, 2);
+
+    phone.network.requests.length = 0;
+    const pages = () => phone.network.routes().filter((route) => route.endsWith("/span"));
+    phone.network.heal();
+    const releaseOpen = phone.holdAnswers(`GET /channels/${openId}/span`);
+    const releaseNewest = phone.holdAnswers(`GET /channels/${ids.at(-1)}/span`);
+    phone.radio.hasSignal = true;
+    phone.client.setConnected(true);
+    await phone.settle();
+    expect(pages()).toEqual([`GET /channels/${openId}/span`]);
+    await releaseOpen();
+    expect([phone.messages(openId).length, pages().length]).toEqual([2, 2]);
+    await releaseNewest();
+    expect(new Set(pages()).size).toBe(18);
+  });
+
+  test("a page that was read before a removal and answers after it does not bring the message back", async () => {
+    const { server, id, phone } = await inChannel();
+    await phone.enter(id);
+    phone.radio.loses = ({ type }) => type === "message.new";
+    const regretted = await announce(server, id, "Regrettable");
+    const release = phone.holdAnswers(`GET /channels/${id}/span`);
+    void phone.chat.refresh();
+    await phone.settle();
+    await server.dispatch.delete(`/dispatch/messages/${regretted.id}`);
+    await eventually(() => expect(phone.channel(id)?.lastRemovalSeq).toBe(1));
+    await release();
+    expect(phone.texts(id)).toEqual([""]);
   });
 
   test("a catch-up that fails is tried again", async () => {
     const { server, id, phone } = await inChannel();
     await phone.enter(id);
-    phone.network.fail("GET /channels", "portal", 1);
+    phone.network.fail("POST /channels/changes", "portal", 1);
     await phone.radio.drop();
     await announce(server, id, "Missed");
     await phone.wait(10_000);
@@ -128,84 +157,24 @@ describe("catching up", () => {
   });
 });
 
-describe("reading", () => {
-  test("a conversation opens at its first unread message, and loads older ones until the start", async () => {
-    const { id, phone } = await inChannel(420);
-    await phone.driver.post(`/channels/${id}/read`, { seq: 200 });
-    await eventually(() => expect(phone.channel(id)?.unread).toBe(220));
-    phone.chat.enter(id);
-    expect(phone.conversation(id)?.loading).toBe("opening");
-    await phone.settle();
-    expect(phone.conversation(id)).toMatchObject({
-      loading: "idle",
-      hasOlder: true,
-      firstUnread: { seq: 201, count: 220 },
-    });
-
-    phone.chat.markRead(id, 420);
-    const newest = phone.messages(id).at(-1);
-    await phone.loadAll(id);
-    expect(seqsOf(phone.messages(id))).toEqual(range(1, 420));
-    expect(phone.messages(id).at(-1)).toBe(newest);
-    expect(phone.conversation(id)?.firstUnread?.seq).toBe(201);
-  });
-
-  test("typing, or a message in another channel, leaves a conversation the same object", async () => {
-    const { server, id, phone } = await inChannel(5);
-    await phone.enter(id);
-    const before = phone.conversation(id);
-    phone.chat.setDraft(id, "Typing");
-    const threadId = String(phone.state.dispatcherThreadId);
-    await announce(server, threadId, "Elsewhere");
-    await phone.hears(threadId, 1);
-    expect(phone.conversation(id)).toBe(before);
-  });
-
-  test.each(["online", "offline"])("read, reply, restart %s: no unread badge", async (restart) => {
-    const { olga, marek, threadId } = await twoPhones(suite.server);
-    await marek.say(threadId, "Are you there?");
-    await olga.hears(threadId, 1);
-    expect(olga.state.totalUnread).toBe(1);
-    await olga.enter(threadId);
-    olga.chat.markRead(threadId, 1);
-    await olga.say(threadId, "Yes");
-
-    if (restart === "offline") await olga.loseSignal();
-    await olga.launch();
-    expect(olga.state).toMatchObject({ totalUnread: 0, connection: restart });
-    await eventually(() => expect(marek.channel(threadId)?.peerReadSeq).toBe(1));
-  });
-
-  test("what was read offline reaches the server, and the driver's other phone, after a restart", async () => {
-    const { id, phone } = await inChannel(3);
-    const tablet = await ChatPhone.of(phone.driver);
-    await phone.loseSignal();
-    await phone.enter(id);
-    phone.chat.markRead(id, 3);
-    phone.chat.leave(id);
-    await phone.settle();
-    await phone.launch();
-    await phone.regainSignal();
-    expect((await channelOf(phone.driver, id)).unread).toBe(0);
-    await eventually(() => expect(tablet.state.totalUnread).toBe(0));
-  });
-});
-
 describe("offline", () => {
-  test("recent history is there after a restart, and older messages load once the signal is back", async () => {
-    const { id, phone } = await inChannel(80);
+  test("what was last read is there after a restart, and older messages load once the signal is back", async () => {
+    const { id, phone } = await inChannel(150);
+    await phone.enter(id);
+    await phone.chat.readToEnd(id);
     await phone.wait(3000);
     await phone.loseSignal();
     await phone.launch();
     await phone.enter(id);
     expect(phone.state).toMatchObject({ connection: "offline", hasChannelList: true });
-    expect(seqsOf(phone.messages(id))).toEqual(range(31, 80));
-    await phone.chat.loadOlder(id);
-    expect(phone.conversation(id)?.loading).toBe("failed");
+    const [{ seq: first = 0 } = {}] = phone.messages(id);
+    expect(first).toBeLessThan(120);
+    expect(seqsOf(phone.messages(id))).toEqual(range(first, 150));
+    await phone.look(id, first, first + 8);
+    expect(phone.conversation(id)?.hasOlder).toBe(true);
 
     await phone.regainSignal();
-    await phone.loadAll(id);
-    expect(seqsOf(phone.messages(id))).toEqual(range(1, 80));
+    expect(seqsOf(await phone.scroll(id, "hasOlder"))).toEqual(range(1, 150));
   });
 
   test("the history on the phone stays small however much is written", async () => {
@@ -278,6 +247,28 @@ describe("membership", () => {
     expect(olga.channel(id)).toMatchObject({ unread: 0, lastMessage: null });
     await olga.chat.setBlocked(marek.driver.id, false);
     expect([olga.texts(id), olga.channel(id)?.unread]).toEqual([["Noise"], 1]);
+  });
+
+  test("blocking whoever wrote the last 50 shows the messages before theirs", async () => {
+    const { server } = suite;
+    const { olga, marek } = await twoPhones(server);
+    const id = await regionalChannel(server, marek.driver);
+    await announce(server, id, "Earlier");
+    for (let count = 0; count < 55; count++) {
+      suite.clock.advance(1000);
+      await marek.say(id, "Spam");
+    }
+    await olga.chat.setJoined(id, true);
+    await olga.enter(id);
+    await olga.look(id, 48, 56);
+    await olga.chat.setBlocked(marek.driver.id, true);
+    expect([olga.texts(id), olga.channel(id)?.lastMessage?.text]).toEqual([["Earlier"], "Earlier"]);
+  });
+
+  test("a renamed channel shows its new title", async () => {
+    const { server, id, phone } = await inChannel();
+    await server.dispatch.put(`/dispatch/channels/${id}`, { title: "North-east" });
+    await eventually(() => expect(phone.channel(id)?.title).toBe("North-east"));
   });
 
   test("a search leaves out the driver, and a thread shows to the other only once it has a message", async () => {

@@ -1,4 +1,4 @@
-import { LIMITS, text } from "@haulpost/core";
+import { LIMITS, excerptOf, text } from "@haulpost/core";
 import { eventually, pageOf, regionalChannel } from "../../../apps/server/__tests__/support";
 import { serverForSuite } from "../../../apps/server/__tests__/support/suite";
 import { twoPhones } from "./support/chat-phone";
@@ -14,7 +14,6 @@ async function inThread() {
 
 test("a message is on the sender's screen exactly once at every moment, and reaches the other", async () => {
   const { olga, marek, threadId } = await inThread();
-  olga.chat.setDraft(threadId, " Hello ");
   const shown = new Set<string>();
   olga.chat.store.subscribe(({ unsent }) =>
     shown.add(`${unsent.length} unsent, ${olga.messages(threadId).length} sent`),
@@ -22,7 +21,7 @@ test("a message is on the sender's screen exactly once at every moment, and reac
 
   await olga.say(threadId, " Hello ");
   await marek.hears(threadId, 1);
-  expect([...shown]).toEqual(["1 unsent, 0 sent", "0 unsent, 1 sent"]);
+  expect([...shown]).toEqual(["0 unsent, 0 sent", "1 unsent, 0 sent", "0 unsent, 1 sent"]);
   expect(marek.messages(threadId)).toMatchObject([{ text: "Hello", senderName: "Olga Petrova" }]);
   expect(olga.state.drafts).toEqual({});
   expect(olga.storage.keysWith("unsent/")).toEqual([]);
@@ -43,7 +42,7 @@ test("the ack is lost and the driver retries: one message, shown as sent", async
   await olga.settle();
   expect(olga.radio.sent.filter(({ type }) => type === "message.send")).toHaveLength(2);
   expect(olga.state.unsent).toEqual([]);
-  expect(olga.texts(threadId)).toEqual(["Once"]);
+  expect(olga.conversation(threadId)).toMatchObject({ messages: [], acknowledged: [{ text: "Once" }] });
   expect(await stored()).toHaveLength(1);
 });
 
@@ -136,7 +135,135 @@ test("another driver on the same phone sees none of it, and the first gets their
   expect(olga.state.unsent).toMatchObject([{ text: "Private", deliveryState: "failed" }]);
 });
 
+test("one retry sends all that failed in the order they were written, after one reminder", async () => {
+  const { olga, threadId, stored } = await inThread();
+  await olga.loseSignal();
+  for (const words of ["One", "Two", "Three"]) await olga.say(threadId, words);
+  olga.chat.leave(threadId);
+  await olga.wait(15_000);
+  for (let returns = 0; returns < 2; returns++) {
+    await olga.loseSignal();
+    await olga.regainSignal();
+  }
+  expect(olga.notices).toMatchObject([{ title: "3 messages not sent", target: { channelId: threadId } }]);
+
+  olga.chat.retry(...olga.state.unsent.map(({ id }) => id).reverse());
+  await olga.settle();
+  expect(await stored()).toMatchObject([{ text: "One" }, { text: "Two" }, { text: "Three" }]);
+});
+
+test("an unsent message that cannot be read is listed as failed, and is whole once it can be", async () => {
+  const { olga, threadId } = await inThread();
+  await olga.loseSignal();
+  await olga.say(threadId, "Fragile");
+  const [key = ""] = olga.storage.keysWith("unsent/chat/");
+  const record = String(olga.storage.values.get(key));
+  olga.storage.values.set(key, record.slice(0, 20));
+  await olga.launch();
+  expect(olga.state.unsent).toMatchObject([
+    { deliveryState: "failed", problem: text.chatDelivery.unreadable },
+  ]);
+  olga.storage.values.set(key, record);
+  expect((await olga.launch()).state.unsent).toMatchObject([{ text: "Fragile" }]);
+});
+
+test("a quote goes with its message: from a sent reply, a failed one, and one being written", async () => {
+  const { olga, marek, threadId } = await inThread();
+  await marek.say(threadId, "Which gate?");
+  await olga.hears(threadId, 1);
+  const replyTo = excerptOf(olga.messages(threadId)[0]!);
+  const startReply = () => olga.chat.attach(threadId, () => ({ replyTo }));
+  startReply();
+  await olga.chat.sendLocation(threadId, { lat: 52.2, lng: 21.01 });
+  await marek.hears(threadId, 2);
+  expect(marek.messages(threadId)[1]).toMatchObject({
+    lat: 52.2,
+    lng: 21.01,
+    quote: { text: "Which gate?" },
+  });
+
+  startReply();
+  await olga.say(threadId, "This one", { ...(await olga.takePhoto()), id: replyTo.id });
+  startReply();
+  expect(olga.state.unsent).toMatchObject([{ deliveryState: "failed", replyTo }]);
+  await marek.chat.remove(replyTo.id);
+  await eventually(() => expect(JSON.stringify(olga.state)).not.toContain("Which gate?"));
+  expect(olga.state.unsent).toMatchObject([{ text: "This one" }]);
+});
+
 describe("photos", () => {
+  test("attached photos survive another thread and restarts, and go in order with the caption on the first", async () => {
+    const { olga, threadId, stored } = await inThread();
+    const photos = [await olga.takePhoto(), await olga.takePhoto(), await olga.takePhoto()];
+    olga.chat.attach(threadId, () => ({ photos }));
+    olga.chat.setDraft(threadId, "The damage");
+    olga.chat.leave(threadId);
+    await olga.enter(String(olga.state.dispatcherThreadId));
+    for (let launches = 0; launches < 3; launches++) await olga.launch();
+
+    await olga.chat.send(threadId);
+    await olga.settle();
+    expect(await stored()).toMatchObject(
+      photos.map(({ id }, at) => ({ photoId: id, text: at ? "" : "The damage" })),
+    );
+    expect([olga.state.attachments, olga.storage.keysWith("unsent/")]).toEqual([{}, []]);
+  });
+
+  test("a small photo waits for a large one before it, text waits for neither, and nothing times out", async () => {
+    const { olga, threadId, stored } = await inThread();
+    await olga.wait(30_000);
+    slowDown(olga);
+    await olga.say(threadId, "Large", await takePhotoOf(olga, 150_000));
+    await olga.say(threadId, "Small", await olga.takePhoto());
+    await olga.say(threadId, "Text");
+    await olga.wait(25_000);
+    expect(await stored()).toMatchObject([{ text: "Text" }]);
+    expect(olga.state).toMatchObject({
+      connection: "online",
+      unsent: [{ deliveryState: "sending" }, { deliveryState: "sending" }],
+    });
+    await olga.wait(25_000);
+    expect(await stored()).toMatchObject([{ text: "Text" }, { text: "Large" }, { text: "Small" }]);
+    expect(olga.network.sentTo("POST /photos").length).toBeGreaterThan(5);
+  });
+
+  test("a frame stuck behind an upload costs neither the socket nor its message", async () => {
+    const { olga, threadId } = await inThread();
+    const release = olga.holdAnswers("POST /photos");
+    await olga.say(threadId, "Photo", await olga.takePhoto());
+    const delayed: object[] = [];
+    olga.radio.loses = (frame) => delayed.push(frame) > 0;
+    await olga.say(threadId, "Text");
+    await olga.wait(14_000);
+    expect(olga.state).toMatchObject({ connection: "online", unsent: [{}, { deliveryState: "sending" }] });
+
+    olga.radio.loses = () => false;
+    for (const frame of delayed) olga.radio.sockets[0]?.onmessage({ data: JSON.stringify(frame) });
+    await release();
+    await olga.hears(threadId, 2);
+    expect([olga.texts(threadId), olga.radio.sockets.length]).toEqual([["Text", "Photo"], 1]);
+  });
+
+  test("a photo can be cancelled while it uploads or waits, and the next one goes", async () => {
+    const { olga, threadId, stored } = await inThread();
+    const release = olga.holdAnswers("POST /photos");
+    const photos = [await olga.takePhoto(), await olga.takePhoto(), await olga.takePhoto()];
+    await olga.write(threadId, "", photos);
+    await olga.settle();
+    for (const { id } of olga.state.unsent.slice(0, 2).reverse()) olga.chat.discard(id);
+    await release();
+    expect(await stored()).toMatchObject([{ photoId: photos[2]?.id }]);
+    expect([olga.state.connection, await olga.photoFiles.listIds()]).toEqual(["online", []]);
+  });
+
+  test("with no connection, photos fail together after 15 s, so that none overtakes another", async () => {
+    const { olga, threadId } = await inThread();
+    await olga.loseSignal();
+    await olga.write(threadId, "", [await olga.takePhoto(), await olga.takePhoto()]);
+    await olga.wait(15_000);
+    expect(olga.state.unsent).toMatchObject([{ deliveryState: "failed" }, { deliveryState: "failed" }]);
+  });
+
   test("a photo crosses with its size and caption, shows progress, and then leaves the phone", async () => {
     const { olga, marek, threadId } = await inThread();
     const photo = await olga.takePhoto();
@@ -153,24 +280,11 @@ describe("photos", () => {
     expect(await olga.photoFiles.listIds()).toEqual([]);
   });
 
-  test("a slow upload is not failed at 15 s", async () => {
+  test("an upload that times out twice carries on by itself, and a lost file says so", async () => {
     const { olga, threadId, stored } = await inThread();
-    await olga.wait(30_000);
-    slowDown(olga);
-    await olga.say(threadId, "", await takePhotoOf(olga, 150_000));
-    await olga.wait(25_000);
-    expect(olga.state.unsent).toMatchObject([{ deliveryState: "sending" }]);
-    await olga.wait(20_000);
-    await eventually(async () => expect(await stored()).toHaveLength(1));
-  });
-
-  test("an upload that fails is retried with the same photo, and a lost file says so", async () => {
-    const { olga, threadId, stored } = await inThread();
-    olga.network.fail("POST /photos", "lost_reply", 1);
+    olga.network.fail("POST /photos", "hang", 2);
     await olga.say(threadId, "", await olga.takePhoto());
-    await olga.wait(15_000);
-    olga.chat.retry(String(olga.state.unsent[0]?.id));
-    await olga.settle();
+    await olga.wait(60_000);
     expect(await stored()).toHaveLength(1);
 
     const lost = await olga.takePhoto();
@@ -183,7 +297,6 @@ describe("photos", () => {
 describe("bad input", () => {
   test("an empty or overlong message, or a full phone, is refused with the draft kept", async () => {
     const { olga, threadId } = await inThread();
-    olga.chat.setDraft(threadId, "Keep me");
     await expect(olga.say(threadId, "  ")).rejects.toThrow(text.chatDelivery.emptyMessage);
     await expect(olga.say(threadId, "x".repeat(LIMITS.messageChars + 1))).rejects.toThrow("at most 4,000");
     olga.storage.isFull = true;

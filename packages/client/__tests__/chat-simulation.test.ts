@@ -1,6 +1,6 @@
 // Three drivers, one of them on two phones, chat through random faults.
 // A failure names its seed. Run that alone with CHAT_SEED=<seed>, or more of them with CHAT_RUNS=<count>.
-import type { Message } from "@haulpost/core";
+import { type Message, excerptOf } from "@haulpost/core";
 import fc from "fast-check";
 import {
   type TestServer,
@@ -9,6 +9,7 @@ import {
   eventually,
   movableClock,
   pageOf,
+  range,
   regionalChannel,
   startServer,
   threadBetween,
@@ -29,10 +30,41 @@ interface Step {
   words: string;
   dice: number;
   written: Set<string>;
+  /** The messages that a driver had on screen or jumped past on purpose, by `seenKey`. */
+  seen: Set<string>;
+}
+
+const SCREEN = 8;
+const seenKey = ({ driver }: ChatPhone, channelId: string, seq: number) => `${driver.id} ${channelId} ${seq}`;
+
+/** As a screen would: shows the messages at the driver's place, then those some way up or down from there. */
+async function read({ phone, channelId, dice, seen }: Step) {
+  await phone.enter(channelId);
+  const seqs = phone.messages(channelId).map(({ seq }) => seq);
+  const within = (index: number) => Math.max(0, Math.min(index, seqs.length - SCREEN));
+  const from = within(seqs.filter((seq) => seq < phone.chat.placeOf(channelId)).length);
+  const to = within(from + (dice % 40) - 10);
+  for (const seq of seqs.slice(Math.min(from, to), Math.max(from, to) + SCREEN))
+    seen.add(seenKey(phone, channelId, seq));
+  for (const shown of [from, to].map((top) => seqs.slice(top, top + SCREEN)))
+    if (shown.length > 0) phone.chat.see(channelId, { first: Math.min(...shown), last: Math.max(...shown) });
+}
+
+async function jump({ phone, channelId, dice, seen }: Step) {
+  await phone.enter(channelId);
+  const { lastSeq = 0 } = phone.channel(channelId) ?? {};
+  const target = (["end", "first_unread", 1 + (dice % (lastSeq || 1))] as const)[dice % 4];
+  const [{ status }] = await Promise.allSettled([
+    target ? phone.chat.jumpTo(channelId, target) : phone.chat.readToEnd(channelId),
+  ]);
+  if (!target && status === "fulfilled")
+    for (const seq of range(1, phone.chat.placeOf(channelId) - 1)) seen.add(seenKey(phone, channelId, seq));
 }
 
 const write = async ({ phone, channelId, words, dice, written }: Step) => {
-  await phone.chat.send(channelId, { text: words, photo: dice % 6 === 0 ? await phone.takePhoto() : null });
+  const quoted = phone.messages(channelId).at(-(dice % 5));
+  if (quoted && !quoted.removed) phone.chat.attach(channelId, () => ({ replyTo: excerptOf(quoted) }));
+  await phone.write(channelId, words, dice % 6 === 0 ? [await phone.takePhoto()] : []);
   written.add(words);
 };
 
@@ -44,12 +76,16 @@ const ACTIONS: [weight: number, action: (step: Step) => unknown][] = [
       server.dispatch.post(`/dispatch/channels/${channelId}/messages`, { text: words }),
   ],
   [
-    4,
-    ({ phone, channelId, dice }) => {
-      phone.chat.enter(channelId);
-      phone.chat.markRead(channelId, (phone.messages(channelId).at(-1)?.seq ?? 0) - (dice % 3));
+    1,
+    async ({ server, channelId, words, dice }) => {
+      const post = (number: number) =>
+        server.dispatch.post(`/dispatch/channels/${channelId}/messages`, { text: `${words}.${number}` });
+      await Promise.all(range(1, dice % 150).map(post));
     },
   ],
+  [8, read],
+  [2, jump],
+  [2, ({ phone, channelId }) => phone.chat.leave(channelId)],
   [
     3,
     async ({ phone, channelId, dice, written }) => {
@@ -60,7 +96,7 @@ const ACTIONS: [weight: number, action: (step: Step) => unknown][] = [
       await phone.chat.remove(message.id).catch(() => {});
     },
   ],
-  [2, ({ phone }) => phone.state.unsent.forEach(({ id }) => phone.chat.retry(id))],
+  [2, ({ phone }) => phone.chat.retry(...phone.state.unsent.map(({ id }) => id))],
   [4, ({ phone, dice }) => phone.wait(dice % 20_000)],
   [2, ({ phone }) => phone.radio.drop()],
   [1, ({ phone }) => phone.radio.silence()],
@@ -76,8 +112,8 @@ const ACTIONS: [weight: number, action: (step: Step) => unknown][] = [
     1,
     ({ phone, channelId, dice }) => {
       const routes = [
-        "GET /channels",
-        `GET /channels/${channelId}/messages`,
+        "POST /channels/changes",
+        `GET /channels/${channelId}/span`,
         `POST /channels/${channelId}/read`,
         "POST /photos",
       ];
@@ -124,11 +160,30 @@ async function calmDown(phone: ChatPhone) {
   await phone.settle();
 }
 
-const essentials = (messages: readonly Message[]) =>
-  messages.map(({ id, seq, text, photoId, removed }) => ({ id, seq, text, photoId, removed }));
+function expectStillAt(phone: ChatPhone, channelId: string, place: number) {
+  expect(phone.chat.placeOf(channelId)).toBe(place);
+  expect(phone.messages(channelId).map(({ seq }) => seq)).toContain(place);
+}
 
-async function expectSameAsServer(phone: ChatPhone, channelId: string): Promise<Message[]> {
-  const stored = await pageOf(phone.driver, channelId, "after=0&limit=200");
+const essentials = (messages: readonly Message[]) =>
+  messages.map(({ id, seq, text, photoId, removed, quote }) => ({
+    id,
+    seq,
+    text,
+    photoId,
+    removed,
+    quote: quote?.text,
+  }));
+
+async function storedIn({ driver }: ChatPhone, channelId: string) {
+  const stored: Message[] = [];
+  for (let page; page?.length !== 0; stored.push(...page))
+    page = await pageOf(driver, channelId, `after=${stored.length}&limit=200`);
+  return stored;
+}
+
+async function expectRightlyRead(phone: ChatPhone, channelId: string, seen: Set<string>) {
+  const stored = await storedIn(phone, channelId);
   await eventually(async () => {
     await phone.wait(1000);
     const { readSeq, unread } = await channelOf(phone.driver, channelId);
@@ -139,27 +194,56 @@ async function expectSameAsServer(phone: ChatPhone, channelId: string): Promise<
     if (stored.length > 0)
       expect(phone.channel(channelId)).toMatchObject({ readSeq, unread, lastSeq: stored.length });
   });
+  const { readSeq } = await channelOf(phone.driver, channelId);
+  const others = stored
+    .slice(0, readSeq)
+    .filter(({ senderId, removed }) => !removed && senderId !== phone.driver.id);
+  expect(others.filter(({ seq }) => !seen.has(seenKey(phone, channelId, seq)))).toEqual([]);
+}
+
+async function expectSameAsServer(phone: ChatPhone, channelId: string): Promise<Message[]> {
+  const stored = await storedIn(phone, channelId);
   await phone.enter(channelId);
-  await phone.loadAll(channelId);
-  expect(essentials(phone.messages(channelId))).toEqual(essentials(stored));
+  await phone.scroll(channelId, "hasOlder");
+  expect(essentials(await phone.scroll(channelId, "hasNewer"))).toEqual(essentials(stored));
   return stored;
 }
 
 test.each(SEEDS)(
-  "seed %i: everyone ends with the same messages, once each, in order, rightly counted",
+  "seed %i: everyone ends with the same messages, once each, in order, and read only if seen",
   async (seed) => {
     const clock = movableClock();
     const server = await startServer({ now: clock.now });
     try {
       const members = await setUp(server);
-      const written = new Set<string>();
+      const [written, seen] = [new Set<string>(), new Set<string>()];
+      /** Where each phone's driver last scrolled to, for as long as they stay there. */
+      const places = new Map<ChatPhone, { chat: object; channelId: string; seq: number }>();
       for (const [index, step] of fc.sample(fc.noBias(stepArbitrary), { seed, numRuns: STEPS }).entries()) {
         const { phone, channelIds } = members[step.phone % members.length]!;
         const channelId = channelIds[step.channel % channelIds.length]!;
         clock.advance(1000);
-        await step.action({ server, phone, channelId, words: `Step ${index}`, dice: step.dice, written });
+        await step.action({
+          server,
+          phone,
+          channelId,
+          words: `Step ${index}`,
+          dice: step.dice,
+          written,
+          seen,
+        });
+
+        if (step.action === jump) places.delete(phone);
+        if (step.action === read && phone.messages(channelId).length > 0)
+          places.set(phone, { chat: phone.chat, channelId, seq: phone.chat.placeOf(channelId) });
+        for (const [reader, place] of places) {
+          if (reader.chat !== place.chat || !reader.conversation(place.channelId)) places.delete(reader);
+          else expectStillAt(reader, place.channelId, place.seq);
+        }
       }
       for (const { phone } of members) await calmDown(phone);
+      for (const { phone, channelIds } of members)
+        for (const channelId of channelIds) await expectRightlyRead(phone, channelId, seen);
 
       const everything = new Map<string, Message>();
       for (const { phone, channelIds } of members) {

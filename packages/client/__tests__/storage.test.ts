@@ -181,7 +181,8 @@ test("the sweep takes only a photo that nothing unsent has named at two launches
   ];
   await phone.client.outbox.reportIncident({ type: "delay", comment: "", taskId, photos: [queued] });
   await phone.client.drafts.addPhoto({ kind: "incident" }, drafted);
-  await phone.client.chat.send(taskId, { text: "", photo: inChat });
+  phone.client.chat.attach(taskId, () => ({ photos: [inChat] }));
+  await phone.client.chat.send(taskId);
   await phone.client.session.signOut();
   phone.network.heal();
   await phone.signIn((await dispatch.issueDriver()).login);

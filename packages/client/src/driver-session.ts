@@ -1,7 +1,7 @@
 // All that belongs to one driver. It opens and closes as a whole, for screens and background runs alike.
 import type { Fix, PushGateway, User } from "@haulpost/core";
 import { createStore } from "zustand/vanilla";
-import { createChat } from "./chat/chat";
+import { openChat } from "./chat/chat";
 import type { Chat } from "./chat/types";
 import { type CheckIn, openCheckIn } from "./check-in/check-in";
 import type { DriverContext } from "./context";
@@ -90,7 +90,7 @@ export async function openDriverSession(
   const tracker = await openTracker(context, tasks, queue.pings);
   const socket = createSocket(context, server.url, token);
   const push = createPushGateway(context, phone.records, socket);
-  const chat = createChat(context, socket);
+  const chat = await openChat(context, socket);
   const checkIn = await openCheckIn(context, { queue, taskList, tasks, tracker, chat });
   const data = { queue, tasks: taskList, incidents, checkIn };
   const sender = createSender(context, data);

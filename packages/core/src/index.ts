@@ -7,6 +7,7 @@ export * from "./rules/map-link";
 export * from "./rules/names";
 export * from "./rules/odometer";
 export * from "./rules/parsed";
+export * from "./rules/phone-numbers";
 export * from "./rules/pings";
 export * from "./rules/points";
 export * from "./rules/report-fields";

@@ -1,5 +1,6 @@
 import { text } from "@haulpost/core";
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Fuel from "lucide-react-native/icons/fuel";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
 import Truck from "lucide-react-native/icons/truck";
@@ -22,6 +23,9 @@ const TABS = {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const totalUnread = useChat((chat) => chat.totalUnread);
+  const failedCount = useChat(
+    ({ unsent }) => unsent.filter(({ deliveryState }) => deliveryState === "failed").length,
+  );
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom + gap.xs }]}>
@@ -32,12 +36,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           const ink = isCurrent ? "brandText" : "quiet";
           const label = text.common.tabs[name];
           const unread = name === "Chat" ? totalUnread : 0;
+          const failed = name === "Chat" ? failedCount : 0;
+          const spoken = [
+            label,
+            unread > 0 && text.chat.unread(unread),
+            failed > 0 && text.chat.unsent.count(failed),
+          ];
           return (
             <Pressable
               key={route.key}
               role="tab"
               aria-selected={isCurrent}
-              aria-label={unread > 0 ? `${label}, ${text.chat.unread(unread)}` : label}
+              aria-label={spoken.filter(Boolean).join(", ")}
               onPress={() => navigation.navigate(name)}
               style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
               testID={TABS[name].testID}
@@ -46,6 +56,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               <AppText variant="small" ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.2}>
                 {label}
               </AppText>
+              {failed > 0 && (
+                <View style={styles.failed} testID="chat-failed">
+                  <Glyph icon={CircleAlert} ink="brandText" />
+                </View>
+              )}
               {unread > 0 && (
                 <View style={styles.badge}>
                   <CountBadge count={unread} label={text.chat.unread(unread)} testID="chat-badge" />
@@ -82,5 +97,13 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: corner.panel,
   },
   pressed: { backgroundColor: palette.softPressed },
+  failed: {
+    position: "absolute",
+    top: -gap.hair,
+    right: "50%",
+    marginRight: gap.sm,
+    borderRadius: corner.pill,
+    backgroundColor: palette.page,
+  },
   badge: { position: "absolute", top: -gap.hair, left: "50%", marginLeft: gap.xs },
 }));

@@ -6,7 +6,10 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { ChannelRow } from "../components/chat/ChannelRow";
 import { ChatBanners } from "../components/chat/ChatBanners";
+import { FailedMessages } from "../components/chat/FailedMessages";
 import { ListPending } from "../components/chat/ListPending";
+import { useNamesakes } from "../components/chat/SenderName";
+import { useAttempt } from "../components/use-attempt";
 import type { TabProps } from "../navigation/routes";
 import { gap } from "../theme";
 import { AppText, Avatar, ListRow, PageFrame, RoundButton, SectionLabel, useNow } from "../ui";
@@ -19,11 +22,13 @@ export function Chat({ navigation }: TabProps<"Chat">): ReactElement {
   const hasChannelList = useChat((chat) => chat.hasChannelList);
   const channels = useChat((chat) => chat.channels);
   const now = useNow(60_000);
+  const namesakes = useNamesakes();
+  const attempt = useAttempt();
 
   const rowsOf = (...scopes: Channel["scope"][]): ReactElement[] =>
     channels
       .filter(({ scope, joined }) => joined && scopes.includes(scope))
-      .map((channel) => <ChannelRow key={channel.id} channel={channel} now={now} />);
+      .map((channel) => <ChannelRow key={channel.id} channel={channel} now={now} namesakes={namesakes} />);
   const threads = rowsOf(null);
 
   if (!hasChannelList) {
@@ -36,7 +41,7 @@ export function Chat({ navigation }: TabProps<"Chat">): ReactElement {
   return (
     <PageFrame
       title={text.chat.title}
-      banner={<ChatBanners />}
+      banner={<ChatBanners attempt={attempt} />}
       testID="chat-screen"
       actions={
         isApproved && (
@@ -49,6 +54,7 @@ export function Chat({ navigation }: TabProps<"Chat">): ReactElement {
         )
       }
     >
+      <FailedMessages attempt={attempt} />
       {rowsOf("support")}
       {isApproved ? (
         <>

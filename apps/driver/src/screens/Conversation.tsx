@@ -1,9 +1,9 @@
 // One channel or thread: its messages, and the composer under them.
-import { text, type Channel } from "@haulpost/core";
-import { useFocusEffect } from "@react-navigation/native";
+import { driverNumber, text, type Channel } from "@haulpost/core";
+import { useIsFocused } from "@react-navigation/native";
 import Ban from "lucide-react-native/icons/ban";
 import MessageSquareOff from "lucide-react-native/icons/message-square-off";
-import { useCallback, useEffect, useState, type ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { ChatBanners } from "../components/chat/ChatBanners";
 import { ConversationBody } from "../components/chat/ConversationBody";
 import { ConversationMenu } from "../components/chat/ConversationMenu";
@@ -47,9 +47,10 @@ export function Conversation({ navigation, route }: StackProps<"Conversation">):
   );
 }
 
-function subtitleOf({ scope, memberCount, muted }: Channel): string {
+function subtitleOf({ scope, memberCount, peerId, muted }: Channel): string {
+  if (scope === "support") return words.support;
   const members = memberCount !== undefined && text.chat.members(memberCount);
-  return [scope === "support" ? words.support : members, muted && text.chat.muted]
+  return [members, peerId && text.chat.driverNumber(driverNumber(peerId)), muted && text.chat.muted]
     .filter(Boolean)
     .join(" · ");
 }
@@ -61,15 +62,13 @@ function OpenConversation({ channel, onBack }: { channel: Channel; onBack: () =>
   const conversation = useChat((chat) => chat.conversations[id]);
   const blockedPeer = useChat((chat) => chat.blocked.find((peer) => peer.id === channel.peerId));
 
-  // Until `enter` has run, the store still holds the last visit's unread line.
-  const [hasEntered, setEntered] = useState(false);
-  useFocusEffect(
-    useCallback(() => {
-      driver.chat.enter(id);
-      setEntered(true);
-      return () => driver.chat.leave(id);
-    }, [driver, id]),
-  );
+  const isFocused = useIsFocused();
+  const isEntered = useChat((chat) => chat.onScreenId === id && id in chat.conversations);
+  useEffect(() => {
+    if (isFocused && !isEntered) driver.chat.enter(id);
+  }, [driver, id, isFocused, isEntered]);
+  useEffect(() => (isFocused ? () => driver.chat.cover(id) : undefined), [driver, id, isFocused]);
+  useEffect(() => () => driver.chat.leave(id), [driver, id]);
 
   const footer = blockedPeer ? (
     <Banner
@@ -97,7 +96,7 @@ function OpenConversation({ channel, onBack }: { channel: Channel; onBack: () =>
       scroll={false}
       testID="conversation-screen"
     >
-      {hasEntered && conversation ? (
+      {conversation ? (
         <ConversationBody channel={channel} conversation={conversation} attempt={attempt} />
       ) : (
         <Loading />

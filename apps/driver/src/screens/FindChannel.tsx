@@ -1,5 +1,5 @@
 // The regional channels: search them, and join one to open it.
-import { text, type Channel } from "@haulpost/core";
+import { matchesSearch, text, type Channel } from "@haulpost/core";
 import Hash from "lucide-react-native/icons/hash";
 import SearchX from "lucide-react-native/icons/search-x";
 import { useEffect, useState, type ReactElement } from "react";
@@ -12,9 +12,6 @@ import { useChat, useDriver } from "../use-client";
 
 const { find } = text.chat;
 
-/** Lets "munchen" find "München". */
-const folded = (words: string): string => words.normalize("NFD").replace(/\p{M}/gu, "").toLowerCase().trim();
-
 export function FindChannel({ navigation }: StackProps<"FindChannel">): ReactElement {
   const driver = useDriver();
   const channels = useChat((chat) => chat.channels);
@@ -26,7 +23,7 @@ export function FindChannel({ navigation }: StackProps<"FindChannel">): ReactEle
 
   const regional = channels.filter(({ scope }) => scope === "regional");
   const matches = regional
-    .filter(({ title }) => folded(title).includes(folded(query)))
+    .filter(({ title }) => matchesSearch(title, query))
     .sort((one, other) => one.title.localeCompare(other.title));
 
   const open = async ({ id, joined }: Channel): Promise<void> => {

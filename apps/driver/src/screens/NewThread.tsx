@@ -1,16 +1,17 @@
 // Finds a driver by name and opens the thread with them. Blocked drivers are unblocked here too.
-import { text, type DriverName } from "@haulpost/core";
+import { driverNumber, text, type DriverName } from "@haulpost/core";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import SearchX from "lucide-react-native/icons/search-x";
 import UserSearch from "lucide-react-native/icons/user-search";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { ChatBanners } from "../components/chat/ChatBanners";
+import { distinctName, useNamesakes } from "../components/chat/SenderName";
 import { useDriverSearch } from "../components/chat/use-driver-search";
 import { useAttempt } from "../components/use-attempt";
 import type { StackProps } from "../navigation/routes";
 import { Avatar, EmptyHint, ListRow, Loading, PageFrame, PillButton, SearchField, SectionLabel } from "../ui";
-import { useChat, useDriver } from "../use-client";
+import { useChat, useDriver, useOwnId } from "../use-client";
 
 const words = text.chat.newThread;
 const LONGEST_NAME = 100;
@@ -22,6 +23,10 @@ export function NewThread({ navigation }: StackProps<"NewThread">): ReactElement
   const { answer, retry } = useDriverSearch(query);
   const blocked = useChat((state) => state.blocked);
   const attempt = useAttempt();
+  const ownNumber = driverNumber(useOwnId());
+  const found = answer && "drivers" in answer ? answer.drivers : [];
+  const namesakes = useNamesakes(found.map(({ id, fullName }) => ({ id, name: fullName })));
+  const nameOf = ({ id, fullName }: DriverName): string => distinctName({ id, name: fullName }, namesakes);
 
   const open = async (driver: DriverName): Promise<void> => {
     const channelId = await chat.openThread(driver.id);
@@ -29,7 +34,8 @@ export function NewThread({ navigation }: StackProps<"NewThread">): ReactElement
   };
 
   const results = (): ReactElement => {
-    if (query === "") return <EmptyHint icon={UserSearch} title={words.prompt} hint={words.promptHint} />;
+    if (query === "")
+      return <EmptyHint icon={UserSearch} title={words.prompt} hint={words.promptHint(ownNumber)} />;
     if (answer === null) return <Loading />;
     if ("problem" in answer) {
       const action = { label: text.common.retry, onPress: retry };
@@ -42,7 +48,7 @@ export function NewThread({ navigation }: StackProps<"NewThread">): ReactElement
         {answer.drivers.map((driver) => (
           <ListRow
             key={driver.id}
-            title={driver.fullName}
+            title={nameOf(driver)}
             leading={<Avatar name={driver.fullName} />}
             chevron
             onPress={() => attempt.run(() => open(driver))}
@@ -79,7 +85,7 @@ export function NewThread({ navigation }: StackProps<"NewThread">): ReactElement
           {blocked.map(({ id, fullName }) => (
             <ListRow
               key={id}
-              title={fullName}
+              title={nameOf({ id, fullName })}
               leading={<Avatar name={fullName} />}
               trailing={
                 <PillButton

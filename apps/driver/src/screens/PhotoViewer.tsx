@@ -1,12 +1,13 @@
 // One photo on black, from a message, a report or an incident. Pinch, double-tap or the button zooms it.
-import { text } from "@haulpost/core";
+import type { ChatState } from "@haulpost/client";
+import { type Message, text } from "@haulpost/core";
 import { Image, type ImageLoadEventData } from "expo-image";
 import { StatusBar } from "expo-status-bar";
 import ImageOff from "lucide-react-native/icons/image-off";
 import X from "lucide-react-native/icons/x";
 import ZoomIn from "lucide-react-native/icons/zoom-in";
 import ZoomOut from "lucide-react-native/icons/zoom-out";
-import { useCallback, useRef, useState, type ReactElement } from "react";
+import { useCallback, useEffect, useRef, useState, type ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View, type LayoutRectangle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { fitContainer, ResumableZoom, type ResumableZoomRefType } from "react-native-zoom-toolkit";
@@ -14,9 +15,21 @@ import type { StackProps } from "../navigation/routes";
 import { usePhotoSource } from "../platform/remote-photo";
 import { gap, themedStyles, usePalette } from "../theme";
 import { Banner, RoundButton } from "../ui";
+import { useChat } from "../use-client";
 
 const words = text.chat.photo;
 const ZOOM = { step: 2, most: 4 };
+
+const messagesOf = ({ conversations }: ChatState): Message[] =>
+  Object.values(conversations).flatMap(({ messages }) => messages);
+
+/** Whether the photo was opened from a message that has been removed since. */
+function useIsRemoved(photoId: string): boolean {
+  const [messageId] = useState(
+    useChat((chat) => messagesOf(chat).find((message) => message.photoId === photoId)?.id),
+  );
+  return useChat((chat) => messagesOf(chat).some(({ id, removed }) => id === messageId && removed));
+}
 
 export function PhotoViewer({ navigation, route }: StackProps<"PhotoViewer">): ReactElement {
   const styles = useStyles();
@@ -27,6 +40,11 @@ export function PhotoViewer({ navigation, route }: StackProps<"PhotoViewer">): R
   const [stage, setStage] = useState<LayoutRectangle | null>(null);
   const [shape, setShape] = useState<number | null>(null);
   const [hasFailed, setFailed] = useState(false);
+
+  const isRemoved = useIsRemoved(route.params.photoId);
+  useEffect(() => {
+    if (isRemoved) navigation.goBack();
+  }, [isRemoved, navigation]);
 
   const onLoad = useCallback(({ source }: ImageLoadEventData) => setShape(source.width / source.height), []);
   const onError = useCallback(() => setFailed(true), []);

@@ -1,3 +1,4 @@
+import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, View } from "react-native";
@@ -7,7 +8,10 @@ import { Glyph } from "./Glyph";
 
 interface Props {
   title: string;
+  /** A few quiet characters after the title, which are never cut. */
+  titleNote?: string;
   subtitle?: string;
+  subtitleIcon?: LucideIcon;
   titleInk?: Ink;
   /** Cuts the title and subtitle to this many lines each. They wrap by default. */
   lines?: number;
@@ -30,13 +34,23 @@ export function ListRow(props: Props): ReactElement {
     <View style={[styles.row, !last && styles.divided]}>
       {leading}
       <View style={styles.words}>
-        <AppText variant="strong" ink={titleInk} numberOfLines={lines}>
-          {title}
-        </AppText>
-        {!!subtitle && (
-          <AppText variant="detail" ink="quiet" numberOfLines={lines}>
-            {subtitle}
+        <View style={styles.line}>
+          <AppText variant="strong" ink={titleInk} numberOfLines={lines} style={styles.shrinks}>
+            {title}
           </AppText>
+          {!!props.titleNote && (
+            <AppText variant="small" ink="quiet">
+              {props.titleNote}
+            </AppText>
+          )}
+        </View>
+        {!!subtitle && (
+          <View style={styles.line}>
+            {props.subtitleIcon && <Glyph icon={props.subtitleIcon} ink="info" scale="smallIcon" />}
+            <AppText variant="detail" ink="quiet" numberOfLines={lines} style={styles.shrinks}>
+              {subtitle}
+            </AppText>
+          </View>
         )}
       </View>
       {trailing}
@@ -69,4 +83,6 @@ const useStyles = themedStyles((palette) => ({
   },
   divided: { borderBottomWidth: size.line, borderBottomColor: palette.line },
   words: { flex: 1 },
+  line: { flexDirection: "row", alignItems: "center", gap: gap.xs },
+  shrinks: { flexShrink: 1 },
 }));

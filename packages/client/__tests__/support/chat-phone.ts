@@ -1,5 +1,12 @@
 import { setTimeout as pause } from "node:timers/promises";
-import { type TestDriver, type TestServer, eventually } from "../../../../apps/server/__tests__/support";
+import type { Message } from "@haulpost/core";
+import {
+  type TestDriver,
+  type TestServer,
+  announceMany,
+  eventually,
+  regionalChannel,
+} from "../../../../apps/server/__tests__/support";
 import type { LocalPhoto } from "../../src";
 import type { ManualClock } from "./clock";
 import { Phone } from "./phone";
@@ -43,7 +50,19 @@ export class ChatPhone extends Phone {
   }
 
   async say(channelId: string, text: string, photo?: LocalPhoto) {
-    await this.chat.send(channelId, { text, photo });
+    await this.write(channelId, text, photo ? [photo] : []);
+    await this.settle();
+  }
+
+  write(channelId: string, text: string, photos: LocalPhoto[] = []) {
+    this.chat.setDraft(channelId, text);
+    this.chat.attach(channelId, () => ({ photos }));
+    return this.chat.send(channelId);
+  }
+
+  /** The screen shows these messages. */
+  async look(channelId: string, first: number, last: number) {
+    this.chat.see(channelId, { first, last });
     await this.settle();
   }
 
@@ -53,8 +72,28 @@ export class ChatPhone extends Phone {
     await this.settle();
   }
 
-  async loadAll(channelId: string) {
-    while (this.conversation(channelId)?.hasOlder) await this.chat.loadOlder(channelId);
+  /** Scrolls as far as the conversation goes one way, and gives every message that it held meanwhile. */
+  async scroll(channelId: string, way: "hasOlder" | "hasNewer") {
+    const passed = new Map<number, Message>();
+    for (let pages = 0; pages < 200; pages++) {
+      const messages = this.messages(channelId);
+      for (const message of messages) passed.set(message.seq, message);
+      const hasMore = this.conversation(channelId)?.[way];
+      const { seq = 0 } = messages.at(way === "hasOlder" ? 0 : -1) ?? {};
+      if (seq > 0) await this.look(channelId, seq, seq);
+      if (!hasMore) break;
+    }
+    return [...passed.values()].sort((a, b) => a.seq - b.seq);
+  }
+
+  /** Holds back the server's answers on a route until released. */
+  holdAnswers(route: string) {
+    let release = () => {};
+    this.network.fail(route, { replyAfter: new Promise<void>((resolve) => (release = resolve)) });
+    return async () => {
+      release();
+      await this.settle();
+    };
   }
 
   async loseSignal() {
@@ -68,6 +107,14 @@ export class ChatPhone extends Phone {
     this.radio.hasSignal = true;
     await this.goOnline();
   }
+}
+
+/** A new driver's phone, in a channel where the dispatcher has written this many unread messages. */
+export async function phoneInChannel(server: TestServer, unread = 0) {
+  const driver = await server.dispatch.addDriver();
+  const id = await regionalChannel(server, driver);
+  await announceMany(server, id, unread);
+  return { server, id, phone: await ChatPhone.of(driver) };
 }
 
 /** Two drivers' phones with a thread between them. */

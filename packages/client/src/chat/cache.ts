@@ -1,99 +1,84 @@
-// The recent history kept on the phone. It shares a 6 MB store with unsent reports, so it stays small.
-import { type Channel, type Message, byListOrder } from "@haulpost/core";
+// The history kept on the phone. It shares a 6 MB store with unsent reports, so it stays small.
+import { byListOrder, withShortLastMessage } from "@haulpost/core";
 import type { DriverContext } from "../context";
-import { storedChatSchema } from "../storage/stored-chat";
-import type { ChatModel, ChatStore } from "./model";
+import { type StoredChat, storedChatSchema } from "../storage/stored-chat";
+import type { ChatStore } from "./model";
 import { createThrottle } from "./throttle";
-import type { Timeline } from "./timeline";
+import { type Timeline, trimmed } from "./timeline";
 
 export const CACHED_TIMELINES = 20;
 const CACHED_CHANNELS = 100;
-const PREVIEW_CHARS = 100;
 /** In characters of JSON. */
 const ROOM = { oneTimeline: 25_000, allTimelines: 120_000 };
+const MOST_CACHED_MESSAGES = 80;
 const SAVE_PAUSE_MS = 3000;
 const CACHE = "chat/cache";
 
-function withShortPreview(channel: Channel): Channel {
-  const { lastMessage } = channel;
-  if (!lastMessage || lastMessage.text.length <= PREVIEW_CHARS) return channel;
-  return {
-    ...channel,
-    lastMessage: { ...lastMessage, text: [...lastMessage.text].slice(0, PREVIEW_CHARS).join("") },
-  };
-}
-
-/** The latest messages that fit, and the room they take. */
-function latestWithin(messages: readonly Message[], room: number): [Message[], number] {
-  let used = 0;
-  let start = messages.length;
-  for (; start > 0; start--) {
-    const size = JSON.stringify(messages[start - 1]).length;
-    if (used + size > room) break;
-    used += size;
+/** As much around the place as fits, and the room it takes. */
+function fitted(timeline: Timeline, place: number, room: number): [Timeline, number] | null {
+  for (let count = MOST_CACHED_MESSAGES; count > 0; count = Math.floor(count * 0.75)) {
+    const kept = {
+      ...trimmed(timeline, place, count),
+      acknowledged: timeline.acknowledged.slice(-count),
+      early: [],
+    };
+    const size = JSON.stringify(kept).length;
+    if (size <= room) return [kept, size];
   }
-  return [messages.slice(start), used];
+  return null;
 }
 
-function toCache({
-  channels,
-  blocked,
-  timelines,
-}: ChatModel): Pick<ChatModel, "channels" | "blocked" | "timelines"> {
-  const listed = Object.values(channels ?? {})
-    .sort(byListOrder)
-    .slice(0, CACHED_CHANNELS);
+function toCache(model: ChatStore): StoredChat {
+  const { channels, timelines, blocked, unsentMarks, chatMark } = model.getState();
+  const listed = Object.values(channels).sort(byListOrder).slice(0, CACHED_CHANNELS);
   const kept: Record<string, Timeline> = {};
   let room = ROOM.allTimelines;
   for (const { id } of listed.slice(0, CACHED_TIMELINES)) {
-    const timeline = timelines[id];
-    if (!timeline) continue;
-    const all = timeline.messages.concat(timeline.acknowledged);
-    const [latest, used] = latestWithin(all, Math.min(room, ROOM.oneTimeline));
-    const isAcknowledged = (message: Message): boolean => timeline.acknowledged.includes(message);
-    room -= used;
-    kept[id] = {
-      messages: latest.filter((message) => !isAcknowledged(message)),
-      acknowledged: latest.filter(isAcknowledged),
-      removalSeq: timeline.removalSeq,
-    };
+    const fit = timelines[id] && fitted(timelines[id], model.startOf(id), Math.min(room, ROOM.oneTimeline));
+    if (!fit) continue;
+    kept[id] = fit[0];
+    room -= fit[1];
   }
   return {
-    channels: Object.fromEntries(listed.map((channel) => [channel.id, withShortPreview(channel)])),
-    blocked,
+    channels: Object.fromEntries(listed.map((channel) => [channel.id, withShortLastMessage(channel)])),
     timelines: kept,
+    blocked,
+    unsentMarks,
+    chatMark,
   };
 }
 
 export interface Cache {
-  restore(): Promise<void>;
-  /** Saves what waits to be saved. */
-  flush(): void;
+  /** Saves what waits to be saved. Never rejects. */
+  flush(): Promise<unknown>;
   /** The same, and saves nothing after that. */
   close(): void;
   erase(): void;
 }
 
-export function createCache(context: DriverContext, model: ChatStore): Cache {
-  const { records, log } = context;
-  let isClosed = false;
-  const save = (): void => void log.attempt("save the chat", records.write(CACHE, toCache(model.getState())));
-  const saving = createThrottle(context.device.clock, SAVE_PAUSE_MS, save);
+export async function openCache({ records, log, device }: DriverContext, model: ChatStore): Promise<Cache> {
+  const cached = await records.readCached(CACHE, storedChatSchema);
+  if (cached) model.setState({ ...cached, isFirstList: false });
+
+  let saved: Promise<unknown> = Promise.resolve();
+  const saving = createThrottle(device.clock, SAVE_PAUSE_MS, () => {
+    saved = log.attempt("save the chat", records.write(CACHE, toCache(model)));
+  });
+  const unsubscribe = model.subscribe((now, before) => {
+    if (now.isFirstList) return;
+    const parts = ["channels", "timelines", "unsentMarks", "chatMark"] as const;
+    if (parts.some((part) => now[part] !== before[part])) saving.request();
+    // What the driver did must outlive a kill: a message that is no longer unsent, a thread they read and left.
+    if (now.unsent.length < before.unsent.length || now.onScreenId !== before.onScreenId) saving.flush();
+  });
 
   return {
-    async restore() {
-      const cached = await records.readCached(CACHE, storedChatSchema);
-      if (cached && !isClosed) model.setState(cached);
-      model.subscribe((now, before) => {
-        if (now.channels === null || isClosed) return;
-        if (now.channels !== before.channels || now.timelines !== before.timelines) saving.request();
-        // What the driver did must outlive a kill: a message that is no longer unsent, a thread they read and left.
-        if (now.unsent.length < before.unsent.length || now.onScreenId !== before.onScreenId) saving.flush();
-      });
+    flush() {
+      saving.flush();
+      return saved;
     },
-    flush: saving.flush,
     close() {
-      isClosed = true;
+      unsubscribe();
       saving.flush();
     },
     erase: () => void log.attempt("erase the chat", records.remove(CACHE)),

@@ -1,71 +1,123 @@
 // Keeps the list of channels equal to the server's, from its answers and the frames between them.
-import { type Channel, channelSchema, driverNameSchema } from "@haulpost/core";
-import { z } from "zod";
+import { type Channel, type FrameOf, DISPATCHER_ID, channelChangesSchema, excerptOf } from "@haulpost/core";
 import type { DriverContext } from "../context";
-import { type ChannelFrame, withFrame, withReadMark } from "./channel-changes";
-import type { ChatStore } from "./model";
+import { coalesce } from "../serial";
+import { type ChatStore, type HeldChannel, pageBytes } from "./model";
+import { asRemoved, withoutSenders } from "./timeline";
+
+export type ChannelFrame = FrameOf<"message.new" | "message.removed" | "channel.read">;
 
 export interface ChannelList {
-  /** Never call it twice at once. Gives the channels whose read mark the server has yet to learn. */
-  fetch(): Promise<string[]>;
+  /** Rejects like every request. */
+  fetch(): Promise<void>;
   /** False when the frame does not follow from what is known, and the list has to be fetched. */
   apply(frame: ChannelFrame): boolean;
-  put(channel: Channel): void;
+}
+
+/** Short of the last message, the count is the phone's best guess until the server's replaces it. */
+export function withReadMark(model: ChatStore, channel: HeldChannel, seq: number): HeldChannel {
+  if (seq <= channel.readSeq) return channel;
+  const read = model.unreadAfter(channel.id, channel.readSeq).filter((message) => message.seq <= seq);
+  const unread = Math.max(0, Math.min(channel.unread - read.length, channel.lastSeq - seq));
+  const alert = channel.alert && channel.alert.seq > seq ? channel.alert : null;
+  return { ...channel, readSeq: seq, unread, alert, digest: null };
 }
 
 export function createChannelList(context: DriverContext, model: ChatStore): ChannelList {
-  const reader = { userId: context.userId, countsAsUnread: model.countsAsUnread };
-  /** The frames since the running fetch began. Its answer may be older or newer than each of them. */
+  const { userId, http } = context;
+  /** The frames since the running request began. Its answer may be older or newer than each of them. */
   let overtaking: ChannelFrame[] | null = null;
 
-  function put(channel: Channel): void {
-    if (channel === model.channelOf(channel.id)) return;
-    model.setState(({ channels }) => ({ channels: { ...channels, [channel.id]: channel } }));
+  /** Frames are numbered, so one applied twice changes nothing. Null when only the server can tell. */
+  function changeBy(frame: ChannelFrame, channel: HeldChannel): Partial<Channel> | null {
+    const { readSeq, lastSeq, lastRemovalSeq, lastMessage, unread, alert } = channel;
+    if (frame.type === "channel.read") {
+      if (frame.userId !== userId) return { peerReadSeq: Math.max(channel.peerReadSeq ?? 0, frame.seq) };
+      return frame.seq > readSeq && frame.seq < lastSeq ? null : withReadMark(model, channel, frame.seq);
+    }
+
+    const isUnread = frame.seq > readSeq && model.countsAsUnread(frame.senderId);
+    if (frame.type === "message.new") {
+      if (frame.seq !== lastSeq + 1) return frame.seq <= lastSeq ? {} : null;
+      const isShown = frame.senderId === userId || model.countsAsUnread(frame.senderId);
+      const isAlert = isUnread && !frame.removed && frame.senderId === (channel.peerId ?? DISPATCHER_ID);
+      return {
+        lastSeq: frame.seq,
+        lastMessage: isShown ? { ...frame, quote: undefined } : lastMessage,
+        alert: isAlert ? excerptOf(frame) : alert,
+        // One that arrives already removed counts too, because the frame of its removal follows.
+        unread: unread + Number(isUnread),
+      };
+    }
+
+    if (frame.removalSeq <= lastRemovalSeq) return {};
+    if (frame.removalSeq > lastRemovalSeq + 1 || frame.seq > lastSeq) return null;
+    return {
+      lastRemovalSeq: frame.removalSeq,
+      lastMessage: lastMessage?.id === frame.id ? asRemoved(lastMessage) : lastMessage,
+      alert: alert?.id === frame.id ? null : alert,
+      unread: Math.max(0, unread - Number(isUnread)),
+    };
   }
 
-  const withOvertaking = (fetched: Channel, frames: readonly ChannelFrame[]): Channel =>
-    frames
-      .filter(({ channelId }) => fetched.joined && channelId === fetched.id)
-      .reduce((channel, frame) => withFrame(channel, frame, reader) ?? channel, fetched);
+  function withFrame(channel: HeldChannel, frame: ChannelFrame): HeldChannel | null {
+    const change = channel.joined ? changeBy(frame, channel) : null;
+    return change && { ...channel, ...change, digest: null };
+  }
 
-  async function fetch(): Promise<string[]> {
-    const before = model.getState().channels;
-    const isApproved = context.user.getState().approval === "approved";
+  /** Resolves with whether the list is now whole. */
+  async function fetchPage(): Promise<boolean> {
+    const before = model.getState();
+    const known = Object.values(before.channels).flatMap(({ digest }) => digest ?? []);
     const frames: ChannelFrame[] = (overtaking = []);
-    const [fetched, blocked] = await Promise.all([
-      context.http.get("/channels", z.array(channelSchema)),
-      isApproved ? context.http.get("/blocks", z.array(driverNameSchema)) : [],
-    ]).finally(() => (overtaking = null));
-    if (JSON.stringify(blocked) !== JSON.stringify(model.getState().blocked)) model.setState({ blocked });
+    const { changed, outdated, blocked } = await http
+      .post("/channels/changes", { known, maxBytes: pageBytes(context) }, channelChangesSchema)
+      .finally(() => (overtaking = null));
+    const now = model.getState();
+    if (now.erasures !== before.erasures) return false;
+    if (JSON.stringify(blocked) !== JSON.stringify(now.blocked)) model.setState({ blocked });
 
-    // A channel that went backwards was restored from a backup, and what the phone holds of it is void.
-    const continuing = fetched.filter(({ id, joined, lastSeq, lastRemovalSeq }) => {
-      const known = before?.[id];
-      return joined && lastSeq >= (known?.lastSeq ?? 0) && lastRemovalSeq >= (known?.lastRemovalSeq ?? 0);
+    const gone = new Set(outdated && [null, ...outdated]);
+    const channels = Object.fromEntries(
+      Object.entries(now.channels).filter(([id]) => !gone.has(before.channels[id]?.digest ?? null)),
+    );
+    let isWhole = outdated !== null;
+    for (const channel of changed) {
+      const ownMark = now.unsentMarks[channel.id] ?? before.unsentMarks[channel.id];
+      let held = withReadMark(model, channel, ownMark?.seq ?? 0);
+      for (const frame of frames.filter(({ channelId }) => channelId === channel.id)) {
+        const next = withFrame(held, frame);
+        isWhole &&= next !== null;
+        held = next ?? held;
+      }
+      channels[channel.id] = held;
+    }
+
+    // A group's window lacks an unblocked driver's messages, so it is fetched again.
+    const hasUnblocked = now.blocked.some(({ id }) => !blocked.some((driver) => driver.id === id));
+    const timelines = Object.entries(now.timelines).flatMap(([id, timeline]) => {
+      if (channels[id]?.kind === "direct") return [[id, timeline] as const];
+      return channels[id]?.joined && !hasUnblocked ? [[id, withoutSenders(timeline, blocked)] as const] : [];
     });
-    const ownMarks = new Map(continuing.map(({ id }) => [id, model.channelOf(id)?.readSeq ?? 0]));
-    const ownMarkOf = ({ id }: Channel): number => ownMarks.get(id) ?? 0;
-    model.setState(({ timelines }) => ({
-      channels: Object.fromEntries(
-        fetched.map((channel) => [
-          channel.id,
-          withReadMark(withOvertaking(channel, frames), ownMarkOf(channel)),
-        ]),
-      ),
-      timelines: Object.fromEntries(Object.entries(timelines).filter(([id]) => ownMarks.has(id))),
-    }));
-    return fetched.filter((channel) => ownMarkOf(channel) > channel.readSeq).map(({ id }) => id);
+    model.setState({
+      channels,
+      timelines: Object.fromEntries(timelines),
+      isFirstList: now.isFirstList && !isWhole,
+    });
+    return isWhole;
   }
 
   return {
-    fetch,
-    put,
+    fetch: coalesce(async () => {
+      for (let isWhole = false; !isWhole;) isWhole = await fetchPage();
+    }),
+
     apply(frame) {
       overtaking?.push(frame);
       const known = model.channelOf(frame.channelId);
-      const changed = known?.joined ? withFrame(known, frame, reader) : null;
-      if (changed) put(changed);
-      return changed !== null;
+      const channel = known && withFrame(known, frame);
+      if (channel) model.setState(({ channels }) => ({ channels: { ...channels, [channel.id]: channel } }));
+      return Boolean(channel);
     },
   };
 }

@@ -1,109 +1,172 @@
 // One driver's chat, from sign-in to sign-out.
-import { type ServerFrame, readWith, sendFrameSchema } from "@haulpost/core";
+import { type Excerpt, readWith, sendFrameSchema } from "@haulpost/core";
 import { createStore } from "zustand/vanilla";
 import type { DriverContext } from "../context";
 import { ClientError } from "../errors";
 import type { Socket } from "../socket/socket";
-import { createCache } from "./cache";
-import { createChatDrafts } from "./drafts";
+import { openCache } from "./cache";
+import { NO_ATTACHMENTS, openChatDrafts } from "./drafts";
 import { createHistory } from "./history";
-import { createChatStore } from "./model";
-import { announceMessages } from "./notices";
+import { NO_HISTORY, createChatStore } from "./model";
+import { announceMessages, createReminder } from "./notices";
+import { createReading } from "./reading";
 import { createRequests } from "./requests";
 import { createSending } from "./sending";
 import { createSync } from "./sync";
-import type { Chat } from "./types";
-import { createUnsent } from "./unsent";
-import { createView } from "./view";
-import { createOpening } from "./opened";
+import type { Chat, ChatState, UnsentMessage } from "./types";
+import { openUnsent } from "./unsent";
+import { viewOf } from "./view";
 
-export function createChat(context: DriverContext, socket: Socket): Chat {
+/** Rejects when the storage fails. */
+export async function openChat(context: DriverContext, socket: Socket): Promise<Chat> {
   const { device, connection } = context;
-  const model = createChatStore(context.userId);
-  const cache = createCache(context, model);
-  const drafts = createChatDrafts(context, model);
-  const unsent = createUnsent(context, model);
-  const restored = Promise.all([cache.restore(), drafts.restored, unsent.restored]).then(() => {});
+  const model = createChatStore(context);
+  const [cache, drafts, unsent] = await Promise.all([
+    openCache(context, model),
+    openChatDrafts(context, model),
+    openUnsent(context, model),
+  ]);
   const history = createHistory(context, model);
-  const sync = createSync(context, model, { socket, history, restored });
-  const sending = createSending(context, socket, unsent, history);
-  const view = createView(context, model, socket);
-  const store = createStore(view);
-  const redraw = (): void => store.setState(view());
+  const sync = createSync(context, model, history, socket);
+  const { sendMarks, ...reading } = createReading(context, model, history, sync);
+  const sending = createSending(context, model, { socket, unsent, history });
+  const remindOfFailures = createReminder(context, model);
 
-  function onFrame(frame: ServerFrame): void {
-    sending.onFrame(frame);
-    sync.onFrame(frame);
+  const view = (before?: ChatState): ChatState =>
+    viewOf(model, sync.isOffline() ? "offline" : socket.state(), before);
+  const store = createStore(() => view());
+  const redraw = (): void => store.setState(view);
+
+  /** The quote of a reply that has yet to be sent goes with its message too. */
+  function dropRemovedQuotes(): void {
+    const isRemoved = (channelId: string | null, quote: Excerpt | null): boolean =>
+      channelId !== null &&
+      quote !== null &&
+      model.timelineOf(channelId).messages.some(({ id, removed }) => removed && id === quote.id);
+    for (const [channelId, { replyTo }] of Object.entries(model.getState().attachments))
+      if (isRemoved(channelId, replyTo)) drafts.attach(channelId, () => ({ replyTo: null }));
+    for (const { id, channelId, replyTo } of model.getState().unsent)
+      if (isRemoved(channelId, replyTo)) unsent.update(id, { replyTo: null });
   }
 
-  function onResumed(): void {
-    sending.resume();
+  let notedMark = 0;
+  const markJob = context.scheduler.addJob({
+    action: "look for new messages",
+    priority: "screen",
+    async work() {
+      const chatMark = notedMark;
+      await sync.fetchList();
+      model.setState({ chatMark });
+      // A background run may be killed at any moment, and the next must not announce the same again.
+      await cache.flush();
+    },
+  });
+
+  function catchUp(): void {
+    sendMarks();
     void sync.refresh();
   }
 
-  function flush(): void {
-    sync.marks.flush();
-    cache.flush();
-  }
-
-  socket.events.on("frame", onFrame);
-  socket.events.on("resumed", onResumed);
-  socket.events.on("state", redraw);
-  model.subscribe(redraw);
+  socket.events.on("frame", (frame) => {
+    sending.onFrame(frame);
+    sync.onFrame(frame);
+  });
+  socket.events.on("resumed", catchUp);
+  socket.events.on("state", (state) => {
+    sending.onSocketState();
+    if (state === "online") remindOfFailures();
+    redraw();
+  });
+  model.subscribe((now, before) => {
+    if (now.timelines !== before.timelines) dropRemovedQuotes();
+    redraw();
+  });
   const subscriptions = [
     announceMessages(context, model),
     connection.store.subscribe(({ isForeground, isOnline }, before) => {
-      if (isForeground && !before.isForeground) void sync.refresh();
-      if (!isForeground && before.isForeground) flush();
-      // One lost request must not leave the chat marked offline while its socket is well.
-      if (!isOnline) sync.retryLater();
+      // On a slow link, waiting for the socket would cost three more round trips.
+      if (isForeground && isOnline && !(before.isForeground && before.isOnline)) catchUp();
+      if (!isForeground && before.isForeground) {
+        sendMarks();
+        void cache.flush();
+      }
       redraw();
     }),
     context.user.subscribe((user, before) => void (user.approval !== before.approval && sync.refresh())),
   ];
 
+  /** Saves one message, as the reply that is being written if there is one. */
+  async function write(
+    channelId: string,
+    content: Pick<UnsentMessage, "text" | "photo" | "location">,
+  ): Promise<void> {
+    const { text, photo, location } = content;
+    const parsed = readWith(sendFrameSchema, {
+      type: "message.send",
+      channelId,
+      text,
+      photoId: photo?.id,
+      ...location,
+    });
+    if (!parsed.ok) throw new ClientError(parsed.problem);
+    const { replyTo } = model.getState().attachments[channelId] ?? NO_ATTACHMENTS;
+    const writtenAt = new Date(context.time.now()).toISOString();
+    await unsent.add({
+      ...content,
+      id: device.newId(),
+      channelId,
+      text: parsed.value.text ?? "",
+      replyTo,
+      writtenAt,
+    });
+    drafts.attach(channelId, ({ photos }) => ({
+      replyTo: null,
+      photos: photos.filter((other) => other !== photo),
+    }));
+    // The driver may already be typing the next one.
+    if (model.getState().drafts[channelId] === text) drafts.setDraft(channelId, "");
+    if (socket.state() !== "online") socket.wake();
+    sending.advance();
+  }
+
   return {
     store,
-    ...createOpening(context, model, { socket, history, sync, restored }),
+    ...reading,
+    ...drafts,
     ...createRequests(context, model, sync),
-    markRead: sync.marks.mark,
-    setDraft: drafts.set,
+    retry: sending.retry,
+    discard: sending.discard,
+
+    async send(channelId) {
+      const { drafts: texts, attachments } = model.getState();
+      const [first = null, ...others] = attachments[channelId]?.photos ?? [];
+      await write(channelId, { text: texts[channelId] ?? "", photo: first, location: null });
+      for (const photo of others) await write(channelId, { text: "", photo, location: null });
+    },
+
+    sendLocation: (channelId, { lat, lng }) =>
+      write(channelId, { text: "", photo: null, location: { lat, lng } }),
 
     refresh() {
       socket.wake();
       return sync.refresh();
     },
 
-    async send(channelId, { text: typed, photo = null }) {
-      const id = device.newId();
-      const reading = readWith(sendFrameSchema, {
-        type: "message.send",
-        channelId,
-        text: typed,
-        photoId: photo?.id,
-      });
-      if (!reading.ok) throw new ClientError(reading.problem);
-      const draft = model.getState().drafts[channelId];
-      const writtenAt = new Date(device.clock.now()).toISOString();
-      await unsent.add({ id, channelId, text: reading.value.text ?? "", photo, writtenAt });
-      // The driver may already be typing the next one.
-      if (model.getState().drafts[channelId] === draft) drafts.set(channelId, "");
-      sending.start(id);
+    noteMark(chatMark) {
+      notedMark = chatMark;
+      if (chatMark !== model.getState().chatMark) void markJob.runNow();
     },
 
-    retry: (id) => void (unsent.find(id)?.deliveryState === "failed" && sending.start(id)),
-    discard: (id) => void (unsent.find(id)?.deliveryState === "failed" && unsent.drop(id)),
+    eraseHistory() {
+      model.setState(({ erasures }) => ({ ...NO_HISTORY, erasures: erasures + 1 }));
+      cache.erase();
+    },
 
     close() {
       for (const unsubscribe of subscriptions) unsubscribe();
       sending.close();
-      sync.marks.flush();
+      sendMarks();
       cache.close();
-    },
-
-    eraseHistory() {
-      model.setState({ channels: null, timelines: {} });
-      cache.erase();
     },
   };
 }

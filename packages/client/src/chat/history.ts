@@ -1,148 +1,145 @@
-// Brings each channel's timeline up to where the list says the channel is, and back into its past.
+// Fills each channel's window around the driver's place, a page at a time.
 import {
-  type Channel,
   MESSAGE_PAGE,
-  type Message,
   type Removal,
-  messageSchema,
+  type Span,
+  type SpanQuery,
   removalSchema,
+  spanSchema,
 } from "@haulpost/core";
 import { z } from "zod";
 import type { DriverContext } from "../context";
-import { type Serial, coalesce, createSerial } from "../serial";
-import type { ChatStore } from "./model";
-import {
-  type Timeline,
-  latestOf,
-  newestSeq,
-  oldestSeq,
-  withAcknowledged,
-  withNewer,
-  withOlder,
-  withRemoved,
-  withRun,
-} from "./timeline";
+import { Unreachable } from "../errors";
+import type { Priority } from "../link/scheduler";
+import { type ChatStore, pageBytes } from "./model";
+import { type Timeline, reaches, touches, trimmed, withRemoved, withSpan, withoutSenders } from "./timeline";
 
-/** After missing more than this, a phone starts again from the latest page and loads the rest on demand. */
-export const LONGEST_CATCH_UP = 1000;
-/** How much of a channel that is not on screen stays in memory, once opened and before. */
-const KEPT = { opened: 20_000, unopened: MESSAGE_PAGE.largest };
+/** Cut in large steps, since each cut makes the list shift all its rows. */
+export const WINDOW = { most: 300, afterCut: 200 };
+/** With fewer messages than this on one side of the screen, the next page on that side is fetched. */
+const READ_AHEAD = 20;
 
 export interface History {
-  isCurrent(channel: Channel): boolean;
-  /** Both reject like every request. */
-  catchUp(channelId: string): Promise<void>;
-  loadOlder(channelId: string, count: number): Promise<void>;
-  receive(message: Message): void;
-  receiveRemoval(removal: Removal): Promise<void>;
-  acknowledge(message: Message): void;
+  isFilled(channelId: string): boolean;
+  /** Fetches one page that the window lacks. Rejects like every request. */
+  fetchNext(channelId: string, priority: Priority): Promise<void>;
+  /** Moves the driver's place, once the window reaches it. Rejects like every request. */
+  moveTo(channelId: string, seq: number): Promise<void>;
+  change(channelId: string, edit: (timeline: Timeline) => Timeline): void;
+  /** Takes the next removals of a channel, in order. */
+  remove(channelId: string, removals: readonly Removal[]): void;
 }
 
 export function createHistory(context: DriverContext, model: ChatStore): History {
-  const { channelOf, timelineOf } = model;
-  /** One fetch at a time for a channel, so that a page read before a removal never lands after it. */
-  const fetchers = new Map<string, { serially: Serial; catchUp(): Promise<void> }>();
+  const { channelOf, timelineOf, placeOf } = model;
 
-  function fetcherOf(channelId: string): { serially: Serial; catchUp(): Promise<void> } {
-    const known = fetchers.get(channelId);
-    if (known) return known;
-    const serially = createSerial();
-    const fetcher = { serially, catchUp: coalesce(() => serially(() => catchUp(channelId))) };
-    fetchers.set(channelId, fetcher);
-    return fetcher;
-  }
-
-  const keptOf = (channelId: string): number =>
-    channelId in model.getState().opened ? KEPT.opened : KEPT.unopened;
-
-  /** An own message that `arrived` stops being unsent in the same update, so it never shows twice or not at all. */
-  function change(
-    channelId: string,
-    edit: (timeline: Timeline) => Timeline,
-    arrived: readonly Message[] = [],
-  ): void {
-    const { timelines, unsent, onScreenId } = model.getState();
-    const edited = edit(timelineOf(channelId));
-    const timeline = channelId === onScreenId ? edited : latestOf(edited, keptOf(channelId));
-    const held = [...timeline.acknowledged, ...arrived.filter(({ seq }) => seq <= newestSeq(timeline))];
+  /** An own message stops being unsent in the update that holds it, so it never shows twice or not at all. */
+  function change(channelId: string, edit: (timeline: Timeline) => Timeline): void {
+    const { timelines, unsent, blocked } = model.getState();
+    const edited = withoutSenders(
+      edit(timelineOf(channelId)),
+      channelOf(channelId)?.kind === "group" ? blocked : [],
+    );
+    const held = edited.messages.concat(edited.acknowledged);
     const stillUnsent = unsent.filter(({ id }) => !held.some((message) => message.id === id));
+    const isTooLong = edited.messages.length > WINDOW.most;
     model.setState({
-      timelines: { ...timelines, [channelId]: timeline },
+      timelines: {
+        ...timelines,
+        [channelId]: isTooLong ? trimmed(edited, placeOf(channelId).first, WINDOW.afterCut) : edited,
+      },
       unsent: stillUnsent.length < unsent.length ? stillUnsent : unsent,
     });
   }
 
-  const fetchPage = (channelId: string, query: object): Promise<Message[]> =>
-    context.http.get(`/channels/${channelId}/messages`, z.array(messageSchema), query);
-
-  async function startAgain({ id, lastRemovalSeq }: Channel): Promise<void> {
-    const heldBefore = newestSeq(timelineOf(id));
-    const page = await fetchPage(id, {});
-    const overtaking = timelineOf(id).messages.filter(({ seq }) => seq > heldBefore);
-    change(
-      id,
-      (timeline) => withNewer(withRun({ ...timeline, removalSeq: lastRemovalSeq }, page), overtaking),
-      page,
-    );
+  function remove(channelId: string, removals: readonly Removal[]): void {
+    const ids = new Set(removals.map(({ id }) => id));
+    change(channelId, (timeline) => ({
+      ...withRemoved(timeline, ids),
+      removalSeq: removals.reduce(
+        (last, { removalSeq }) => last + Number(removalSeq === last + 1),
+        timeline.removalSeq,
+      ),
+    }));
   }
 
-  async function fetchMissedMessages(channel: Channel): Promise<void> {
-    const { id, lastSeq } = channel;
-    while (newestSeq(timelineOf(id)) < lastSeq) {
-      const newest = timelineOf(id).messages.at(-1);
-      if (!newest || lastSeq - newest.seq > Math.min(keptOf(id), LONGEST_CATCH_UP))
-        return startAgain(channel);
-      // The page overlaps by one, which shows whether the server still has the history that the phone has.
-      const page = await fetchPage(id, { after: newest.seq - 1, limit: MESSAGE_PAGE.largest });
-      if (page[0]?.id !== newest.id || page.length === 1) return startAgain(channel);
-      change(id, (timeline) => withNewer(timeline, page), page);
+  function spanAround(channelId: string, seq: number): SpanQuery {
+    const isEnd = seq > (channelOf(channelId)?.lastSeq ?? 0);
+    const { usual } = MESSAGE_PAGE;
+    return { at: seq - 1, older: isEnd ? usual : READ_AHEAD, newer: isEnd ? 0 : usual };
+  }
+
+  function missingSpan(channelId: string): SpanQuery | null {
+    const timeline = timelineOf(channelId);
+    const { after, upTo, messages } = timeline;
+    const { first, last } = placeOf(channelId);
+    if (!reaches(timeline, first)) return spanAround(channelId, first);
+    const below = messages.filter(({ seq }) => seq > last).length;
+    const above = messages.filter(({ seq }) => seq < first).length;
+    if (upTo < (channelOf(channelId)?.lastSeq ?? 0) && below < READ_AHEAD)
+      return { at: upTo, older: 0, newer: MESSAGE_PAGE.usual };
+    // A conversation that is not being read needs only something to open with.
+    const wantsOlder = model.getState().open[channelId]?.seen ? above < READ_AHEAD : messages.length === 0;
+    return after > 0 && wantsOlder ? { at: after, older: MESSAGE_PAGE.usual, newer: 0 } : null;
+  }
+
+  const lacksRemovals = (channelId: string): boolean =>
+    timelineOf(channelId).messages.length > 0 &&
+    timelineOf(channelId).removalSeq < (channelOf(channelId)?.lastRemovalSeq ?? 0);
+
+  /** Null when the history was erased or the channel left meanwhile. */
+  async function get<Answer>(channelId: string, request: Promise<Answer>): Promise<Answer | null> {
+    const { erasures } = model.getState();
+    const answer = await request;
+    return erasures === model.getState().erasures && channelOf(channelId)?.joined ? answer : null;
+  }
+
+  function fetchSpan(channelId: string, query: SpanQuery, priority: Priority): Promise<Span | null> {
+    const params = { ...query, maxBytes: pageBytes(context) };
+    return get(channelId, context.http.at(priority).get(`/channels/${channelId}/span`, spanSchema, params));
+  }
+
+  /** A restored server has less than the phone expects. Until the check-in says so, asking again would never end. */
+  function requireProgress(hasMovedOn: boolean): void {
+    if (!hasMovedOn) throw new Unreachable();
+  }
+
+  async function fetchNext(channelId: string, priority: Priority): Promise<void> {
+    if (lacksRemovals(channelId)) {
+      const params = { after: timelineOf(channelId).removalSeq };
+      const url = `/channels/${channelId}/removals`;
+      const removals = await get(
+        channelId,
+        context.http.at(priority).get(url, z.array(removalSchema), params),
+      );
+      requireProgress(removals?.length !== 0);
+      return removals ? remove(channelId, removals) : undefined;
     }
-  }
-
-  async function fetchMissedRemovals({ id, lastRemovalSeq }: Channel): Promise<void> {
-    while (timelineOf(id).removalSeq < lastRemovalSeq) {
-      const after = timelineOf(id).removalSeq;
-      const page = await context.http.get(`/channels/${id}/removals`, z.array(removalSchema), { after });
-      const removalSeq = Math.min(page.at(-1)?.removalSeq ?? lastRemovalSeq, lastRemovalSeq);
-      change(id, (timeline) => ({ ...withRemoved(timeline, page), removalSeq }));
-    }
-  }
-
-  async function catchUp(channelId: string): Promise<void> {
-    const channel = channelOf(channelId);
-    if (!channel?.joined) return;
-    await fetchMissedMessages(channel);
-    await fetchMissedRemovals(channel);
+    const query = missingSpan(channelId);
+    const span = query && (await fetchSpan(channelId, query, priority));
+    if (!span) return;
+    requireProgress(span.upTo >= (query.at ?? 0) + Math.sign(query.newer));
+    // The driver may have jumped away meanwhile.
+    if (touches(timelineOf(channelId), span) || reaches(span, placeOf(channelId).first))
+      change(channelId, (timeline) => withSpan(timeline, span));
   }
 
   return {
-    isCurrent: ({ id, lastSeq, lastRemovalSeq }) =>
-      newestSeq(timelineOf(id)) >= lastSeq && timelineOf(id).removalSeq >= lastRemovalSeq,
+    change,
+    remove,
+    fetchNext,
+    isFilled: (channelId) =>
+      !channelOf(channelId)?.joined || (!lacksRemovals(channelId) && !missingSpan(channelId)),
 
-    catchUp: (channelId) => fetcherOf(channelId).catchUp(),
-
-    loadOlder: (channelId, count) =>
-      fetcherOf(channelId).serially(async () => {
-        const before = oldestSeq(timelineOf(channelId));
-        if (before === 1) return;
-        const page = await fetchPage(channelId, { before, limit: count });
-        change(channelId, (timeline) => withOlder(timeline, page), page);
-      }),
-
-    receive: (message) => change(message.channelId, (timeline) => withNewer(timeline, [message]), [message]),
-
-    receiveRemoval(removal) {
-      const { channelId, seq, removalSeq } = removal;
-      change(channelId, (timeline) => withRemoved(timeline, [removal]));
-      return fetcherOf(channelId).serially(async () =>
-        change(channelId, (timeline) => {
-          const isNext = removalSeq === timeline.removalSeq + 1 && seq <= newestSeq(timeline);
-          return isNext ? { ...withRemoved(timeline, [removal]), removalSeq } : timeline;
-        }),
-      );
+    async moveTo(channelId, seq) {
+      const isHeld = reaches(timelineOf(channelId), seq);
+      const span = isHeld ? null : await fetchSpan(channelId, spanAround(channelId, seq), "screen");
+      model.updateOpen(channelId, ({ jumps }) => ({
+        place: { first: seq, last: seq },
+        seen: null,
+        jumps: jumps + 1,
+      }));
+      if (span) change(channelId, (timeline) => withSpan(timeline, span));
     },
-
-    acknowledge: (message) =>
-      change(message.channelId, (timeline) => withAcknowledged(timeline, message), [message]),
   };
 }

@@ -1,35 +1,56 @@
 // What the chat screens read and call.
-import type { Channel, DriverName, Message } from "@haulpost/core";
+import type { Channel, Coordinates, DriverName, Excerpt, Message } from "@haulpost/core";
 import type { StoreApi } from "zustand/vanilla";
 import type { LocalPhoto } from "../device";
 import type { SocketState } from "../socket/socket";
 
-export interface Conversation {
-  /**
-   * Oldest first. A removed message stays, with `removed` set; in a group, blocked drivers' are left out.
-   * A message keeps its object identity until it changes, so rows can be memoised.
-   */
-  messages: readonly Message[];
-  hasOlder: boolean;
-  /**
-   * `opening`: the messages back to the first unread one are being fetched, so wait before placing the list.
-   * `failed`: the last fetch failed. What the phone holds is still shown, and `loadOlder` tries again.
-   */
-  loading: "idle" | "opening" | "older" | "failed";
-  /** Where the "new messages" line goes. Fixed on opening, so it stays put while the driver reads. */
-  firstUnread: { seq: number; count: number } | null;
+export type ByChannel<Value> = Readonly<Record<string, Value>>;
+
+/** From one message's `seq` to another's. */
+export interface SeqRange {
+  first: number;
+  last: number;
 }
 
-/** An own message that the server has not acknowledged. It moves to `messages`, under the same id, in one update. */
+export interface Conversation {
+  /**
+   * A bounded window around the driver's place, oldest first. A removed message stays, with `removed` set;
+   * in a group, blocked drivers' are left out. A message keeps its identity until it changes.
+   */
+  messages: readonly Message[];
+  /** Own messages that the server has, beyond the window's end. */
+  acknowledged: readonly Message[];
+  hasOlder: boolean;
+  hasNewer: boolean;
+  /** The last page did not arrive. It is asked for again by itself, or at once by `refresh`. */
+  hasFailed: boolean;
+  /** Where the "new messages" line goes. It stays put while the driver reads. */
+  firstUnread: { seq: number; count: number } | null;
+  /** Unread messages lie above the driver's place, as after writing from the middle of them. */
+  hasUnreadAbove: boolean;
+  /** Grows whenever the list has to start again from `placeOf`. */
+  jumps: number;
+}
+
+/** What goes with a draft's text. */
+export interface Attachments {
+  photos: readonly LocalPhoto[];
+  replyTo: Excerpt | null;
+}
+
+/** An own message that the server has not acknowledged. It leaves `unsent` in the update that shows it as sent. */
 export interface UnsentMessage {
   id: string;
-  channelId: string;
+  /** Null when its record could not be read. */
+  channelId: string | null;
   text: string;
   /** The file stays on the phone until the message is acknowledged or discarded. */
   photo: LocalPhoto | null;
+  replyTo: Excerpt | null;
+  location: Coordinates | null;
   writtenAt: string;
   deliveryState: "sending" | "failed";
-  /** From 0 to 1 while the photo uploads. */
+  /** From 0 to 1 while the photo waits or uploads, which is as long as it can be cancelled. */
   uploadProgress: number | null;
   /** Why it failed, in words for the driver. */
   problem: string | null;
@@ -47,55 +68,71 @@ export interface ChatState {
   /** For the tab's badge. Muted channels do not count. */
   totalUnread: number;
   dispatcherThreadId: string | null;
-  /** The channel given to `enter`, and what it shows. */
   onScreenId: string | null;
-  /** By channel id. A channel has an entry from its first `enter` on. */
-  conversations: Readonly<Record<string, Conversation>>;
+  /** A channel has an entry from `enter` until `leave`. */
+  conversations: ByChannel<Conversation>;
   /** Of all channels, oldest first. */
   unsent: readonly UnsentMessage[];
-  /** By channel id. */
-  drafts: Readonly<Record<string, string>>;
+  drafts: ByChannel<string>;
+  attachments: ByChannel<Attachments>;
   blocked: readonly DriverName[];
 }
 
-/** Actions that return a promise need the server, unless they say otherwise, and reject like every request. */
-export interface Chat {
-  store: StoreApi<ChatState>;
-  /** Fetches the list and what was missed, and reconnects at once if offline. Never rejects. */
-  refresh(): Promise<void>;
-
-  /** Call when a conversation gains focus. It loads, and raises no notifications while the app is in front. */
+/** The read mark moves only by `see` and `readToEnd`, and a driver's place only by the calls here. */
+export interface ChatReading {
+  /** A conversation gains focus. Unless it was only covered, it opens at its first unread message. */
   enter(channelId: string): void;
-  /** Call when it loses focus. */
+  /** Another screen lies over it. It keeps its place, and raises notifications again. */
+  cover(channelId: string): void;
   leave(channelId: string): void;
-  /** Never rejects: see `Conversation.loading`. Does nothing while a fetch is under way. */
-  loadOlder(channelId: string): Promise<void>;
-  /** Call with the newest message that the driver has seen. Cheap to repeat, and works offline. */
-  markRead(channelId: string, seq: number): void;
+  /** The `seq` that belongs at the top of the list. Past the last message, it means the end. */
+  placeOf(channelId: string): number;
+  /** These messages are on screen, reached by scrolling. Loads more on either side as needed. Works offline. */
+  see(channelId: string, onScreen: SeqRange): void;
+  /** Marks nothing as read. Rejects like every request, and then moves nothing. */
+  jumpTo(channelId: string, target: number | "first_unread" | "end"): Promise<void>;
+  /** Jumps to the end, and marks all before it as read. */
+  readToEnd(channelId: string): Promise<void>;
+}
 
+/** All of it works offline, and survives a restart. */
+export interface ChatWriting {
   /** Call on every keystroke. */
   setDraft(channelId: string, text: string): void;
+  attach(channelId: string, change: (attached: Attachments) => Partial<Attachments>): void;
   /**
-   * Works offline. Resolves once the message is saved on the phone and listed in `unsent`, and clears the
-   * draft. Rejects, keeping the draft, with an Error whose message tells the driver why.
+   * Sends the draft: one message, or one for each photo with the text on the first. Resolves once they are
+   * saved and listed in `unsent`. Rejects with the reason, and what was not saved stays in the draft.
    */
-  send(channelId: string, content: { text: string; photo?: LocalPhoto | null }): Promise<void>;
-  retry(messageId: string): void;
-  /** Drops a failed message and its photo. */
+  send(channelId: string): Promise<void>;
+  sendLocation(channelId: string, location: Coordinates): Promise<void>;
+  /** Sends those of them again that have failed, in the order they were written. */
+  retry(...messageIds: string[]): void;
+  /** Drops a failed message, or cancels one whose photo has yet to arrive. */
   discard(messageId: string): void;
+}
+
+/** Each needs the server, rejects like every request, and resolves once the phone shows the result. */
+export interface ChatRequests {
   /** Removes an own sent message for everyone. */
   remove(messageId: string): Promise<void>;
-
   /** Regional channels only. */
   setJoined(channelId: string, joined: boolean): Promise<void>;
   setMuted(channelId: string, muted: boolean): Promise<void>;
+  setBlocked(userId: string, blocked: boolean): Promise<void>;
   /** Other approved drivers, by the start of any word of their name. */
   searchDrivers(query: string): Promise<DriverName[]>;
-  /** Resolves to the thread's channel id, once it is in `channels`. Works offline for a thread already there. */
+  /** Resolves to the thread's channel id. Works offline for a thread that the phone has. */
   openThread(userId: string): Promise<string>;
-  setBlocked(userId: string, blocked: boolean): Promise<void>;
+}
 
-  close(): void;
-  /** Forgets the channels and their messages. Unsent messages and drafts stay. */
+export interface Chat extends ChatReading, ChatWriting, ChatRequests {
+  store: StoreApi<ChatState>;
+  /** Fetches the list and what was missed, and reconnects at once if offline. Never rejects. */
+  refresh(): Promise<void>;
+  /** Announces what a check-in's mark shows to be new, also with no screen and no socket. */
+  noteMark(chatMark: number): void;
+  /** Forgets what the server sent, as after its restore. Unsent messages and drafts stay. */
   eraseHistory(): void;
+  close(): void;
 }

@@ -10,43 +10,47 @@ import type { UnsentMessage } from "./types";
 
 const FOLDER = `${UNSENT}chat/`;
 const MOST_UNSENT = 50;
-
-export type Written = Omit<StoredUnsent, "place">;
+const UNREADABLE = {
+  channelId: null,
+  text: "",
+  photo: null,
+  replyTo: null,
+  location: null,
+  writtenAt: "",
+  place: 0,
+};
 
 export interface Unsent {
-  restored: Promise<void>;
-  find(id: string): UnsentMessage | undefined;
   /** Rejects, listing nothing, unless the message was saved. */
-  add(message: Written): Promise<void>;
+  add(message: Omit<StoredUnsent, "place">): Promise<void>;
   update(id: string, change: Partial<UnsentMessage>): void;
   drop(id: string): void;
 }
 
-export function createUnsent(context: DriverContext, model: ChatStore): Unsent {
-  const { records, log } = context;
-  let lastPlace = 0;
+export const asSending = ({
+  photo,
+}: Pick<UnsentMessage, "photo">): Pick<UnsentMessage, "deliveryState" | "uploadProgress" | "problem"> => ({
+  deliveryState: "sending",
+  uploadProgress: photo && 0,
+  problem: null,
+});
 
-  function list(
-    message: Written,
-    deliveryState: UnsentMessage["deliveryState"],
-    problem: string | null,
-  ): void {
-    model.setState(({ unsent }) => ({
-      unsent: [...unsent, { ...message, deliveryState, problem, uploadProgress: null }],
-    }));
-  }
+export async function openUnsent(context: DriverContext, model: ChatStore): Promise<Unsent> {
+  const { records, log } = context;
 
   /** What was sending when the app closed has failed: a message is never sent later unasked. */
-  async function restore(): Promise<void> {
-    const names = (await log.orNull("list the unsent messages", records.names(FOLDER))) ?? [];
-    const saved = await Promise.all(names.map((name) => records.readCached(name, storedUnsentSchema)));
-    for (const { place, ...message } of saved
-      .filter((record) => record !== null)
-      .sort((a, b) => a.place - b.place)) {
-      lastPlace = place;
-      list(message, "failed", text.chatDelivery.interrupted);
-    }
+  async function read(name: string): Promise<UnsentMessage & { place: number }> {
+    const record = await records.readCached(name, storedUnsentSchema);
+    const problem = record ? text.chatDelivery.interrupted : text.chatDelivery.unreadable;
+    const message = record ?? { ...UNREADABLE, id: name.slice(FOLDER.length) };
+    return { ...message, deliveryState: "failed", uploadProgress: null, problem };
   }
+
+  const saved = (await Promise.all((await records.names(FOLDER)).map(read))).sort(
+    (a, b) => a.place - b.place,
+  );
+  let lastPlace = saved.at(-1)?.place ?? 0;
+  model.setState({ unsent: saved });
 
   async function erase({ id, photo }: UnsentMessage): Promise<void> {
     if ((await log.attempt("remove a sent message", records.remove(FOLDER + id))) && photo)
@@ -59,17 +63,12 @@ export function createUnsent(context: DriverContext, model: ChatStore): Unsent {
     for (const message of before.unsent) if (!unsent.some(({ id }) => id === message.id)) void erase(message);
   });
 
-  const restored = restore();
   return {
-    restored,
-    find: (id) => model.getState().unsent.find((message) => message.id === id),
-
     async add(message) {
-      await restored;
       if (model.getState().unsent.length >= MOST_UNSENT)
         throw new ClientError(text.chatDelivery.tooManyUnsent);
       await records.write(FOLDER + message.id, { ...message, place: ++lastPlace });
-      list(message, "sending", null);
+      model.setState(({ unsent }) => ({ unsent: [...unsent, { ...message, ...asSending(message) }] }));
     },
 
     update: (id, change) =>

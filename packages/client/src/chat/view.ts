@@ -1,92 +1,70 @@
 // The screens' state, derived so that whatever did not change keeps its identity.
-import { type Channel, byListOrder } from "@haulpost/core";
-import type { DriverContext } from "../context";
-import type { Socket } from "../socket/socket";
-import type { ChatModel, ChatStore, OpenedChannel } from "./model";
-import { type Timeline, oldestSeq } from "./timeline";
+import { byListOrder, isSilenced } from "@haulpost/core";
+import { shallow } from "zustand/vanilla/shallow";
+import type { SocketState } from "../socket/socket";
+import type { ChatStore, OpenChannel } from "./model";
+import { reaches } from "./timeline";
 import type { ChatState, Conversation } from "./types";
 
-/** Computes again only when an argument is another object than last time. */
-function memoised<Args extends unknown[], Result>(
-  compute: (...args: Args) => Result,
-): (...args: Args) => Result {
-  let last: { args: Args; result: Result } | undefined;
-  return (...args) => {
-    if (!last || args.some((arg, index) => arg !== last?.args[index]))
-      last = { args, result: compute(...args) };
-    return last.result;
-  };
+const reused = <Value>(before: Value | undefined, now: Value): Value =>
+  before !== undefined && shallow(before, now) ? before : now;
+
+function conversationOf(
+  model: ChatStore,
+  channelId: string,
+  open: OpenChannel,
+  before?: Conversation,
+): Conversation {
+  const { line, seen, jumps, hasFailed } = open;
+  const { lastSeq = 0, unread = 0 } = model.channelOf(channelId) ?? {};
+  const timeline = model.timelineOf(channelId);
+  // A window from elsewhere in the channel is shown only when the right one cannot be had.
+  const isShown = hasFailed || reaches(timeline, model.placeOf(channelId).first);
+  const underLine =
+    line && timeline.after <= line.afterSeq ? model.unreadAfter(channelId, line.afterSeq)[0] : undefined;
+  return reused(before, {
+    messages: reused(before?.messages, isShown ? timeline.messages : []),
+    acknowledged: reused(before?.acknowledged, timeline.acknowledged),
+    hasOlder: timeline.after > 0,
+    hasNewer: timeline.upTo < lastSeq,
+    firstUnread: reused(
+      before?.firstUnread,
+      line && underLine ? { seq: underLine.seq, count: line.count } : null,
+    ),
+    hasUnreadAbove: unread > 0 && seen !== null && model.startOf(channelId) < seen.first,
+    hasFailed,
+    jumps,
+  });
 }
 
-type Blocked = ChatModel["blocked"];
-const NOBODY: Blocked = [];
-
-const isBlocked = (blocked: Blocked, senderId?: string): boolean => blocked.some(({ id }) => id === senderId);
-
-function listOf(
-  channels: ChatModel["channels"],
-  blocked: Blocked,
-  opened: ChatModel["opened"],
-  drafts: ChatModel["drafts"],
-): Channel[] {
-  return (
-    Object.values(channels ?? {})
-      // A thread that the other driver opened and never wrote in is not worth a line.
-      .filter(({ id, scope, lastSeq }) => scope !== null || lastSeq > 0 || id in opened || id in drafts)
-      .sort(byListOrder)
-      .map((channel) =>
-        channel.kind === "group" && isBlocked(blocked, channel.lastMessage?.senderId)
-          ? { ...channel, lastMessage: null }
-          : channel,
-      )
-  );
-}
-
-function createConversationView(): (
-  timeline: Timeline,
-  hidden: Blocked,
-  screen: OpenedChannel,
-) => Conversation {
-  const messagesOf = memoised(
-    (run: Timeline["messages"], acknowledged: Timeline["acknowledged"], hidden: Blocked) => {
-      const all = acknowledged.length === 0 ? run : run.concat(acknowledged);
-      return hidden.length === 0 ? all : all.filter(({ senderId }) => !isBlocked(hidden, senderId));
-    },
-  );
-  return memoised((timeline, hidden, screen) => ({
-    ...screen,
-    messages: messagesOf(timeline.messages, timeline.acknowledged, hidden),
-    hasOlder: oldestSeq(timeline) > 1,
-  }));
-}
-
-export function createView({ connection }: DriverContext, model: ChatStore, socket: Socket): () => ChatState {
-  const memoisedList = memoised(listOf);
-  const conversationViews = new Map<string, ReturnType<typeof createConversationView>>();
-
-  function conversationOf(channelId: string, screen: OpenedChannel, blocked: Blocked): Conversation {
-    const view = conversationViews.get(channelId) ?? createConversationView();
-    conversationViews.set(channelId, view);
-    const hidden = model.channelOf(channelId)?.kind === "group" ? blocked : NOBODY;
-    return view(model.timelineOf(channelId), hidden, screen);
-  }
-
-  return () => {
-    const { channels, blocked, opened, onScreenId, unsent, drafts } = model.getState();
-    const list = memoisedList(channels, blocked, opened, drafts);
-    return {
-      connection: connection.store.getState().isOnline ? socket.state() : "offline",
-      hasChannelList: channels !== null,
-      channels: list,
-      totalUnread: list.reduce((total, { muted, unread }) => total + (muted ? 0 : unread), 0),
-      dispatcherThreadId: list.find((channel) => channel.scope === "support")?.id ?? null,
-      onScreenId,
-      conversations: Object.fromEntries(
-        Object.entries(opened).map(([id, screen]) => [id, conversationOf(id, screen, blocked)]),
-      ),
-      unsent,
-      drafts,
-      blocked,
-    };
+export function viewOf(model: ChatStore, connection: SocketState, before?: ChatState): ChatState {
+  const { channels, open, onScreenId, newThreadId, unsent, drafts, attachments, blocked } = model.getState();
+  const isInUse = (id: string): boolean =>
+    id === newThreadId ||
+    id in open ||
+    id in drafts ||
+    id in attachments ||
+    unsent.some(({ channelId }) => channelId === id);
+  const list = Object.values(channels)
+    // A thread that the other driver opened and never wrote in is not worth a line.
+    .filter(({ id, scope, lastSeq }) => scope !== null || lastSeq > 0 || isInUse(id))
+    .sort(byListOrder);
+  return {
+    connection,
+    hasChannelList: list.length > 0,
+    channels: reused(before?.channels, list),
+    totalUnread: list.reduce((total, channel) => total + (isSilenced(channel) ? 0 : channel.unread), 0),
+    dispatcherThreadId: list.find(({ scope }) => scope === "support")?.id ?? null,
+    onScreenId,
+    conversations: Object.fromEntries(
+      Object.entries(open).map(([id, opened]) => [
+        id,
+        conversationOf(model, id, opened, before?.conversations[id]),
+      ]),
+    ),
+    unsent,
+    drafts,
+    attachments,
+    blocked,
   };
 }

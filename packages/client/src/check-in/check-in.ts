@@ -124,6 +124,7 @@ export async function openCheckIn(context: DriverContext, parts: Parts): Promise
     reportsTold = JSON.stringify(told);
     const wasListWhole = answer.storeId === undefined && !isPastMissing;
     await take(answer);
+    chat.noteMark(answer.chatMark ?? 0);
     await checkReportTimes();
     for (const [index, batch] of batches.entries()) {
       // The queue offers a batch that was not stored again, and then learns why.

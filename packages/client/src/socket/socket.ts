@@ -35,6 +35,8 @@ const PING_AFTER_MS = 20_000;
 const PONG_WITHIN_MS = 10_000;
 /** For when a driver is waiting: short enough to replace the socket before their message fails. */
 const PROMPT_ANSWER_MS = 5000;
+/** Connecting takes this many round trips, and each may wait for one request. */
+const REQUESTS_AHEAD = 3;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 16_000;
 
@@ -61,6 +63,15 @@ export function createSocket(
     cancelTimer = device.clock.after(ms, run);
   }
 
+  /** On a weak link a frame queues behind the pieces of an upload, and its silence proves nothing until they pass. */
+  function failAfter(ms: number): void {
+    waitThen(ms, async () => {
+      const timer = cancelTimer;
+      for (let count = 0; count < REQUESTS_AHEAD; count++) await scheduler.whenRunningEnds();
+      if (timer === cancelTimer && current) fail();
+    });
+  }
+
   function setState(next: SocketState): void {
     if (next === state) return;
     state = next;
@@ -82,7 +93,7 @@ export function createSocket(
   }
 
   function sendExpectingAnswer(frame: AppFrame, withinMs: number): void {
-    if (!isAwaitingAnswer) waitThen(withinMs, fail);
+    if (!isAwaitingAnswer) failAfter(withinMs);
     isAwaitingAnswer = true;
     if (current?.socket?.readyState === OPEN) current.socket.send(JSON.stringify(frame));
   }
@@ -131,7 +142,7 @@ export function createSocket(
     abandon();
     const attempt = (current = {});
     isAwaitingAnswer = false;
-    waitThen(CONNECT_WITHIN_MS, fail);
+    failAfter(CONNECT_WITHIN_MS);
     token
       .read()
       .then((accessToken) => open(attempt, accessToken))

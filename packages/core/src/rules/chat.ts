@@ -9,6 +9,9 @@ const lastWrittenAt = ({ lastMessage }: Channel): number =>
 export const byListOrder = (a: Channel, b: Channel): number =>
   rankOf(a) - rankOf(b) || lastWrittenAt(b) - lastWrittenAt(a) || a.title.localeCompare(b.title);
 
+/** The dispatcher's own thread cannot be silenced. */
+export const isSilenced = ({ muted, scope }: Channel): boolean => muted && scope !== "support";
+
 /** What is left of a removed message's content. */
 export const REMOVED_CONTENT = {
   text: "",

@@ -1,4 +1,4 @@
-import { type Channel, text } from "@haulpost/core";
+import { type Channel, driverNumber, formatShortMoment, isSilenced, text } from "@haulpost/core";
 import { useNavigation } from "@react-navigation/native";
 import BellOff from "lucide-react-native/icons/bell-off";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
@@ -6,28 +6,40 @@ import Hash from "lucide-react-native/icons/hash";
 import Headset from "lucide-react-native/icons/headset";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 import type { StackNavigation } from "../../navigation/routes";
 import { gap, textStyles } from "../../theme";
 import { AppText, Avatar, CountBadge, Glyph, ListRow } from "../../ui";
 import { useChat, useOwnId } from "../../use-client";
-import { previewOf, shortMoment } from "./channel-preview";
+import { previewOf } from "./channel-preview";
+
+interface Props {
+  channel: Channel;
+  now: number;
+  namesakes: ReadonlySet<string>;
+}
 
 function ChannelAvatar({ channel }: { channel: Channel }): ReactElement {
   if (channel.scope === null) return <Avatar name={channel.title} />;
   return <Avatar icon={channel.scope === "support" ? Headset : Hash} />;
 }
 
-export function ChannelRow({ channel, now }: { channel: Channel; now: number }): ReactElement {
+export function ChannelRow({ channel, now, namesakes }: Props): ReactElement {
   const navigation = useNavigation<StackNavigation>();
-  const { id, title, lastMessage, unread, muted } = channel;
+  const { id, title, peerId, lastMessage, unread } = channel;
+  const muted = isSilenced(channel);
   const ownId = useOwnId();
   const draft = useChat((chat) => chat.drafts[id] ?? "");
-  const lastUnsent = useChat((chat) => chat.unsent.filter(({ channelId }) => channelId === id).at(-1));
+  const attached = useChat((chat) => chat.attachments[id]);
+  const unsent = useChat(useShallow((chat) => chat.unsent.filter(({ channelId }) => channelId === id)));
+  const preview = previewOf(channel, { ownId, draft, attached, unsent });
 
   return (
     <ListRow
       title={title}
-      subtitle={previewOf(channel, { ownId, draft, lastUnsent })}
+      titleNote={peerId !== null && namesakes.has(peerId) ? driverNumber(peerId) : undefined}
+      subtitle={preview.words}
+      subtitleIcon={preview.isDispatchers ? Headset : undefined}
       lines={1}
       leading={<ChannelAvatar channel={channel} />}
       onPress={() => navigation.navigate("Conversation", { channelId: id })}
@@ -36,11 +48,13 @@ export function ChannelRow({ channel, now }: { channel: Channel; now: number }):
         <View style={styles.side}>
           {lastMessage && (
             <AppText variant="small" ink="quiet" maxFontSizeMultiplier={1.3}>
-              {shortMoment(lastMessage.sentAt, now)}
+              {formatShortMoment(lastMessage.sentAt, now)}
             </AppText>
           )}
           <View style={styles.marks}>
-            {lastUnsent?.deliveryState === "failed" && <Glyph icon={CircleAlert} ink="brandText" />}
+            {unsent.some(({ deliveryState }) => deliveryState === "failed") && (
+              <Glyph icon={CircleAlert} ink="brandText" />
+            )}
             {muted && (
               <View role="img" aria-label={text.chat.muted}>
                 <Glyph icon={BellOff} ink="quiet" scale="smallIcon" />

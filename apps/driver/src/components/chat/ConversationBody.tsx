@@ -3,7 +3,7 @@ import { text, type Channel } from "@haulpost/core";
 import { useNavigation } from "@react-navigation/native";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import MessagesSquare from "lucide-react-native/icons/messages-square";
-import { useCallback, useMemo, useState, type ReactElement } from "react";
+import { useEffect, useMemo, useState, type ReactElement } from "react";
 import { useShallow } from "zustand/react/shallow";
 import type { StackNavigation } from "../../navigation/routes";
 import { useColumnWidth } from "../../theme";
@@ -11,8 +11,10 @@ import { EmptyHint, Loading } from "../../ui";
 import { useChat, useDriver, useOwnId } from "../../use-client";
 import type { Attempt } from "../use-attempt";
 import { messageRows } from "./message-rows";
+import type { MessageActions } from "./MessageItem";
 import { MessageList } from "./MessageList";
 import { MessageOptions } from "./MessageOptions";
+import { Namesakes, useNamesakes } from "./SenderName";
 
 interface Props {
   channel: Channel;
@@ -21,56 +23,63 @@ interface Props {
 }
 
 const words = text.chat.conversation;
+const HIGHLIGHT_MS = 2000;
 
 /** The messages of a conversation, or the reason why there are none to show. */
 export function ConversationBody({ channel, conversation, attempt }: Props): ReactElement {
-  const driver = useDriver();
+  const { id, scope, peerReadSeq } = channel;
+  const { hasOlder, hasNewer, hasFailed, jumps, messages } = conversation;
+  const { run } = attempt;
+  const { chat } = useDriver();
   const navigation = useNavigation<StackNavigation>();
   const ownId = useOwnId();
   const width = useColumnWidth();
-  const unsent = useChat(
-    useShallow((chat) => chat.unsent.filter(({ channelId }) => channelId === channel.id)),
-  );
-  const [chosenId, setChosenId] = useState<string | null>(null);
-  const showPhoto = useCallback(
-    (photoId: string) => navigation.navigate("PhotoViewer", { photoId }),
-    [navigation],
-  );
-  const { messages, hasOlder, loading } = conversation;
-
-  // The unread line is placed once. Coming back from a photo enters the conversation again, and must not move it.
-  const [opened, setOpened] = useState<Conversation | null>(null);
-  if (opened === null && loading !== "opening") setOpened(conversation);
-  const firstUnread = opened?.firstUnread ?? null;
-
+  const unsent = useChat(useShallow((state) => state.unsent.filter(({ channelId }) => channelId === id)));
   const rows = useMemo(
-    () => messageRows({ messages, hasOlder, firstUnread }, unsent, ownId, channel.peerReadSeq),
-    [messages, hasOlder, firstUnread, unsent, ownId, channel.peerReadSeq],
+    () => messageRows(conversation, unsent, ownId, peerReadSeq),
+    [conversation, unsent, ownId, peerReadSeq],
+  );
+  const namesakes = useNamesakes(rows.flatMap(({ message }) => message.sender ?? []));
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const [highlightedId, setHighlightedId] = useState<string | null>(null);
+
+  useEffect(() => {
+    if (highlightedId === null) return;
+    const timer = setTimeout(() => setHighlightedId(null), HIGHLIGHT_MS);
+    return () => clearTimeout(timer);
+  }, [highlightedId]);
+
+  const actions = useMemo<MessageActions>(
+    () => ({
+      showOptions: setChosenId,
+      showPhoto: (photoId) => navigation.navigate("PhotoViewer", { photoId }),
+      showQuoted: (quote) => run(() => chat.jumpTo(id, quote.seq).then(() => setHighlightedId(quote.id))),
+      run,
+    }),
+    [navigation, run, chat, id],
   );
 
-  if (rows.length === 0 && loading === "opening") return <Loading />;
-  if (rows.length === 0 && loading === "failed") {
-    const action = { label: text.common.retry, onPress: () => void driver.chat.loadOlder(channel.id) };
+  if (messages.length === 0 && (hasOlder || hasNewer) && !hasFailed) return <Loading />;
+  if (rows.length === 0 && hasFailed) {
+    const action = { label: text.common.retry, onPress: () => void chat.refresh() };
     return <EmptyHint icon={CloudOff} title={words.notLoaded} hint={words.notLoadedHint} action={action} />;
   }
   if (rows.length === 0) {
-    const hint = channel.scope === "support" ? words.emptyDispatcherHint : words.emptyHint;
+    const hint = scope === "support" ? words.emptyDispatcherHint : words.emptyHint;
     return <EmptyHint icon={MessagesSquare} title={words.empty} hint={hint} testID="conversation-empty" />;
   }
 
-  // The list starts again at the unread line once that is known, since on a slow network the phone's own
-  // history shows first. Also at a new width, where FlashList would lose its place and skip unread messages.
-  const listKey = `${firstUnread?.seq}-${width}`;
-  const chosen = chosenId === null ? undefined : rows.find(({ message }) => message.id === chosenId);
+  const chosen = rows.find(({ message }) => message.id === chosenId && !message.removed);
   return (
-    <>
+    <Namesakes value={namesakes}>
+      {/* The list also starts again at a new width, where FlashList would lose its place. */}
       <MessageList
-        key={listKey}
+        key={`${jumps}-${width}`}
         channel={channel}
         rows={rows}
         conversation={conversation}
-        onOptions={setChosenId}
-        onPhoto={showPhoto}
+        highlightedId={highlightedId}
+        actions={actions}
       />
       {chosen && (
         <MessageOptions
@@ -80,6 +89,6 @@ export function ConversationBody({ channel, conversation, attempt }: Props): Rea
           onClose={() => setChosenId(null)}
         />
       )}
-    </>
+    </Namesakes>
   );
 }

@@ -27,8 +27,8 @@ interface Props {
 
 const { actions } = text.chat;
 
-/** The button in a conversation's title bar: mute, and leave or block where those apply. */
-export function ConversationMenu({ channel, isBlocked, attempt }: Props): ReactElement {
+/** The button in a conversation's title bar: mute, and leave or block where those apply. The dispatcher cannot be muted. */
+export function ConversationMenu({ channel, isBlocked, attempt }: Props): ReactElement | null {
   const driver = useDriver();
   const navigation = useNavigation();
   const [isOpen, setOpen] = useState(false);
@@ -41,7 +41,8 @@ export function ConversationMenu({ channel, isBlocked, attempt }: Props): ReactE
     if (navigation.isFocused()) navigation.goBack();
   };
 
-  if (scope === "general" || scope === "support") {
+  if (scope === "support") return null;
+  if (scope === "general") {
     return (
       <RoundButton
         icon={muted ? BellOff : Bell}

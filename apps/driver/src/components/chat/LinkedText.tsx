@@ -1,15 +1,23 @@
 import { useMemo, type ReactElement } from "react";
 import { Linking, StyleSheet, Text } from "react-native";
-import { splitAtLinks } from "./links";
+import { useStore } from "zustand";
+import { log } from "../../platform/log";
+import { useDriver } from "../../use-client";
+import { type TextPiece, splitAtLinks } from "./links";
 
 export function openLink(href: string): void {
   // A phone with no browser has nothing to open it with.
-  Linking.openURL(href).catch(() => undefined);
+  void log.attempt("open a link", Linking.openURL(href));
 }
 
-/** A message's words with its web addresses tappable. It takes its type from the text around it. */
+export function useTextPieces(message: string): TextPiece[] {
+  const ownPhone = useStore(useDriver().user, ({ phone }) => phone);
+  return useMemo(() => splitAtLinks(message, ownPhone), [message, ownPhone]);
+}
+
+/** A message's words with its web addresses and phone numbers tappable. It takes its type from the text around it. */
 export function LinkedText({ children }: { children: string }): ReactElement {
-  const pieces = useMemo(() => splitAtLinks(children), [children]);
+  const pieces = useTextPieces(children);
   return (
     <>
       {pieces.map(({ words, href }, index) =>

@@ -1,38 +1,43 @@
-import type { LocalPhoto } from "@haulpost/client";
-import { LIMITS, text } from "@haulpost/core";
+import { type Coordinates, LIMITS, text } from "@haulpost/core";
 import Camera from "lucide-react-native/icons/camera";
 import Images from "lucide-react-native/icons/images";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
 import { useState, type ReactElement } from "react";
 import { Keyboard, View } from "react-native";
-import { Avatar, Composer, ErrorNote, ListRow, RoundButton } from "../../ui";
+import { Avatar, Composer, ErrorNote, ListRow, RoundButton, useSecondTapBlock } from "../../ui";
 import { useChat, useDriver } from "../../use-client";
 import { CameraProblem } from "../CameraProblem";
 import { useAttempt } from "../use-attempt";
 import { useCamera } from "../use-camera";
-import { AttachedPhoto } from "./AttachedPhoto";
-import { DiscardPhotoDialog } from "./DiscardPhotoDialog";
+import { Attached } from "./Attached";
+import { LocationFinder } from "./LocationFinder";
 
 const { composer } = text.chat;
+const MOST_PHOTOS = 10;
 
-/** Writes a message: its text, which is kept as a draft, and at most one photo. */
+/** Writes a message: its text, photos and quote are all kept as a draft. */
 export function MessageComposer({ channelId }: { channelId: string }): ReactElement {
   const driver = useDriver();
   const draft = useChat((chat) => chat.drafts[channelId] ?? "");
-  const [photo, setPhoto] = useState<LocalPhoto | null>(null);
+  const photoCount = useChat((chat) => chat.attachments[channelId]?.photos.length ?? 0);
+  const [isLocating, setLocating] = useState(false);
   const [isChoosing, setChoosing] = useState(false);
-  const camera = useCamera({ kind: "chat", channelId }, ([taken = null]) => setPhoto(taken));
+  const camera = useCamera({ kind: "chat", channelId }, (taken) =>
+    driver.chat.attach(channelId, ({ photos }) => ({ photos: [...photos, ...taken] })),
+  );
   const sending = useAttempt();
+  useSecondTapBlock(isChoosing);
 
   const attach = (open: () => void): void => {
     setChoosing(false);
     open();
   };
-  const send = (): void =>
-    sending.run(async () => {
-      await driver.chat.send(channelId, { text: draft, photo });
-      setPhoto(null);
-    });
+  const sendLocation = (position: Coordinates): void => {
+    setLocating(false);
+    sending.run(() => driver.chat.sendLocation(channelId, position));
+  };
 
   const toggleChoices = (): void => {
     Keyboard.dismiss();
@@ -46,37 +51,47 @@ export function MessageComposer({ channelId }: { channelId: string }): ReactElem
       <CameraProblem problem={camera.problem} />
       {isTooLong && <ErrorNote message={composer.tooLong(length)} />}
       {sending.problem !== null && <ErrorNote message={sending.problem} />}
-      {photo && <AttachedPhoto photoId={photo.id} onRemove={() => setPhoto(null)} />}
-      <DiscardPhotoDialog hasPhoto={photo !== null} />
+      {isLocating && <LocationFinder onFound={sendLocation} onCancel={() => setLocating(false)} />}
+      <Attached channelId={channelId} />
       {/* Not a sheet: iOS cannot open its camera while one is closing. */}
       {isChoosing && (
         <View>
+          {photoCount < MOST_PHOTOS && (
+            <>
+              <ListRow
+                title={composer.takePhoto}
+                leading={<Avatar icon={Camera} />}
+                onPress={() => attach(camera.take)}
+                testID="take-photo"
+              />
+              <ListRow
+                title={composer.pickPhoto}
+                leading={<Avatar icon={Images} />}
+                onPress={() => attach(() => camera.pick(MOST_PHOTOS - photoCount))}
+                testID="pick-photo"
+              />
+            </>
+          )}
           <ListRow
-            title={composer.takePhoto}
-            leading={<Avatar icon={Camera} />}
-            onPress={() => attach(camera.take)}
-            testID="take-photo"
-          />
-          <ListRow
-            title={composer.pickPhoto}
-            leading={<Avatar icon={Images} />}
-            onPress={() => attach(() => camera.pick(1))}
-            testID="pick-photo"
+            title={text.chat.location.send}
+            leading={<Avatar icon={MapPin} />}
+            onPress={() => attach(() => setLocating(true))}
+            testID="send-location"
           />
         </View>
       )}
       <Composer
         multiline
         label={composer.label}
-        placeholder={photo ? composer.caption : composer.label}
+        placeholder={photoCount > 0 ? composer.caption : composer.label}
         value={draft}
         onChangeText={(typed) => driver.chat.setDraft(channelId, typed)}
-        canSend={(length > 0 || photo !== null) && !isTooLong && !sending.busy}
-        onSend={send}
+        canSend={(length > 0 || photoCount > 0) && !isTooLong && !sending.busy && !camera.isBusy}
+        onSend={() => sending.run(() => driver.chat.send(channelId))}
         onFocus={() => setChoosing(false)}
         leading={
           <RoundButton
-            icon={isChoosing ? X : Camera}
+            icon={isChoosing ? X : Plus}
             label={isChoosing ? text.common.cancel : composer.addPhoto}
             onPress={toggleChoices}
             testID="add-photo"

@@ -2,48 +2,47 @@ import type { Conversation } from "@haulpost/client";
 import { text, type Channel } from "@haulpost/core";
 import { FlashList } from "@shopify/flash-list";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { useCallback, useEffect, type ReactElement } from "react";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import type { ReactElement } from "react";
 import { ActivityIndicator, View } from "react-native";
 import { corner, elevation, gap, size, themedStyles, usePalette } from "../../theme";
 import { CountBadge, PillButton, RoundButton, useNow } from "../../ui";
 import { useChat, useDriver } from "../../use-client";
 import type { MessageRow } from "./message-rows";
-import { MessageItem } from "./MessageItem";
+import { type MessageActions, MessageItem } from "./MessageItem";
 import { useListPosition } from "./use-list-position";
-import { useReadMarks } from "./use-read-marks";
 
 interface Props {
   channel: Channel;
   conversation: Conversation;
   rows: MessageRow[];
-  onOptions: (messageId: string) => void;
-  onPhoto: (photoId: string) => void;
+  /** The message that a quote has just led to. */
+  highlightedId: string | null;
+  actions: MessageActions;
 }
 
 const FROM_THE_BOTTOM = { startRenderingFromBottom: true };
-const SCREENS_LOADED_AHEAD = 2;
+const words = text.chat.conversation;
 
 const keyOf = (row: MessageRow): string => row.message.id;
 const typeOf = (row: MessageRow): string => (row.message.photo ? "photo" : "text");
 
-export function MessageList({ channel, conversation, rows, onOptions, onPhoto }: Props): ReactElement {
-  const driver = useDriver();
+export function MessageList({ channel, conversation, rows, highlightedId, actions }: Props): ReactElement {
   const { id, kind, unread } = channel;
-  const { hasOlder, loading } = conversation;
+  const { hasOlder, hasNewer, hasFailed, hasUnreadAbove } = conversation;
+  const { chat } = useDriver();
   const styles = useStyles();
   const palette = usePalette();
   const now = useNow(60_000);
-  const isOnline = useChat((chat) => chat.connection !== "offline");
-  const { list, isLaidOut, isAtTop, isReadingBack, toLatest, listProps } = useListPosition(rows);
-  const onViewable = useReadMarks(id, loading !== "opening");
+  const isOnline = useChat(({ connection }) => connection !== "offline");
+  const { list, isAtTop, isAtBottom, listProps } = useListPosition(channel, rows, hasNewer, actions.run);
 
-  const loadAhead = useCallback(() => {
-    if (!list.current || !isLaidOut || !isOnline || !hasOlder) return;
-    const screensAbove = list.current.getAbsoluteLastScrollOffset() / list.current.getWindowSize().height;
-    if (screensAbove < SCREENS_LOADED_AHEAD) void driver.chat.loadOlder(id);
-  }, [driver, list, isLaidOut, isOnline, hasOlder, id]);
-  // Also without a scroll: when the connection returns, or a page was too short to move the top away.
-  useEffect(loadAhead, [loadAhead, rows.length]);
+  // Laid over the list: as its header or footer, it would push the rows about as it comes and goes.
+  const pageOnItsWay = hasFailed ? (
+    <PillButton look="plain" compact label={words.loadMore} onPress={() => void chat.refresh()} />
+  ) : (
+    <ActivityIndicator aria-label={text.common.loading} color={palette.brand} style={styles.spinner} />
+  );
 
   return (
     <View style={styles.fill}>
@@ -58,40 +57,40 @@ export function MessageList({ channel, conversation, rows, onOptions, onPhoto }:
           <MessageItem
             {...item}
             namesSenders={kind === "group"}
+            isHighlighted={item.message.id === highlightedId}
             now={now}
-            onOptions={onOptions}
-            onPhoto={onPhoto}
+            actions={actions}
           />
         )}
         maintainVisibleContentPosition={FROM_THE_BOTTOM}
-        onStartReached={loadAhead}
-        onStartReachedThreshold={SCREENS_LOADED_AHEAD}
-        onViewableItemsChanged={onViewable}
         keyboardShouldPersistTaps="handled"
       />
-      {/* Laid over the list: as its header, it would push the rows about as it comes and goes. */}
-      {isAtTop && hasOlder && isOnline && (
-        <View style={[styles.floating, styles.older]}>
-          {loading === "failed" ? (
-            <PillButton look="plain" compact label={text.chat.conversation.loadOlder} onPress={loadAhead} />
-          ) : (
-            <ActivityIndicator
-              aria-label={text.common.loading}
-              color={palette.brand}
-              style={styles.spinner}
-            />
-          )}
+      {hasUnreadAbove ? (
+        <View style={[styles.floating, styles.above]}>
+          <PillButton
+            look="plain"
+            compact
+            icon={ChevronUp}
+            label={text.chat.unread(unread)}
+            onPress={() => actions.run(() => chat.jumpTo(id, "first_unread"))}
+            testID="unread-above"
+          />
         </View>
+      ) : (
+        isAtTop && hasOlder && isOnline && <View style={[styles.floating, styles.above]}>{pageOnItsWay}</View>
       )}
-      {isReadingBack && (
+      {isAtBottom && hasNewer && isOnline && (
+        <View style={[styles.floating, styles.below]}>{pageOnItsWay}</View>
+      )}
+      {(!isAtBottom || hasNewer) && (
         <View style={[styles.floating, styles.toLatest]}>
           <RoundButton
             icon={ChevronDown}
-            label={text.chat.conversation.toLatest}
-            onPress={toLatest}
+            label={words.toLatest}
+            onPress={() => actions.run(() => chat.readToEnd(id))}
             testID="to-latest"
           />
-          {unread > 0 && (
+          {unread > 0 && !hasUnreadAbove && (
             <View style={styles.count}>
               <CountBadge count={unread} label={text.chat.unread(unread)} testID="unread-below" />
             </View>
@@ -112,7 +111,8 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.raised,
     boxShadow: elevation.floating,
   },
-  older: { top: gap.sm, alignSelf: "center" },
+  above: { top: gap.sm, alignSelf: "center" },
+  below: { bottom: gap.md, alignSelf: "center" },
   spinner: { padding: gap.sm },
   toLatest: { right: gap.gutter, bottom: gap.md },
   count: {

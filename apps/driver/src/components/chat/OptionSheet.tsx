@@ -14,8 +14,8 @@ export interface Option {
 
 interface Props {
   title: string;
-  /** Those that do not apply may be left as false or null. */
-  options: (Option | false | null)[];
+  /** Those that do not apply may be left as false or empty. */
+  options: (Option | false | null | undefined)[];
   onClose: () => void;
 }
 

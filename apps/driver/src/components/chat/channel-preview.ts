@@ -1,36 +1,40 @@
-// The two things that a row of the chat list says about its channel: the latest words, and when.
-import type { UnsentMessage } from "@haulpost/client";
-import { formatTime, text, type Channel } from "@haulpost/core";
-import dayjs from "dayjs";
+// The latest words of a channel, for its row in the chat list.
+import type { Attachments, UnsentMessage } from "@haulpost/client";
+import { type Channel, DISPATCHER_ID, excerptOf, shortText, text } from "@haulpost/core";
 
-interface OwnMessages {
+interface Held {
   ownId: string;
   draft: string;
-  lastUnsent: UnsentMessage | undefined;
+  attached: Attachments | undefined;
+  unsent: readonly UnsentMessage[];
 }
 
-const { list, you, removed, photo } = text.chat;
-const LONGEST = 120;
+interface Preview {
+  words: string;
+  /** The dispatcher wrote them in a group, which an icon beside them must show. */
+  isDispatchers?: boolean;
+}
 
-const oneLine = (words: string): string => words.trim().slice(0, LONGEST).replace(/\s+/g, " ");
-const withAuthor = (by: string | null | undefined, words: string): string =>
-  `${by ? `${by}: ` : ""}${oneLine(words) || photo.label}`;
+const { list, you, removed, excerpt } = text.chat;
+
+const said = (by: string | undefined, words: string): Preview => ({ words: by ? `${by}: ${words}` : words });
+
+export const unsentPreview = ({ text: typed, photo }: Pick<UnsentMessage, "text" | "photo">): string =>
+  excerpt({ text: shortText(typed.trim()), attachment: photo ? "photo" : "location" });
 
 /** What still needs the driver comes before the last message. */
-export function previewOf({ kind, lastMessage }: Channel, { ownId, draft, lastUnsent }: OwnMessages): string {
-  if (lastUnsent?.deliveryState === "failed") return withAuthor(list.notSent, lastUnsent.text);
-  if (draft.trim() !== "") return withAuthor(list.draft, draft);
-  if (lastUnsent) return withAuthor(you, lastUnsent.text);
-  if (!lastMessage) return list.noMessages;
-  if (lastMessage.removed) return removed;
-  if (lastMessage.senderId === ownId) return withAuthor(you, lastMessage.text);
-  return withAuthor(kind === "group" ? lastMessage.senderName.split(" ")[0] : null, lastMessage.text);
-}
+export function previewOf({ kind, lastMessage }: Channel, { ownId, draft, attached, unsent }: Held): Preview {
+  const failed = unsent.find(({ deliveryState }) => deliveryState === "failed");
+  const [photo = null] = attached?.photos ?? [];
+  const sending = unsent.at(-1);
+  if (failed) return said(list.notSent, unsentPreview(failed));
+  if (draft.trim() !== "" || photo) return said(list.draft, unsentPreview({ text: draft, photo }));
+  if (sending) return said(you, unsentPreview(sending));
+  if (!lastMessage || lastMessage.removed) return { words: lastMessage ? removed : list.noMessages };
 
-/** "11:58" today, "Mon" within the week, and the date before that. */
-export function shortMoment(at: string, now: number): string {
-  const moment = dayjs(at);
-  if (moment.isSame(now, "day")) return formatTime(at);
-  if (moment.isAfter(dayjs(now).subtract(7, "day"), "day")) return moment.format("ddd");
-  return moment.format(moment.isSame(now, "year") ? "D MMM" : "MMM YYYY");
+  const { senderId, senderName } = lastMessage;
+  const words = excerpt(excerptOf(lastMessage));
+  if (senderId === ownId) return said(you, words);
+  if (kind === "direct") return { words };
+  return { ...said(senderName.split(" ")[0], words), isDispatchers: senderId === DISPATCHER_ID };
 }

@@ -1,19 +1,20 @@
 // Turns a conversation into the rows of its list: what each shows, and how it is grouped with its neighbours.
 import type { Conversation, UnsentMessage } from "@haulpost/client";
-import { MESSAGE_PAGE, type Channel, type Message } from "@haulpost/core";
-import dayjs from "dayjs";
+import { type Channel, type Coordinates, type Excerpt, type Message, dayNumber } from "@haulpost/core";
 
 export type Delivery = "sending" | "failed" | "sent" | "read";
 
 /** A message as the screen shows it, whether or not the server has it yet. */
 export interface ShownMessage {
   id: string;
-  /** Null until the server has acknowledged it. */
+  /** Null for an own message that the window has not reached. */
   seq: number | null;
   /** Null for the driver's own. */
   sender: { id: string; name: string } | null;
   text: string;
   photo: { id: string; width: number | null; height: number | null } | null;
+  replyTo: Excerpt | null;
+  location: Coordinates | null;
   at: string;
   removed: boolean;
   /** Own messages only. */
@@ -33,16 +34,20 @@ export interface MessageRow {
 }
 
 const RUN_GAP_MS = 5 * 60_000;
+const FEWEST_TO_SCROLL = 20;
 
 function fromSent(message: Message, delivery: Delivery | null): ShownMessage {
-  const { id, seq, senderId, senderName, text, photoId, photoWidth, photoHeight, sentAt, removed } = message;
+  const { id, seq, senderId, senderName, text, photoId, photoWidth, photoHeight, lat, lng, removed } =
+    message;
   return {
     id,
     seq,
     sender: delivery === null ? { id: senderId, name: senderName } : null,
     text,
     photo: photoId === null ? null : { id: photoId, width: photoWidth, height: photoHeight },
-    at: sentAt,
+    replyTo: message.quote ?? null,
+    location: lat == null || lng == null ? null : { lat, lng },
+    at: message.sentAt,
     removed,
     delivery,
     uploadProgress: null,
@@ -50,21 +55,14 @@ function fromSent(message: Message, delivery: Delivery | null): ShownMessage {
   };
 }
 
-function fromUnsent(message: UnsentMessage): ShownMessage {
-  const { id, text, photo, writtenAt, deliveryState, uploadProgress, problem } = message;
-  return {
-    id,
-    seq: null,
-    sender: null,
-    text,
-    photo,
-    at: writtenAt,
-    removed: false,
-    delivery: deliveryState,
-    uploadProgress,
-    problem,
-  };
-}
+export const fromUnsent = ({ writtenAt, deliveryState, ...content }: UnsentMessage): ShownMessage => ({
+  ...content,
+  seq: null,
+  sender: null,
+  at: writtenAt,
+  removed: false,
+  delivery: deliveryState,
+});
 
 interface Prepared {
   shown: ShownMessage;
@@ -80,31 +78,38 @@ function prepare(message: Message, ownId: string, peerReadSeq: number): Prepared
   const delivery = message.senderId === ownId ? ownDelivery : null;
   const known = preparedMessages.get(message);
   if (known?.shown.delivery === delivery) return known;
-  const at = dayjs(message.sentAt);
-  const prepared = { shown: fromSent(message, delivery), ms: at.valueOf(), day: at.startOf("day").valueOf() };
+  const prepared = {
+    shown: fromSent(message, delivery),
+    ms: Date.parse(message.sentAt),
+    day: dayNumber(message.sentAt),
+  };
   preparedMessages.set(message, prepared);
   return prepared;
 }
 
 export function messageRows(
-  { messages, hasOlder, firstUnread }: Pick<Conversation, "messages" | "hasOlder" | "firstUnread">,
+  {
+    messages,
+    acknowledged,
+    hasOlder,
+    firstUnread,
+  }: Pick<Conversation, "messages" | "acknowledged" | "hasOlder" | "firstUnread">,
   unsent: readonly UnsentMessage[],
   ownId: string,
   peerReadSeq: Channel["peerReadSeq"],
 ): MessageRow[] {
-  const unreadIndex = firstUnread ? messages.findIndex(({ seq }) => seq >= firstUnread.seq) : -1;
-
   const sent = messages.map((message) => prepare(message, ownId, peerReadSeq ?? 0));
   const rows = sent.map(({ shown, ms, day }, index): MessageRow => {
     const before = sent[index - 1];
     const startsDay = before?.day !== day;
+    const unreadFromHere = firstUnread && shown.seq === firstUnread.seq ? firstUnread.count : 0;
     const continuesRun =
       before && before.shown.sender?.id === shown.sender?.id && ms - before.ms < RUN_GAP_MS;
     return {
       message: shown,
       startsDay,
-      unreadFromHere: index === unreadIndex ? (firstUnread?.count ?? 0) : 0,
-      startsRun: startsDay || index === unreadIndex || !continuesRun,
+      unreadFromHere,
+      startsRun: startsDay || unreadFromHere > 0 || !continuesRun,
       endsRun: true,
     };
   });
@@ -115,14 +120,19 @@ export function messageRows(
 
   // The oldest loaded message would lose its date and name when the page before it arrives, and the list
   // would jump. So it waits for that page, and only tells the second message how to look.
-  if (hasOlder && rows.length >= MESSAGE_PAGE.usual && unreadIndex !== 0) rows.shift();
+  if (hasOlder && rows.length > FEWEST_TO_SCROLL && rows[0]?.unreadFromHere === 0) rows.shift();
 
-  const unsentRows = unsent.map((message, index): MessageRow => ({
-    message: fromUnsent(message),
-    startsDay: false,
-    unreadFromHere: 0,
-    startsRun: index === 0 && rows.at(-1)?.message.sender !== null,
-    endsRun: true,
-  }));
-  return [...rows, ...unsentRows];
+  const pending = [
+    ...acknowledged.map((message) => ({ ...fromSent(message, "sent"), seq: null })),
+    ...unsent.map(fromUnsent),
+  ];
+  return rows.concat(
+    pending.map((message, index) => ({
+      message,
+      startsDay: false,
+      unreadFromHere: 0,
+      startsRun: index === 0,
+      endsRun: true,
+    })),
+  );
 }

@@ -1,123 +1,142 @@
-import type { FlashListRef } from "@shopify/flash-list";
-import { useCallback, useEffect, useLayoutEffect, useRef, useState, type RefObject } from "react";
-import type { NativeScrollEvent, NativeSyntheticEvent } from "react-native";
-import { useDriver } from "../../use-client";
+// The list moves by itself for one reason only: to show new messages to a driver who is at its end.
+// Even then it never carries an unseen one off the screen.
+import type { SeqRange } from "@haulpost/client";
+import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
+import { type RefObject, useEffect, useRef, useState } from "react";
+import { AppState } from "react-native";
 import { size } from "../../theme";
+import { useChat, useDriver } from "../../use-client";
+import type { Attempt } from "../use-attempt";
 import type { MessageRow } from "./message-rows";
 
+type List = FlashListRef<MessageRow>;
+
+/** What the list shows. Heights are in points. */
+interface Viewport {
+  onScreen: SeqRange | null;
+  hiddenAbove: number;
+  hiddenBelow: number;
+}
+
 interface ListPosition {
-  list: RefObject<FlashListRef<MessageRow> | null>;
-  isLaidOut: boolean;
+  list: RefObject<List | null>;
   isAtTop: boolean;
-  isReadingBack: boolean;
-  toLatest(): void;
-  listProps: {
-    initialScrollIndex: number | undefined;
-    onLoad(): void;
-    onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
-    onLayout(): void;
-    onContentSizeChange(): void;
+  isAtBottom: boolean;
+  listProps: Partial<FlashListProps<MessageRow>>;
+}
+
+const AT_END = 4;
+/** The time under a bubble need not be on screen for its message to count as seen. */
+const UNSEEN_FOOT = 32;
+const REPORT_EVERY_MS = 120;
+
+const endOffsetOf = (list: List): number =>
+  Math.max(0, list.getChildContainerDimensions().height - list.getWindowSize().height);
+
+/** A message is on screen when its last line is. */
+function viewportOf(list: List): Viewport {
+  const top = Math.min(list.getAbsoluteLastScrollOffset(), endOffsetOf(list));
+  const bottom = top + list.getWindowSize().height;
+  const seqs = (list.props.data ?? []).flatMap(({ message, endsRun }, index) => {
+    const { y = -1, height = 0 } = list.getLayout(index) ?? {};
+    const isShown = y + height > top && y + height - (endsRun ? UNSEEN_FOOT : AT_END) <= bottom;
+    return isShown ? (message.seq ?? []) : [];
+  });
+  return {
+    onScreen: seqs.length > 0 ? { first: Math.min(...seqs), last: Math.max(...seqs) } : null,
+    hiddenAbove: top,
+    hiddenBelow: endOffsetOf(list) - top,
   };
 }
 
-/**
- * At the `end`, the list stays there whatever changes. `near` it, only a new message or the keyboard pulls
- * it down, so it never snaps back under a slow finger. `away`, it holds still.
- */
-type Place = "end" | "near" | "away";
-
-const AT_END = 4;
-const NEAR = size.target;
-
-function placeOf(hiddenBelow: number): Place {
-  if (hiddenBelow <= AT_END) return "end";
-  return hiddenBelow < NEAR ? "near" : "away";
-}
-
-/**
- * Opens the list at the first unread message, and keeps it at its end unless the driver scrolls up.
- * FlashList's own following gives up when messages arrive faster than it scrolls.
- */
-export function useListPosition(rows: MessageRow[]): ListPosition {
-  const driver = useDriver();
-  const list = useRef<FlashListRef<MessageRow>>(null);
-  const [unreadIndex] = useState(() => rows.findIndex((row) => row.unreadFromHere > 0));
-  const [isLaidOut, setLaidOut] = useState(false);
+export function useListPosition(
+  { id: channelId, readSeq }: { id: string; readSeq: number },
+  rows: readonly MessageRow[],
+  hasNewer: boolean,
+  run: Attempt["run"],
+): ListPosition {
+  const { chat } = useDriver();
+  const isFocused = useChat(({ onScreenId }) => onScreenId === channelId);
+  const list = useRef<List>(null);
+  const [start] = useState(() => {
+    const seq = chat.placeOf(channelId);
+    const row = rows.find(({ message }) => (message.seq ?? 0) >= seq);
+    return { seq, isEnd: !row, rowId: (row ?? rows.at(-1))?.message.id };
+  });
   const [isAtTop, setAtTop] = useState(false);
-  const [isReadingBack, setReadingBack] = useState(false);
-  // Refs, because scroll and size events come faster than renders.
-  const place = useRef<Place>("away");
-  const lastScroll = useRef({ offset: 0, height: 0 });
+  const [isAtBottom, setAtBottom] = useState(true);
+  // Not state, because scroll and size events come faster than renders.
+  const live = useRef({ isFollowing: start.isEnd, shownSeq: start.seq - 1, offset: 0, height: 0 });
+  const reportTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  const setPlace = useCallback((next: Place) => {
-    place.current = next;
-    setReadingBack(next === "away");
-  }, []);
-
-  const stayAtEnd = useCallback(() => {
-    if (place.current !== "end" || !list.current) return;
-    // Past the end, where the scroll view stops by itself. FlashList's `scrollToEnd` takes several frames.
-    const offset = list.current.getChildContainerDimensions().height + list.current.getWindowSize().height;
-    list.current.scrollToOffset({ offset, animated: false });
-  }, []);
-
-  const pullToEnd = useCallback(() => {
-    if (place.current === "near") place.current = "end";
-    stayAtEnd();
-  }, [stayAtEnd]);
-  const lastId = rows.at(-1)?.message.id;
-  useLayoutEffect(pullToEnd, [pullToEnd, lastId]);
-
-  const toLatest = useCallback(() => {
-    if (place.current !== "away" || !list.current) return;
-    const index = (list.current.props.data?.length ?? 0) - 1;
-    void list.current.scrollToIndex({ index, animated: false }).then(() => {
-      setPlace("end");
-      stayAtEnd();
-    });
-  }, [setPlace, stayAtEnd]);
-
-  // Writing a message brings it into view, wherever the driver was reading.
-  useEffect(
-    () =>
-      driver.chat.store.subscribe((chat, before) => chat.unsent.length > before.unsent.length && toLatest()),
-    [driver, toLatest],
-  );
-
-  function onLoad(): void {
+  function report(): void {
+    reportTimer.current = undefined;
     if (!list.current) return;
-    const unreadTop = unreadIndex === -1 ? Infinity : (list.current.getLayout(unreadIndex)?.y ?? 0);
-    const unreadHeight = list.current.getChildContainerDimensions().height - unreadTop;
-    setPlace(unreadHeight <= list.current.getWindowSize().height ? "end" : "away");
-    setLaidOut(true);
+    const { onScreen, hiddenAbove, hiddenBelow } = viewportOf(list.current);
+    setAtTop(hiddenAbove < size.target);
+    setAtBottom(live.current.isFollowing || hiddenBelow < size.target);
+    if (onScreen) chat.see(channelId, onScreen);
   }
 
-  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const now = { offset: contentOffset.y, height: contentSize.height };
-    const before = lastScroll.current;
-    lastScroll.current = now;
-    setAtTop(now.offset < NEAR);
-    if (!isLaidOut) return;
-
-    // The list also moves itself when rows change size, and only the driver's own scroll may leave the end.
-    const isScrollUp = now.offset < before.offset && now.height === before.height;
-    if (place.current !== "end" || isScrollUp)
-      setPlace(placeOf(now.height - now.offset - layoutMeasurement.height));
+  function look(): void {
+    if (!list.current || !isFocused || AppState.currentState === "background") return;
+    const { onScreen, hiddenBelow } = viewportOf(list.current);
+    live.current.shownSeq = Math.max(live.current.shownSeq, onScreen?.last ?? 0);
+    if (hiddenBelow <= AT_END && !hasNewer) live.current.isFollowing = true;
+    reportTimer.current ??= setTimeout(report, REPORT_EVERY_MS);
   }
+
+  // FlashList's own following skips to the end, however much has arrived.
+  function follow(): void {
+    if (!list.current || !live.current.isFollowing) return;
+    const seenSeq = Math.max(live.current.shownSeq, readSeq);
+    const unseen = rows.findIndex(({ message }) => message.sender !== null && (message.seq ?? 0) > seenSeq);
+    const unseenTop = unseen === -1 ? Infinity : (list.current.getLayout(unseen)?.y ?? 0);
+    const end = endOffsetOf(list.current);
+    live.current.isFollowing = unseen === -1 || (end <= unseenTop && !hasNewer);
+    list.current.scrollToOffset({
+      offset: Math.min(unseenTop, end + list.current.getWindowSize().height),
+      animated: false,
+    });
+  }
+
+  useEffect(() => {
+    const appState = AppState.addEventListener("change", look);
+    return () => appState.remove();
+  });
+
+  // Writing a message brings it into view. What lies between stays unread.
+  useEffect(() => {
+    const unsubscribe = chat.store.subscribe(({ unsent }, before) => {
+      const hasWritten = unsent.length > before.unsent.length && unsent.at(-1)?.channelId === channelId;
+      if (hasWritten && !live.current.isFollowing) run(() => chat.jumpTo(channelId, "end"));
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(reportTimer.current);
+    };
+  }, [chat, channelId, run]);
 
   return {
     list,
-    isLaidOut,
     isAtTop,
-    isReadingBack,
-    toLatest,
+    isAtBottom,
     listProps: {
-      initialScrollIndex: unreadIndex === -1 ? undefined : unreadIndex,
-      onLoad,
-      onScroll,
-      onLayout: pullToEnd,
-      onContentSizeChange: stayAtEnd,
+      // Looked up anew, because FlashList goes back to it for a moment after opening, when a page may have arrived.
+      initialScrollIndex: Math.max(
+        0,
+        rows.findIndex(({ message }) => message.id === start.rowId),
+      ),
+      onCommitLayoutEffect: look,
+      onContentSizeChange: follow,
+      onLayout: follow,
+      onScroll({ nativeEvent: { contentOffset, contentSize } }) {
+        // The list also shifts when rows change size, and only the driver's own scroll may leave the end.
+        if (contentOffset.y < live.current.offset && contentSize.height === live.current.height)
+          live.current.isFollowing = false;
+        Object.assign(live.current, { offset: contentOffset.y, height: contentSize.height });
+        look();
+      },
     },
   };
 }
