@@ -57,6 +57,10 @@ export async function readPingLogEnds(db: Db): Promise<{ indexedSeq: number; las
 /** Held to the commit, so pings become visible in the order of their numbers, and a reader passes none. */
 export const lockPings = (tx: Tx): Promise<void> => tx.lock("pings");
 
+/** Given only one end, PostgreSQL may expect a third of the table, and read all of it. */
+const pingsBetween = (db: Db, after: number, upTo: number) =>
+  db.selectFrom("pings").where("seq", ">", after).where("seq", "<=", upTo);
+
 /** Brings `pingsByTask` up to date. With `floor`, as after a restore, later pings are numbered above it. */
 export async function indexPings(tx: Tx, floor = 0): Promise<void> {
   const { db } = tx;
@@ -66,7 +70,7 @@ export async function indexPings(tx: Tx, floor = 0): Promise<void> {
   await db
     .insertInto("pingsByTask")
     .columns(columns)
-    .expression(db.selectFrom("pings").select(columns).where("seq", ">", indexedSeq))
+    .expression(pingsBetween(db, indexedSeq, lastSeq).select(columns))
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   await db
@@ -76,7 +80,9 @@ export async function indexPings(tx: Tx, floor = 0): Promise<void> {
 }
 
 const insertPings = prepared((db, pings: PingRow[]) => db.insertInto("pings").values(pings));
-const selectAfter = prepared((db, seq: number) => db.selectFrom("pings").selectAll().where("seq", ">", seq));
+const selectBetween = prepared((db, after: number, upTo: number) =>
+  pingsBetween(db, after, upTo).selectAll(),
+);
 
 export class PingLog {
   private copy = new UnindexedPings(0);
@@ -92,7 +98,8 @@ export class PingLog {
     const { indexedSeq, lastSeq } = await readPingLogEnds(db);
     if (indexedSeq !== this.copy.indexedSeq || lastSeq < knownSeq) this.copy = new UnindexedPings(indexedSeq);
     const { copy } = this;
-    if (copy.lastSeq < lastSeq) for (const ping of await selectAfter(db, copy.lastSeq)) copy.add(ping);
+    if (copy.lastSeq < lastSeq)
+      for (const ping of await selectBetween(db, copy.lastSeq, lastSeq)) copy.add(ping);
     return copy;
   }
 }

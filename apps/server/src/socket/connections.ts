@@ -6,7 +6,7 @@ import { type Connection, encodeFrame } from "./connection";
 export const TRY_AGAIN_LATER = 1013;
 const HEARTBEAT_MS = 30_000;
 /** Node accepts one new connection in a turn of its event loop, so turns must stay short. */
-const WRITES_PER_TURN = 50;
+const WRITES_PER_TURN = 25;
 
 /** The sockets open on this node. */
 export class Connections {

@@ -144,12 +144,9 @@ export async function listTasks(
   db: Db,
   { before, limit, open, number, driverId }: TaskListQuery,
 ): Promise<Task[]> {
-  let page = db
-    .selectFrom("tasks")
-    .selectAll()
-    .orderBy("createdAt", "desc")
-    .orderBy("id", "desc")
-    .limit(limit);
+  const newestFirst = db.selectFrom("tasks").orderBy("createdAt", "desc").orderBy("id", "desc");
+  // Ids first, since a filter can leave the whole fleet's tasks to sort.
+  let page = newestFirst.select("id").limit(limit);
   if (number !== undefined) page = page.where("number", "=", number);
   if (driverId !== undefined) page = page.where("driverId", "=", driverId);
   if (open !== undefined) page = page.where("endedAt", open ? "is" : "is not", null);
@@ -158,5 +155,5 @@ export async function listTasks(
     if (!last) throw refuse.invalid("before", "No task has this id.");
     page = page.where((is) => is(is.refTuple("createdAt", "id"), "<", is.tuple(last.createdAt, last.id)));
   }
-  return toTasks(db, await page.execute());
+  return toTasks(db, await newestFirst.selectAll().where("id", "in", page).execute());
 }
