@@ -232,6 +232,23 @@ describe("a wrong clock", () => {
     ]);
   });
 
+  test("that a check-in finds wrong just as a report's photo arrives still puts the report in doubt", async () => {
+    const { phone, dispatch, taskId } = await phoneOnTask(suite.server);
+    await reportUntil(phone, taskId, "arrived_at_loading");
+    const after = (ms: number) => new Promise<void>((resolve) => phone.clock.after(ms, resolve));
+    phone.network.fail("POST /photos", { replyAfter: after(1000) });
+    phone.network.fail("POST /check-in", { replyAfter: after(2000) });
+    phone.network.fail("POST /check-in", "lost_request", 1);
+    phone.clock.jump(-HOUR_MS);
+    await reportNext(phone, taskId);
+    void phone.client.refresh();
+    await phone.wait(2000);
+    expect((await dispatch.task(taskId)).events.at(-1)).toMatchObject({
+      status: "loaded",
+      timeInDoubt: true,
+    });
+  });
+
   test("that is set back while online is noticed before the next report goes", async () => {
     const { phone } = await signedInPhone(suite.server);
     const { id: taskId } = await suite.server.dispatch.assignTask(phone.session.user!.id);

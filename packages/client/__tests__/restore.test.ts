@@ -53,6 +53,19 @@ test("kept reports go ahead of one made before the phone knew of the restore", a
   expect([(await dispatch.task(taskId)).status, phone.outbox.items]).toEqual(["loaded", []]);
 });
 
+test("a report refused as out of order just as the phone learns of the restore goes after the kept ones", async () => {
+  const { phone, dispatch, taskId } = await phoneOnTask(suite.server);
+  const backup = await takeBackup(suite.server);
+  await reportNext(phone, taskId);
+  await backup.restore();
+  const replyAfter = new Promise<void>((resolve) => phone.clock.after(1000, resolve));
+  phone.network.fail("POST /status-events", { replyAfter });
+  await reportNext(phone, taskId);
+  await phone.client.refresh();
+  await phone.wait(5000);
+  expect([(await dispatch.task(taskId)).status, phone.outbox.items]).toEqual(["en_route_to_loading", []]);
+});
+
 test("reports of a task newer than the backup show as failed, and go once the task is sent again", async () => {
   const { phone, dispatch, user } = await signedInPhone(suite.server);
   const backup = await takeBackup(suite.server);

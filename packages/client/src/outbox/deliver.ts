@@ -67,14 +67,19 @@ export function createDeliver(
     const photoFailure = isReport
       ? await uploadPhotos(item, isRepeat ? [] : item.uploadedIds).finally(() => onUpload(null))
       : null;
-    // A check-in during the upload may have put its time in doubt.
-    const current = (isReport && queue.reports.find(item.report.id)) || item;
-    const taskVersion = versionOf(tasks.find((isReport ? item.report : item).taskId ?? ""));
+    const heldVersion = (): number => versionOf(tasks.find((isReport ? item.report : item).taskId ?? ""));
+    let taskVersion = heldVersion();
     try {
       // Offered even with a photo lost: the server may hold it, or the whole report, from an answer that never came.
-      return await kindOf(item).send(current, context, data);
+      return await context.scheduler.run("queue", () => {
+        // Read only now that no check-in is under way, since one can put a report's time in doubt.
+        taskVersion = heldVersion();
+        return kindOf(item).send((isReport && queue.reports.find(item.report.id)) || item, context, data);
+      });
     } catch (error) {
       if (!isFinalRefusal(error)) throw error;
+      // After a restore the task can reach the same version again, where the report would wait for good.
+      if (error.code === "out_of_order" && heldVersion() !== taskVersion) return {};
       if (error.code !== "photo_missing") return kindOf(item).refused(item, error, taskVersion);
       if (photoFailure) return photoFailure;
       // The server has lost or swept an upload. Twice in a row is its own fault, and waits for the next retry.
