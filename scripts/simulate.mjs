@@ -129,7 +129,7 @@ if (failed) {
 } else {
   const total = (field) => results.reduce((sum, result) => sum + result.counts[field], 0);
   const share = (100 * total("checkedPings")) / Math.max(1, total("pings"));
-  console.log(`${results.length} seeds passed.`);
+  console.log(`${results.length} seeds passed, ${total("restores")} of them with a restore.`);
   console.log(`${total("reports")} reports, ${total("failedReports")} of them failed for an injected cause.`);
   console.log(`${total("photos")} photos compared, and ${total("pushes")} pushes heard on sockets.`);
   console.log(`${share.toFixed(1)}% of ${total("pings")} recorded pings checked.`);

@@ -17,12 +17,15 @@ export function refusalReasons(ledger: Ledger, { taskId, driverId, trueAt, step 
   return [...withdrawn.map(({ reason }) => reason), ...(step && droppedSteps.has(step) ? ["rerouted"] : [])];
 }
 
+const mayBeMisdated = ({ appTimes, trueAt }: LedgerReport) =>
+  appTimes.some(({ from, to }) => from < trueAt || to > trueAt);
+
 /** Odometers only run forwards, so a higher reading can count as earlier only through a fault. */
 function hasHigherReadingBefore(ledger: Ledger, tap: LedgerReport): boolean {
   const own = ledger.readings.find(({ report }) => report === tap);
   return ledger.readings.some(({ vehicleId, km, report }) => {
     if (vehicleId !== own?.vehicleId || km <= own.km) return false;
-    if (report === null || report.at !== report.trueAt || tap.at !== tap.trueAt) return true;
+    if (report === null || [report, tap].some(mayBeMisdated)) return true;
     return report.taskId === tap.taskId && (ledger.task(tap.taskId!).isRewritten || isElsewhere(report, tap));
   });
 }
@@ -36,24 +39,31 @@ function hasInjectedCause(
 ): boolean {
   const isSameStep = (other: LedgerReport) =>
     tap.step && other.step === tap.step && other.taskId === tap.taskId;
+  // A restore can lose the task, its truck or an undo.
+  const hasLostChanges = tap.taskId !== null && ledger.task(tap.taskId).hasLostChanges === true;
+  const mayBeMadeTwice = (other: LedgerReport) =>
+    hasLostChanges ||
+    isElsewhere(other, tap) ||
+    [other, tap].some((one) => refusalReasons(ledger, one).length > 0);
   switch (failure.kind) {
     case "task_changed":
-      return refusalReasons(ledger, tap).length > 0;
+      return refusalReasons(ledger, tap).some((reason) => reason !== "rerouted");
+    case "rerouted":
+      return refusalReasons(ledger, tap).includes("rerouted");
+    case "task_missing":
+      return hasLostChanges;
     case "photo":
       return failure.photoIds.length > 0 && failure.photoIds.every((id) => ledger.lostPhotoIds.has(id));
     case "invalid":
       return failure.field === "odometerKm" && hasHigherReadingBefore(ledger, tap);
-    default:
-      return (
-        refusalReasons(ledger, tap).includes("rerouted") ||
-        ledger.reports.some((other) => isSameStep(other) && isElsewhere(other, tap))
-      );
+    case "refused":
+      return ledger.reports.some((other) => other !== tap && isSameStep(other) && mayBeMadeTwice(other));
   }
 }
 
 /** A report may show as failed only for a cause that the seed injected for it. */
 export function checkFailures({ ledger }: World, phone: SimulatedPhone) {
-  for (const { report, failure } of phone.isRunning && phone.session.user ? phone.outbox.items : []) {
+  for (const { report, failure } of phone.isSignedIn ? phone.outbox.items : []) {
     const tap = ledger.tapOf(report);
     assert.ok(tap, `${phone.name} holds a report that nobody made: ${JSON.stringify(report)}`);
     if (failure && !hasInjectedCause(ledger, tap, failure))
@@ -66,6 +76,11 @@ export function checkShownTasks({ ledger }: World, phone: SimulatedPhone) {
   for (const shown of phone.isRunning ? phone.tasks : []) {
     const { withdrawals, isRewritten } = ledger.task(shown.id);
     const taps = ledger.reports.filter(({ taskId, step }) => taskId === shown.id && step !== null);
+    for (const { id, phone: maker, driverId } of ledger.restoredAt === null ? taps : []) {
+      const isOwn = maker === phone && driverId === shown.driverId && !phone.storage.isFull;
+      if (isOwn && shown.version >= (ledger.undoneInVersion.get(id!) ?? Infinity))
+        ledger.seenUndoneIds.add(id!);
+    }
     assert.ok(shown.stage !== "active" || taps.length > 0, "A task is tracked that nobody accepted");
     if (withdrawals.length > 0 || isRewritten || taps.some((tap) => tap.phone !== phone)) continue;
     const key = `${phone.name} ${shown.id}`;
@@ -90,7 +105,7 @@ export function checkAgreement(phone: SimulatedPhone, task: DispatchTask) {
       held?.withdrawn,
       held?.vehicleId,
       held?.points.map(({ address }) => address),
-      reports?.map(({ id, odometerKm }) => [id.slice(0, 8), odometerKm]),
+      reports?.map(({ id, odometerKm }) => [id.slice(0, 8), odometerKm]).sort(),
     ]);
   const [onPhone, onServer] = [facts(shown, sent), facts(task, task.events)];
   assert.ok(onPhone === onServer, `${phone.name} shows a task as ${onPhone}, and the server as ${onServer}`);

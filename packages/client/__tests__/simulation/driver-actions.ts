@@ -24,6 +24,9 @@ async function takePhotos({ dice, ledger }: World, phone: SimulatedPhone): Promi
   return photos;
 }
 
+const noteKeptErased = ({ ledger, now }: World, phone: SimulatedPhone, driverId: string) =>
+  ledger.keptErasures.push({ phone, driverId, at: now });
+
 function noteTap(
   world: World,
   phone: SimulatedPhone,
@@ -37,11 +40,13 @@ function noteTap(
     taskId: content.taskId,
     step,
     trueAt: world.now,
-    at: phone.clock.now(),
+    appTimes: phone.wrongClock.appTimes(),
+    at: null,
     versions: [content],
     replacedVersions: [],
   };
   world.ledger.reports.push(tap);
+  if (phone.storage.isFull) noteKeptErased(world, phone, tap.driverId);
   return tap;
 }
 
@@ -74,7 +79,9 @@ export async function reportStatus(world: World, phone: SimulatedPhone, chosen?:
   for (const photo of photos) await world.attempt(drafts.addPhoto(form, photo));
   if (!phone.isRunning) return;
 
-  const content = { taskId, status: step.status, ...figures, photoIds: idsOf(photos) };
+  const point = task.points.find(({ id }) => id === step.pointId);
+  const place = point && { stop: { address: point.address, lat: point.lat, lng: point.lng } };
+  const content = { taskId, status: step.status, vehicleId, ...place, ...figures, photoIds: idsOf(photos) };
   const tap = noteTap(world, phone, content, nameStep(step, task.points));
   world.log.push(
     `  ${tap.step} on task ${ledger.tasks.indexOf(ledger.task(taskId))} ${JSON.stringify(figures)}`,
@@ -103,6 +110,8 @@ export async function applyRemedy(world: World, phone: SimulatedPhone, item: Out
   const tap = world.ledger.tapOf(item.report)!;
   world.log.push(`  ${item.remedy}: ${tap.step ?? "incident"}`);
 
+  if (phone.storage.isFull) noteKeptErased(world, phone, tap.driverId);
+
   async function resend(changes: object, send: () => Promise<unknown>) {
     const versions = tap.versions.map((version) => ({ ...version, ...changes, photoIds: idsOf(photos) }));
     tap.replacedVersions.push(...tap.versions);
@@ -110,6 +119,12 @@ export async function applyRemedy(world: World, phone: SimulatedPhone, item: Out
     await world.attempt(send().then(() => (tap.versions = versions)));
   }
 
+  if (item.remedy === "send_again") {
+    const alike = phone.outbox.items.filter(
+      ({ remedy, report }) => remedy === item.remedy && report.taskId === tap.taskId,
+    );
+    return world.attempt(outbox.sendAgain(idsOf(alike)));
+  }
   if (item.remedy === "send_without_task")
     return resend({ taskId: null }, () => outbox.sendWithoutTask(item.id));
   if (item.kind === "incident") {
@@ -132,16 +147,23 @@ export async function fixAFailure(world: World, phone: SimulatedPhone) {
   if (item) await applyRemedy(world, phone, item);
 }
 
-export async function switchDriver(world: World, phone: SimulatedPhone) {
+export async function signOut(world: World, phone: SimulatedPhone) {
   phone.onMemoryLost();
-  if (phone.session.user) await world.attempt(phone.client.session.signOut());
+  noteKeptErased(world, phone, phone.session.user!.id);
+  await world.attempt(phone.client.session.signOut());
+}
+
+export async function switchDriver(world: World, phone: SimulatedPhone) {
+  await signOut(world, phone);
   if (world.dice.chance(0.85)) await signIn(world, phone);
 }
 
 /** The form stays busy until there is an answer. */
 export async function signIn(world: World, phone: SimulatedPhone) {
   if (!phone.isRunning || phone.session.user) return;
-  const { login } = world.dice.pick(world.drivers)!;
+  const { id, login } = world.dice.pick(world.drivers)!;
+  const lastId = phone.session.expired?.user.id;
+  if (lastId && lastId !== id) noteKeptErased(world, phone, lastId);
   phone.onMemoryLost();
   let isAnswered = false;
   const signingIn = phone.client.session.signIn({ login, password: "unchecked" });

@@ -1,4 +1,6 @@
 // The truck moves, and the OS hands the app its fixes.
+import { checkPositionArrived } from "./check-pings";
+import type { LedgerFix } from "./ledger";
 import type { SimulatedPhone } from "./phone";
 import type { World } from "./world";
 
@@ -20,8 +22,71 @@ async function move(world: World, phone: SimulatedPhone) {
   for (let left = world.dice.between(1, 4); left > 0; left--) {
     await world.pass(world.dice.between(5000, 20_000));
     const lat = Number((10 + (driven + fixes.length) * STEP_DEGREES).toFixed(4));
-    fixes.push({ fix: phone.fix({ lat, lng }), trueAt: world.now });
+    fixes.push({
+      fix: phone.fix({ lat, lng, at: phone.hasTrueFixTimes ? world.now : phone.clock.now() }),
+      trueAt: world.now,
+    });
   }
+  return fixes;
+}
+
+/** After the clock is set, or while the app does not know its error, a fix can be misdated or passed over. */
+function isClockSteady({ ledger }: World, phone: SimulatedPhone, driverId: string | undefined): boolean {
+  const { hasBeenSet, isCorrected, changedAt } = phone.wrongClock;
+  const last = ledger.fixes.findLast((fix) => fix.phone === phone && fix.driverId === driverId);
+  return !hasBeenSet || (isCorrected && last?.isRemembered === true && last.trueAt > changedAt);
+}
+
+/** Gives the ledger's entries. */
+async function deliver(
+  world: World,
+  phone: SimulatedPhone,
+  taken: Awaited<ReturnType<typeof move>>,
+  onHandled: () => void,
+) {
+  const { wrongClock } = phone;
+  const driverId = trackedDriverId(phone);
+  const tasks = driverId ? phone.tasks.filter(({ stage }) => stage === "active") : [];
+  const isSteady = isClockSteady(world, phone, driverId);
+  const fixes = taken.map(({ fix: { lat, lng, at }, trueAt }): LedgerFix => {
+    const spans = wrongClock.appTimes(trueAt);
+    const latest = Math.max(trueAt, ...spans.map(({ to }) => to));
+    // The server dates a ping from the future back by its best guess.
+    const times = isSteady
+      ? { from: Math.min(...spans.map(({ from }) => from)), to: latest }
+      : { from: -Infinity, to: Math.max(latest, at) };
+    const taskIds = tasks.map(({ id }) => id);
+    return {
+      phone,
+      driverId,
+      lat,
+      lng,
+      trueAt,
+      times,
+      taskIds,
+      isRemembered: wrongClock.isCorrected && tasks.length > 0,
+      state: "saved",
+    };
+  });
+
+  let counted = 0;
+  const stopCounting = phone.client.outbox?.store.subscribe(({ pingCount }, before) => {
+    if (phone.isRunning) counted += Math.max(0, pingCount - before.pingCount);
+  });
+  await world.attempt(phone.client.handleFixes(taken.map(({ fix }) => fix)).then(onHandled));
+  stopCounting?.();
+
+  // Another phone's wrong clock can have dated the start of a task after these fixes.
+  const seemsEarly = tasks.some(({ history }) =>
+    history.some(({ status, at }) => status === "accepted" && Date.parse(at) > fixes[0]!.times.from),
+  );
+  const isUntold = counted < fixes.length * tasks.length && (!phone.isRunning || !isSteady || seemsEarly);
+  const ifFull = phone.isRunning ? "in_memory" : "maybe_lost";
+  for (const fix of fixes) {
+    fix.state = isUntold ? "untold" : phone.storage.isFull ? ifFull : "saved";
+    fix.isRemembered &&= fix.state === "saved" && phone.isRunning;
+  }
+  world.ledger.fixes.push(...fixes);
   return fixes;
 }
 
@@ -31,43 +96,16 @@ export async function drive(world: World, phone: SimulatedPhone) {
   const isShortRun = !phone.isRunning && world.dice.chance(0.7);
   if (!phone.isRunning) await phone.launch({ inForeground: false });
   if (!phone.isRunning) return;
-
-  const driverId = trackedDriverId(phone);
-  const tasks = driverId ? phone.tasks.filter(({ stage }) => stage === "active") : [];
-  const taskIds = tasks.map(({ id }) => id);
-  const starts = tasks
-    .map(({ history }) => Date.parse(history[0]!.at))
-    .filter((at) => at <= phone.clock.now());
-  let [isHandled, counted] = [false, 0];
-  const stopCounting = phone.client.outbox?.store.subscribe(({ pingCount }, before) => {
-    if (phone.isRunning) counted += Math.max(0, pingCount - before.pingCount);
-  });
-  const handling = phone.client.handleFixes(taken.map(({ fix }) => fix));
-  await world.attempt(handling.then(() => (isHandled = true)));
-
-  stopCounting?.();
-
-  const isUntold = !phone.isRunning && counted < taken.length * tasks.length;
-  const ifFull = phone.isRunning ? "in_memory" : "maybe_lost";
-  for (const { fix, trueAt } of taken) {
-    // By a wrong clock, a fix can seem to be from before its task.
-    const seemsEarly = starts.some((at) => fix.at < at);
-    const state = isUntold || seemsEarly ? "untold" : phone.storage.isFull ? ifFull : "saved";
-    const wrongTimes = fix.at === trueAt ? [] : [fix.at];
-    world.ledger.fixes.push({
-      phone,
-      driverId,
-      lat: fix.lat,
-      lng: fix.lng,
-      trueAt,
-      wrongTimes,
-      taskIds,
-      state,
-    });
-  }
-
+  let isHandled = false;
+  const fixes = await deliver(world, phone, taken, () => (isHandled = true));
+  world.log.push(
+    `  ${fixes.map(({ lat }) => lat)}: ${fixes[0]!.state}${isShortRun ? ", in a short run" : ""}`,
+  );
   if (!isShortRun) return;
-  while (!isHandled && phone.isRunning) await world.pass(500);
+
+  while (!isHandled && phone.isRunning) await world.pass(250);
   await world.pass(HEADLESS_GRACE_MS);
+  const hadItsChance = phone.isSignedIn && phone.link.conditions.carriesCheckIns;
   phone.kill();
+  if (hadItsChance) await checkPositionArrived(world, fixes.at(-1)!);
 }

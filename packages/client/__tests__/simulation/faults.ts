@@ -23,16 +23,23 @@ export const slowLink = (dice: Dice): Conditions => ({
   roundTripMs: dice.between(300, 900),
 });
 
+const FAULTY = { ...PERFECT, carriesCheckIns: false };
+
 const NETWORKS = {
   perfect: () => PERFECT,
   flaky: (dice) => ({
-    ...PERFECT,
+    ...FAULTY,
     sockets: dice.chance(0.3) ? "silent" : "open",
     fault: () => anyFault(dice),
   }),
-  slow: (dice) => ({ ...slowLink(dice), fault: () => (dice.chance(0.15) ? "cut" : null) }),
-  dead: () => ({ ...PERFECT, sockets: "refused", fault: () => "lost_request" }),
-  portal: () => ({ ...PERFECT, sockets: "refused", fault: () => "portal" }),
+  slow: slowLink,
+  slowWithCuts: (dice) => ({
+    ...slowLink(dice),
+    carriesCheckIns: false,
+    fault: () => (dice.chance(0.2) ? "cut" : null),
+  }),
+  dead: () => ({ ...FAULTY, sockets: "refused", fault: () => "lost_request" }),
+  portal: () => ({ ...FAULTY, sockets: "refused", fault: () => "portal" }),
   photosHang: () => ({ ...PERFECT, fault: (route) => (route === "POST /photos" ? "hang" : null) }),
 } satisfies Record<string, (dice: Dice) => Conditions>;
 
@@ -40,7 +47,8 @@ export function changeNetwork({ dice, log }: World, phone: SimulatedPhone) {
   const name = dice.weighted<keyof typeof NETWORKS>([
     [2, "perfect"],
     [5, "flaky"],
-    [3, "slow"],
+    [2, "slow"],
+    [2, "slowWithCuts"],
     [4, "dead"],
     [1, "portal"],
     [1, "photosHang"],
@@ -63,8 +71,9 @@ export function fillOrFreeStore({ dice }: World, phone: SimulatedPhone) {
 }
 
 export function jumpClock({ dice, log }: World, phone: SimulatedPhone) {
-  phone.clockErrorMs += dice.between(-3 * 3_600_000, 3 * 3_600_000);
-  log.push(`  ${phone.clockErrorMs} ms ahead`);
+  const minutes = dice.pick([-600, -60, -5, 0, 0, 5, 60, 600])!;
+  phone.wrongClock.set(minutes * 60_000);
+  log.push(`  ${minutes} minutes ahead`);
 }
 
 export function changePermission({ dice }: World, phone: SimulatedPhone) {

@@ -1,9 +1,11 @@
 // What truly happened in a seed, and what the app told the drivers. The checks compare the outcome with it.
 import { isDeepStrictEqual } from "node:util";
-import type { Step } from "@haulpost/core";
+import { type LocationPing, type Step, type Task, stepsOf } from "@haulpost/core";
 import type { Json } from "../../../../apps/server/__tests__/support";
 import type { SimulatedPhone } from "./phone";
 import type { Picture } from "./photos";
+import type { FeedEntry } from "./server";
+import { type Span, isWithin } from "./wrong-clock";
 
 /** One tap on Send. */
 export interface LedgerReport {
@@ -15,12 +17,16 @@ export interface LedgerReport {
   /** From `nameStep`. Null for an incident. */
   step: string | null;
   trueAt: number;
-  /** By the phone's clock. */
-  at: number;
+  /** What the app may rightly have dated it. */
+  appTimes: Span[];
+  /** What it was dated when first seen, which must never change. */
+  at: number | null;
   /** What it must hold: one version, or more if a kill left a correction in doubt. */
   versions: Json[];
   /** What it held before the driver corrected it. */
   replacedVersions: Json[];
+  /** The figures that the dispatcher changed. */
+  correction?: object;
 }
 
 export interface LedgerFix {
@@ -29,8 +35,10 @@ export interface LedgerFix {
   lat: number;
   lng: number;
   trueAt: number;
-  /** The other times that a wrong clock may have given it. */
-  wrongTimes: number[];
+  /** What it may rightly be dated. */
+  times: Span;
+  /** The app knew its true time and stored it, so it can date the next delivery by it. */
+  isRemembered: boolean;
   /** The tasks that were under way, as far as its phone knew. */
   taskIds: string[];
   /**
@@ -55,6 +63,9 @@ export interface LedgerTask {
   droppedSteps: Set<string>;
   /** The dispatcher took a step back or changed the stops. */
   isRewritten: boolean;
+  /** A restore lost something that the dispatcher did to it. */
+  hasLostChanges?: boolean;
+  trackBeforeRestore?: LocationPing[];
 }
 
 export interface LedgerReading {
@@ -65,9 +76,12 @@ export interface LedgerReading {
 }
 
 /** A status with its address. No two stops of a seed share one, and edits can change ids. */
-export function nameStep({ status, pointId }: Step, points: readonly { id: string; address: string }[]) {
+export function nameStep({ status, pointId }: Step, points: Task["points"]) {
   return pointId ? `${status} at ${points.find(({ id }) => id === pointId)?.address}` : status;
 }
+
+export const stepNames = ({ points }: Pick<Task, "points">) =>
+  stepsOf(points).map((step) => nameStep(step, points));
 
 export const holdsOneOf = (record: object, versions: object[]) =>
   versions.some((version) =>
@@ -83,7 +97,19 @@ export class Ledger {
   readonly odometers = new Map<string, number>();
   /** By photo id. */
   readonly pictures = new Map<string, Picture>();
-  readonly undoneIds = new Set<string>();
+  /** By report id, the version of its task that took it back. */
+  readonly undoneInVersion = new Map<string, number>();
+  /** Those that their own phone showed as undone before any restore. */
+  readonly seenUndoneIds = new Set<string>();
+  /** The reports whose phone learnt the true time before it first sent them. */
+  readonly checkedInBeforeSending = new Set<string>();
+  /** The drivers whose approval is withdrawn at present. */
+  readonly rejectedIds = new Set<string>();
+  /** When a sign-out or a full store may have cost a phone the sent reports that it kept. */
+  readonly keptErasures: { phone: SimulatedPhone; driverId: string; at: number }[] = [];
+  /** The feed between the backup and the restore. */
+  readonly lostEntries: FeedEntry[] = [];
+  restoredAt: number | null = null;
   readonly lostPhotoIds = new Set<string>();
   /** The most steps that a phone has shown as done, by phone and task. */
   readonly progress = new Map<string, number>();
@@ -92,12 +118,11 @@ export class Ledger {
 
   /** The tap that made a record. After a kill between saving and telling, it is known by what it holds. */
   tapOf(record: Json): LedgerReport | undefined {
-    const tap =
-      this.reports.find(({ id }) => id === record.id) ??
-      this.reports.find(
-        ({ id, at, versions }) => !id && at === Date.parse(record.at) && holdsOneOf(record, versions),
-      );
-    return tap && Object.assign(tap, { id: record.id });
+    const at = Date.parse(record.at);
+    const fits = ({ id, appTimes, versions }: LedgerReport) =>
+      id === null && appTimes.some((span) => isWithin(at, span)) && holdsOneOf(record, versions);
+    const tap = this.reports.find(({ id }) => id === record.id) ?? this.reports.findLast(fits);
+    return tap && Object.assign(tap, { id: record.id, at: tap.at ?? at });
   }
 
   settleFixesInMemory(phone: SimulatedPhone, state: LedgerFix["state"]) {

@@ -20,6 +20,8 @@ export interface Conditions {
   /** A silent socket passes nothing either way, not even a close. */
   sockets: "open" | "refused" | "silent";
   fault(route: string): RequestFault | null;
+  /** No fault ever falls on one. */
+  carriesCheckIns: boolean;
 }
 
 export const PERFECT: Conditions = {
@@ -27,9 +29,11 @@ export const PERFECT: Conditions = {
   roundTripMs: 0,
   sockets: "open",
   fault: () => null,
+  carriesCheckIns: true,
 };
 
 const HEADER_BYTES = 250;
+const REPORT_ROUTES = ["POST /status-events", "POST /incidents"];
 const ANSWER_FRAMES = ["pong", "message.ack", "message.error"];
 const STAND_IN_ANSWERS = {
   portal: { status: 200, body: "<html><body>Welcome to Hotel Wi-Fi</body></html>" },
@@ -65,6 +69,8 @@ export class SimulatedLink {
   log: (line: string) => void = () => {};
   /** Called with each answer of the server that reaches the phone. */
   onAnswer: (route: string, answer: RawAnswer, sentAt: number) => void = () => {};
+  /** The ids of the reports that have been on their way to the server. */
+  readonly offeredIds = new Set<string>();
   private framesOnTheirWay = 0;
   private readonly transfers = new Set<Transfer>();
   private readonly sockets = new Map<RealSocket, { isSilent: boolean }>();
@@ -101,7 +107,12 @@ export class SimulatedLink {
     return Math.ceil(roundTripMs / 2 + (1000 * bytes) / share);
   }
 
-  private async carry(request: RawRequest, route: string, transfer: Transfer): Promise<RawAnswer | null> {
+  private async carry(
+    request: RawRequest,
+    { url, data: json }: InternalAxiosRequestConfig,
+    transfer: Transfer,
+  ): Promise<RawAnswer | null> {
+    const route = `${request.method} ${url}`;
     const sentAt = this.clock.now();
     const fault = this.conditions.fault(route);
     if (fault === "portal" || fault === "unavailable")
@@ -109,6 +120,7 @@ export class SimulatedLink {
     if (fault === "hang") await transfer.take(Infinity);
     if (fault === "hang" || fault === "lost_request") return null;
 
+    if (REPORT_ROUTES.includes(route)) this.offeredIds.add(JSON.parse(json).id);
     const { length } = request.body;
     const sent = (await transfer.take(this.timeFor(HEADER_BYTES + length))) * (fault === "cut" ? 0.5 : 1);
     if (sent < 1) {
@@ -129,9 +141,11 @@ export class SimulatedLink {
     config.signal?.addEventListener?.("abort", transfer.breakOff);
     this.transfers.add(transfer);
     const request = await this.connections.inOrder(() => encodeRequest(config));
-    const answer = await this.carry(request, `${request.method} ${config.url}`, transfer);
+    const answer = await this.carry(request, config, transfer);
     this.transfers.delete(transfer);
-    const outcome = answer ? `${answer.status} ${answer.body.code ?? ""}` : "no answer";
+    const outcome = answer
+      ? `${answer.status} ${answer.body.code ?? (answer.bytes ? "" : "from a portal")}`
+      : "no answer";
     this.log(`${request.method} ${config.url} (${request.body.length} bytes): ${outcome}`);
     config.signal?.removeEventListener?.("abort", transfer.breakOff);
     cancelTimeout();

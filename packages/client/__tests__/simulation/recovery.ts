@@ -2,15 +2,19 @@
 import assert from "node:assert/strict";
 import { checkAgreement, checkFailures } from "./check-phones";
 import type { Leftovers } from "./check-reports";
+import { approveDrivers } from "./dispatcher-actions";
 import { applyRemedy, reportStatus } from "./driver-actions";
+import { slowLink } from "./faults";
 import { PERFECT } from "./link";
 import type { SimulatedPhone } from "./phone";
+import { repeatChanges } from "./restore";
 import type { Driver } from "./server";
 import type { World } from "./world";
 
 /** A hung upload's timeout and then the longest retry delay. */
 const SELF_HEALING_MS = 8 * 60_000;
-const STEP_MS = 10_000;
+/** Twice what the most photos of a seed take on the slowest link. */
+const SLOWEST_DRAIN_MS = 8 * 60_000;
 
 function waitingOn(phone: SimulatedPhone): string[] {
   const { items, pingCount, unreadable } = phone.outbox;
@@ -26,10 +30,13 @@ const assertNothingWaits = (phone: SimulatedPhone) =>
   assert.ok(waitingOn(phone).length === 0, `The queue of ${phone.name} is stuck at ${waitingOn(phone)[0]}`);
 
 /** An app that is in use empties its queue with no help from the driver or the OS. */
-async function waitForQueues(world: World, limitMs: number) {
+async function waitForQueues(world: World, limitMs: number, disturb?: (phone: SimulatedPhone) => void) {
   const isSending = (phone: SimulatedPhone) => phone.isInUse && waitingOn(phone).length > 0;
-  const isBusy = (phone: SimulatedPhone) => isSending(phone) || !phone.link.isIdle;
-  for (let left = limitMs; left > 0 && world.phones.some(isBusy); left -= STEP_MS) await world.pass(STEP_MS);
+  const isBusy = (phone: SimulatedPhone) => isSending(phone) || (!disturb && !phone.link.isIdle);
+  for (const end = world.now + limitMs; world.now < end && world.phones.some(isBusy);) {
+    if (disturb) world.phones.forEach(disturb);
+    await world.pass(world.dice.between(8000, 20_000));
+  }
   for (const phone of world.phones) if (phone.isInUse) assertNothingWaits(phone);
 }
 
@@ -47,8 +54,11 @@ async function finishQueue(world: World, phone: SimulatedPhone, driver: Driver) 
     const correctable = items.find(({ remedy }) => remedy === "correct" || remedy === "retake_photo");
     const held = items.find((item) => item.kind === "status" && item.waitsFor === "missing_step");
     if (correctable) await applyRemedy(world, phone, correctable);
-    else if (held) await reportStatus(world, phone, phone.task(held.report.taskId!));
-    else break;
+    else if (held) {
+      const task = phone.task(held.report.taskId!);
+      assert.ok(task.isStepMissing, `A report of ${phone.name} is stuck behind a step that is not missing`);
+      await reportStatus(world, phone, task);
+    } else break;
     await world.pass(1000);
   }
   assert.equal(phone.outbox.pendingCount, 0, "A report waits for nothing that the driver can do");
@@ -59,10 +69,18 @@ async function finishQueue(world: World, phone: SimulatedPhone, driver: Driver) 
 
 export async function recover(world: World): Promise<Leftovers> {
   world.log.push("The faults end");
+  const staysWeak = world.dice.chance(0.25);
   for (const phone of world.phones) {
-    phone.link.change(PERFECT);
+    phone.link.change(staysWeak ? slowLink(world.dice) : PERFECT);
     phone.storage.isFull = false;
     phone.writesUntilKill = Infinity;
+  }
+  await repeatChanges(world);
+  await approveDrivers(world);
+  if (staysWeak) {
+    world.log.push("  but the link stays slow, and keeps dropping");
+    await waitForQueues(world, SELF_HEALING_MS + SLOWEST_DRAIN_MS, ({ link }) => link.cutAll());
+    for (const { link } of world.phones) link.change(PERFECT);
   }
   await waitForQueues(world, SELF_HEALING_MS);
 
@@ -74,7 +92,11 @@ export async function recover(world: World): Promise<Leftovers> {
     const { user, expired } = phone.session;
     const isLast = ({ id }: Driver) => Number(id === (user ?? expired?.user)?.id);
     for (const driver of world.drivers.toSorted((a, b) => isLast(b) - isLast(a))) {
-      if (phone.storage.keysWith(driver.id).length === 0) continue;
+      const made = [
+        ...world.ledger.reports,
+        ...world.ledger.fixes.filter(({ taskIds }) => taskIds.length > 0),
+      ];
+      if (!made.some((one) => one.phone === phone && one.driverId === driver.id)) continue;
       world.log.push(`${phone.name}: driver ${world.drivers.indexOf(driver)} finishes`);
       for (const item of await finishQueue(world, phone, driver)) leftovers.set(item.id, item);
     }

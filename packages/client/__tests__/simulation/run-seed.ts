@@ -3,24 +3,27 @@ import { checkAgreement, checkFailures, checkShownTasks } from "./check-phones";
 import { checkPings } from "./check-pings";
 import { checkReports } from "./check-reports";
 import { Dice } from "./dice";
-import { changeTask } from "./dispatcher-actions";
+import { approveDrivers, changeTask } from "./dispatcher-actions";
 import { fixAFailure, reportIncident, reportStatus, signIn, switchDriver } from "./driver-actions";
 import { drive } from "./driving";
 import * as faults from "./faults";
 import type { SimulatedPhone } from "./phone";
 import { recover } from "./recovery";
+import { backUp, repeatChanges } from "./restore";
 import type { SimulatedServer } from "./server";
 import { World } from "./world";
 
 type Action = (world: World, phone: SimulatedPhone) => unknown;
 type Weighted = [weight: number, action: Action];
 
-const ACTIONS_PER_SEED = 45;
+const RESTORED_SHARE = 0.08;
 
 const restart: Action = (_, phone) => phone.launch();
 
 /** A phone with a live socket shows the change without being asked. */
 async function dispatcherActs(world: World) {
+  if (world.changesToRepeat.length > 0) return repeatChanges(world);
+  if (world.ledger.rejectedIds.size > 0) return approveDrivers(world);
   const listening = world.phones.filter((phone) => phone.isInUse && phone.link.isPrompt);
   const before = await changeTask(world);
   await world.settle();
@@ -59,18 +62,18 @@ const IN_SOME_SEEDS: [share: number, ...Weighted][] = [
   [0.5, 3, faults.expireSession],
 ];
 
-async function actAtRandom(world: World) {
+async function actAtRandom(world: World, chosen: Weighted[], actions: number) {
   const { dice, ledger } = world;
-  const chosen = IN_SOME_SEEDS.filter(([share]) => dice.chance(share)).map(([, ...weighted]) => weighted);
-  for (let count = 0; count < ACTIONS_PER_SEED; count++) {
-    const phone = world.phones[dice.chance(0.75) ? 0 : 1]!;
+  for (let count = 0; count < actions; count++) {
+    const phone = world.phones.at(dice.chance(0.65) ? 0 : -1)!;
     const own: Weighted[] = !phone.isRunning
       ? [[50, restart]]
       : phone.session.user
         ? AT_THE_SCREEN
         : [[80, signIn]];
     const action = dice.weighted([...own, ...AT_ANY_TIME, ...chosen]);
-    world.log.push(`${phone.name}: ${action.name}`);
+    // The bundler numbers names that clash.
+    world.log.push(`${phone.name}: ${action.name.replace(/\d+$/, "")}`);
     await action(world, phone);
     await world.pass(dice.between(1, 3000));
     for (const each of world.phones) {
@@ -79,6 +82,27 @@ async function actAtRandom(world: World) {
       if (each.isInUse && each.outbox.pingCount === 0) ledger.settleFixesInMemory(each, "saved");
     }
   }
+}
+
+async function runFaults(world: World) {
+  const { dice, log, server } = world;
+  const chosen = IN_SOME_SEEDS.filter(([share]) => dice.chance(share)).map(([, ...weighted]) => weighted);
+  if (!dice.chance(RESTORED_SHARE)) {
+    await world.setUp();
+    return actAtRandom(world, chosen, dice.between(15, 45));
+  }
+  // An empty store, so that the backup does not copy the earlier seeds.
+  await server.close();
+  await server.open();
+  await world.setUp();
+  await actAtRandom(world, chosen, dice.between(0, 15));
+  log.push("A backup is taken");
+  const restore = await backUp(world);
+  await actAtRandom(world, chosen, dice.between(5, 25));
+  log.push("The backup is restored");
+  await restore();
+  if (dice.chance(0.5)) await repeatChanges(world);
+  await actAtRandom(world, chosen, dice.between(0, 20));
 }
 
 export interface SeedResult {
@@ -94,14 +118,14 @@ export async function runSeed(server: SimulatedServer, seed: number): Promise<Se
   const world = new World(server, seed);
   const { ledger, log, phones } = world;
   try {
-    await world.setUp();
-    await actAtRandom(world);
+    await runFaults(world);
     const leftovers = await recover(world);
-    const feed = await server.readFeed();
+    const feed = await world.readFeed();
     const counts = {
       photos: await checkReports(world, feed, leftovers),
       ...(await checkPings(world, feed)),
       reports: ledger.reports.filter(({ id }) => id !== null).length,
+      restores: Number(ledger.restoredAt !== null),
       failedReports: leftovers.size,
       pushes: phones.reduce((total, { link }) => total + link.pushes, 0),
     };

@@ -9,6 +9,7 @@ import {
   startServer,
   succeeded,
 } from "../../../../apps/server/__tests__/support";
+import { takeBackup } from "../../../../apps/server/__tests__/support/backup";
 import { saveUser } from "../../../../apps/server/src/accounts/users";
 import { ManualClock } from "../support";
 import { Connections } from "./connections";
@@ -25,6 +26,9 @@ export interface FeedEntry {
 }
 
 class InMemoryDispatcher extends TestDispatcher {
+  /** Those that the server took, to be repeated after a restore. */
+  readonly changes: { method: string; path: string; json: unknown }[] = [];
+
   constructor(private readonly connections: Connections) {
     super("");
   }
@@ -32,7 +36,10 @@ class InMemoryDispatcher extends TestDispatcher {
   override async send(method: string, path: string, json?: unknown) {
     const headers = { authorization: `Bearer ${this.token}`, "content-type": "application/json" };
     const body = Buffer.from(JSON.stringify(json) ?? "");
-    return { ...(await this.connections.send({ method, path, headers, body })), headers: new Headers() };
+    const answer = await this.connections.send({ method, path, headers, body });
+    if (answer.status >= 500) throw new Error(`${method} ${path} was answered ${answer.status}`);
+    if (method !== "GET" && answer.status === 200) this.changes.push({ method, path, json });
+    return { ...answer, headers: new Headers() };
   }
 }
 
@@ -51,8 +58,22 @@ export class SimulatedServer {
       standInSignIn: () => randomUUID(),
       databaseUrl: undefined,
     });
-    await sql`pragma synchronous = off`.execute(this.real.app.services.db);
+    this.feedCursor = 0;
+    await this.stopSyncing();
     return this;
+  }
+
+  private stopSyncing = () => sql`pragma synchronous = off`.execute(this.real.app.services.db);
+
+  /** Gives the restore. */
+  async takeBackup(): Promise<() => Promise<void>> {
+    const backup = await takeBackup(this.real);
+    return () =>
+      this.connections.inOrder(async () => {
+        this.connections.closeAll();
+        await backup.restore();
+        await this.stopSyncing();
+      });
   }
 
   async close() {

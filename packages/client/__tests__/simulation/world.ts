@@ -1,4 +1,4 @@
-// One seed's two drivers, two phones, trucks and tasks.
+// One seed's two drivers, with their phones, trucks and tasks.
 import type { PointKind } from "@haulpost/core";
 import { iso } from "../../../../apps/server/__tests__/support";
 import { ClientError } from "../../src/errors";
@@ -6,7 +6,7 @@ import { ManualClock } from "../support";
 import { Dice } from "./dice";
 import { Ledger } from "./ledger";
 import { SimulatedPhone } from "./phone";
-import type { Driver, SimulatedServer } from "./server";
+import type { Driver, FeedEntry, SimulatedServer } from "./server";
 
 const HOUR_MS = 3_600_000;
 const FIRST_ODOMETER_KM = 150_000;
@@ -17,6 +17,8 @@ export class World {
   readonly drivers: Driver[] = [];
   readonly ledger = new Ledger();
   readonly log: string[] = [];
+  changesToRepeat: SimulatedServer["dispatch"]["changes"] = [];
+  private readonly feed: FeedEntry[] = [];
   private stops = 0;
 
   constructor(
@@ -25,9 +27,14 @@ export class World {
   ) {
     this.dice = new Dice(seed);
     server.clock = new ManualClock(Date.UTC(2030, 0) + seed * 24 * HOUR_MS);
-    this.phones = ["phone 0", "phone 1"].map((name) => new SimulatedPhone(name, server));
+    const names = this.dice.chance(0.5) ? ["phone 0"] : ["phone 0", "phone 1"];
+    this.phones = names.map((name) => new SimulatedPhone(name, server));
     for (const phone of this.phones) {
       phone.onMemoryLost = () => this.ledger.settleFixesInMemory(phone, "maybe_lost");
+      phone.hasTrueFixTimes = this.dice.chance(0.5);
+      phone.link.onAnswer = (route, { status }, sentAt) => {
+        if (route === "POST /check-in" && status === 200) this.noteCheckIn(phone, sentAt);
+      };
       phone.link.log = (line) => this.log.push(`    ${iso(this.now).slice(11, 23)} ${phone.name} ${line}`);
     }
   }
@@ -40,7 +47,22 @@ export class World {
     return this.server.clock.now();
   }
 
+  private noteCheckIn(phone: SimulatedPhone, sentAt: number) {
+    const isSureToBeStored = !phone.storage.isFull && phone.writesUntilKill === Infinity && phone.isSignedIn;
+    phone.wrongClock.noteCheckIn(sentAt, isSureToBeStored);
+    if (!isSureToBeStored || !phone.wrongClock.isCorrected) return;
+    for (const { id } of phone.outbox.items)
+      if (!phone.link.offeredIds.has(id)) this.ledger.checkedInBeforeSending.add(id);
+  }
+
+  /** Without what a restore has lost. */
+  async readFeed(): Promise<FeedEntry[]> {
+    this.feed.push(...(await this.server.readFeed()));
+    return this.feed;
+  }
+
   async setUp() {
+    this.dispatch.changes.length = 0;
     const { dice, drivers } = this;
     while (drivers.length < 2) drivers.push(await this.server.addDriver(await this.addTruck()));
     for (const driver of [drivers[0]!, dice.pick(drivers)!]) await this.assignTask(driver);
