@@ -72,6 +72,27 @@ describe("signing in", () => {
     expect((await signIn(user.login, "a-new-password-1")).status).toBe(200);
   });
 
+  test("no stranger locks out a phone that has signed in before, and its own guesses are bounded", async () => {
+    const [user, other] = await atOnce(2, () => suite.server.dispatch.issueDriver());
+    const [own, foreign] = [(await signIn(user.login)).body, (await signIn(other.login)).body];
+    const signInWith = async (deviceKey: string, password = PASSWORD) =>
+      (await suite.server.anonymous.post("/auth/login", { login: user.login, password, deviceKey })).status;
+    const lockOut = () => atOnce(10, () => signIn(user.login, "a-guess-1"));
+    await lockOut();
+    await atOnce(40, (index) => signInFrom(`192.0.2.${index}`, user.login, "a-guess-1"));
+
+    for (const key of [foreign.deviceKey, `x${own.deviceKey}`, ""]) expect(await signInWith(key)).toBe(429);
+    expect(await signInWith(own.deviceKey)).toBe(200);
+    const guesses = await atOnce(12, () => signInWith(own.deviceKey, "a-guess-1"));
+    expect(guesses.filter((status) => status === 401)).toHaveLength(10);
+    await suite.server.dispatch.resetPassword(user, PASSWORD);
+    expect(await signInWith(own.deviceKey)).toBe(200);
+
+    await suite.server.dispatch.resetPassword(user, "a-new-password-1");
+    await lockOut();
+    expect(await signInWith(own.deviceKey, "a-new-password-1")).toBe(429);
+  });
+
   test("right sign-ins are never limited", async () => {
     const { login } = await suite.server.dispatch.issueDriver();
     expect(await atOnce(12, () => outcome(signIn(login)))).toEqual(Array(12).fill("200"));

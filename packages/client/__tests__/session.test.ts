@@ -1,5 +1,5 @@
 import { Caller, TestDriver } from "../../../apps/server/__tests__/support";
-import { feedAbout, serverForSuite } from "../../../apps/server/__tests__/support/suite";
+import { atOnce, feedAbout, serverForSuite } from "../../../apps/server/__tests__/support/suite";
 import { Refusal, Unreachable } from "../src";
 import { Phone, phoneOnTask, reportNext, signedInPhone } from "./support";
 
@@ -12,6 +12,14 @@ test("a wrong password and an unreachable server are different errors", async ()
   phone.network.failAll("portal");
   await expect(phone.signIn(login)).rejects.toBeInstanceOf(Unreachable);
   expect(phone.session).toEqual({ phase: "signed_out", user: null, expired: null, driver: null });
+});
+
+test("a stranger at the same address cannot keep a driver from signing in again on their phone", async () => {
+  const { phone, user } = await signedInPhone(suite.server);
+  await phone.client.session.signOut();
+  await atOnce(10, () => suite.server.anonymous.post("/auth/login", { login: user.login, password: "x" }));
+  await (await phone.launch()).signIn(` ${user.login.toUpperCase()}`);
+  expect(phone.session.phase).toBe("signed_in");
 });
 
 test("the app opens signed in with no network, and the token is only in the vault", async () => {

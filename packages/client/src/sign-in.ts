@@ -1,5 +1,5 @@
 // Who is signed in on this phone. Each sign-in opens one `DriverSession`.
-import { type Credentials, type User, sessionGrantSchema, text } from "@haulpost/core";
+import { type Credentials, type User, credentialsSchema, sessionGrantSchema, text } from "@haulpost/core";
 import { z } from "zod";
 import { type StoreApi, createStore } from "zustand/vanilla";
 import { type DriverSession, type Phone, openDriverSession } from "./driver-session";
@@ -39,6 +39,8 @@ export interface Session {
 }
 
 const SESSION = "session";
+/** By login. They outlast a sign-out, since the next sign-in is what they are for. */
+const DEVICE_KEYS = "device-keys";
 const SIGNED_OUT: SessionState = { phase: "signed_out", user: null, expired: null, driver: null };
 
 export function createSession(phone: Phone): Session {
@@ -157,15 +159,22 @@ export function createSession(phone: Phone): Session {
     async signIn(credentials) {
       // First, since the demo gives every sign-in the same token, which a late sign-out would end.
       await signOuts.send();
-      const { accessToken, user } = await createHttp(server).post(
+      const keys = new Map(await records.readCached(DEVICE_KEYS, z.array(z.tuple([z.string(), z.string()]))));
+      const { login } = credentialsSchema.safeParse(credentials).data ?? credentials;
+      const { accessToken, user, deviceKey } = await createHttp(server).post(
         "/auth/login",
-        credentials,
+        { ...credentials, deviceKey: keys.get(login) },
         sessionGrantSchema,
       );
       await serially(async () => {
         if (store.getState().phase === "store_too_new") throw new ClientError(text.sync.storeTooNew);
         await end(user.id);
         await log.attempt("clear the registration", records.remove(REGISTRATION_DRAFT));
+        if (deviceKey)
+          await log.attempt(
+            "save the device key",
+            records.write(DEVICE_KEYS, [...keys.set(user.login, deviceKey)]),
+          );
         const token = createToken(accessToken);
         const driver = await openDriverSession(phone, user, token);
         // A full store must not keep a driver out: sending the queue is what empties it.

@@ -23,11 +23,15 @@ function plainAddress(forwarded: string): string {
   return isIP(address) ? address : "unknown";
 }
 
-const signInKey = (login: string): string => `sign-in ${login}`;
+const signInKey = (login: string, isKnownDevice: boolean): string =>
+  `${isKnownDevice ? "known-device" : "sign-in"} ${login}`;
 
-/** Per login, so that a depot behind one address cannot lock itself out. */
-export const signInLimit = (login: string, address: string): AttemptLimit => ({
-  key: signInKey(login),
+/**
+ * Per login, so that a depot behind one address cannot lock itself out. Devices that have signed in before
+ * are counted apart, since an address does not always tell a driver from a stranger.
+ */
+export const signInLimit = (login: string, address: string, isKnownDevice: boolean): AttemptLimit => ({
+  key: signInKey(login, isKnownDevice),
   address: plainAddress(address),
   maxFromAddress: LIMITS.failedSignIns,
   maxFromAnywhere: LIMITS.failedSignInsFromAnywhere,
@@ -75,6 +79,7 @@ export async function clearAttempts({ db }: Tx, { key, address }: AttemptLimit):
 
 /** Call it before `lockUser`, which is the order of a sign-in. */
 export async function clearFailedSignIns(tx: Tx, login: string): Promise<void> {
-  await tx.lock(signInKey(login));
-  await tx.db.deleteFrom("attempts").where("key", "=", signInKey(login)).execute();
+  const keys = [signInKey(login, false), signInKey(login, true)];
+  for (const key of keys) await tx.lock(key);
+  await tx.db.deleteFrom("attempts").where("key", "in", keys).execute();
 }

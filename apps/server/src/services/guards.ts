@@ -31,10 +31,11 @@ export function requireApproval({ approval }: Pick<Session, "approval">): void {
   if (approval !== "approved") throw refuse.notApproved();
 }
 
-export function createGuards(sessions: Sessions, dispatchKey: string, now: () => number): Guards {
-  const digest = (key: string): Buffer => hash("sha256", key, "buffer");
-  const dispatchDigest = digest(dispatchKey);
+/** Takes as long however much of a guess is right. */
+export const isSameSecret = (sent: string, secret: string): boolean =>
+  timingSafeEqual(hash("sha256", sent, "buffer"), hash("sha256", secret, "buffer"));
 
+export function createGuards(sessions: Sessions, dispatchKey: string, now: () => number): Guards {
   const signedInWithin =
     (limit: RequestLimit): Guard =>
     async (request) => {
@@ -55,7 +56,7 @@ export function createGuards(sessions: Sessions, dispatchKey: string, now: () =>
     },
     dispatch: async (request) => {
       const key = bearerToken(request);
-      if (key === "" || !timingSafeEqual(digest(key), dispatchDigest))
+      if (key === "" || !isSameSecret(key, dispatchKey))
         throw refuse.noSession("Send the dispatch key as a bearer token.");
     },
   };

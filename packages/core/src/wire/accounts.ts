@@ -61,10 +61,24 @@ export const phoneSchema = freeText(40).transform((typed, context) => {
   return z.NEVER;
 });
 
-export const credentialsSchema = z.object({ login: typedLoginSchema, password: typedPasswordSchema });
+const deviceKeySchema = z
+  .string()
+  .max(256)
+  .nullish()
+  .describe("Given at sign-in. Sent with the next one, it keeps a stranger's guesses from blocking that.");
+
+export const credentialsSchema = z.object({
+  login: typedLoginSchema,
+  password: typedPasswordSchema,
+  deviceKey: deviceKeySchema,
+});
 export type Credentials = z.infer<typeof credentialsSchema>;
 
-export const sessionGrantSchema = z.object({ accessToken: z.string().min(1), user: userSchema });
+export const sessionGrantSchema = z.object({
+  accessToken: z.string().min(1),
+  user: userSchema,
+  deviceKey: deviceKeySchema,
+});
 export type SessionGrant = z.infer<typeof sessionGrantSchema>;
 
 /** In the order the assistant asks. */
