@@ -80,7 +80,7 @@ export function createDeliver(
       if (!isFinalRefusal(error)) throw error;
       // After a restore the task can reach the same version again, where the report would wait for good.
       if (error.code === "out_of_order" && heldVersion() !== taskVersion) return {};
-      if (error.code !== "photo_missing") return kindOf(item).refused(item, error, taskVersion);
+      if (error.code !== "photo_missing") return kindOf(item).refused(item, error, taskVersion, data);
       if (photoFailure) return photoFailure;
       // The server has lost or swept an upload. Twice in a row is its own fault, and waits for the next retry.
       if (isRepeat) throw error;

@@ -32,7 +32,7 @@ interface QueuedKind<Item> {
   /** Resolves once the server has acknowledged it, and the receipt has been taken in. */
   send(item: Item, context: DriverContext, data: OutboxData): Promise<Outcome>;
   /** For a refusal that no retry would change. `taskVersion` is as the phone knew it before the request. */
-  refused(item: Item, refusal: Refusal, taskVersion: number): Outcome;
+  refused(item: Item, refusal: Refusal, taskVersion: number, data: OutboxData): Outcome;
 }
 
 export const failed = (kind: Failure["kind"], message: string, about: Partial<Failure> = {}): Outcome => ({
@@ -75,10 +75,13 @@ const QUEUED_KINDS: { [Kind in QueuedItem["kind"]]: QueuedKind<Extract<QueuedIte
       const undone = receipt.undone ?? false;
       return { syncState: "sent", undone, isKept: undone || (isListed === true && (await tasks.save())) };
     },
-    refused: ({ report }, refusal, taskVersion) =>
-      refusal.code === "out_of_order"
-        ? { outOfOrderAt: taskVersion }
-        : refusedReport(refusal, fieldsFor(report.status), taskVersion),
+    refused({ report }, refusal, taskVersion, { tasks, queue }) {
+      if (refusal.code === "out_of_order") return { outOfOrderAt: taskVersion };
+      // Only a task's latest status can be undone, so the later ones must wait behind this one.
+      const isUndoLost = tasks.find(report.taskId)?.events.some(({ id }) => queue.reports.find(id)?.undone);
+      if (refusal.code === "already_reported" && isUndoLost) return failed("undo_lost", text.sync.undoLost);
+      return refusedReport(refusal, fieldsFor(report.status), taskVersion);
+    },
   },
 
   incident: {

@@ -17,7 +17,7 @@ import {
   composeStatus,
 } from "./compose";
 import type { OutboxData } from "./kinds";
-import { asUntried, resendWhenTasksReturn } from "./resend";
+import { asUntried, resendAsChangesReturn } from "./resend";
 import type { Sender, SendingState } from "./sender";
 
 /** A record that the phone cannot read back. It stays in storage until the driver dismisses it. */
@@ -99,7 +99,7 @@ export function createOutbox(
     source.subscribe(() => store.setState({ ...viewItems(), ...viewProgress() }));
   for (const source of [pings.store, sender.store]) source.subscribe(() => store.setState(viewProgress()));
 
-  resendWhenTasksReturn(log, data, sender);
+  resendAsChangesReturn(log, data, sender);
 
   function submit(form: FormRef, compose: (stamp: Stamp) => Composed): Promise<string> {
     const stamp = { id: newId(), at: new Date(time.now()).toISOString(), ...tracker.positionFor(form.kind) };

@@ -1,4 +1,5 @@
 // Puts failed reports back in the queue, under their own ids and times.
+import type { Task } from "@haulpost/core";
 import type { Log } from "../log";
 import { type ReportRecord, UNTRIED } from "../queue/records";
 import type { OutboxData } from "./kinds";
@@ -11,16 +12,25 @@ export const asUntried = <Record extends ReportRecord>(record: Record): Record =
   announced: record.announced,
 });
 
-/** A restored server lacks a task until the dispatch system sends it again. What it refused then goes by itself. */
-export function resendWhenTasksReturn(log: Log, { queue, tasks }: OutboxData, sender: Sender): void {
+/** One that was acknowledged once can only have been refused by a server that has gone back. */
+const failedForRestore = ({ failure, sentAt }: ReportRecord, task: Task): boolean =>
+  failure?.kind === "task_missing" ||
+  failure?.kind === "undo_lost" ||
+  (failure !== null && sentAt !== undefined && !task.withdrawn);
+
+/** What a restored server refused goes by itself, as the dispatch system repeats the changes that it needs. */
+export function resendAsChangesReturn(log: Log, { queue, tasks }: OutboxData, sender: Sender): void {
   /** The state of its task that each report was last tried with, so that a lasting refusal cannot loop. */
   const triedWith = new Map<string, string>();
 
   async function resend(): Promise<void> {
-    const due = queue.reports.all().filter(({ failure, report }) => {
-      const task = failure?.kind === "task_missing" && tasks.find(report.taskId ?? "");
-      if (!task || triedWith.get(report.id) === task.updatedAt) return false;
-      triedWith.set(report.id, task.updatedAt);
+    const due = queue.reports.all().filter((record) => {
+      const { id, taskId } = record.report;
+      const task = tasks.find(taskId ?? "");
+      if (!task || !failedForRestore(record, task)) return false;
+      const state = [task.version, task.updatedAt, task.lastOdometerKm, task.lastOdometerAt].join();
+      if (triedWith.get(id) === state) return false;
+      triedWith.set(id, state);
       return true;
     });
     if (due.length === 0) return;
@@ -29,7 +39,7 @@ export function resendWhenTasksReturn(log: Log, { queue, tasks }: OutboxData, se
     void sender.runIfDue();
   }
 
-  const check = (): void => void log.attempt("queue a returned task's reports", resend());
+  const check = (): void => void log.attempt("queue refused reports again", resend());
   tasks.store.subscribe(check);
   check();
 }

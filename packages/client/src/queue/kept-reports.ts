@@ -1,7 +1,8 @@
 // Acknowledged reports stay a while, with their photos, in case the server is restored or the dispatcher undoes one.
 import type { Task } from "@haulpost/core";
 import type { DriverContext } from "../context";
-import { UNTRIED, isStatus } from "./records";
+import { stepInTask } from "./order";
+import { type ReportRecord, UNTRIED, isStatus } from "./records";
 import type { ReportQueue } from "./report-queue";
 
 const KEPT_MS = 3 * 24 * 3_600_000;
@@ -20,15 +21,21 @@ export async function dropOldKept({ time, log, device }: DriverContext, reports:
 /** After a restore. Their places in the queue are ahead of all that waits. */
 export async function queueKeptAgain(reports: ReportQueue): Promise<void> {
   for (const record of [...reports.kept(), ...reports.all()]) {
-    // The server says so if it lacks a photo too.
-    const again = { ...UNTRIED, uploadedIds: record.photos.map(({ id }) => id) };
-    if (record.syncState === "sent" && !record.undone) await reports.note(record, again);
-    else await reports.note(record, { announced: false, outOfOrderAt: null });
+    // Every photo is offered again, since the server does not ask for those of a report that it refuses.
+    const failure = record.failure && { ...record.failure, isBeforeRestore: true };
+    await reports.note(record, failure ? { ...UNTRIED, syncState: "failed", failure } : UNTRIED);
   }
 }
 
+/** Until the dispatch system has repeated the change that refused it, a restored server would accept it. */
+function isRefusalOwed(record: ReportRecord, task: Task): boolean {
+  const { kind, isBeforeRestore } = record.failure ?? {};
+  if (!isBeforeRestore || (kind !== "task_changed" && kind !== "rerouted")) return false;
+  return task.withdrawn !== null || (isStatus(record) && stepInTask(task, record.report) === null);
+}
+
 /**
- * Brings the phone's statuses into line with a task that has just come from the server.
+ * Brings the phone's reports into line with a task that has just come from the server.
  * `acknowledgedIds` were acknowledged before it was asked for, so one that it lacks was undone.
  */
 export async function matchWithTask(
@@ -37,9 +44,11 @@ export async function matchWithTask(
   { acknowledgedIds, isSaved }: { acknowledgedIds: Set<string>; isSaved: boolean },
 ): Promise<void> {
   const edits = task.changes.flatMap((change) => change.edits);
-  for (const record of [...reports.kept(), ...reports.all()].filter(isStatus)) {
+  for (const record of [...reports.kept(), ...reports.all()]) {
     const { report, syncState } = record;
     if (report.taskId !== task.id || record.undone) continue;
+    if (isRefusalOwed(record, task)) await reports.note(record, UNTRIED);
+    if (!isStatus(record)) continue;
     const event = task.events.find(({ id }) => id === report.id);
     const isUndone =
       (syncState === "sent" && acknowledgedIds.has(report.id)) ||
@@ -49,7 +58,5 @@ export async function matchWithTask(
     // The server's copy has the dispatcher's corrections.
     if (event) await reports.note(record, { ...sent, isKept: record.isKept || isSaved }, event);
     else if (isUndone) await reports.note(record, { ...sent, isKept: true, undone: true });
-    // A restored server refused it, and the dispatch system may now have repeated the change that it needs.
-    else if (syncState === "failed" && record.sentAt != null) await reports.note(record, UNTRIED);
   }
 }

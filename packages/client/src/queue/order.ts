@@ -1,6 +1,6 @@
 // Which reports may go now. Only statuses depend on each other: each waits for its task's earlier steps.
 import { type SeenStep, type Step, type Task, matchStep, stepKey, stepsOf } from "@haulpost/core";
-import { type ReportRecord, type StatusRecord, countsAsReported, isStatus } from "./records";
+import { type ReportRecord, type StatusRecord, countsAsReported, isCorrectable, isStatus } from "./records";
 
 export type FindTask = (taskId: string) => Task | undefined;
 
@@ -32,7 +32,7 @@ function holdsInTask(unsent: StatusRecord[], task: Task | undefined): [string, H
     return step ? [{ record, step }] : [];
   });
   for (const { record } of placed.sort((a, b) => compare(a.step, b.step))) {
-    if (record.syncState === "failed") hold = "correction";
+    if (record.syncState === "failed") hold = isCorrectable(record) ? "correction" : "earlier_status";
     else if (record.outOfOrderAt === versionOf(task)) hold ??= "missing_step";
     if (hold) holds.push([record.report.id, hold]);
     hold ??= "earlier_status";
