@@ -120,6 +120,7 @@ test("a draft whose task was reassigned goes with the present task, and can be d
 
   await openForm(page);
   await expect(page.getByRole("radio", { name: "T-1002" })).toBeChecked();
+  await expect(page.getByText("Task T-1002", { exact: true })).toBeInViewport();
   await page.getByRole("button", { name: "Discard the draft" }).click();
   await page.getByTestId("discard-draft-confirm").click();
   await expect(page.getByLabel("Comment")).toHaveValue("");
@@ -136,7 +137,7 @@ test("when the chosen task is cancelled under the form, the incident goes on no 
   await dispatch.cancelTask(first.id);
   await expect(page.getByRole("radio", { name: "No task" })).toBeChecked();
   await page.getByTestId("dismiss-notice").click();
-  await page.getByTestId("task-withdrawn").scrollIntoViewIfNeeded();
+  await expect(page.getByTestId("task-withdrawn")).toBeVisible();
   await inspectScreen(page, "withdrawn");
   await send(page);
   await expect.poll(() => incidentsInFeed(dispatch)).toMatchObject([{ taskId: null }]);
@@ -186,13 +187,13 @@ test.describe("with no location", () => {
 
 test("a history that did not load is not taken for an empty one", async ({ page, dispatch }) => {
   await signIn(page, (await dispatch.issueDriver()).login);
-  await page.route("/incidents", (route) => route.abort());
+  await page.route("/incidents*", (route) => route.abort());
   await page.getByRole("tab", { name: "Profile" }).click();
   await page.getByRole("button", { name: "Incident history" }).click();
   await expect(page.getByTestId("history-problem")).toBeVisible();
   await inspectScreen(page, "history-failed");
 
-  await page.unroute("/incidents");
+  await page.unroute("/incidents*");
   await page.getByRole("button", { name: "Try again" }).click();
   await expect(page.getByText("No incidents")).toBeVisible();
 });

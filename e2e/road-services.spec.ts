@@ -114,7 +114,7 @@ test("each pin of a heap opens its own place, and neither the driver's dot nor t
     expect(fromDot).toBeGreaterThan(24);
     await pin.click();
     await expect(page.getByTestId("place-details")).toContainText((await pin.getAttribute("aria-label"))!);
-    await page.keyboard.press("Escape");
+    await page.getByTestId("close-sheet").click();
   }
 });
 

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { spreadPins } from "../src/components/spread-pins";
 
 const FRAME = { width: 288, height: 160, pinWidth: 48 };

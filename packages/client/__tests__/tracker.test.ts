@@ -196,7 +196,10 @@ test("the location handler stores its ping, and waits only a moment for a slow n
 test("screens share one watch, which waits for the permission and ends with the last of them", async () => {
   const { phone } = await phoneOnTask(suite.server);
   const { tracker } = phone.client;
-  const watchesAfter = async (_: unknown) => phone.settle().then(() => phone.locator.watches.size);
+  const watchesAfter = (action: unknown) =>
+    Promise.resolve(action)
+      .then(phone.settle)
+      .then(() => phone.locator.watches.size);
   phone.locator.permission = "unasked";
   const [stopFirst, stopSecond] = [tracker.watch(), tracker.watch()];
   expect(await watchesAfter(tracker.recheck())).toBe(0);

@@ -41,10 +41,12 @@ export function IncidentReport({ navigation, route }: StackProps<"IncidentReport
   });
   const { draft } = form;
   const taskChoices = form.linkable.map(({ id, number }) => ({ value: id, label: number }));
+  const linked = taskChoices.find(({ value }) => value === form.taskId);
 
   return (
     <PageFrame
       title={words.title}
+      subtitle={linked ? text.incidents.task(linked.label) : words.noTask}
       onBack={navigation.goBack}
       scrollRef={page}
       testID="incident-report-screen"
