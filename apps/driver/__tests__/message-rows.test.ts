@@ -36,6 +36,11 @@ test("a run ends with another sender or a pause of five minutes", () => {
   expect(rows.map((row) => row.endsRun)).toEqual([false, true, true, true]);
 });
 
+test("a removed message has no name, so the one after it is named", () => {
+  const rows = rowsOf([{ ...message(1, "olga"), removed: true }, message(2, "olga"), message(3, "olga")]);
+  expect(rows.map((row) => row.startsRun)).toEqual([true, true, false]);
+});
+
 test("midnight on the phone starts a new day, even within a run", () => {
   const rows = rowsOf([message(1, "olga", 718), message(2, "olga", 719), message(3, "olga", 720)]);
   expect(rows.map((row) => row.startsDay)).toEqual([true, false, true]);

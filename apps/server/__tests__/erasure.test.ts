@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
+import { once } from "node:events";
 import { readFileSync, readdirSync, statSync } from "node:fs";
+import { request } from "node:http";
 import { join } from "node:path";
 import {
   type Json,
@@ -8,6 +10,7 @@ import {
   type TestServer,
   TestSocket,
   channelOf,
+  eventually,
   iso,
   makeJpeg,
   pageOf,
@@ -128,6 +131,30 @@ test("no table or file keeps a trace of an erased driver, and the freight record
     data: ["driver.registered", "message.posted"].includes(entry.type) ? Object.keys(data) : data,
   });
   expect((await dispatch.feed()).map(outline)).toEqual(feed.map(outline));
+});
+
+test("what was still arriving over a slow link is not stored after the erasure", async () => {
+  const { driver, task } = await driverOnTask(server);
+  const ping = pingBody(task.id, Date.now());
+  await driver.reportUntil(task.id, "completed");
+  const before = await readEveryTable(server.app.services.db);
+  const lookUps = jest.spyOn(server.app.services.sessions, "find");
+  const calls = Object.entries({
+    "/pings": Response.json(ping),
+    "/check-in": Response.json({ batteryPct: 40 }),
+    "/photos": new Response(photoForm(await makeJpeg())),
+  }).map(([path, body]) => {
+    const headers = { ...Object.fromEntries(body.headers), authorization: `Bearer ${driver.token}` };
+    const call = request(server.url + path, { method: "POST", headers });
+    call.flushHeaders();
+    return async () => (await once(call.end(Buffer.from(await body.arrayBuffer())), "response"))[0].resume();
+  });
+  await eventually(() => expect(lookUps).toHaveBeenCalledTimes(calls.length));
+
+  await succeeded(erase(driver.id));
+  for (const finish of calls) await finish();
+  const { pings, phones, photos } = await readEveryTable(server.app.services.db);
+  expect({ pings, phones, photos }).toEqual({ pings: [], phones: [], photos: before.photos });
 });
 
 test("other drivers' phones are told to drop the messages, and keep their own", async () => {

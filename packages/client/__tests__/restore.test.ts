@@ -103,7 +103,7 @@ test("chat starts clean, and keeps its drafts", async () => {
   await announce(suite.server, threadId, "Lost with the restore");
   await phone.hears(threadId, 1);
   await phone.enter(threadId);
-  phone.chat.markRead(threadId, 1);
+  await phone.look(threadId, 1, 1);
   phone.chat.setDraft(threadId, "On my way");
   await phone.wait(5000);
   phone.kill();

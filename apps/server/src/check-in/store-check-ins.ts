@@ -4,7 +4,7 @@ import type { Tx } from "../db/write";
 import { Refusal } from "../http/refusal";
 import { type PingDelivery, storePings } from "../pings/store-pings";
 import type { PingLog } from "../services/ping-log";
-import type { Session } from "../services/sessions";
+import { type Session, erasedAmong } from "../services/sessions";
 import { savePhones, toPhoneRow } from "./phones";
 import type { ReadCheckIn } from "./read-check-in";
 
@@ -33,10 +33,13 @@ export async function storeCheckIns(tx: Tx, pingLog: PingLog, arrivals: Arrival[
   const offered = arrivals.map(deliveriesOf);
   const deliveries = offered.flat().filter((batch) => typeof batch !== "string");
   const receipts = await storePings(tx, pingLog, deliveries);
-  await savePhones(
-    tx,
-    arrivals.map(({ session, checkIn, arrivedAt }) => toPhoneRow(session, checkIn, arrivedAt)),
+  const phones = arrivals.map(({ session, checkIn, arrivedAt }) => toPhoneRow(session, checkIn, arrivedAt));
+  const erased = await erasedAmong(
+    tx.db,
+    phones.map(({ driverId }) => driverId),
   );
+  const kept = phones.filter(({ driverId }) => !erased.includes(driverId));
+  if (kept.length > 0) await savePhones(tx, kept);
 
   const receiptOf = new Map(deliveries.map((delivery, index) => [delivery, receipts[index]]));
   return offered.map((batches) =>

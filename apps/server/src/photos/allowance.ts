@@ -3,7 +3,7 @@ import { LIMITS, text } from "@haulpost/core";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
 import { refuse } from "../http/refusal";
-import type { Session } from "../services/sessions";
+import { type Session, isErased } from "../services/sessions";
 import { deleteUnusedPhotos } from "./photos";
 
 export type Uploader = Pick<Session, "userId" | "approval">;
@@ -17,6 +17,7 @@ export async function requireAllowance(
   { userId, approval }: Uploader,
   photoId: string,
 ): Promise<void> {
+  if (await isErased(db, userId)) throw refuse.noSession();
   if (approval === "approved") return;
   const others = await db
     .selectFrom("photos")

@@ -8,6 +8,7 @@ import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
 import { Refusal, refuse } from "../http/refusal";
 import { type PingLog, UnindexedPings, appendPings, lockPings } from "../services/ping-log";
+import { isErased } from "../services/sessions";
 import { requireTask, withdrawalFrom } from "../tasks/task-rows";
 import { type ClockEvidence, assignFastClocks, isFromFuture, servedAt } from "./fast-clocks";
 
@@ -79,6 +80,9 @@ export async function storePings(
   async function accept(delivery: PingDelivery): Promise<PingReceipt | Refusal> {
     const task = requireTask(tasks.get(delivery.taskId));
     const withdrawal = await withdrawalFrom(db, task, delivery.driverId);
+    const hasEnded = withdrawal !== null || task.completedAt !== null;
+    // Nobody with an open task is erased, so the usual ping costs no query.
+    if (hasEnded && (await isErased(db, delivery.driverId))) return refuse.notApproved();
     let rows = toRows(delivery, task, unindexed);
     if (rows.some(({ datedAt }) => datedAt <= (task.lastIndexedAt ?? -1)))
       rows = await withoutIndexed(db, task.id, rows);

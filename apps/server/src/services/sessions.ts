@@ -1,6 +1,7 @@
 import { hash, randomBytes } from "node:crypto";
 import type { Approval } from "@haulpost/core";
 import { LRUCache } from "lru-cache";
+import { prepared } from "../db/prepared";
 import { sharedCommit } from "../db/shared-commit";
 import type { Db } from "../db/store";
 import type { Tx, Write } from "../db/write";
@@ -22,6 +23,17 @@ const CACHED_SESSIONS = 50_000;
 const sessionIdOf = (token: string): string => hash("sha256", token, "base64url");
 
 export const newToken = (): string => randomBytes(32).toString("base64url");
+
+const selectErased = prepared((db, ids: readonly string[]) =>
+  db.selectFrom("users").select("id").where("id", "in", ids).where("erasedAt", "is not", null),
+);
+
+/** A session is checked before a request's body arrives, which on a weak link can be long after an erasure. */
+export const erasedAmong = async (db: Db, userIds: readonly string[]): Promise<string[]> =>
+  (await selectErased(db, userIds)).map(({ id }) => id);
+
+export const isErased = async (db: Db, userId: string): Promise<boolean> =>
+  (await erasedAmong(db, [userId])).length > 0;
 
 export class Sessions {
   private readonly cache = new LRUCache<string, Session>({ max: CACHED_SESSIONS });

@@ -57,6 +57,7 @@ export const withAcknowledged = (timeline: Timeline, message: Message): Timeline
 export function withSpan(timeline: Timeline, span: Span): Timeline {
   const held = touches(timeline, span) ? timeline : { after: span.after, upTo: span.after, messages: [] };
   const keepsAny = held.messages.length + timeline.acknowledged.length + timeline.early.length > 0;
+  const fetched = span.messages.map((message) => (message.removed ? asRemoved(message) : message));
   return joinedUp({
     ...timeline,
     after: Math.min(held.after, span.after),
@@ -64,9 +65,9 @@ export function withSpan(timeline: Timeline, span: Span): Timeline {
     // The lower one, so that a removal that overtook the span is fetched again.
     removalSeq: keepsAny ? Math.min(timeline.removalSeq, span.removalSeq) : span.removalSeq,
     messages: [
-      ...span.messages.filter(({ seq }) => seq <= held.after),
+      ...fetched.filter(({ seq }) => seq <= held.after),
       ...held.messages,
-      ...span.messages.filter(({ seq }) => seq > held.upTo),
+      ...fetched.filter(({ seq }) => seq > held.upTo),
     ],
   });
 }
@@ -85,9 +86,11 @@ export function trimmed(timeline: Timeline, place: number, count: number): Timel
   };
 }
 
+/** The name goes too, since no further removal would come if its sender were erased. */
 export const asRemoved = (message: Message): Message => ({
   ...message,
   ...REMOVED_CONTENT,
+  senderName: "",
   quote: null,
   removed: true,
 });

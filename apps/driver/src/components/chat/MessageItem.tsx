@@ -66,7 +66,7 @@ export const MessageItem = memo(function MessageItem(props: Props): ReactElement
           <View style={styles.rule} />
         </View>
       )}
-      {namesSenders && startsRun && sender && (
+      {namesSenders && startsRun && sender && !removed && (
         <Pressable
           role="button"
           onPress={showOptions}

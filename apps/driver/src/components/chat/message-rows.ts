@@ -104,7 +104,9 @@ export function messageRows(
     const startsDay = before?.day !== day;
     const unreadFromHere = firstUnread && shown.seq === firstUnread.seq ? firstUnread.count : 0;
     const continuesRun =
-      before && before.shown.sender?.id === shown.sender?.id && ms - before.ms < RUN_GAP_MS;
+      before?.shown.removed === shown.removed &&
+      before.shown.sender?.id === shown.sender?.id &&
+      ms - before.ms < RUN_GAP_MS;
     return {
       message: shown,
       startsDay,
