@@ -36,8 +36,9 @@ describe("an answer that may change", () => {
 
   test("retries come after 5 s, 30 s, 2 min and then every 5 min, at two requests each", async () => {
     const { phone, taskId } = await phoneOnTask(suite.server);
+    await reportUntil(phone, taskId, "unloaded");
     phone.goOffline();
-    await reportNext(phone, taskId);
+    await reportUntil(phone, taskId, "completed");
     for (const delay of [5000, 30_000, 120_000, 300_000, 300_000]) {
       expect(phone.outbox.nextRetryAt).toBe(phone.clock.now() + delay);
       phone.network.requests.length = 0;
@@ -48,16 +49,18 @@ describe("an answer that may change", () => {
     }
   });
 
-  test("a dead network costs two requests however much waits, and pings add none", async () => {
+  test("a dead network costs two requests however much waits, and a task under way one a minute", async () => {
     const { phone, taskId } = await phoneOnTask(suite.server);
     phone.goOffline();
     await reportUntil(phone, taskId, "loaded");
     await driveFor(phone, 500);
     await phone.wait(200_000);
     phone.network.requests.length = 0;
+    await phone.client.handleFixes([phone.fix()]);
     await driveFor(phone, 1);
+    expect(phone.network.routes()).toEqual(["POST /check-in"]);
     await phone.client.outbox.sendNow();
-    expect(phone.network.requests).toHaveLength(2);
+    expect(phone.network.requests).toHaveLength(3);
   });
 
   test("the next attempt survives a restart in the background, where no timer runs", async () => {

@@ -86,6 +86,19 @@ describe("ahead of the queue", () => {
     ]);
   });
 
+  test("fixes that come faster than a check-in can answer still leave the link to the queue", async () => {
+    const { phone, dispatch, taskId } = await phoneOnTask(suite.server);
+    await reportNext(phone, taskId);
+    const slowly = () => ({ replyAfter: new Promise<void>((resolve) => phone.clock.after(10_000, resolve)) });
+    phone.network.fault = ({ route }) => (route === CHECK_IN ? slowly() : null);
+    for (let fix = 0; fix < 4; fix++) {
+      void phone.client.handleFixes([phone.fix({ lat: 52.2 + fix / 500 })]);
+      await phone.wait(8000);
+      if (fix === 0) await reportNext(phone, taskId);
+    }
+    expect((await dispatch.task(taskId)).status).toBe("en_route_to_loading");
+  });
+
   test("a regained network does not wait for requests that hang on the old one", async () => {
     const { phone, dispatch, taskId } = await phoneOnTask(suite.server);
     phone.network.failAll("hang");
@@ -94,6 +107,31 @@ describe("ahead of the queue", () => {
     await phone.settle();
     await phone.goOnline();
     expect((await dispatch.task(taskId)).status).toBe("accepted");
+  });
+});
+
+describe("a link that returns with no word from the OS, while the queue's retry is minutes away,", () => {
+  async function afterDeadSpell() {
+    const setup = await phoneOnTask(suite.server);
+    await reportNext(setup.phone, setup.taskId);
+    setup.phone.goOffline();
+    await reportNext(setup.phone, setup.taskId);
+    await setup.phone.wait(160_000);
+    setup.phone.network.heal();
+    return setup;
+  }
+
+  test("is found within a minute", async () => {
+    const { phone } = await afterDeadSpell();
+    await phone.wait(MINUTE_MS);
+    expect(phone.outbox.items).toEqual([]);
+  });
+
+  test("is found by the next run with no screen", async () => {
+    const { phone, dispatch, taskId } = await afterDeadSpell();
+    await phone.launch({ inForeground: false });
+    await phone.client.handleFixes([phone.fix()]);
+    expect([phone.outbox.items, (await dispatch.track(taskId)).length]).toEqual([[], 1]);
   });
 });
 

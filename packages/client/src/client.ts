@@ -82,10 +82,12 @@ export function createClient({ device, adapter, serverUrl }: ClientOptions): Cli
     },
 
     setConnected(isConnected) {
+      // The check-in takes the link before anything else hears that it is back.
+      if (isConnected) {
+        session.store.getState().driver?.abandonRequests();
+        wake();
+      }
       connection.setOnline(isConnected);
-      if (!isConnected) return;
-      session.store.getState().driver?.abandonRequests();
-      wake();
     },
 
     async handleFixes(fixes) {

@@ -137,7 +137,10 @@ export async function openDriverSession(
       await tracker.record(fixes);
       await new Promise<void>((resolve) => {
         const cancel = device.clock.after(SEND_WAIT_MS, resolve);
-        void Promise.all([checkIn.runIfNews(), sender.runIfDue()]).then(cancel).then(resolve);
+        void Promise.all([checkIn.runIfNews(), sender.runIfDue()])
+          .then(scheduler.idle)
+          .then(cancel)
+          .then(resolve);
       });
     },
 

@@ -5,7 +5,7 @@ import { type StoreApi, createStore } from "zustand/vanilla";
 import type { Chat } from "../chat/types";
 import type { DriverContext } from "../context";
 import { Refusal } from "../errors";
-import type { Job } from "../link/scheduler";
+import { type Job, NETWORK } from "../link/scheduler";
 import { dropOldKept } from "../queue/kept-reports";
 import { type PingBatch, toPacked } from "../queue/ping-queue";
 import type { Queue } from "../queue/queue";
@@ -47,6 +47,7 @@ interface Parts {
   chat: Chat;
 }
 
+const ACTION = "check in";
 const INTERVAL_MS = 60_000;
 const DOUBTFUL_MOVE_MS = 2 * 60_000;
 const JUST_NOW_MS = 1000;
@@ -67,6 +68,7 @@ export async function openCheckIn(context: DriverContext, parts: Parts): Promise
   }
   const news = await openNews(context, { tasks: taskList, reports, onRestore });
   let unansweredAt: number | null = null;
+  let lastTookMs = 0;
   let isPastMissing = false;
   let cancelTimer = (): void => {};
 
@@ -120,6 +122,7 @@ export async function openCheckIn(context: DriverContext, parts: Parts): Promise
     };
     const answer = await http.at("check_in").post("/check-in", body, checkInAnswerSchema);
 
+    lastTookMs = device.clock.now() - sentAt;
     await time.learn(answer.now, sentAt);
     reportsTold = JSON.stringify(told);
     const wasListWhole = answer.storeId === undefined && !isPastMissing;
@@ -147,7 +150,10 @@ export async function openCheckIn(context: DriverContext, parts: Parts): Promise
     showRefresh(taskList.store, async () => {
       try {
         while (await exchange());
+        // An answer after a dead network is a regained connection.
+        if (unansweredAt !== null) scheduler.endWaits();
         unansweredAt = null;
+        scheduler.forget(ACTION);
         // The news may have released a status, or named a route.
         scheduler.resume();
       } catch (error) {
@@ -160,7 +166,7 @@ export async function openCheckIn(context: DriverContext, parts: Parts): Promise
   );
 
   const job = scheduler.addJob({
-    action: "check in",
+    action: ACTION,
     priority: "check_in",
     work: checkIn,
     // This is how an idle app finds out that it is back online.
@@ -178,14 +184,17 @@ export async function openCheckIn(context: DriverContext, parts: Parts): Promise
     cancelTimer();
     cancelTimer = scheduler.after(INTERVAL_MS, () => {
       restartTimer();
-      if (underWay().length > 0) void job.runIfDue();
+      if (underWay().length > 0) void runDespiteBackoff();
     });
   }
 
   async function reachesServer(): Promise<boolean> {
-    await log.attempt("check in", checkIn());
+    await log.attempt(ACTION, checkIn());
     return unansweredAt === null;
   }
+
+  /** A link can return with no word from the OS. A failure leaves the queue's backoff as it is. */
+  const runDespiteBackoff = (): Promise<boolean> => scheduler.run("check_in", reachesServer);
 
   return {
     ...job,
@@ -203,7 +212,16 @@ export async function openCheckIn(context: DriverContext, parts: Parts): Promise
     async runIfNews() {
       const { answeredAt, positionAckedAt } = store.getState();
       const [newestAt = positionAckedAt] = pings.chunks().at(-1)?.pings?.at(-1) ?? [];
-      if (newestAt !== positionAckedAt || !isWithin(INTERVAL_MS, answeredAt)) await job.runIfDue();
+      // On the slowest links, check-ins back to back would leave nothing for the queue.
+      if (
+        taskList.store.getState().isRefreshing ||
+        isWithin(Math.min(3 * lastTookMs, INTERVAL_MS), answeredAt)
+      )
+        return;
+      if (newestAt === positionAckedAt && isWithin(INTERVAL_MS, answeredAt)) return;
+      await (scheduler.isDue(NETWORK) || isWithin(INTERVAL_MS, unansweredAt)
+        ? job.runIfDue()
+        : runDespiteBackoff());
     },
 
     runIfOutdated() {

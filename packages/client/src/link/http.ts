@@ -23,7 +23,7 @@ export interface Http {
   request<Answer>(config: RequestConfig, answer: z.ZodType<Answer>): Promise<Answer>;
   /** The same, for requests that no driver is waiting for on screen. */
   at(priority: Priority): Http;
-  /** Fails those of them that are under way, since they may hang on a network that is gone. */
+  /** Fails the requests that are under way, since they may hang on a network that is gone. */
   abandonRequests(): void;
 }
 
@@ -63,7 +63,7 @@ export function createHttp(
   const instance = axios.create({ baseURL, timeout: TIMEOUT_MS, validateStatus: null, adapter });
   // A truck sends these headers 120 times an hour.
   instance.defaults.headers.common.Accept = false;
-  const abandonable = new Set<AbortController>();
+  const underWay = new Set<AbortController>();
 
   if (token) {
     instance.interceptors.request.use(async (config) => {
@@ -77,7 +77,7 @@ export function createHttp(
     return new Unreachable(cause);
   }
 
-  async function exchange(config: RequestConfig, priority: Priority): Promise<AxiosResponse<unknown>> {
+  async function exchange(config: RequestConfig): Promise<AxiosResponse<unknown>> {
     const startedAt = clock.now();
     const sentBytes = HEADER_BYTES + (config.uploadBytes ?? JSON.stringify(config.data ?? "").length);
     const abort = new AbortController();
@@ -86,7 +86,7 @@ export function createHttp(
     config.signal?.addEventListener?.("abort", giveUp);
     // iOS times only a request's silences, and never one whose file part it cannot read.
     const cancelTimer = clock.after(config.timeout ?? TIMEOUT_MS, giveUp);
-    if (priority !== "screen") abandonable.add(abort);
+    underWay.add(abort);
     meter?.noteSent(sentBytes);
     try {
       const response = await instance.request<unknown>({ ...config, signal: abort.signal });
@@ -100,7 +100,7 @@ export function createHttp(
       throw config.uploadBytes === undefined ? unreachable(error) : new Unreachable(error);
     } finally {
       cancelTimer();
-      abandonable.delete(abort);
+      underWay.delete(abort);
       config.signal?.removeEventListener?.("abort", giveUp);
     }
   }
@@ -126,8 +126,7 @@ export function createHttp(
 
   function at(priority: Priority): Http {
     const request: Http["request"] = (config, answer) => {
-      const send = async (): Promise<z.infer<typeof answer>> =>
-        read(await exchange(config, priority), answer);
+      const send = async (): Promise<z.infer<typeof answer>> => read(await exchange(config), answer);
       return scheduler?.run(priority, send) ?? send();
     };
     return {
@@ -135,7 +134,7 @@ export function createHttp(
       request,
       get: (url, answer, params) => request({ url, params }, answer),
       post: (url, data, answer) => request({ method: "post", url, data }, answer),
-      abandonRequests: () => abandonable.forEach((abort) => abort.abort()),
+      abandonRequests: () => underWay.forEach((abort) => abort.abort()),
     };
   }
 

@@ -7,7 +7,7 @@ import type { Log } from "../log";
 import { coalesce } from "../serial";
 import type { Records } from "../storage/records";
 
-/** Most urgent first. The first two start at once, and the others when nothing above them uses the link. */
+/** Most urgent first. Work starts when nothing above it uses the link. */
 const PRIORITIES = ["check_in", "screen", "queue", "catch_up"] as const;
 export type Priority = (typeof PRIORITIES)[number];
 
@@ -25,7 +25,7 @@ export interface JobOptions {
 export interface Job {
   /** Unless it is waiting out a failure. */
   runIfDue(): Promise<void>;
-  /** For what a driver did or the OS reported. If the network fails it, the backoff starts afresh. */
+  /** For what a driver did or the OS reported. If it fails, the backoff starts afresh. */
   runNow(): Promise<void>;
 }
 
@@ -92,7 +92,7 @@ export async function openScheduler(clock: Clock, records: Records, log: Log): P
   }
 
   async function run<Result>(priority: Priority, work: () => Promise<Result>): Promise<Result> {
-    const above = priority === "screen" ? [] : PRIORITIES.slice(0, PRIORITIES.indexOf(priority));
+    const above = PRIORITIES.slice(0, PRIORITIES.indexOf(priority));
     const ahead = (): Promise<unknown>[] =>
       [...running].filter(([, other]) => above.includes(other)).map(([result]) => result);
     while (ahead().length > 0) await Promise.allSettled(ahead());
@@ -144,6 +144,11 @@ export async function openScheduler(clock: Clock, records: Records, log: Log): P
   const isDue = (key: string): boolean => (retryAt(key) ?? 0) <= clock.now();
   const failuresOf = (key: string): number => waits.get(key)?.failures ?? 0;
 
+  function backOff(key: string, failuresBefore = Infinity): void {
+    const failures = Math.min(failuresBefore, failuresOf(key)) + 1;
+    startWait(key, failures, retryDelayMs(failures));
+  }
+
   function endWaits(): void {
     timesEnded += 1;
     for (const wait of waits.values()) wait.nextAt = 0;
@@ -160,9 +165,10 @@ export async function openScheduler(clock: Clock, records: Records, log: Log): P
     const mayRun = (): boolean => !isClosed && (isHurried || (isDue(NETWORK) && isDue(action)));
 
     const attemptOnce = coalesce(async () => {
-      if (!mayRun()) return;
+      // An attempt that was waiting for the link has served the calls made meanwhile.
+      if (!isWanted || !mayRun()) return;
       // Counted now, so that jobs that fail in the same retry lengthen the wait once.
-      const networkFailures = isHurried ? 0 : failuresOf(NETWORK);
+      const [ownFailures, networkFailures] = isHurried ? [0, 0] : [failuresOf(action), failuresOf(NETWORK)];
       await run(priority, async () => {
         // Catching up does not try a network that has just been found dead.
         if (isClosed || (priority === "catch_up" && !mayRun())) return;
@@ -176,30 +182,28 @@ export async function openScheduler(clock: Clock, records: Records, log: Log): P
           isWanted = true;
           if (error instanceof Refusal && error.retryAfterMs !== null)
             return startWait(action, failuresOf(action), error.retryAfterMs);
-          if (wereWaitsEnded()) return void attempt();
-          const isNetwork = error instanceof Unreachable && (priority === "check_in" || priority === "queue");
-          const failures =
-            1 + (isNetwork ? Math.min(networkFailures, failuresOf(NETWORK)) : failuresOf(action));
-          startWait(isNetwork ? NETWORK : action, failures, retryDelayMs(failures));
+          if (wereWaitsEnded()) return void runIfDue();
+          const isCut = error instanceof Unreachable;
+          // A job's own wait outlasts other requests' answers, or one failing route would be tried without pause.
+          if (!isCut || priority !== "queue") backOff(action, ownFailures);
+          if (isCut && (priority === "check_in" || priority === "queue")) backOff(NETWORK, networkFailures);
         }
       });
     });
 
-    function attempt(): Promise<void> {
+    function runIfDue(): Promise<void> {
+      isWanted = true;
       const done: Promise<void> = attemptOnce().finally(() => running.delete(done));
       running.set(done, priority);
       return done;
     }
 
-    jobs.push(() => void ((isWanted || hasWork?.()) && attempt()));
+    jobs.push(() => void ((isWanted || hasWork?.()) && runIfDue()));
     return {
-      runIfDue() {
-        isWanted = true;
-        return attempt();
-      },
+      runIfDue,
       runNow() {
-        isWanted = isHurried = true;
-        return attempt();
+        isHurried = true;
+        return runIfDue();
       },
     };
   }
@@ -223,15 +227,13 @@ export async function openScheduler(clock: Clock, records: Records, log: Log): P
     async idle() {
       while (running.size > 0) await Promise.allSettled(running.keys());
     },
-    backOff: (key) => startWait(key, failuresOf(key) + 1, retryDelayMs(failuresOf(key) + 1)),
+    backOff: (key) => backOff(key),
     retryLater: (key, delayMs, retry) =>
       startWait(key, failuresOf(key) + 1, delayMs(failuresOf(key) + 1), retry),
     forget: (key) => setWait(key, null),
     noteReachable(isReachable) {
       if (isReachable !== waits.has(NETWORK)) return;
       if (!isReachable) return startWait(NETWORK, 0, retryDelayMs(1));
-      // An answer after a dead network is a regained connection.
-      if (failuresOf(NETWORK) > 0) endWaits();
       setWait(NETWORK, null);
       resume();
     },

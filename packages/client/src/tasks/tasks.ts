@@ -24,7 +24,9 @@ export function createTasks(list: TaskList, reports: ReportQueue): Tasks {
     return { ...state, tasks: tasks.sort(inListOrder) };
   }
   const store = createStore(view);
-  for (const source of [list.store, reports]) source.subscribe(() => store.setState(view()));
+  reports.subscribe(() => store.setState(view()));
+  // A check-in that brings nothing must not redraw the tasks.
+  list.store.subscribe(({ byId, ...state }, before) => store.setState(byId === before.byId ? state : view()));
 
   return {
     store,
