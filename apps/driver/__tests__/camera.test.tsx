@@ -111,3 +111,35 @@ test("a recovered chat photo returns to its own conversation", async () => {
   const { body } = await dispatcher.get(`/dispatch/drivers/${driver.id}/messages`);
   expect(body).toMatchObject([{ photoId: expect.any(String) }]);
 });
+
+test("on a full phone, a sent report's photo makes way for a new one, and an unsent one never does", async () => {
+  world.phone.roomForPhotos = 1;
+  await openLoadedForm();
+  await addPhoto();
+  await tap("send-status");
+  await seeGone("status-confirm");
+  const { driver } = world.app.client.session.store.getState();
+  await driver.outbox.sendNow();
+  await driver.refresh();
+  await tap("go-back");
+  await tap("report-incident");
+
+  await addPhoto();
+  await tap("add-photo");
+
+  await seeIn("camera-problem", problems.failed.message);
+  expect(screen.getAllByTestId("remove-photo")).toHaveLength(1);
+  expect(world.phone.filesIn(world.phone.documents)).toHaveLength(1);
+});
+
+test("at ten photos the form says why there is no add tile", async () => {
+  await signIn();
+  await tap("report-incident");
+  const { drafts } = world.app.client.session.store.getState().driver;
+  const photo = { takenAt: new Date().toISOString(), width: 4, height: 3 };
+  for (let count = 0; count < 10; count++)
+    await drafts.addPhoto({ kind: "incident" }, { ...photo, id: `p${count}` });
+
+  await seeIn("photos-full", text.photos.full);
+  expect(screen.queryAllByTestId("add-photo")).toHaveLength(0);
+});

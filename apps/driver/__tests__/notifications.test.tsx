@@ -18,7 +18,7 @@ import {
 const expectShown = (expected) => waitFor(() => expect(world.phone.notifications).toMatchObject(expected));
 const expectDue = (minutes, titles) => waitFor(() => expect(world.phone.dueWithin(minutes)).toEqual(titles));
 
-test("a task or a conversation has one notification, until it is opened or the driver signs out", async () => {
+test("a task or a conversation has one notification, until it is opened, removed, or the driver signs out", async () => {
   const { phone, dispatcher, driver } = world;
   const write = (words) => dispatcher.post(`/dispatch/drivers/${driver.id}/messages`, { text: words });
   await signIn();
@@ -49,6 +49,11 @@ test("a task or a conversation has one notification, until it is opened or the d
   await expectShown([]);
 
   await tap("go-back");
+  const { body: mistake } = await write("Wrong driver");
+  await expectShown([{}]);
+  await dispatcher.delete(`/dispatch/messages/${mistake.id}`);
+  await expectShown([]);
+
   await write("Call me");
   await expectShown([{}]);
   await signOut();

@@ -18,7 +18,7 @@ export class Phone {
   readonly keychain = new Map<string, string>();
 
   /** Carries "appState", "focus", "network" and "tap" to the running app. */
-  readonly events = new EventEmitter();
+  readonly events = new EventEmitter().setMaxListeners(0);
   appState = "background";
   hasActivity = false;
   isConnected = true;
@@ -48,6 +48,8 @@ export class Phone {
   lacksStoragePermission = false;
   /** How many the driver would choose in the library. */
   photosToPick = 1;
+  /** The storage is full once the app keeps this many. */
+  roomForPhotos = Infinity;
   readonly imageCaches = { disk: new Set<string>(), memory: new Set<string>() };
   /** A shot that Android holds for an activity it destroyed. */
   heldShot: string[] | null = null;

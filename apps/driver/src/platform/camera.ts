@@ -4,6 +4,7 @@ import { reloadAppAsync } from "expo";
 import { randomUUID } from "expo-crypto";
 import { ImageManipulator, type ImageRef, type ImageResult, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
+import { client } from "../client";
 import { log } from "./log";
 import { discardTemporary, keepPhoto } from "./photo-files";
 
@@ -24,6 +25,22 @@ const BOUNDS = { maxWidth: LIMITS.photoLongEdgePx, maxHeight: LIMITS.photoLongEd
 const encode = async (image: ImageRef): Promise<ImageResult> =>
   (await log.orNull("save a photo as WebP", image.saveAsync(WEBP))) ?? image.saveAsync(JPEG);
 
+async function keep(id: string, image: ImageRef): Promise<ImageResult> {
+  const saved = await encode(image);
+  await keepPhoto(id, saved.uri);
+  return saved;
+}
+
+/** A picture that could be read fails to save when the phone is full, so what is already sent makes way. */
+async function keepMakingRoom(id: string, image: ImageRef): Promise<ImageResult> {
+  try {
+    return await keep(id, image);
+  } catch (error) {
+    if (!(await client.session.store.getState().driver?.outbox.freeSpace())) throw error;
+    return keep(id, image);
+  }
+}
+
 /** Re-encoding also turns the picture upright, converts HEIC and drops EXIF. */
 async function shrinkAndKeep(originalUri: string): Promise<LocalPhoto> {
   const id = randomUUID();
@@ -31,8 +48,7 @@ async function shrinkAndKeep(originalUri: string): Promise<LocalPhoto> {
   const context = ImageManipulator.manipulate(originalUri, BOUNDS);
   try {
     const image = await context.renderAsync();
-    const { uri, width, height } = await encode(image).finally(() => image.release());
-    await keepPhoto(id, uri);
+    const { width, height } = await keepMakingRoom(id, image).finally(() => image.release());
     return { id, takenAt, width, height };
   } finally {
     context.release();

@@ -60,6 +60,8 @@ export interface Outbox {
   sendWithoutTask(id: string): Promise<void>;
   /** Deletes a failed or unreadable item with its photos. Nothing else ever does, so ask first. */
   dismiss(id: string): Promise<void>;
+  /** Deletes the sent reports and photos that the phone still keeps, and says whether there were any. */
+  freeSpace(): Promise<boolean>;
   /** Tries everything at once. Resolves when that attempt is over, and never rejects. */
   sendNow(): Promise<void>;
 }
@@ -116,6 +118,7 @@ export function createOutbox(
 
   return {
     store,
+    freeSpace: reports.removeKept,
     sendNow: sender.sendAll,
 
     reportStatus: (input) =>

@@ -68,11 +68,11 @@ export function photoModules(phone: Phone) {
       .resize(maxWidth, maxHeight, { fit: "inside", withoutEnlargement: true })
       .toBuffer({ resolveWithObject: true });
     return {
-      saveAsync: async ({ format }) => ({
-        uri: cached(await sharp(data).toFormat(format, { effort: 0 }).toBuffer()),
-        width: info.width,
-        height: info.height,
-      }),
+      async saveAsync({ format }) {
+        if (phone.filesIn(phone.documents).length >= phone.roomForPhotos) throw new Error("ENOSPC");
+        const uri = cached(await sharp(data).toFormat(format, { effort: 0 }).toBuffer());
+        return { uri, width: info.width, height: info.height };
+      },
       release() {},
     };
   }
