@@ -154,3 +154,13 @@ test("very long text stays inside a small phone", async ({ page, dispatch }) => 
   await page.setViewportSize({ width: 320, height: 568 });
   await expect.poll(overflowing).toEqual([]);
 });
+
+test("a window is late by the true time, also on a phone whose clock is an hour slow", async ({
+  page,
+  dispatch,
+}) => {
+  await page.clock.install({ time: Date.now() - 3_600_000 });
+  const points = pointsOf("load", "unload").map((point) => ({ ...point, arriveTo: inMinutes(-10) }));
+  await openTask(page, dispatch, { task: { points } });
+  await expect(page.getByTestId("stop-1")).toContainText(/1\d min late/);
+});

@@ -3,6 +3,7 @@ import type { ChatState, DriverSession, TaskView } from "@haulpost/client";
 import { createContext, use } from "react";
 import { useStore } from "zustand";
 import { client } from "./client";
+import { useNow } from "./ui";
 
 export const CurrentDriver = createContext<DriverSession | null>(null);
 
@@ -27,3 +28,9 @@ export const useOwnId = (): string => useStore(useDriver().user, ({ id }) => id)
 /** While `held` is given it stands in for the task, whose changes then redraw nothing. */
 export const useTask = (taskId: string, held?: TaskView): TaskView | undefined =>
   useStore(useDriver().tasks.store, ({ tasks }) => held ?? tasks.find(({ id }) => id === taskId));
+
+/** The time with the phone's error taken out, so that a wrong clock makes nobody early or late. */
+export function useTrueNow(): number {
+  const { checkIn, time } = useDriver();
+  return useNow() + useStore(checkIn.store, time.differenceMs);
+}

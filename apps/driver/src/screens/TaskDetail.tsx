@@ -20,8 +20,8 @@ import { TaskHistory } from "../components/tasks/TaskHistory";
 import { TaskNotice } from "../components/tasks/TaskNotice";
 import { useSeenMark } from "../components/tasks/use-seen-mark";
 import type { StackProps } from "../navigation/routes";
-import { EmptyHint, Loading, PageFrame, Panel, PillButton, useNow } from "../ui";
-import { useDriver, useTask } from "../use-client";
+import { EmptyHint, Loading, PageFrame, Panel, PillButton } from "../ui";
+import { useDriver, useTask, useTrueNow } from "../use-client";
 
 type Props = StackProps<"TaskDetail">;
 
@@ -37,7 +37,7 @@ export function TaskDetail({ navigation, route }: Props): ReactElement {
 }
 
 function TaskPage({ task, navigation }: { task: TaskView } & Pick<Props, "navigation">): ReactElement {
-  const now = useNow();
+  const now = useTrueNow();
   const seenVersion = useSeenMark(task);
   const newChanges = task.changes.filter(({ version }) => version > seenVersion);
   const page = useRef<KeyboardAwareScrollViewRef>(null);

@@ -4,7 +4,8 @@ import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import Flag from "lucide-react-native/icons/flag";
 import Truck from "lucide-react-native/icons/truck";
 import type { ReactElement } from "react";
-import { EmptyHint, Panel, useNow } from "../../ui";
+import { EmptyHint, Panel } from "../../ui";
+import { useTrueNow } from "../../use-client";
 import { CargoPanel } from "../tasks/CargoPanel";
 import { StopLine } from "../tasks/StopLine";
 import { currentStops } from "../tasks/stops";
@@ -14,7 +15,7 @@ const ICONS: Partial<Record<ReportStatus, LucideIcon>> = { accepted: ClipboardCh
 
 /** For a status with nothing to fill in: what sending it means, and where it leads. */
 export function StepSummary({ task, step }: ReportSubject): ReactElement {
-  const now = useNow();
+  const now = useTrueNow();
   const stops = step.status === "completed" ? [] : currentStops(task);
   const question = text.report.questions[step.status];
   return (

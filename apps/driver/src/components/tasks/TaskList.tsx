@@ -7,9 +7,9 @@ import Truck from "lucide-react-native/icons/truck";
 import { Fragment, type ReactElement } from "react";
 import { useStore } from "zustand";
 import { client } from "../../client";
-import { useDriver } from "../../use-client";
+import { useDriver, useTrueNow } from "../../use-client";
 import type { StackNavigation } from "../../navigation/routes";
-import { Banner, EmptyHint, Loading, SectionLabel, useNow } from "../../ui";
+import { Banner, EmptyHint, Loading, SectionLabel } from "../../ui";
 import { LocationBanner } from "../LocationBanner";
 import { NotificationsBanner } from "../NotificationsBanner";
 import { QueueBanner } from "../QueueBanner";
@@ -17,7 +17,7 @@ import { TaskCard } from "./TaskCard";
 
 function Cards({ tasks }: { tasks: TaskView[] }): ReactElement[] {
   const navigation = useNavigation<StackNavigation>();
-  const now = useNow();
+  const now = useTrueNow();
   return tasks.map((task, index) => (
     <Fragment key={task.id}>
       {task.stage !== tasks[index - 1]?.stage && <SectionLabel>{text.tasks.stages[task.stage]}</SectionLabel>}
