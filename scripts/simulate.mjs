@@ -18,7 +18,7 @@ const SABOTAGE = {
   },
   "delete-before-acknowledgement": {
     file: "packages/client/src/outbox/deliver.ts",
-    find: "return await kindOf(item).send(",
+    find: "const heldVersion =",
     put: "if (item.report) await queue.reports.remove(item.report.id); $&",
   },
   "no-photo-upload": {

@@ -41,10 +41,9 @@ function refusedVersions(world: World, tap: LedgerReport, record: Json): object[
 }
 
 /** A wrong time is marked whenever the phone or the server could tell, and a right clock is never doubted. */
-function checkDoubt({ ledger }: World, tap: LedgerReport, { data, receivedAt }: FeedEntry) {
+function checkDoubt(tap: LedgerReport, { data, receivedAt }: FeedEntry) {
   const isWrong = Math.abs(tap.at! - tap.trueAt) > DOUBTED_MS;
-  const couldTell =
-    ledger.checkedInBeforeSending.has(data.id) || tap.at! > Date.parse(receivedAt) + DOUBTED_MS;
+  const couldTell = tap.mustBeDoubted || tap.at! > Date.parse(receivedAt) + DOUBTED_MS;
   if (isWrong && couldTell)
     assert.ok(data.timeInDoubt, `${describe(tap)} has a wrong time that is not marked`);
   if (!tap.phone.wrongClock.hasBeenSet)
@@ -79,7 +78,7 @@ async function checkEntry(world: World, entry: FeedEntry) {
   assert.ok(tap, `The dispatcher got a report that nobody made: ${JSON.stringify(data)}`);
   assert.equal(data.driverId, tap.driverId, `${describe(tap)} went as another driver's`);
   checkContent(tap, data, isRefused(entry) ? refusedVersions(world, tap, data) : versionsOf(world, tap));
-  checkDoubt(world, tap, entry);
+  checkDoubt(tap, entry);
   if (isRefused(entry) && !refusalReasons(world.ledger, tap).includes(data.reason))
     assert.fail(`${describe(tap)} was refused as ${data.reason} for no cause`);
   for (const id of world.ledger.lostEntries.includes(entry) ? [] : data.photoIds) {

@@ -41,6 +41,7 @@ function noteTap(
     step,
     trueAt: world.now,
     appTimes: phone.wrongClock.appTimes(),
+    knownErrors: phone.wrongClock.knownErrors,
     at: null,
     versions: [content],
     replacedVersions: [],

@@ -19,6 +19,10 @@ export interface LedgerReport {
   trueAt: number;
   /** What the app may rightly have dated it. */
   appTimes: Span[];
+  /** The errors of its clock that the app may have been correcting for. */
+  knownErrors: number[];
+  /** The next check-in showed that the clock had moved, before the report first went. */
+  mustBeDoubted?: boolean;
   /** What it was dated when first seen, which must never change. */
   at: number | null;
   /** What it must hold: one version, or more if a kill left a correction in doubt. */
@@ -101,8 +105,6 @@ export class Ledger {
   readonly undoneInVersion = new Map<string, number>();
   /** Those that their own phone showed as undone before any restore. */
   readonly seenUndoneIds = new Set<string>();
-  /** The reports whose phone learnt the true time before it first sent them. */
-  readonly checkedInBeforeSending = new Set<string>();
   /** The drivers whose approval is withdrawn at present. */
   readonly rejectedIds = new Set<string>();
   /** When a sign-out or a full store may have cost a phone the sent reports that it kept. */

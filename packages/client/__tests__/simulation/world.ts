@@ -49,10 +49,13 @@ export class World {
 
   private noteCheckIn(phone: SimulatedPhone, sentAt: number) {
     const isSureToBeStored = !phone.storage.isFull && phone.writesUntilKill === Infinity && phone.isSignedIn;
-    phone.wrongClock.noteCheckIn(sentAt, isSureToBeStored);
-    if (!isSureToBeStored || !phone.wrongClock.isCorrected) return;
-    for (const { id } of phone.outbox.items)
-      if (!phone.link.offeredIds.has(id)) this.ledger.checkedInBeforeSending.add(id);
+    const { link, wrongClock } = phone;
+    wrongClock.noteCheckIn(sentAt, isSureToBeStored);
+    for (const { id, report } of phone.isSignedIn ? phone.outbox.items : []) {
+      const tap = this.ledger.tapOf(report);
+      const hasMoved = wrongClock.isCorrected && !tap?.knownErrors.includes(wrongClock.errorMs);
+      if (tap) tap.mustBeDoubted ??= hasMoved && isSureToBeStored && !link.offeredIds.has(id);
+    }
   }
 
   /** Without what a restore has lost. */

@@ -28,9 +28,13 @@ export class WrongClock {
     return this.changedAt > -Infinity;
   }
 
+  get knownErrors() {
+    return this.known.map(({ errorMs }) => errorMs);
+  }
+
   /** The app dates things by the true time. */
   get isCorrected() {
-    return this.known.every(({ errorMs }) => errorMs === this.errorMs);
+    return this.knownErrors.every((errorMs) => errorMs === this.errorMs);
   }
 
   set(errorMs: number) {
