@@ -49,6 +49,10 @@ test("an empty database is refused until the move, which keeps every row, the se
   });
   expect(await tablesOf(dataDir, database.url)).toEqual(tables);
   expect(await serve(dataDir)).toEqual(failureSaying("Set DATABASE_URL"));
+  const other = await createDatabase();
+  const onOther = await runCli(["mark-restored", "--data", dataDir], { DATABASE_URL: other.url });
+  await other.drop();
+  expect(onOther).toEqual(failureSaying("names an empty database"));
   expect(await runCli(["backup", join(dataDir, "copy"), "--data", dataDir])).toEqual(
     failureSaying("no database"),
   );

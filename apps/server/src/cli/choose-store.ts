@@ -63,8 +63,13 @@ export async function chooseStore(dataDir: string, settings: Settings): Promise<
       throw new Error(
         `DATABASE_URL names an empty database, and ${dataDir} holds a used one. Run haulpost move-to-postgres, or unset DATABASE_URL.`,
       );
-  } else if (has(MOVED_FILE) && !location.databaseUrl) {
-    throw new Error(`The database of ${dataDir} was moved to PostgreSQL. Set DATABASE_URL.`);
+  } else if (has(MOVED_FILE)) {
+    if (!location.databaseUrl)
+      throw new Error(`The database of ${dataDir} was moved to PostgreSQL. Set DATABASE_URL.`);
+    if (!(await isUsed(location)))
+      throw new Error(
+        `DATABASE_URL names an empty database. Name the one that ${dataDir} was moved to, or delete ${MOVED_FILE} to start afresh.`,
+      );
   }
   return location;
 }
