@@ -1,5 +1,5 @@
 // A restore that also loses the dispatcher's changes, which the dispatch system then repeats.
-import { PASSWORD, TestDriver, succeeded, taskBody } from "../../../apps/server/__tests__/support";
+import { PASSWORD, TestDriver, pointsOf, succeeded, taskBody } from "../../../apps/server/__tests__/support";
 import { takeBackup } from "../../../apps/server/__tests__/support/backup";
 import { feedAbout, serverForSuite } from "../../../apps/server/__tests__/support/suite";
 import { Phone, phoneOnTask, reportNext, reportUntil, signedInPhone } from "./support";
@@ -139,4 +139,34 @@ test("a driver who registered after the backup loses no report if issued again u
   await succeeded(dispatch.put(`/dispatch/tasks/${taskId}`, taskBody(user.id)));
   await phone.signIn(user.login);
   expect(idsOf(await dispatch.task(taskId))).toEqual([accepted]);
+});
+
+test("a step that another phone reported is not taken for one whose undo was lost", async () => {
+  const { phone, dispatch, taskId, user } = await phoneOnTask(suite.server);
+  const accepted = await reportNext(phone, taskId);
+  const backup = await takeBackup(suite.server);
+  await dispatch.correct(taskId, accepted, { undo: true });
+  await refresh(phone);
+  await backup.restore();
+  await phone.launch();
+  await (await TestDriver.signIn(suite.server.url, user.login)).reportNext(taskId);
+  await reportUntil(phone, taskId, "arrived_at_loading");
+  expect(phone.outbox.items.map(({ failure }) => failure?.kind)).toEqual(["refused"]);
+  expect((await dispatch.task(taskId)).status).toBe("arrived_at_loading");
+});
+
+test("Returning to a point that the backup lacks is kept for the dispatcher, and can go again", async () => {
+  const { phone, dispatch, taskId } = await phoneOnTask(suite.server);
+  await reportUntil(phone, taskId, "unloaded");
+  const backup = await takeBackup(suite.server);
+  const addReturn = () => dispatch.editTask(taskId, { points: pointsOf("load", "unload", "return") });
+  await addReturn();
+  await refresh(phone);
+  await backup.restore();
+  const id = await reportNext(phone, taskId);
+  await phone.wait(5000);
+  expect(await feedAbout(suite.server, id)).toMatchObject([{ data: { reason: "rerouted" } }]);
+  await addReturn();
+  await refresh(phone);
+  expect(phone.outbox.items).toMatchObject([{ id, remedy: "send_again" }]);
 });

@@ -4,6 +4,7 @@ import {
   incidentReceiptSchema,
   pingReceiptSchema,
   statusReceiptSchema,
+  stepKey,
   text,
 } from "@haulpost/core";
 import type { z } from "zod";
@@ -78,7 +79,8 @@ const QUEUED_KINDS: { [Kind in QueuedItem["kind"]]: QueuedKind<Extract<QueuedIte
     refused({ report }, refusal, taskVersion, { tasks, queue }) {
       if (refusal.code === "out_of_order") return { outOfOrderAt: taskVersion };
       // Only a task's latest status can be undone, so the later ones must wait behind this one.
-      const isUndoLost = tasks.find(report.taskId)?.events.some(({ id }) => queue.reports.find(id)?.undone);
+      const earlier = tasks.find(report.taskId)?.events.find((event) => stepKey(event) === stepKey(report));
+      const isUndoLost = earlier && queue.reports.find(earlier.id)?.undone;
       if (refusal.code === "already_reported" && isUndoLost) return failed("undo_lost", text.sync.undoLost);
       return refusedReport(refusal, fieldsFor(report.status), taskVersion);
     },

@@ -55,5 +55,7 @@ export function seenStep(points: readonly TaskPoint[], { status, pointId }: Step
   const point = points.find(({ id }) => id === pointId);
   if (point) return { status, pointId, stop: stopOf(point) };
   const returnStops = points.filter(({ kind }) => kind === "return").map(stopOf);
-  return status === "completed" ? { status, pointId, returnStops } : { status, pointId };
+  return status === "returning" || status === "completed"
+    ? { status, pointId, returnStops }
+    : { status, pointId };
 }

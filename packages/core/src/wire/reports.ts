@@ -40,7 +40,7 @@ export const statusReportSchema = z
       .array(stopSchema)
       .max(LIMITS.pointsPerTask)
       .nullish()
-      .describe("With `completed`: the return points as the driver saw them."),
+      .describe("With `returning` and `completed`: the return points as the driver saw them."),
   })
   .superRefine((report, context) => {
     const refuse = (field: string, message: string): void =>
