@@ -132,7 +132,14 @@ test("several attached photos outlast a notice for another thread, go in order, 
   await button(page, "Send").click();
   await expect(page.getByTestId("cancel-upload")).toHaveCount(3);
   await inspectScreen(page, "photos-uploading");
-  await page.getByTestId("cancel-upload").nth(1).click();
+  // The list reuses its rows, so their order on screen is not their order in the page.
+  const tops = await page
+    .getByTestId("cancel-upload")
+    .evaluateAll((all) => all.map((it) => it.getBoundingClientRect().top));
+  await page
+    .getByTestId("cancel-upload")
+    .nth(tops.indexOf(tops.toSorted((a, b) => a - b)[1]))
+    .click();
   letThrough();
   const [{ id: general }] = await succeeded(dispatch.get("/dispatch/channels"));
   await expect

@@ -8,6 +8,7 @@ import {
   postMany,
   postNotices,
   restingTop,
+  say,
   shown,
   write,
 } from "./chat-support";
@@ -83,10 +84,9 @@ for (const link of [0, 600, "offline"] as const) {
     const { general, mark } = await readerAtTheEnd(page, dispatch);
     const address = page.url();
     await button(page, "Back").click();
-    await page.evaluate(() => navigator.serviceWorker.ready);
+    await (link === "offline" ? network.goOffline() : delayAnswers(context, link));
     await page.goto("about:blank");
     await postNotices(dispatch, general, 61, 100);
-    await (link === "offline" ? network.goOffline() : delayAnswers(context, link));
     await page.goto(address);
     if (link === "offline") {
       await expect(notice(page, 60)).toBeInViewport();
@@ -137,4 +137,38 @@ test("1,080 arrive during an outage under a reader, who then writes without read
   expect(await mark()).toBe(60);
   await page.getByTestId("unread-above").click();
   await expectAtTheLine(page, "1,080", mark);
+});
+
+test("a reader keeps their place under another screen, and scrolls through more than the window holds without a jump", async ({
+  page,
+  dispatch,
+}) => {
+  const { driver, general, mark } = await reader(dispatch);
+  const olga = await dispatch.addDriver();
+  await say(olga, general, "Notice 61.", await olga.uploadPhoto());
+  await postNotices(dispatch, general, 62, 480);
+  await signIn(page, driver.login);
+  await openChannel(page, "General");
+  const top = await restingTop(notice(page, 61));
+  await page.getByTestId("message-photo").click();
+  await button(page, "Close").click();
+  await expectAtTheLine(page, 420, mark);
+  expect(await restingTop(notice(page, 61))).toBe(top);
+
+  const firstInView = await shown(page, "message-list").evaluate(async (list) => {
+    const isInView = (row) => row.getBoundingClientRect().bottom > list.getBoundingClientRect().top;
+    const numbers: number[] = [];
+    while (numbers.length < 300 && !list.textContent?.includes("Notice 480.")) {
+      list.scrollTop += 400;
+      await new Promise((resolve) => setTimeout(resolve, 150));
+      const bubbles = [...list.querySelectorAll("[data-testid=message-bubble]")].filter(isInView);
+      numbers.push(
+        Math.min(...bubbles.map((it) => parseInt(String(it.textContent).slice("Notice ".length)))),
+      );
+    }
+    return numbers;
+  });
+  const steps = firstInView.slice(1).map((number, index) => number - firstInView[index]);
+  expect(firstInView.at(-1)).toBeGreaterThan(440);
+  expect(steps.filter((step) => !(step >= 0 && step <= 8))).toEqual([]);
 });

@@ -56,7 +56,7 @@ export async function postMany(dispatch: TestDispatcher, channelId: string, coun
 }
 
 /** Where an element is once it has stayed there for twenty frames. */
-const restingTop = (locator) =>
+export const restingTop = (locator) =>
   locator.evaluate(async (element) => {
     let top = NaN;
     for (let still = 0; still < 20;) {

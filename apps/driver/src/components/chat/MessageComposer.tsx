@@ -4,8 +4,8 @@ import Images from "lucide-react-native/icons/images";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
-import { useState, type ReactElement } from "react";
-import { Keyboard, View } from "react-native";
+import { useEffect, useRef, useState, type ComponentRef, type ReactElement } from "react";
+import { Keyboard, type TextInput, View } from "react-native";
 import { Avatar, Composer, ErrorNote, ListRow, RoundButton, useSecondTapBlock } from "../../ui";
 import { useChat, useDriver } from "../../use-client";
 import { CameraProblem } from "../CameraProblem";
@@ -29,6 +29,12 @@ export function MessageComposer({ channelId }: { channelId: string }): ReactElem
   );
   const sending = useAttempt();
   useSecondTapBlock(isChoosing);
+
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
+  const repliedId = useChat((chat) => chat.attachments[channelId]?.replyTo?.id);
+  useEffect(() => {
+    if (repliedId !== undefined) input.current?.focus();
+  }, [repliedId]);
 
   const attach = (open: () => void): void => {
     setChoosing(false);
@@ -81,6 +87,7 @@ export function MessageComposer({ channelId }: { channelId: string }): ReactElem
         </View>
       )}
       <Composer
+        ref={input}
         multiline
         label={composer.label}
         placeholder={photoCount > 0 ? composer.caption : composer.label}

@@ -28,6 +28,7 @@ export function Quote({
   const look = [styles.inset, styles.quote, own && styles.ownInset];
   const content = (
     <>
+      <View style={[styles.bar, own && styles.ownBar]} />
       <SenderName sender={sender} ink={own ? "onBrand" : "text"} />
       <AppText variant="detail" ink={own ? "onBrand" : "quiet"} numberOfLines={onPress ? 2 : 1}>
         {text.chat.excerpt(quote)}
@@ -123,11 +124,19 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: gap.sm,
     paddingVertical: gap.xs,
     borderRadius: corner.bubble - gap.xs,
-    borderLeftColor: palette.brandText,
     backgroundColor: palette.page,
   },
-  ownInset: { borderLeftColor: palette.onBrand, backgroundColor: palette.brandPressed },
-  quote: { borderLeftWidth: gap.xs, gap: gap.hair },
+  ownInset: { backgroundColor: palette.brandPressed },
+  quote: { paddingLeft: gap.lg + gap.hair, gap: gap.hair },
+  bar: {
+    position: "absolute",
+    top: gap.sm,
+    bottom: gap.sm,
+    left: gap.sm,
+    width: size.outline,
+    backgroundColor: palette.brandText,
+  },
+  ownBar: { backgroundColor: palette.onBrand },
   location: {
     flexDirection: "row",
     alignItems: "center",
