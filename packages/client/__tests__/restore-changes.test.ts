@@ -46,6 +46,23 @@ test("if that undo is never repeated, dismissing the failed report lets the rest
   expect([idsOf(await dispatch.task(taskId)), phone.outbox.items]).toEqual([[wrong, later], []]);
 });
 
+test("Completed waits behind reports at a stop that the backup lacks, so that the stop can be added again", async () => {
+  const { phone, dispatch, taskId } = await phoneOnTask(suite.server);
+  const backup = await takeBackup(suite.server);
+  const [load, unload] = (await dispatch.task(taskId)).points;
+  const points = [load, unload, { seq: 3, kind: "unload", address: "Hall 9", lat: 53, lng: 22 }];
+  await dispatch.editTask(taskId, { points });
+  await refresh(phone);
+  await reportUntil(phone, taskId, "completed");
+  const before = await dispatch.task(taskId);
+
+  await backup.restore();
+  await phone.launch();
+  await dispatch.editTask(taskId, { points });
+  await refresh(phone);
+  expect([idsOf(await dispatch.task(taskId)), phone.outbox.items]).toEqual([idsOf(before), []]);
+});
+
 test("a report keeps its photo when the task's cancellation is repeated before the phone is back", async () => {
   const { phone, dispatch, taskId } = await phoneOnTask(suite.server);
   const backup = await takeBackup(suite.server);

@@ -52,10 +52,11 @@ function hasInjectedCause(
       return refusalReasons(ledger, tap).includes("rerouted");
     case "task_missing":
       return hasLostChanges;
-    case "undo_lost":
+    case "change_lost":
       return (
         hasLostChanges &&
-        ledger.reports.some((other) => isSameStep(other) && ledger.undoneInVersion.has(other.id!))
+        (refusalReasons(ledger, tap).includes("rerouted") ||
+          ledger.reports.some((other) => isSameStep(other) && ledger.undoneInVersion.has(other.id!)))
       );
     case "photo":
       return failure.photoIds.length > 0 && failure.photoIds.every((id) => ledger.lostPhotoIds.has(id));

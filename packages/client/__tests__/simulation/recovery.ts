@@ -1,5 +1,6 @@
 // The faults end, and each driver does whatever the app asks until only what cannot be sent is left.
 import assert from "node:assert/strict";
+import type { OutboxItem } from "../../src";
 import { checkAgreement, checkFailures } from "./check-phones";
 import type { Leftovers } from "./check-reports";
 import { approveDrivers } from "./dispatcher-actions";
@@ -46,6 +47,7 @@ async function finishQueue(world: World, phone: SimulatedPhone, driver: Driver) 
     phone.onMemoryLost();
     await phone.signIn(driver.login);
   }
+  const dismissed: OutboxItem[] = [];
   for (let round = 0; ; round++) {
     assert.ok(round < 60, "The app keeps asking for something");
     assertNothingWaits(phone);
@@ -53,7 +55,12 @@ async function finishQueue(world: World, phone: SimulatedPhone, driver: Driver) 
     const { items } = phone.outbox;
     const correctable = items.find(({ remedy }) => remedy === "correct" || remedy === "retake_photo");
     const held = items.find((item) => item.kind === "status" && item.waitsFor === "missing_step");
-    if (correctable) await applyRemedy(world, phone, correctable);
+    // Every change has been repeated by now, so one that is still lost will never come.
+    const hopeless = items.find(({ failure }) => failure?.kind === "change_lost");
+    if (hopeless) {
+      dismissed.push(hopeless);
+      await phone.client.outbox.dismiss(hopeless.id);
+    } else if (correctable) await applyRemedy(world, phone, correctable);
     else if (held) {
       const task = phone.task(held.report.taskId!);
       assert.ok(task.isStepMissing, `A report of ${phone.name} is stuck behind a step that is not missing`);
@@ -64,7 +71,7 @@ async function finishQueue(world: World, phone: SimulatedPhone, driver: Driver) 
   assert.equal(phone.outbox.pendingCount, 0, "A report waits for nothing that the driver can do");
   await world.attempt(phone.client.refresh());
   for (const { id } of world.ledger.tasks) checkAgreement(phone, await world.dispatch.task(id));
-  return phone.outbox.items;
+  return [...dismissed, ...phone.outbox.items];
 }
 
 export async function recover(world: World): Promise<Leftovers> {

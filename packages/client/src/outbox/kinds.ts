@@ -76,12 +76,14 @@ const QUEUED_KINDS: { [Kind in QueuedItem["kind"]]: QueuedKind<Extract<QueuedIte
       const undone = receipt.undone ?? false;
       return { syncState: "sent", undone, isKept: undone || (isListed === true && (await tasks.save())) };
     },
-    refused({ report }, refusal, taskVersion, { tasks, queue }) {
+    refused({ report, sentAt }, refusal, taskVersion, { tasks, queue }) {
       if (refusal.code === "out_of_order") return { outOfOrderAt: taskVersion };
-      // Only a task's latest status can be undone, so the later ones must wait behind this one.
       const earlier = tasks.find(report.taskId)?.events.find((event) => stepKey(event) === stepKey(report));
       const isUndoLost = earlier && queue.reports.find(earlier.id)?.undone;
-      if (refusal.code === "already_reported" && isUndoLost) return failed("undo_lost", text.sync.undoLost);
+      const isStopLost = refusal.code === "rerouted" && sentAt !== undefined;
+      // Later statuses must wait behind it, since the dispatcher could not repeat the change after them.
+      if (isStopLost || (refusal.code === "already_reported" && isUndoLost))
+        return failed("change_lost", text.sync.changeLost);
       return refusedReport(refusal, fieldsFor(report.status), taskVersion);
     },
   },

@@ -15,7 +15,7 @@ export const asUntried = <Record extends ReportRecord>(record: Record): Record =
 /** One that was acknowledged once can only have been refused by a server that has gone back. */
 const failedForRestore = ({ failure, sentAt }: ReportRecord, task: Task): boolean =>
   failure?.kind === "task_missing" ||
-  failure?.kind === "undo_lost" ||
+  failure?.kind === "change_lost" ||
   (failure !== null && sentAt !== undefined && !task.withdrawn);
 
 /** What a restored server refused goes by itself, as the dispatch system repeats the changes that it needs. */

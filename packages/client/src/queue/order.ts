@@ -18,7 +18,7 @@ export const stepInTask = (task: Task, report: SeenStep): Step | null =>
 export const versionOf = (task: Task | undefined): number => task?.version ?? -1;
 
 /** `earlier_status` needs nothing from the driver. */
-export type Hold = "correction" | "missing_step" | "earlier_status";
+export type Hold = "correction" | "lost_change" | "missing_step" | "earlier_status";
 
 function holdsInTask(unsent: StatusRecord[], task: Task | undefined): [string, Hold][] {
   // Every status of a withdrawn task gets its own refusal, and the dispatcher keeps it.
@@ -26,13 +26,14 @@ function holdsInTask(unsent: StatusRecord[], task: Task | undefined): [string, H
   const compare = byStepOrder(task ? stepsOf(task.points) : []);
   const holds: [string, Hold][] = [];
   let hold: Hold | null = null;
-  // One whose stop is gone neither waits nor holds others back.
+  // One whose stop is gone neither waits nor holds others back, unless it was once accepted and a restore took the stop.
   const placed = unsent.flatMap((record) => {
-    const step = task ? stepInTask(task, record.report) : record.report;
+    const { report, sentAt } = record;
+    const step = task ? (stepInTask(task, report) ?? (sentAt !== undefined && report)) : report;
     return step ? [{ record, step }] : [];
   });
   for (const { record } of placed.sort((a, b) => compare(a.step, b.step))) {
-    if (record.syncState === "failed") hold = isCorrectable(record) ? "correction" : "earlier_status";
+    if (record.syncState === "failed") hold = isCorrectable(record) ? "correction" : "lost_change";
     else if (record.outOfOrderAt === versionOf(task)) hold ??= "missing_step";
     if (hold) holds.push([record.report.id, hold]);
     hold ??= "earlier_status";

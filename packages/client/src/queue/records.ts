@@ -40,4 +40,4 @@ export const isCorrectable = ({ failure }: Progress): boolean =>
 
 /** The server has it, or will. */
 export const countsAsReported = (record: Progress): boolean =>
-  record.syncState !== "failed" || isCorrectable(record) || record.failure?.kind === "undo_lost";
+  record.syncState !== "failed" || isCorrectable(record) || record.failure?.kind === "change_lost";

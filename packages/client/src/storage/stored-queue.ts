@@ -14,12 +14,12 @@ const failure = z.object({
    * - `task_changed`: the task was cancelled or reassigned.
    * - `rerouted`: its stop was moved or removed.
    * - `task_missing`: the server lacks its task or its truck, as after a restore.
-   * - `undo_lost`: a restored server still has the undone report that it replaces.
+   * - `change_lost`: a restored server lacks its stop, or still has the undone report that it replaces.
    * - `invalid`: the server refused the value in `field`.
    * - `photo`: the photos in `photoIds` are lost from the phone, or were refused.
    * - `refused`: anything else, such as a status already reported from another phone.
    */
-  kind: z.enum(["task_changed", "rerouted", "task_missing", "undo_lost", "invalid", "photo", "refused"]),
+  kind: z.enum(["task_changed", "rerouted", "task_missing", "change_lost", "invalid", "photo", "refused"]),
   /** Why, in the driver's words. */
   message: z.string(),
   field: z.string().nullable(),

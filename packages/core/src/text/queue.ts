@@ -44,6 +44,7 @@ export const queue = {
   madeAt: ({ lat, lng }: Coordinates): string => `Position ${lat.toFixed(5)}, ${lng.toFixed(5)}`,
   waitsFor: {
     correction: "Waits until you correct the failed report.",
+    lost_change: "Waits until the failed report goes, or you remove it.",
     missing_step: "Waits until you report an earlier step of this task.",
   },
 

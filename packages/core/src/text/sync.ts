@@ -7,8 +7,8 @@ export const sync = {
   storeTooNew: "This phone holds data from a newer Haulpost. Update the app; nothing has been changed.",
   storeUnreadable: "The phone’s storage can’t be read right now. Nothing has been deleted. Try again.",
   taskChanged: "Task changed by dispatcher",
-  undoLost:
-    "The server has gone back to an earlier report of this step. This one goes by itself once the dispatcher undoes that again.",
+  changeLost:
+    "The server has lost a change to this task. This goes by itself once the dispatcher repeats it.",
   stepNotNext: "This is no longer the task’s next status. Go back to the task to see what is.",
   notCorrectable: "This report no longer needs correcting.",
   photoLost: "A photo is no longer on this phone. Take it again.",
