@@ -76,7 +76,7 @@ export async function openLinkMeter(
       if (found.rate >= rate()) measure = found;
       // It may only have shared the link for a moment.
       else if (isFullSized)
-        measure = { ...found, rate: Math.min((found.rate + rate()) / 2, 1.2 * found.rate) };
+        measure = { ...found, rate: Math.min((found.rate + 3 * rate()) / 4, 1.4 * found.rate) };
       // Anything less shows only what the link can do at least, or that it is no longer the one measured.
       else if (elapsedMs > 2 * Math.max(measure.elapsedMs, bytes / rate(), AT_ONCE_MS))
         measure.at = -Infinity;
