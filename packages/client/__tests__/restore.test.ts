@@ -1,8 +1,8 @@
 // A server restored from a backup, and the sent reports that a phone keeps for it.
-import { announce, taskBody } from "../../../apps/server/__tests__/support";
+import { announce, eventually, taskBody } from "../../../apps/server/__tests__/support";
 import { takeBackup } from "../../../apps/server/__tests__/support/backup";
 import { DAY_MS, feedAbout, serverForSuite } from "../../../apps/server/__tests__/support/suite";
-import { phoneOnTask, reportNext, reportUntil, signedInPhone } from "./support";
+import { nextStatusInput, phoneOnTask, reportNext, reportUntil, signedInPhone } from "./support";
 import { ChatPhone } from "./support/chat-phone";
 
 const suite = serverForSuite();
@@ -64,6 +64,22 @@ test("a report refused as out of order just as the phone learns of the restore g
   await phone.client.refresh();
   await phone.wait(5000);
   expect([(await dispatch.task(taskId)).status, phone.outbox.items]).toEqual(["en_route_to_loading", []]);
+});
+
+test("an acknowledgement from before the restore, arriving after the news of it, does not count", async () => {
+  const { phone, dispatch, taskId } = await phoneOnTask(suite.server);
+  const backup = await takeBackup(suite.server);
+  let release = () => {};
+  phone.network.fail("POST /status-events", {
+    replyAfter: new Promise<void>((resolve) => (release = resolve)),
+  });
+  await phone.client.outbox.reportStatus(await nextStatusInput(phone, taskId));
+  await eventually(async () => expect((await dispatch.task(taskId)).status).toBe("accepted"));
+  await backup.restore();
+  await phone.client.refresh();
+  release();
+  await phone.settle();
+  expect([(await dispatch.task(taskId)).status, phone.outbox.items]).toEqual(["accepted", []]);
 });
 
 test("reports of a task newer than the backup show as failed, and go once the task is sent again", async () => {

@@ -14,7 +14,7 @@ import { type TaskList, showRefresh } from "../tasks/task-list";
 import type { TaskView } from "../tasks/task-view";
 import type { Tasks } from "../tasks/tasks";
 import type { Tracker } from "../tracker/tracker";
-import { openNews } from "./news";
+import { type News, openNews } from "./news";
 import { describeReports, describeSharing, pingsToCarry, unannouncedIncidents, unlessEmpty } from "./request";
 
 const LAST = "last-check-in";
@@ -26,7 +26,7 @@ const lastSchema = z.object({
 });
 export type CheckInState = z.infer<typeof lastSchema>;
 
-export interface CheckIn extends Job {
+export interface CheckIn extends Job, Pick<News, "restoreCount"> {
   store: StoreApi<CheckInState>;
   /** Goes if there is a new position, or a minute has passed. */
   runIfNews(): Promise<void>;
@@ -200,6 +200,7 @@ export async function openCheckIn(context: DriverContext, parts: Parts): Promise
     ...job,
     store,
     notePingsStored,
+    restoreCount: news.restoreCount,
     reachesServer,
 
     async reachedServerLately() {

@@ -18,6 +18,8 @@ const cursorSchema = z.object({
 });
 
 export interface News {
+  /** How often the server has turned out to be restored since the session opened. */
+  restoreCount(): number;
   /** What the phone has. Call it as the request leaves, and `take` with that request's answer. */
   ask(): { query: Pick<CheckIn, "cursor" | "versions">; take(answer: CheckInAnswer): Promise<void> };
 }
@@ -29,6 +31,7 @@ export async function openNews(
   const stored = await records.readCached(CURSOR, cursorSchema);
   const isInStep = tasks.wasReadWhole && stored?.userJson === JSON.stringify(user.getState());
   let { cursor, storeId, unconfirmedIds = [] } = { ...stored, cursor: isInStep ? stored.cursor : undefined };
+  let restoreCount = 0;
   let storedJson = JSON.stringify(stored);
   /** As of the cursor. A held version above this came with a receipt, and need not be sent. */
   let cursorVersions = new Map(tasks.all().map(({ id, version }) => [id, version]));
@@ -43,6 +46,7 @@ export async function openNews(
   /** The server starts the list again for a cursor that is missing, or is of a store that it no longer is. */
   async function startAgain(newStoreId: string): Promise<void> {
     if (cursor !== undefined || (storeId ?? newStoreId) !== newStoreId) {
+      restoreCount += 1;
       // First, so that no task shows an earlier status meanwhile.
       await queueKeptAgain(reports);
       onRestore();
@@ -52,6 +56,8 @@ export async function openNews(
   }
 
   return {
+    restoreCount: () => restoreCount,
+
     ask() {
       const held = tasks.all().map(({ id: taskId, version }) => ({ taskId, version }));
       const versions = held.filter(({ taskId, version }) => version !== cursorVersions.get(taskId));

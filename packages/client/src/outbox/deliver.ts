@@ -28,7 +28,7 @@ export function createDeliver(
   data: OutboxData,
   onUpload: (progress: UploadProgress | null) => void,
 ): Deliver {
-  const { queue, tasks } = data;
+  const { queue, tasks, checkIn } = data;
 
   /** Null once the server has every photo. */
   async function uploadPhotos(record: ReportRecord, alreadyUploaded: string[]): Promise<Outcome | null> {
@@ -78,8 +78,6 @@ export function createDeliver(
       });
     } catch (error) {
       if (!isFinalRefusal(error)) throw error;
-      // After a restore the task can reach the same version again, where the report would wait for good.
-      if (error.code === "out_of_order" && heldVersion() !== taskVersion) return {};
       if (error.code !== "photo_missing") return kindOf(item).refused(item, error, taskVersion, data);
       if (photoFailure) return photoFailure;
       // The server has lost or swept an upload. Twice in a row is its own fault, and waits for the next retry.
@@ -89,7 +87,10 @@ export function createDeliver(
   }
 
   return async (item) => {
+    const restores = checkIn.restoreCount();
     const outcome = await offer(item);
+    // The answer may be from the history that a restore has just lost, so the item stays in the queue.
+    if (checkIn.restoreCount() !== restores) return {};
     await kindOf(item).storedIn(queue).note(item, outcome);
     return outcome;
   };
