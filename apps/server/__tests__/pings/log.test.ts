@@ -1,4 +1,5 @@
 // The order of arrival, and the index by task that lags behind it.
+import { sql } from "kysely";
 import { indexPings } from "../../src/services/ping-log";
 import { POSTGRES_URL, type TestServer, pingBody, startServer } from "../support";
 import { takeBackup } from "../support/backup";
@@ -66,6 +67,13 @@ test("a long track is whole and in order, and repeats are skipped, across indexi
   const line = (await server.dispatch.get(`/dispatch/tasks/${id}/track?format=geojson`)).body;
   expect([line.geometry.coordinates.length, line.properties.times.join()]).toEqual([15_000, times]);
   expect(await positionsOn(server, id)).toMatchObject([pings[14_999]]);
+});
+
+test("a streamed answer that fails before its first piece is an ordinary error", async () => {
+  const { id } = await underWay(server);
+  await sql`alter table "fastClocks" rename to unreadable`.execute(server.app.services.db);
+  for (const path of ["positions", `tasks/${id}/track`, `tasks/${id}/track?format=geojson`])
+    expect(await outcome(server.dispatch.get(`/dispatch/${path}`))).toBe("500 server_error");
 });
 
 test("a task's new driver does not inherit the old one's position", async () => {

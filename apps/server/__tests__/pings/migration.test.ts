@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { createPingTable, storePingsByArrival } from "../../src/db/schema/pings";
-import { POSTGRES_URL, iso, pingBody } from "../support";
+import { type Json, POSTGRES_URL, iso, pingBody } from "../support";
 import { DAY_MS, MINUTE_MS, serverForSuite } from "../support/suite";
 import { ago, followPings, positionsOn, send, underWay } from "./support";
 
@@ -8,7 +8,7 @@ const suite = serverForSuite();
 
 test("version 0.1's pings are all followed, and those it folded into one instant regain their spacing", async () => {
   const { dispatch, driver, id } = await underWay(suite.server);
-  const [db, engine] = [suite.server.app.services.db as any, POSTGRES_URL ? "postgres" : "sqlite"] as const;
+  const [db, engine] = [suite.server.app.services.db as Json, POSTGRES_URL ? "postgres" : "sqlite"] as const;
   for (const table of ["pings", "pingsByTask", "pingIndexMark", "fastClocks"])
     await db.schema.dropTable(table).execute();
   await createPingTable(db, engine);

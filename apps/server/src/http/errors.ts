@@ -23,6 +23,8 @@ export function answerError(
   if (refusal?.retryAfterMs !== undefined)
     reply.header("retry-after", Math.ceil(refusal.retryAfterMs / 1000));
   void reply
+    // Left by a compressed stream that failed before its first byte.
+    .removeHeader("content-encoding")
     .status(refusal?.status ?? 500)
     .type("application/json")
     .send(JSON.stringify(refusal?.body ?? { code: "server_error", message: text.refusals.serverError }));

@@ -17,6 +17,8 @@ export interface ClockEvidence {
 const LONGEST_BACKLOG_MS = 3 * 24 * 3_600_000;
 /** A longer gap between two requests' pings may be a clock that was set further ahead. */
 const LONGEST_PAUSE_MS = 15 * 60_000;
+/** Pings from before a clock was set back count as this old, so that those made since are current. */
+const SET_BACK_AGE_MS = 2 * LIMITS.clockAheadMs;
 /** Reading a track takes a query for each clock. */
 const MOST_CLOCKS = 20;
 
@@ -48,11 +50,10 @@ function misdatedRuns(pings: readonly PingRow[], arrivedAt: number): Run[] {
 /** The task's clock that dated a run, changed to cover it, or else a new one. */
 function clockOf(run: Run, known: readonly FastClockRow[], evidence: ClockEvidence): FastClockRow {
   const { taskId, driverId, arrivedAt, clock } = evidence;
-  // A clock that has since been put right tells nothing of the pings that it misdated.
-  const isStated =
-    clock !== undefined && !isFromFuture(run.last, clock) && clock - run.last <= LONGEST_BACKLOG_MS;
+  const wasSetBack = clock !== undefined && isFromFuture(run.last, clock);
+  const isStated = clock !== undefined && !wasSetBack && clock - run.last <= LONGEST_BACKLOG_MS;
   // Otherwise all that is known is that the last ping was made no later than it arrived.
-  const aheadMs = (isStated ? clock : run.last) - arrivedAt;
+  const aheadMs = (isStated ? clock : run.last) - arrivedAt + (wasSetBack ? SET_BACK_AGE_MS : 0);
 
   const gapTo = (other: FastClockRow): number =>
     Math.max(0, run.first - other.lastDatedAt, other.firstDatedAt - run.last);
@@ -80,9 +81,8 @@ export const readFastClocks = (db: Db, taskIds: readonly string[]): Promise<Fast
 /** The time that a ping is served with. */
 export function servedAt({ taskId, clockId, datedAt }: PingRow, clocks: readonly FastClockRow[]): number {
   if (clockId === RIGHT_CLOCK) return datedAt;
-  return (
-    datedAt - (clocks.find((clock) => clock.clockId === clockId && clock.taskId === taskId)?.aheadMs ?? 0)
-  );
+  const clock = clocks.find((one) => one.clockId === clockId && one.taskId === taskId);
+  return Math.max(0, datedAt - (clock?.aheadMs ?? 0));
 }
 
 /** Sets the `clockId` of a request's misdated pings, and gives all their task's fast clocks. */

@@ -4,6 +4,7 @@ import type { PingRow } from "../db/schema/pings";
 import type { Db } from "../db/store";
 import { refuse } from "../http/refusal";
 import { readPingLogEnds } from "../services/ping-log";
+import { readFastClocks, servedAt } from "./fast-clocks";
 
 export function toPosition(
   { taskId, driverId, lat, lng, accuracyM, speedKmh }: PingRow,
@@ -16,18 +17,16 @@ export function toPosition(
 export async function readPingPage(db: Db, after: number, limit: number): Promise<PingPage> {
   const rows = await db
     .selectFrom("pings")
-    .leftJoin("fastClocks as clock", (join) =>
-      join.onRef("clock.taskId", "=", "pings.taskId").onRef("clock.clockId", "=", "pings.clockId"),
-    )
-    .selectAll("pings")
-    .select("aheadMs")
+    .selectAll()
     .where("seq", ">", after)
     .orderBy("seq")
     .limit(limit)
     .execute();
-  if (rows.length === 0 && after > (await readPingLogEnds(db)).lastSeq) throw refuse.cursorAhead();
-  return {
-    pings: rows.map((row) => toPosition(row, row.datedAt - (row.aheadMs ?? 0))),
-    next: rows.at(-1)?.seq ?? after,
-  };
+  const last = rows.at(-1);
+  if (!last) {
+    if (after > (await readPingLogEnds(db)).lastSeq) throw refuse.cursorAhead();
+    return { pings: [], next: after };
+  }
+  const clocks = await readFastClocks(db, [...new Set(rows.map(({ taskId }) => taskId))]);
+  return { pings: rows.map((row) => toPosition(row, servedAt(row, clocks))), next: last.seq };
 }

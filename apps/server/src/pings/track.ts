@@ -70,8 +70,8 @@ export async function* trackAsGeoJson(taskId: string, track: Track): AsyncIterab
   const times: number[][] = [];
   let count = 0;
   let unsent: number[][] = [];
-  let opening = '{"type":"LineString","coordinates":[';
-  yield '{"type":"Feature","geometry":';
+  const feature = '{"type":"Feature","geometry":';
+  let opening = `${feature}{"type":"LineString","coordinates":[`;
   for await (const page of track) {
     times.push(page.map(({ at }) => at));
     unsent.push(...page.map(({ ping }) => [ping.lng, ping.lat]));
@@ -80,7 +80,9 @@ export async function* trackAsGeoJson(taskId: string, track: Track): AsyncIterab
     yield opening + JSON.stringify(unsent).slice(1, -1);
     [opening, unsent] = [",", []];
   }
-  yield count >= 2 ? "]}" : JSON.stringify(unsent[0] ? { type: "Point", coordinates: unsent[0] } : null);
+  yield count >= 2
+    ? "]}"
+    : feature + JSON.stringify(unsent[0] ? { type: "Point", coordinates: unsent[0] } : null);
   yield `,"properties":{"taskId":${JSON.stringify(taskId)},"times":`;
   yield* jsonList(times, toIso);
   yield "}}";
