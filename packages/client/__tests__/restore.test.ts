@@ -112,6 +112,24 @@ test("a kill at any write while the phone takes in a restore loses nothing", asy
   }
 });
 
+test("a phone that is full when it learns of a restore, and is then killed, still sends again", async () => {
+  const { phone, dispatch, taskId } = await phoneOnTask(suite.server);
+  const backup = await takeBackup(suite.server);
+  await reportNext(phone, taskId);
+  await phone.client.refresh();
+  await backup.restore();
+  phone.storage.isFull = true;
+  phone.network.fail("POST /status-events", "lost_request");
+  await phone.launch();
+  expect((await dispatch.task(taskId)).status).toBe("assigned");
+
+  phone.kill();
+  phone.storage.isFull = false;
+  phone.network.heal();
+  await phone.launch();
+  expect((await dispatch.task(taskId)).status).toBe("accepted");
+});
+
 test("chat starts clean, and keeps its drafts", async () => {
   const phone = await ChatPhone.of(await suite.server.dispatch.addDriver());
   const threadId = String(phone.state.dispatcherThreadId);

@@ -53,9 +53,10 @@ function hasInjectedCause(
     case "task_missing":
       return hasLostChanges;
     case "change_lost":
+      // A phone cannot tell a stop that the backup lacks from one that was moved after the restore.
       return (
-        hasLostChanges &&
-        (refusalReasons(ledger, tap).includes("rerouted") ||
+        (ledger.restoredAt !== null && refusalReasons(ledger, tap).includes("rerouted")) ||
+        (hasLostChanges &&
           ledger.reports.some((other) => isSameStep(other) && ledger.undoneInVersion.has(other.id!)))
       );
     case "photo":

@@ -82,7 +82,8 @@ export async function openNews(
 
         const isSaved = await tasks.save();
         for (const task of taken) await matchWithTask(reports, task, { acknowledgedIds, isSaved });
-        if (isSaved) await saveCursor();
+        // News that is not all stored must come again after a restart, and above all that of a restore.
+        if (isSaved && (await reports.saveNotes())) await saveCursor();
       }
 
       const confirmed = versions.filter(({ taskId }) => !unconfirmedIds.includes(taskId));

@@ -22,6 +22,8 @@ export interface ReportQueue {
    * If that cannot be stored, a restart only repeats a request that is safe to repeat.
    */
   note(record: { report: { id: string } }, outcome: Outcome, fields?: Partial<StatusReport>): Promise<void>;
+  /** Tries again to store the notes that could not be. Resolves with whether all are stored. */
+  saveNotes(): Promise<boolean>;
   /** Deletes the record, and then its photos. */
   remove(id: string): Promise<void>;
   /** Deletes the kept ones, and resolves with whether there were any. */
@@ -38,12 +40,18 @@ export async function openReportQueue(
   const { records, log, time } = context;
   const serially = createSerial();
   const unreadable = new Set<string>();
+  const unsaved = new WeakSet<ReportRecord>();
   const bySeq = new Map<number, ReportRecord>();
   const store = createStore<Record<"all" | "kept", readonly ReportRecord[]>>(() => ({ all: [], kept: [] }));
 
   const find = (id: string): ReportRecord | undefined =>
     [...bySeq.values()].find(({ report }) => report.id === id);
   const write = ({ seq, ...saved }: ReportRecord): Promise<void> => records.write(reportName(seq), saved);
+
+  async function saveNote(record: ReportRecord): Promise<void> {
+    if (await log.attempt("note how a report went", write(record))) unsaved.delete(record);
+    else unsaved.add(record);
+  }
 
   function show(changed: ReportRecord[]): void {
     for (const record of changed) bySeq.set(record.seq, record);
@@ -110,8 +118,15 @@ export async function openReportQueue(
         const changed = { ...before, ...outcome, sentAt, report: { ...before.report, ...fields } };
         const record = { ...storedReportSchema.parse(changed), seq: before.seq };
         if (JSON.stringify(record) === JSON.stringify(before)) return;
-        await log.attempt("note how a report went", write(record));
+        await saveNote(record);
         show([record]);
+      }),
+
+    saveNotes: () =>
+      serially(async () => {
+        const owed = (): ReportRecord[] => [...bySeq.values()].filter((record) => unsaved.has(record));
+        for (const record of owed()) await saveNote(record);
+        return owed().length === 0;
       }),
 
     reread: () => serially(async () => (unreadable.size > 0 ? load([...unreadable]) : undefined)),
