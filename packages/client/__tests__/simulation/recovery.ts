@@ -58,7 +58,8 @@ async function finishQueue(world: World, phone: SimulatedPhone, driver: Driver) 
     // Every change has been repeated by now, so one that is still lost will never come.
     const hopeless = items.find(({ failure }) => failure?.kind === "change_lost");
     if (hopeless) {
-      dismissed.push(hopeless);
+      // Its photos go with it, and are checked in the feed.
+      dismissed.push({ ...hopeless, photos: [] });
       await phone.client.outbox.dismiss(hopeless.id);
     } else if (correctable) await applyRemedy(world, phone, correctable);
     else if (held) {
