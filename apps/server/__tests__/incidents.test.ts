@@ -18,7 +18,13 @@ test("an incident reaches the feed and the driver's own history once, however of
   await dispatch.cancelTask(task.id);
   expect((await driver.post("/incidents", incident)).body).toMatchObject({ id: incident.id, incident });
 
-  const record = { ...incident, driverId: driver.id, taskNumber: task.number, timeInDoubt: false };
+  const record = {
+    ...incident,
+    driverId: driver.id,
+    vehicleId: task.vehicleId,
+    taskNumber: task.number,
+    timeInDoubt: false,
+  };
   expect(await feedAbout(suite.server, incident.id)).toMatchObject([
     { type: "incident.reported", data: record },
   ]);
@@ -59,4 +65,20 @@ test("a bad incident is refused with its cause", async () => {
   expect(await send({ photoIds: [randomUUID()] })).toBe("422 photo_missing photoIds");
   expect(await send({ taskId: task.id })).toBe("404 not_found");
   expect((await driver.get("/incidents")).body).toEqual([]);
+});
+
+test("an incident names the truck that its driver saw, or else its task's, or else the driver's", async () => {
+  const { dispatch, driver, task } = await driverOnTask(suite.server);
+  const [own, spare] = [driver.user.vehicleId, await dispatch.addVehicle()];
+  await dispatch.editTask(task.id, { vehicleId: spare });
+  async function truckOf(changes: object) {
+    const incident = incidentBody(changes);
+    await driver.post("/incidents", incident);
+    return (await feedAbout(suite.server, incident.id))[0].data.vehicleId;
+  }
+  expect(await truckOf({ taskId: task.id, vehicleId: own })).toBe(own);
+  expect(await truckOf({ taskId: task.id })).toBe(spare);
+  expect(await truckOf({})).toBe(own);
+  await dispatch.reassignTask(task.id, (await dispatch.issueDriver()).id);
+  expect(await truckOf({ taskId: task.id })).toBe(spare);
 });

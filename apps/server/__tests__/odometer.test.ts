@@ -106,6 +106,24 @@ describe("a reading that the dispatcher records", () => {
     expect(await trip.driver.tasks()).toMatchObject([{ lastOdometerKm: 60 }]);
   });
 
+  test.each([
+    ["what the typo should have been", 150_100, 150_200],
+    ["what the odometer shows by now", 150_400, 150_400],
+  ])(
+    "frees a report that a typo had refused an hour before, when it is %s",
+    async (_name, recordedKm, lastKm) => {
+      const vehicleId = await suite.server.dispatch.addVehicle();
+      await arrive(await aboutToArrive(vehicleId), 1_501_000, Date.now() - DAY_MS);
+      const [trip, madeAt] = [await aboutToArrive(vehicleId), Date.now() - 3_600_000];
+      await record(vehicleId, { odometerKm: 1_501_300 });
+      expect(await arrive(trip, 150_200, madeAt)).toBe("422 invalid odometerKm");
+
+      await record(vehicleId, { odometerKm: recordedKm });
+      expect(await arrive(trip, 150_200, madeAt)).toBe("200");
+      expect(await trip.driver.tasks()).toMatchObject([{ lastOdometerKm: lastKm }]);
+    },
+  );
+
   test("counts from its own time, so a late report from before it meets the old instrument", async () => {
     const vehicleId = await suite.server.dispatch.addVehicle({ odometerKm: 639_000 });
     const trip = await aboutToArrive(vehicleId);

@@ -130,3 +130,22 @@ test("a note with no edit reaches the driver, once", async () => {
     { driverNote: "And a tarp", edits: [] },
   ]);
 });
+
+test("a stream of edits pushes out no note, undo or moved stop that the driver has yet to see", async () => {
+  const { dispatch, driver, task } = await driverOnTask(suite.server);
+  await see(driver, task.id, (await dispatch.editTask(task.id, { driverNote: "Seen already" })).version);
+  await dispatch.editTask(task.id, { driverNote: "Use gate 4" });
+  await dispatch.correct(task.id, (await driver.reportNext(task.id)).id, { undo: true });
+  await dispatch.editTask(task.id, { points: [task.points[0], { ...task.points[1], address: "Gate 9" }] });
+  for (let count = 1; count <= 2 * LIMITS.changesPerTask; count++)
+    await dispatch.editTask(task.id, { plannedMassKg: count, driverNote: "Weighed again" });
+
+  const changes = await changesFor(driver);
+  expect(changes).toHaveLength(LIMITS.changesPerTask);
+  expect(new Set(changes.map(({ driverNote }) => driverNote))).toEqual(
+    new Set(["Use gate 4", "Weighed again"]),
+  );
+  expect(new Set(changes.flatMap(({ edits }) => edits.map(({ kind }) => kind)))).toEqual(
+    new Set(["undone", "stop", "mass", "more"]),
+  );
+});

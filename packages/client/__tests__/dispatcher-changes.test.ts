@@ -11,9 +11,15 @@ const [LOAD, A, B, DEPOT] = pointsOf("load", "unload", "unload", "return");
 const ELSEWHERE = { address: "Dock 9, Gdynia", lat: 54.5, lng: 18.5 };
 const CHANGED = "Task changed by dispatcher";
 
-const numbered = (...points: object[]) => ({ points: points.map((point, index) => ({ ...point, seq: index + 1 })) });
+const numbered = (...points: object[]) => ({
+  points: points.map((point, index) => ({ ...point, seq: index + 1 })),
+});
 const draftsOf = (phone: Phone) => phone.client.drafts.store.getState();
-const nextForm = (phone: Phone, taskId: string): FormRef => ({ kind: "status", taskId, stepKey: stepKey(phone.task(taskId).nextStep!) });
+const nextForm = (phone: Phone, taskId: string): FormRef => ({
+  kind: "status",
+  taskId,
+  stepKey: stepKey(phone.task(taskId).nextStep!),
+});
 
 async function refresh(phone: Phone) {
   await phone.client.refresh();
@@ -52,9 +58,13 @@ describe("stops", () => {
     const [load, unload] = phone.task(taskId).points;
     await dispatch.editTask(taskId, { points: [{ ...load, ...ELSEWHERE }, unload] });
     await phone.goOnline();
-    expect(phone.outbox.items).toMatchObject(Array(2).fill({ failure: { kind: "rerouted", message: CHANGED }, remedy: null }));
+    expect(phone.outbox.items).toMatchObject(
+      Array(2).fill({ failure: { kind: "rerouted", message: CHANGED }, remedy: null }),
+    );
     expect(phone.task(taskId).history.at(-1)).toMatchObject({ id: loaded, address: load.address });
-    expect(await feedAbout(suite.server, loaded)).toMatchObject([{ type: "report.refused", data: { stop: stopOf(load) } }]);
+    expect(await feedAbout(suite.server, loaded)).toMatchObject([
+      { type: "report.refused", data: { stop: stopOf(load) } },
+    ]);
 
     await reportNext(phone, taskId);
     const form = nextForm(phone, taskId);
@@ -64,7 +74,10 @@ describe("stops", () => {
     expect(typed).toEqual({ weightKg: "20000", waybillNo: "AB-12/7" });
     await phone.client.outbox.reportStatus({ ...(await nextStatusInput(phone, taskId)), photos });
     await phone.settle();
-    expect((await dispatch.task(taskId)).events.at(-1)).toMatchObject({ stop: ELSEWHERE, photoIds: [photos[0].id] });
+    expect((await dispatch.task(taskId)).events.at(-1)).toMatchObject({
+      stop: ELSEWHERE,
+      photoIds: [photos[0].id],
+    });
     expect(phone.network.sentTo("POST /photos")).toHaveLength(1);
     expect(draftsOf(phone).spares).toEqual([]);
   });
@@ -91,7 +104,10 @@ describe("stops", () => {
     const input = await nextStatusInput(phone, taskId);
     const typed = { odometerKm: "150000" };
     await phone.client.drafts.edit(nextForm(phone, taskId), { typed });
-    await dispatch.editTask(taskId, numbered({ ...LOAD, ...ELSEWHERE, id: keepsId ? input.step.pointId : null }, A));
+    await dispatch.editTask(
+      taskId,
+      numbered({ ...LOAD, ...ELSEWHERE, id: keepsId ? input.step.pointId : null }, A),
+    );
     await refresh(phone);
     await expect(phone.client.outbox.reportStatus(input)).rejects.toThrow(CHANGED);
     expect(draftsOf(phone)[keepsId ? "unsent" : "spares"]).toMatchObject([{ draft: { typed } }]);
@@ -146,7 +162,11 @@ describe("the odometer", () => {
     await dispatch.correct(taskId, arrival, { undo: true });
     anHourLater(phone);
     await phone.goOnline();
-    expect(phone.task(taskId)).toMatchObject({ stage: "unfinished", isNextStepUndone: true, lastOdometerKm: null });
+    expect(phone.task(taskId)).toMatchObject({
+      stage: "unfinished",
+      isNextStepUndone: true,
+      lastOdometerKm: null,
+    });
     expect(phone.locator.isSharing).toBe(false);
 
     await reportNext(phone, taskId, { odometerKm: 150_100 });
@@ -154,25 +174,47 @@ describe("the odometer", () => {
     expect(phone.outbox.items).toEqual([]);
   });
 
-  test.each(["corrects the typo", "records a reading"])("a refused reading is unblocked when the dispatcher %s", async (mend) => {
-    const { phone, dispatch, user, taskId } = await phoneOnTask(suite.server);
-    await reportUntil(phone, taskId, "en_route_to_loading");
-    const other = await dispatch.addDriver({ vehicleId: user.vehicleId });
-    const { id: otherTaskId } = await dispatch.assignTask(other.id);
-    await other.reportUntil(otherTaskId, "en_route_to_loading");
-    const typo = await other.reportNext(otherTaskId, { odometerKm: 1_501_000, at: "2026-01-01T00:00:00Z" });
-    const id = await reportNext(phone, taskId, { odometerKm: 150_200 });
-    expect(phone.client.tasks.odometerBefore(id)).toBe(1_501_000);
+  test.each(["corrects the typo", "records a reading"])(
+    "a refused reading is unblocked when the dispatcher %s",
+    async (mend) => {
+      const { phone, dispatch, user, taskId } = await phoneOnTask(suite.server);
+      await reportUntil(phone, taskId, "en_route_to_loading");
+      const other = await dispatch.addDriver({ vehicleId: user.vehicleId });
+      const { id: otherTaskId } = await dispatch.assignTask(other.id);
+      await other.reportUntil(otherTaskId, "en_route_to_loading");
+      const typo = await other.reportNext(otherTaskId, { odometerKm: 1_501_000, at: "2026-01-01T00:00:00Z" });
+      const id = await reportNext(phone, taskId, { odometerKm: 150_200 });
+      expect(phone.client.tasks.odometerBefore(id)).toBe(1_501_000);
 
-    const reading = { odometerKm: 150_100, reason: "Typo" };
-    if (mend === "corrects the typo") await dispatch.correct(otherTaskId, typo.id, reading);
-    else await succeeded(dispatch.post(`/dispatch/vehicles/${user.vehicleId}/odometer`, reading));
-    await phone.wait(60_000);
-    expect(phone.client.tasks.odometerBefore(id) ?? 0).toBeLessThanOrEqual(150_100);
-    await phone.client.outbox.reportStatus({ taskId, step: { status: "arrived_at_loading" }, correctsId: id });
-    await phone.settle();
-    expect((await dispatch.task(taskId)).lastOdometerKm).toBe(150_200);
-  });
+      anHourLater(phone);
+      const reading = { odometerKm: 150_100, reason: "Typo" };
+      if (mend === "corrects the typo") await dispatch.correct(otherTaskId, typo.id, reading);
+      else await succeeded(dispatch.post(`/dispatch/vehicles/${user.vehicleId}/odometer`, reading));
+      await phone.wait(60_000);
+      expect(phone.client.tasks.odometerBefore(id) ?? 0).toBeLessThanOrEqual(150_100);
+      await phone.client.outbox.reportStatus({
+        taskId,
+        step: { status: "arrived_at_loading" },
+        correctsId: id,
+      });
+      await phone.settle();
+      expect((await dispatch.task(taskId)).lastOdometerKm).toBe(150_200);
+    },
+  );
+});
+
+test("a breakdown that waits names the truck that broke down, not its replacement", async () => {
+  const { phone, dispatch, user, taskId } = await phoneOnTask(suite.server);
+  await reportNext(phone, taskId);
+  phone.goOffline();
+  const id = await phone.client.outbox.reportIncident({ type: "breakdown", comment: "", taskId, photos: [] });
+  await dispatch.editTask(taskId, { vehicleId: await dispatch.addVehicle() });
+  await phone.launch();
+  await phone.goOnline();
+  expect(await feedAbout(suite.server, id)).toMatchObject([
+    { type: "incident.announced", data: { vehicleId: user.vehicleId } },
+    { type: "incident.reported", data: { vehicleId: user.vehicleId } },
+  ]);
 });
 
 test("after an undo the form opens with the earlier figures, comment and photos, and can be sent as it is", async () => {
@@ -200,7 +242,9 @@ test("a change stays unseen across a restart, and one seen offline reaches the d
   const { phone, dispatch, taskId } = await phoneOnTask(suite.server);
   const { version } = await dispatch.editTask(taskId, { cargoDescription: "Timber" });
   await refresh(phone);
-  expect((await phone.launch()).task(taskId).unseenChanges).toMatchObject([{ edits: [{ was: "Steel coils" }] }]);
+  expect((await phone.launch()).task(taskId).unseenChanges).toMatchObject([
+    { edits: [{ was: "Steel coils" }] },
+  ]);
 
   phone.goOffline();
   phone.client.tasks.markSeen(taskId);
@@ -224,7 +268,10 @@ test("a rejected driver keeps reports, an accident and a draft without retrying,
   expect(phone.network.routes().filter((route) => /status-events|incidents/.test(route))).toEqual([]);
 
   await phone.launch();
-  expect(phone.outbox.items).toMatchObject([{ kind: "status", syncState: "pending" }, { kind: "incident", syncState: "pending" }]);
+  expect(phone.outbox.items).toMatchObject([
+    { kind: "status", syncState: "pending" },
+    { kind: "incident", syncState: "pending" },
+  ]);
   expect(draftOf(draftsOf(phone), form).photos).toEqual([photo]);
   expect(await phone.photoFiles.listIds()).toEqual([photo.id]);
 

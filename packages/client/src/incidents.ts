@@ -10,7 +10,7 @@ import { coalesce } from "./serial";
 import { storedIncidentSchema } from "./storage/stored-tasks";
 import { type ListState, showRefresh } from "./tasks/task-list";
 
-export interface IncidentView extends Omit<Incident, "driverId" | "timeInDoubt"> {
+export interface IncidentView extends Omit<Incident, "driverId" | "vehicleId" | "timeInDoubt"> {
   syncState: SyncState;
   /** Set while pending or failed, and then its photos are files on this phone. */
   queued: QueuedIncident | null;

@@ -1,6 +1,6 @@
 import { packPings } from "@haulpost/core";
 import { indexPings } from "../../src/services/ping-log";
-import { type Json, pingBody } from "../support";
+import { type Json, iso, pingBody } from "../support";
 import { DAY_MS, MINUTE_MS, outcome, serverForSuite } from "../support/suite";
 import { ago, followPings, pingsUpTo, positionsOn, send as post, underWay } from "./support";
 
@@ -130,5 +130,40 @@ describe.each(["before", "after"])("%s the pings are indexed", (when) => {
     expect(
       (await dispatch.track(id)).filter((ping) => minutesOld(ping) >= 0 && ping.at >= "1970"),
     ).toHaveLength(100);
+  });
+});
+
+describe("pings that arrive after Completed", () => {
+  async function completed(report: object) {
+    const trip = await underWay(suite.server);
+    await trip.driver.reportUntil(trip.id, "unloaded");
+    await trip.driver.reportNext(trip.id, report);
+    return trip;
+  }
+
+  test("are kept up to its arrival, when a clock that was set back dated it", async () => {
+    const { driver, id } = await completed({ at: iso(Date.now() - DAY_MS), timeInDoubt: true });
+    expect(await post(driver, pingsUpTo(id, ago(1), 30))).toEqual({ stored: 30, skipped: 0 });
+    expect(await post(driver, pingBody(id, ago(-1)))).toEqual({ stored: 0, skipped: 1 });
+  });
+
+  test("are kept from the fast clock that dated it, but not from a phone that goes on sharing", async () => {
+    const { driver, id } = await completed({ at: iso(Date.now() + DAY_MS) });
+    expect(await post(driver, pingsUpTo(id, ago(1) + DAY_MS, 30))).toEqual({ stored: 30, skipped: 0 });
+    expect(await post(driver, pingBody(id, ago(-1)))).toEqual({ stored: 0, skipped: 1 });
+  });
+
+  test("count at their true time, when the phone learnt of its fast clock only after making them", async () => {
+    const { driver, id } = await completed({ at: iso(ago(5)) });
+    const clock = Date.now() + DAY_MS;
+    const fixes = [20, 10, 1].map((minutes) => ({
+      lat: 50,
+      lng: 20,
+      accuracyM: 5,
+      speedKmh: null,
+      at: clock - minutes * MINUTE_MS,
+    }));
+    await post(driver, { taskId: id, packed: packPings(fixes), clock });
+    expect((await suite.server.dispatch.track(id)).map(minutesOld)).toEqual([20, 10]);
   });
 });

@@ -12,7 +12,16 @@ export async function announceIncident(
   now: number,
 ): Promise<boolean> {
   const { db } = tx;
-  const { id, taskId = null, type, comment, lat = null, lng = null, at } = toIncidentNotice(sent);
+  const {
+    id,
+    taskId = null,
+    vehicleId = null,
+    type,
+    comment,
+    lat = null,
+    lng = null,
+    at,
+  } = toIncidentNotice(sent);
   // The report itself takes this lock too, so an announcement never follows it.
   await tx.lock(`report ${id}`);
   const known = await db
@@ -32,7 +41,16 @@ export async function announceIncident(
     .where("taskId", "=", taskId)
     .executeTakeFirst();
   await db.insertInto("announcedIncidents").values({ id, driverId }).execute();
-  const incident = { id, driverId, type, comment: comment ?? "", lat, lng, at: toIso(Date.parse(at)) };
+  const incident = {
+    id,
+    driverId,
+    vehicleId,
+    type,
+    comment: comment ?? "",
+    lat,
+    lng,
+    at: toIso(Date.parse(at)),
+  };
   await appendToFeed(tx, "incident.announced", { ...incident, taskId: null, taskNumber: null, ...task }, now);
   return true;
 }

@@ -1,4 +1,5 @@
 import type { Incident, IncidentListQuery, IncidentReceipt, IncidentReport } from "@haulpost/core";
+import { findUserRow } from "../accounts/users";
 import { toIso } from "../db/columns";
 import type { IncidentRow } from "../db/schema/incidents";
 import { idsColumn } from "../db/schema/task-json";
@@ -8,7 +9,7 @@ import { refuse } from "../http/refusal";
 import { requirePhotos } from "../photos/photos";
 import { type ReportKind, acceptOnce, doubtOfTime, keepRefused } from "../reports/accept-once";
 import type { Services } from "../services";
-import { lockTask, requireTask, withdrawalFrom } from "../tasks/task-rows";
+import { asLastHeldBy, lockTask, requireTask } from "../tasks/task-rows";
 
 const toIncident = (row: IncidentRow): Incident => ({
   ...row,
@@ -29,10 +30,12 @@ export function reportIncident(
 ): Promise<IncidentReceipt> {
   return acceptOnce(services, INCIDENT_REPORTS, { id: report.id, driverId }, async (tx) => {
     const task = report.taskId ? requireTask(await lockTask(tx, report.taskId)) : null;
+    const held = task && (await asLastHeldBy(tx.db, task, driverId));
     const now = services.now();
     const row: IncidentRow = {
       id: report.id,
       driverId,
+      vehicleId: report.vehicleId ?? (held ?? (await findUserRow(tx.db, "id", driverId)))?.vehicleId ?? null,
       taskId: task?.id ?? null,
       taskNumber: task?.number ?? null,
       type: report.type,
@@ -44,12 +47,11 @@ export function reportIncident(
       photoIds: idsColumn.write(report.photoIds ?? []),
     };
     const incident = toIncident(row);
-    const withdrawal = task && (await withdrawalFrom(tx.db, task, driverId));
-    if (withdrawal) {
+    if (held?.withdrawn) {
       await keepRefused(
         tx,
         services.photoFiles,
-        { ...incident, kind: "incident", reason: withdrawal.reason },
+        { ...incident, kind: "incident", reason: held.withdrawn },
         now,
       );
       return refuse.taskChanged();

@@ -17,14 +17,14 @@ export interface PingDelivery extends ClockEvidence {
   pings: readonly Fix[];
 }
 
-interface TaskState extends Pick<TaskRow, "id" | "driverId" | "cancelledAt" | "completedAt"> {
+interface TaskState extends Pick<TaskRow, "id" | "driverId" | "cancelledAt" | "completedAt" | "endedAt"> {
   lastIndexedAt: number | null;
 }
 
 const selectTasks = prepared<[ids: string[]], TaskState>((db, ids) =>
   db
     .selectFrom("tasks")
-    .select(["id", "driverId", "cancelledAt", "completedAt"])
+    .select(["id", "driverId", "cancelledAt", "completedAt", "endedAt"])
     .select(
       sql<number | null>`(select max("datedAt") from "pingsByTask" where "taskId" = tasks.id)`.as(
         "lastIndexedAt",
@@ -33,17 +33,26 @@ const selectTasks = prepared<[ids: string[]], TaskState>((db, ids) =>
     .where("id", "in", ids),
 );
 
-function toRows(
-  { taskId, driverId, pings }: PingDelivery,
-  task: TaskState,
-  unindexed: UnindexedPings,
-): PingRow[] {
+/** A wrong clock may have dated the pings, or Completed, or both. */
+function pingsBeforeCompleted(
+  { pings, arrivedAt, clock = arrivedAt }: PingDelivery,
+  { completedAt, endedAt }: TaskState,
+): readonly Fix[] {
+  if (completedAt === null || endedAt === null) return pings;
+  const isAhead = (at: number): boolean => isFromFuture(at, arrivedAt);
+  const isClockFast = isAhead(clock) || pings.some(({ at }) => isAhead(at));
+  // Against a right clock, a Completed from the future counts from its arrival.
+  const latest = !isClockFast && isFromFuture(completedAt, endedAt) ? endedAt : completedAt;
+  const statedErrorMs = Math.max(0, clock - arrivedAt);
+  return pings.filter(({ at }) => (isAhead(at) ? at - statedErrorMs : at) <= latest);
+}
+
+function toRows(delivery: PingDelivery, task: TaskState, unindexed: UnindexedPings): PingRow[] {
+  const { taskId, driverId } = delivery;
   const rows: PingRow[] = [];
-  for (const ping of pings) {
+  for (const ping of pingsBeforeCompleted(delivery, task)) {
     const { at: datedAt, lat, lng, accuracyM, speedKmh } = ping;
-    // Completed was dated by the same clock, right or wrong.
-    if (!isPossibleFix(ping) || datedAt > (task.completedAt ?? Infinity) || unindexed.has(taskId, datedAt))
-      continue;
+    if (!isPossibleFix(ping) || unindexed.has(taskId, datedAt)) continue;
     rows.push({ seq: 0, taskId, datedAt, clockId: RIGHT_CLOCK, driverId, lat, lng, accuracyM, speedKmh });
   }
   return rows;

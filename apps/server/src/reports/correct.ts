@@ -45,6 +45,7 @@ const editOf = (correction: StoredCorrection): StoredEdit => ({
   eventId: correction.eventId,
   status: correction.status,
   pointId: correction.pointId,
+  vehicleId: correction.vehicleId,
   address: correction.stop?.address ?? null,
   was: correction.original,
   now: correction.undo ? null : correction,

@@ -10,9 +10,8 @@ import {
 } from "@haulpost/core";
 import { toIso } from "../db/columns";
 import type { StatusEventRow } from "../db/schema/reports";
-import { type TaskSnapshot, idsColumn, stopColumn } from "../db/schema/task-json";
+import { idsColumn, stopColumn } from "../db/schema/task-json";
 import type { TaskRow } from "../db/schema/tasks";
-import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
 import { noteVehicleChange } from "../feed/driver-changes";
 import { appendToFeed } from "../feed/entries";
@@ -23,7 +22,7 @@ import type { PhotoFiles } from "../services/photo-files";
 import { findDroppedStep } from "../tasks/dropped-steps";
 import { progressOf, readHistory, toStatusEvent } from "../tasks/history";
 import { readOdometerUpdate } from "../tasks/odometer";
-import { findSnapshot, lockTask, pointsOfRow, requireTask, reviseTask } from "../tasks/task-rows";
+import { asLastHeldBy, lockTask, requireTask, reviseTask } from "../tasks/task-rows";
 import { hasHadVehicle } from "../tasks/task-vehicle";
 import { type ReportKind, acceptOnce, doubtOfTime, keepRefused } from "./accept-once";
 import { placeReading } from "./place-reading";
@@ -89,20 +88,6 @@ async function keepRefusedStatus(
   const event = toStatusEvent(row);
   await inheritPhotos(tx.db, event);
   await keepRefused(tx, photoFiles, { ...event, taskNumber, kind: "status", reason }, row.receivedAt);
-}
-
-/** One that never was this driver's is not found. */
-async function asLastHeldBy(
-  db: Db,
-  task: TaskRow,
-  driverId: string,
-): Promise<Pick<TaskSnapshot, "vehicleId" | "points" | "withdrawn">> {
-  if (task.driverId !== driverId) return requireTask(await findSnapshot(db, task.id, driverId));
-  return {
-    vehicleId: task.vehicleId,
-    points: pointsOfRow(task),
-    withdrawn: task.cancelledAt === null ? null : "cancelled",
-  };
 }
 
 async function acceptStatus(

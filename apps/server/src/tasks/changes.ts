@@ -2,7 +2,7 @@
 import { isDeepStrictEqual } from "node:util";
 import { LIMITS, isSameStop } from "@haulpost/core";
 import { toIso } from "../db/columns";
-import { type StoredEdit, type StoredPoint, changesColumn } from "../db/schema/task-json";
+import { type StoredChange, type StoredEdit, type StoredPoint, changesColumn } from "../db/schema/task-json";
 import type { TaskRow } from "../db/schema/tasks";
 import type { ShownPlan } from "./views";
 
@@ -83,18 +83,38 @@ export const editsBetween = (before: ShownPlan, after: ShownPlan): StoredEdit[] 
   ...(isDeepStrictEqual(before.route, after.route) ? [] : [{ kind: "route" } as const]),
 ];
 
+const MORE: StoredEdit = { kind: "more" };
+
+const cutShort = (edits: StoredEdit[]): StoredEdit[] =>
+  edits.length > LIMITS.editsPerChange || edits.some(({ kind }) => kind === "more")
+    ? [...edits.filter(({ kind }) => kind !== "more").slice(0, LIMITS.editsPerChange - 1), MORE]
+    : edits;
+
+/** `seenVersion` vouches for every earlier change, so an unseen one is never dropped but joined to the next. */
+function withOneFewer(changes: StoredChange[], seenVersion: number): StoredChange[] {
+  if (changes.some(({ version }) => version <= seenVersion)) return changes.slice(1);
+  const losesNoNote = ({ driverNote, version }: StoredChange): boolean =>
+    driverNote === null ||
+    changes.some((later) => later.version > version && later.driverNote === driverNote);
+  const index = Math.max(0, changes.slice(0, -1).findIndex(losesNoNote));
+  const [older, newer] = changes.slice(index) as [StoredChange, StoredChange];
+  const edits = cutShort([...older.edits, ...newer.edits, ...(losesNoNote(older) ? [] : [MORE])]);
+  return changes.toSpliced(index, 2, { ...newer, edits });
+}
+
 /** The `changes` of a task's next version. */
 export function withChange(
-  task: Pick<TaskRow, "version" | "changes">,
+  task: Pick<TaskRow, "version" | "seenVersion" | "changes">,
   edits: StoredEdit[],
   driverNote: string | null | undefined,
   now: number,
 ): string {
   if (edits.length === 0 && !driverNote) return task.changes;
-  const listed: StoredEdit[] =
-    edits.length > LIMITS.editsPerChange
-      ? [...edits.slice(0, LIMITS.editsPerChange - 1), { kind: "more" }]
-      : edits;
-  const change = { version: task.version + 1, at: toIso(now), driverNote: driverNote || null, edits: listed };
-  return changesColumn.write([...changesColumn.read(task.changes), change].slice(-LIMITS.changesPerTask));
+  const changes = [
+    ...changesColumn.read(task.changes),
+    { version: task.version + 1, at: toIso(now), driverNote: driverNote || null, edits: cutShort(edits) },
+  ];
+  return changesColumn.write(
+    changes.length > LIMITS.changesPerTask ? withOneFewer(changes, task.seenVersion) : changes,
+  );
 }

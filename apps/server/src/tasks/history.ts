@@ -62,7 +62,9 @@ export function progressOf(task: TaskRow, history: readonly StatusEventRow[], no
   const completion = history.find(({ status }) => status === "completed");
   return {
     status: statusReached(stepsOfRow(task), history),
-    completedAt: completion?.at ?? null,
+    completedAt: completion
+      ? Math.max(completion.at, completion.timeInDoubt ? completion.receivedAt : 0)
+      : null,
     endedAt: task.cancelledAt ?? (completion ? (task.endedAt ?? now) : null),
   };
 }

@@ -83,7 +83,7 @@ async function createTask(
       version: 1,
       seenVersion: 0,
       pastVehicleIds: idsColumn.write([]),
-      changes: withChange({ version: 0, changes: NO_CHANGES }, [], driverNote, now),
+      changes: withChange({ version: 0, seenVersion: 0, changes: NO_CHANGES }, [], driverNote, now),
       createdAt: now,
       updatedAt: now,
     })

@@ -82,3 +82,17 @@ export async function findSnapshot(
     .executeTakeFirst();
   return row && snapshotColumn.read(row.task);
 }
+
+/** One that never was this driver's is not found. */
+export async function asLastHeldBy(
+  db: Db,
+  task: TaskRow,
+  driverId: string,
+): Promise<Pick<TaskSnapshot, "vehicleId" | "points" | "withdrawn">> {
+  if (task.driverId !== driverId) return requireTask(await findSnapshot(db, task.id, driverId));
+  return {
+    vehicleId: task.vehicleId,
+    points: pointsOfRow(task),
+    withdrawn: task.cancelledAt === null ? null : "cancelled",
+  };
+}

@@ -21,10 +21,14 @@ function endsOf(ledger: Ledger, task: LedgerTask, fix: LedgerFix, feed: FeedEntr
       ({ type, data }) =>
         type === "status.reported" && data.taskId === task.id && data.status === "completed",
     )
-    .map(({ data, receivedAt }) => ({
-      after: Date.parse(data.at),
-      certainFrom: ledger.undoneInVersion.has(data.id) ? Infinity : Date.parse(receivedAt),
-    }));
+    .flatMap(({ data, receivedAt }) => {
+      const certainFrom = ledger.undoneInVersion.has(data.id) ? Infinity : Date.parse(receivedAt);
+      const times = [data.at, data.timeInDoubt ? receivedAt : data.at].map(Date.parse);
+      return [
+        { after: Math.max(...times), certainFrom },
+        { after: times[1]!, certainFrom: Infinity },
+      ];
+    });
   const uncertain = (ends: End[]) => ends.map((end) => ({ ...end, certainFrom: Infinity }));
   if (ledger.restoredAt !== null) return uncertain([...withdrawals, ...completions]);
   // A driver who lost the task is not bound by the next driver's Completed.

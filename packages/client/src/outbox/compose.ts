@@ -3,6 +3,7 @@ import {
   type Coordinates,
   type Figures,
   type IncidentType,
+  type User,
   incidentReportSchema,
   matchStep,
   readWith,
@@ -109,6 +110,7 @@ export function composeIncident(
   { queue, tasks, incidents }: OutboxData,
   input: IncidentInput,
   stamp: Stamp,
+  driver: User,
 ): Composed {
   const { type, comment, taskId, photos, correctsId } = input;
   const taskNumber = tasks.find(taskId ?? "")?.number ?? null;
@@ -118,7 +120,11 @@ export function composeIncident(
   }
 
   const content = { type, comment: comment.trim(), taskId, photoIds: idsOf(photos) };
-  const report = checked(incidentReportSchema, { ...content, ...stamp });
+  const underWay = tasks
+    .all()
+    .find((task) => viewTask(task, queue.reports.all(), tasks.find).stage === "active");
+  const { vehicleId } = tasks.find(taskId ?? "") ?? underWay ?? driver;
+  const report = checked(incidentReportSchema, { ...content, ...stamp, vehicleId });
   const made = incidents.store.getState().incidents;
   const isJustNow = (at: string): boolean => Math.abs(Date.parse(at) - Date.parse(stamp.at)) < DOUBLE_TAP_MS;
   const repeat = made.find((other) => isJustNow(other.at) && hasContent({ ...other }, content));

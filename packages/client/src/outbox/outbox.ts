@@ -69,7 +69,7 @@ export interface Outbox {
 const NONE_UNREADABLE: UnreadableItem[] = [];
 
 export function createOutbox(
-  { device: { newId }, time, log }: DriverContext,
+  { device: { newId }, time, log, user }: DriverContext,
   data: OutboxData,
   { sender, drafts, tracker }: { sender: Sender; drafts: Drafts; tracker: Tracker },
 ): Outbox {
@@ -129,7 +129,7 @@ export function createOutbox(
 
     reportIncident: (input) =>
       submit({ kind: "incident", correctsId: input.correctsId }, (stamp) =>
-        composeIncident(data, input, stamp),
+        composeIncident(data, input, stamp, user.getState()),
       ),
 
     sendAgain: (ids) =>

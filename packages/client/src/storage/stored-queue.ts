@@ -54,6 +54,7 @@ const queued = progress.extend({ photos: z.array(storedPhotoSchema), taskNumber:
 
 const everyReport = {
   id: z.string(),
+  vehicleId: z.string().nullish(),
   at: z.string(),
   lat: z.number().nullish(),
   lng: z.number().nullish(),
@@ -66,7 +67,6 @@ const status = z.object({
   ...everyReport,
   taskId: z.string(),
   pointId: z.string().nullish(),
-  vehicleId: z.string().nullish(),
   stop: storedStopSchema.nullish(),
   returnStops: z.array(storedStopSchema).nullish(),
   status: reportStatusSchema,

@@ -86,6 +86,7 @@ export const storedTaskSchema = z
 export const storedIncidentSchema = z.object({
   id: z.string(),
   driverId: z.string(),
+  vehicleId: addedText,
   taskId: z.string().nullable(),
   taskNumber: z.string().nullable(),
   type: incidentTypeSchema,

@@ -1,6 +1,5 @@
 // The reading that a report's odometer is compared with, from the server's last one and this phone's own.
 import {
-  RECORDED_READING_GRACE_MS,
   type StatusReport,
   type Step,
   type Task,
@@ -67,18 +66,16 @@ export function odometerBefore(
     at: task.lastOdometerAt ? Date.parse(task.lastOdometerAt) : 0,
   };
 
-  function lastUpTo(at: number): number | null {
-    const known = [...elsewhere, ...earlierSteps].filter((reading) => reading.at <= at);
-    // Reports that the server has serve only when its own last reading is too late, or is another vehicle's.
-    const readings =
-      vehicleId === task.vehicleId && serversLast.at <= at
-        ? [serversLast, ...known.filter(({ isOnServer }) => !isOnServer)]
-        : known;
-    return readings.sort((a, b) => a.at - b.at).at(-1)?.km ?? null;
-  }
-
   const at = Math.max(place.at, earlierSteps.at(-1)?.at ?? 0);
-  const km = lastUpTo(at);
-  const isJustBefore = serversLast.at > at && serversLast.at <= at + RECORDED_READING_GRACE_MS;
-  return km !== null && isJustBefore ? Math.min(km, lastUpTo(serversLast.at) ?? km) : km;
+  const isTasksVehicle = vehicleId === task.vehicleId;
+  const known = [...elsewhere, ...earlierSteps].filter((reading) => reading.at <= at);
+  // Reports that the server has serve only when its own last reading is too late, or is another vehicle's.
+  const readings =
+    isTasksVehicle && serversLast.at <= at
+      ? [serversLast, ...known.filter(({ isOnServer }) => !isOnServer)]
+      : known;
+  const km = readings.sort((a, b) => a.at - b.at).at(-1)?.km ?? null;
+  // By a later and lower reading the dispatcher may have overruled it, which only the server can tell.
+  const mayBeOverruled = isTasksVehicle && serversLast.at > at && (serversLast.km ?? 0) < (km ?? 0);
+  return mayBeOverruled ? null : km;
 }

@@ -10,12 +10,6 @@ export const odometerProblem = (km: number, lastKm: number | null): string | nul
 export const needsOdometerConfirmation = (km: number, lastKm: number | null): boolean =>
   lastKm !== null && km - lastKm > LIMITS.odometerJumpKm;
 
-/**
- * A driver who waits for the dispatcher's reading sends at once, and a phone leaves this much error of its clock
- * uncorrected. So a report dated up to this long before such a reading may still count from it.
- */
-export const RECORDED_READING_GRACE_MS = 30_000;
-
 export interface TimedReading {
   km: number;
   at: number;

@@ -4,7 +4,7 @@ import { z } from "zod";
 import { LIMITS } from "../limits";
 import { rules } from "../text/rules";
 import { userSchema } from "./accounts";
-import { incidentTypeSchema } from "./incidents";
+import { incidentSchema, incidentTypeSchema } from "./incidents";
 import { odometerUpdateSchema, phoneTaskSchema } from "./phone-tasks";
 import { taskStatusSchema } from "./statuses";
 import { freeText, hasWholePosition, idSchema, latSchema, lngSchema, timeSchema } from "./values";
@@ -22,6 +22,7 @@ export const incidentNoticeSchema = z
   .object({
     id: idSchema,
     taskId: idSchema.nullish(),
+    vehicleId: idSchema.nullish(),
     type: incidentTypeSchema,
     comment: freeText(LIMITS.messageChars).nullish().describe("Only its start is announced."),
     lat: latSchema.nullish(),
@@ -35,6 +36,7 @@ export type IncidentNotice = z.infer<typeof incidentNoticeSchema>;
 export function toIncidentNotice({
   id,
   taskId,
+  vehicleId,
   type,
   comment,
   lat,
@@ -42,7 +44,7 @@ export function toIncidentNotice({
   at,
 }: IncidentNotice): IncidentNotice {
   const start = [...(comment ?? "")].slice(0, LIMITS.announcedCommentChars).join("");
-  return { id, taskId, type, comment: start, lat, lng, at };
+  return { id, taskId, vehicleId, type, comment: start, lat, lng, at };
 }
 
 const countSchema = z.int32().min(0);
@@ -107,17 +109,7 @@ export const checkInAnswerSchema = z.object({
 export type CheckInAnswer = z.infer<typeof checkInAnswerSchema>;
 
 /** The data of `incident.announced`. */
-export const announcedIncidentSchema = z.object({
-  id: z.string(),
-  driverId: z.string(),
-  taskId: z.string().nullable(),
-  taskNumber: z.string().nullable(),
-  type: incidentTypeSchema,
-  comment: z.string(),
-  lat: z.number().nullable(),
-  lng: z.number().nullable(),
-  at: z.string(),
-});
+export const announcedIncidentSchema = incidentSchema.omit({ timeInDoubt: true, photoIds: true });
 export type AnnouncedIncident = z.infer<typeof announcedIncidentSchema>;
 
 /** A row of `GET /dispatch/phones`. */

@@ -13,6 +13,9 @@ export const incidentReportSchema = z
   .object({
     id: idSchema,
     taskId: idSchema.nullish(),
+    vehicleId: idSchema
+      .nullish()
+      .describe("The vehicle that the driver had; by default the task's, or else the driver's own."),
     type: incidentTypeSchema,
     comment: freeText(LIMITS.messageChars).nullish(),
     lat: latSchema.nullish(),
@@ -27,6 +30,7 @@ export type IncidentReport = z.infer<typeof incidentReportSchema>;
 export const incidentSchema = z.object({
   id: z.string(),
   driverId: z.string(),
+  vehicleId: z.string().nullable(),
   taskId: z.string().nullable(),
   taskNumber: z.string().nullable(),
   type: incidentTypeSchema,

@@ -33,6 +33,7 @@ export const taskEditSchema = z.discriminatedUnion("kind", [
     eventId: z.string(),
     status: reportStatusSchema,
     pointId: z.string().nullable(),
+    vehicleId: z.string().nullable(),
     address: addressSchema,
     was: reportedFiguresSchema,
     now: reportedFiguresSchema.nullable(),

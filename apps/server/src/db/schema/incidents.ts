@@ -4,6 +4,8 @@ import { type MigrationDb, primaryKey, required } from "../columns";
 export interface IncidentRow {
   id: string;
   driverId: string;
+  /** As the phone gave it, and so not a reference: a restored server must not refuse an accident over it. */
+  vehicleId: string | null;
   taskId: string | null;
   taskNumber: string | null;
   type: IncidentType;

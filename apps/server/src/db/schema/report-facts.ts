@@ -34,6 +34,7 @@ async function addColumns({ schema }: MigrationDb): Promise<void> {
   await schema.createIndex("tasksByNumber").on("tasks").column("number").execute();
   await schema.createIndex("tasksByVehicle").on("tasks").columns(["vehicleId", "endedAt"]).execute();
   await schema.alterTable("statusEvents").addColumn("comment", "text").execute();
+  await schema.alterTable("incidents").addColumn("vehicleId", "text").execute();
   for (const [table, name, value] of [
     ["tasks", "followsDriver", 0],
     ["tasks", "pastVehicleIds", "[]"],
@@ -155,7 +156,7 @@ type OldEntry = Omit<Tables["feed"], "recordId"> & EventFacts & { number: string
 async function upgradedEntry(db: Kysely<Tables>, entry: OldEntry): Promise<object> {
   const old = JSON.parse(entry.data) as { id: string; taskId: string; at: string; status?: string };
   const timeInDoubt = Date.parse(old.at) > entry.receivedAt + DOUBTED_LEAD_MS;
-  if (old.status === undefined) return { ...old, timeInDoubt };
+  if (old.status === undefined) return { ...old, vehicleId: null, timeInDoubt };
   if (entry.type !== "report.refused") return { ...upgradedEvent(old, entry), taskNumber: entry.number };
   const task = await db
     .selectFrom("tasks")

@@ -82,6 +82,7 @@ const edit = z.discriminatedUnion("kind", [
     eventId: z.string(),
     status,
     pointId: text,
+    vehicleId: text,
     address: text,
     was: figures,
     now: figures.nullable(),
@@ -90,6 +91,7 @@ const edit = z.discriminatedUnion("kind", [
 export type StoredEdit = z.infer<typeof edit>;
 
 const change = z.object({ version: z.number(), at: z.string(), driverNote: text, edits: z.array(edit) });
+export type StoredChange = z.infer<typeof change>;
 
 const task = z.object({
   id: z.string(),

@@ -23,7 +23,7 @@ export interface TaskRow extends TaskPlan {
   version: number;
   createdAt: number;
   updatedAt: number;
-  /** The time on the Completed report, by the phone's clock. */
+  /** The time on the Completed report, by the phone's clock. When that is in doubt, no earlier than its arrival. */
   completedAt: number | null;
   cancelledAt: number | null;
   /** When the server learnt that the task was completed or cancelled. Null while it is open. */
