@@ -40,9 +40,6 @@ export class FaultyNetwork {
   readonly inFlight = new Set<Promise<unknown>>();
   fault: (request: SeenRequest) => Fault | null = () => null;
 
-  /** Makes requests reach the server in the order they were made, so that a run can be repeated. */
-  isOneAtATime = false;
-
   constructor(private readonly clock: Clock) {}
 
   failAll(fault: Fault) {
@@ -70,8 +67,9 @@ export class FaultyNetwork {
       .map(({ packed }) => unpackPings(packed)!);
 
   private async forward(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {
-    const turn = Promise.allSettled(this.isOneAtATime ? this.inFlight : []).then(() => setImmediate());
-    const call = turn.then(() => realAdapter({ ...config, proxy: false, maxRedirects: 0, timeout: 0 }));
+    const call = setImmediate().then(() =>
+      realAdapter({ ...config, proxy: false, maxRedirects: 0, timeout: 0 }),
+    );
     this.inFlight.add(call);
     return { ...(await call.finally(() => this.inFlight.delete(call))), config };
   }
