@@ -4,6 +4,7 @@ import { type PlaceRow, cellOf } from "../db/schema/places";
 import type { Db } from "../db/store";
 
 const BATCH_SIZE = 1000;
+const ID_RANGE_SIZE = 30 * BATCH_SIZE;
 
 /** SQLite has one writer at a time and no queue for it. A rest after each commit lets drivers' reports in. */
 async function writeInBatches<Item>(
@@ -23,15 +24,23 @@ const toRow = (place: Place): PlaceRow => ({
   cell: cellOf(place),
 });
 
+const byId = (a: PlaceRow, b: PlaceRow): number => (a.placeId < b.placeId ? -1 : 1);
+
+/** By cell within ranges of ids, so that a batch touches few pages of any index. */
+function inWriteOrder(rows: PlaceRow[]): PlaceRow[] {
+  rows.sort(byId);
+  return Array.from({ length: Math.ceil(rows.length / ID_RANGE_SIZE) }, (_, range) =>
+    rows.slice(range * ID_RANGE_SIZE, (range + 1) * ID_RANGE_SIZE).sort((a, b) => a.cell - b.cell),
+  ).flat();
+}
+
 /** Adds places, or updates those whose `placeId` is stored. Running servers find them at their next query. */
 export function storePlaces(db: Db, places: readonly Place[]): Promise<void> {
-  // In this order each batch touches few pages of the position indexes.
-  const rows = places.map(toRow).sort((a, b) => a.cell - b.cell);
-  return writeInBatches(rows, (batch) =>
+  return writeInBatches(inWriteOrder(places.map(toRow)), (batch) =>
     db
       .insertInto("places")
       // In the order of the key, two imports at once cannot deadlock.
-      .values(batch.sort((a, b) => (a.placeId < b.placeId ? -1 : 1)))
+      .values(batch.sort(byId))
       .onConflict((conflict) =>
         conflict.column("placeId").doUpdateSet(({ ref }) => ({
           name: ref("excluded.name"),
