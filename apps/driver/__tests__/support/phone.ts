@@ -95,6 +95,8 @@ export class Phone {
 
   /** Resolves when the app's background handler has, if the OS has one to call. */
   async driveNorth(metres: number) {
+    // A fix with the same time as the one before counts as a repeat.
+    await new Promise((resolve) => setTimeout(resolve, 3));
     this.position = { ...this.position, lat: this.position.lat + metres / METRES_PER_DEGREE };
     await this.runOsTasks("location", { locations: [this.currentLocation] });
   }
