@@ -1,5 +1,12 @@
 // A restore that also loses the dispatcher's changes, which the dispatch system then repeats.
-import { PASSWORD, TestDriver, pointsOf, succeeded, taskBody } from "../../../apps/server/__tests__/support";
+import {
+  PASSWORD,
+  TestDriver,
+  eventually,
+  pointsOf,
+  succeeded,
+  taskBody,
+} from "../../../apps/server/__tests__/support";
 import { takeBackup } from "../../../apps/server/__tests__/support/backup";
 import { feedAbout, serverForSuite } from "../../../apps/server/__tests__/support/suite";
 import { Phone, phoneOnTask, reportNext, reportUntil, signedInPhone } from "./support";
@@ -74,6 +81,27 @@ test("a report keeps its photo when the task's cancellation is repeated before t
   await phone.launch();
   expect(await feedAbout(suite.server, loaded)).toMatchObject([{ data: { photoIds: data.photoIds } }]);
   expect((await dispatch.get(`/dispatch/photos/${data.photoIds[0]}`)).status).toBe(200);
+});
+
+test("a refused report keeps a photo that was uploading when the server was restored", async () => {
+  const { phone, dispatch, taskId } = await phoneOnTask(suite.server);
+  await dispatch.cancelTask(taskId);
+  const backup = await takeBackup(suite.server);
+  let release = () => {};
+  phone.network.fail("POST /photos", { replyAfter: new Promise<void>((resolve) => (release = resolve)) });
+  const photo = await phone.takePhoto();
+  const id = await phone.client.outbox.reportIncident({
+    type: "delay",
+    comment: "",
+    taskId,
+    photos: [photo],
+  });
+  await eventually(() => succeeded(dispatch.get(`/dispatch/photos/${photo.id}`)));
+  await backup.restore();
+  await phone.client.refresh();
+  release();
+  await phone.settle();
+  expect((await feedAbout(suite.server, id)).at(-1)?.data.photoIds).toEqual([photo.id]);
 });
 
 test("refused reports go again with their photos, once the change that refused them is repeated", async () => {

@@ -29,6 +29,7 @@ export async function announceIncident(
     .select("driverId")
     .where("id", "=", id)
     .unionAll(db.selectFrom("incidents").select("driverId").where("id", "=", id))
+    .unionAll(db.selectFrom("refusedReports").select("driverId").where("id", "=", id))
     .executeTakeFirst();
   if (known) return known.driverId === driverId;
 

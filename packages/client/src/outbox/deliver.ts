@@ -31,7 +31,11 @@ export function createDeliver(
   const { queue, tasks, checkIn } = data;
 
   /** Null once the server has every photo. */
-  async function uploadPhotos(record: ReportRecord, alreadyUploaded: string[]): Promise<Outcome | null> {
+  async function uploadPhotos(
+    record: ReportRecord,
+    alreadyUploaded: string[],
+    wasRestored: () => boolean,
+  ): Promise<Outcome | null> {
     let uploadedIds = alreadyUploaded;
     const problems = new Map<string, string>();
 
@@ -44,7 +48,7 @@ export function createDeliver(
       try {
         await uploadPhoto(context, photo, "queue", (fraction) => onUpload({ ...place, fraction }));
         uploadedIds = [...uploadedIds, photo.id];
-        await queue.reports.note(record, { uploadedIds });
+        if (!wasRestored()) await queue.reports.note(record, { uploadedIds });
       } catch (error) {
         if (!(error instanceof PhotoLost || isFinalRefusal(error))) throw error;
         problems.set(photo.id, error.message);
@@ -62,16 +66,17 @@ export function createDeliver(
     return message === undefined ? null : failed("photo", message, { photoIds: [...problems.keys()] });
   }
 
-  async function offer(item: QueuedItem, isRepeat = false): Promise<Outcome> {
+  async function offer(item: QueuedItem, wasRestored: () => boolean, isRepeat = false): Promise<Outcome> {
     const isReport = "report" in item;
     const photoFailure = isReport
-      ? await uploadPhotos(item, isRepeat ? [] : item.uploadedIds).finally(() => onUpload(null))
+      ? await uploadPhotos(item, isRepeat ? [] : item.uploadedIds, wasRestored).finally(() => onUpload(null))
       : null;
     const heldVersion = (): number => versionOf(tasks.find((isReport ? item.report : item).taskId ?? ""));
     let taskVersion = heldVersion();
     try {
       // Offered even with a photo lost: the server may hold it, or the whole report, from an answer that never came.
-      return await context.scheduler.run("queue", () => {
+      return await context.scheduler.run("queue", async () => {
+        if (wasRestored()) return {};
         // Read only now that no check-in is under way, since one can put a report's time in doubt.
         taskVersion = heldVersion();
         return kindOf(item).send((isReport && queue.reports.find(item.report.id)) || item, context, data);
@@ -80,17 +85,19 @@ export function createDeliver(
       if (!isFinalRefusal(error)) throw error;
       if (error.code !== "photo_missing") return kindOf(item).refused(item, error, taskVersion, data);
       if (photoFailure) return photoFailure;
+      if (isReport) await queue.reports.note(item, { uploadedIds: [] });
       // The server has lost or swept an upload. Twice in a row is its own fault, and waits for the next retry.
       if (isRepeat) throw error;
-      return offer(item, true);
+      return offer(item, wasRestored, true);
     }
   }
 
   return async (item) => {
     const restores = checkIn.restoreCount();
-    const outcome = await offer(item);
+    const wasRestored = (): boolean => checkIn.restoreCount() !== restores;
+    const outcome = await offer(item, wasRestored);
     // The answer may be from the history that a restore has just lost, so the item stays in the queue.
-    if (checkIn.restoreCount() !== restores) return {};
+    if (wasRestored()) return {};
     await kindOf(item).storedIn(queue).note(item, outcome);
     return outcome;
   };
