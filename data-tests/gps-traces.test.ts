@@ -3,7 +3,7 @@ import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { parse } from "csv-parse/sync";
 import { serverForSuite } from "../apps/server/__tests__/support/suite";
-import { ManualClock, phoneOnTask, reportNext } from "../packages/client/__tests__/support";
+import { phoneOnTask, reportNext } from "../packages/client/__tests__/support";
 
 const suite = serverForSuite();
 const FIXES_PER_DELIVERY = 6;
@@ -23,12 +23,10 @@ test.each([
   ["city-bus.csv", 84],
   ["motorway-car.csv", 141],
 ])("%s gives %i pings, through restarts and a stretch offline", async (name, pingCount) => {
-  const fixes = readTrace(name);
-  const { phone, dispatch, taskId } = await phoneOnTask(
-    suite.server,
-    {},
-    { clock: new ManualClock(fixes[0]!.at) },
-  );
+  const { phone, dispatch, taskId } = await phoneOnTask(suite.server);
+  const trace = readTrace(name);
+  const sinceRecorded = phone.clock.now() - trace[0]!.at;
+  const fixes = trace.map((fix) => ({ ...fix, at: fix.at + sinceRecorded }));
   await reportNext(phone, taskId);
 
   for (let start = 0; start < fixes.length; start += FIXES_PER_DELIVERY) {
