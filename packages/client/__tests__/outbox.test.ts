@@ -53,6 +53,22 @@ test("a multi-stop task is worked offline across restarts, and each report keeps
   expect(phone.storage.keysWith("unsent/")).toEqual([]);
 });
 
+test("on a good link a photo does not wait for the answer to the pings before it, but its report does", async () => {
+  const { phone, dispatch, taskId } = await phoneOnTask(suite.server);
+  phone.goOffline();
+  await reportUntil(phone, taskId, "arrived_at_loading");
+  await driveFor(phone, 100);
+  await reportNext(phone, taskId);
+  const replyAfter = new Promise<void>((resolve) => phone.clock.after(1000, resolve));
+  phone.network.fault = ({ route }) => (route === "POST /pings" ? { replyAfter } : null);
+  phone.client.setConnected(true);
+  await phone.settle();
+  expect(phone.network.routes().slice(-2)).toEqual(["POST /pings", "POST /photos"]);
+  await phone.wait(1000);
+  expect((await dispatch.task(taskId)).status).toBe("loaded");
+  expect(phone.network.sentTo("POST /photos")).toHaveLength(1);
+});
+
 test("items go in creation order, a photo before its report, and neighbouring pings together", async () => {
   const { phone, taskId } = await phoneOnTask(suite.server);
   await reportUntil(phone, taskId, "arrived_at_loading");

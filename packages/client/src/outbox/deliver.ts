@@ -16,8 +16,8 @@ export interface UploadProgress {
   fraction: number;
 }
 
-/** Rejects when the item should simply be tried again later. */
-export type Deliver = (item: QueuedItem) => Promise<Outcome>;
+/** Rejects when the item should simply be tried again later. The photos of `next` go beside it. */
+export type Deliver = (item: QueuedItem, next?: ReportRecord) => Promise<Outcome>;
 
 const TWO_PHOTOS_BYTES = 2_000_000;
 
@@ -92,10 +92,13 @@ export function createDeliver(
     }
   }
 
-  return async (item) => {
+  return async (item, next) => {
     const restores = checkIn.restoreCount();
     const wasRestored = (): boolean => checkIn.restoreCount() !== restores;
-    const outcome = await offer(item, wasRestored);
+    const offering = offer(item, wasRestored);
+    const photos = next && uploadPhotos(next, next.uploadedIds, wasRestored).finally(() => onUpload(null));
+    await Promise.allSettled([offering, photos && context.log.attempt("upload photos early", photos)]);
+    const outcome = await offering;
     // The answer may be from the history that a restore has just lost, so the item stays in the queue.
     if (wasRestored()) return {};
     await kindOf(item).storedIn(queue).note(item, outcome);

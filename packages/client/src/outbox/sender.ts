@@ -1,4 +1,4 @@
-// Works through the queue in creation order, one request at a time.
+// Works through the queue in creation order, one item at a time.
 import { LIMITS } from "@haulpost/core";
 import { type StoreApi, createStore } from "zustand/vanilla";
 import type { DriverContext } from "../context";
@@ -25,6 +25,7 @@ export interface Sender extends Job {
 
 const ACTION = "send the queue";
 const PACKED_PING_BYTES = 15;
+const GOOD_LINK_PIECE_BYTES = 100_000;
 
 /** These name an item's wait in the scheduler. A task's pings share one. */
 const pingsKey = ({ taskId }: { taskId: string }): string => `pings/${taskId}`;
@@ -59,9 +60,19 @@ export function createSender(context: DriverContext, data: OutboxData): Sender {
     isApproved() ? [...sendable().map(keyOf), ...new Set(pings.chunks().map(pingsKey))] : [];
   const hasWork = (): boolean => sendableKeys().some(scheduler.isDue);
 
+  const nextReport = (): ReportRecord | undefined => sendable().find((one) => scheduler.isDue(keyOf(one)));
+
+  /** Photos mean nothing until their report arrives, so on a good link they share the round trip of the pings before it. */
+  function reportToStartWith(item: QueuedItem): ReportRecord | undefined {
+    if ("report" in item || !hasMoved || meter.pieceBytes() < GOOD_LINK_PIECE_BYTES) return undefined;
+    const record = nextReport();
+    const earlier = pings.chunks().filter(({ seq }) => seq < (record?.seq ?? 0));
+    return earlier.length === item.chunks.length ? record : undefined;
+  }
+
   async function nextItem(): Promise<QueuedItem | undefined> {
     if (!isApproved()) return undefined;
-    const record = sendable().find((other) => scheduler.isDue(keyOf(other)));
+    const record = nextReport();
     const earlier = pings
       .chunks()
       .filter((chunk) => chunk.seq < (record?.seq ?? Infinity) && scheduler.isDue(pingsKey(chunk)));
@@ -85,7 +96,7 @@ export function createSender(context: DriverContext, data: OutboxData): Sender {
     for (let item = await nextItem(); item; item = await nextItem()) {
       const wereWaitsEnded = scheduler.watchWaits();
       try {
-        const { syncState } = await deliver(item);
+        const { syncState } = await deliver(item, reportToStartWith(item));
         scheduler.forget(keyOf(item));
         wasRefused ||= syncState !== "sent";
         hasMoved = true;
