@@ -3,10 +3,9 @@ import {
   credentialsSchema,
   passwordSchema,
   phoneSchema,
-  readNumberField,
+  readFigure,
   readReportForm,
   readTypedNumber,
-  readWaybill,
   readWith,
   text,
 } from "../src";
@@ -33,7 +32,7 @@ describe("weight", () => {
     ["0,1", 0.1],
     ["60,000", 60000],
   ])("%s reads as %d", (typed, kg) => {
-    expect(readNumberField("weightKg", typed)).toEqual(read(kg));
+    expect(readFigure("weightKg", typed)).toEqual(read(kg));
   });
 
   test.each([
@@ -52,7 +51,7 @@ describe("weight", () => {
     ["20,", rules.number.unclearSeparators],
     ["2,00,00", rules.number.unclearSeparators],
   ])("“%.12s” is refused with its cause", (typed, problem) => {
-    expect(readNumberField("weightKg", typed)).toEqual(refused(problem));
+    expect(readFigure("weightKg", typed)).toEqual(refused(problem));
   });
 });
 
@@ -103,7 +102,7 @@ test.each([
   ["101", refused(rules.fuel.outOfRange)],
   ["50,5", refused(rules.fuel.notWhole)],
 ])("fuel “%s”", (typed, outcome) => {
-  expect(readNumberField("fuelLevelPct", typed)).toEqual(outcome);
+  expect(readFigure("fuelLevelPct", typed)).toEqual(outcome);
 });
 
 test.each([
@@ -118,7 +117,7 @@ test.each([
   ["=1+1", refused(rules.waybill.strayCharacter("="))],
   ["A".repeat(31), refused(rules.waybill.tooLong)],
 ])("waybill “%s”", (typed, outcome) => {
-  expect(readWaybill(typed)).toEqual(outcome);
+  expect(readFigure("waybillNo", typed)).toEqual(outcome);
 });
 
 test.each([

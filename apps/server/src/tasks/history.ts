@@ -1,5 +1,5 @@
 // A task's history: its reports that are not undone, in the order they were accepted.
-import { statusReached } from "@haulpost/core";
+import { heldFiguresOf, statusReached } from "@haulpost/core";
 import { toIso } from "../db/columns";
 import type { StatusEventRow } from "../db/schema/reports";
 import { type StoredEvent, idsColumn, stopColumn } from "../db/schema/task-json";
@@ -19,10 +19,7 @@ export const toStatusEvent = (row: StatusEventRow): StoredEvent => ({
   timeInDoubt: row.timeInDoubt === 1,
   lat: row.lat,
   lng: row.lng,
-  odometerKm: row.odometerKm,
-  fuelLevelPct: row.fuelLevelPct,
-  weightKg: row.weightKg,
-  waybillNo: row.waybillNo,
+  ...heldFiguresOf(row),
   photoIds: idsColumn.read(row.photoIds),
   comment: row.comment,
   corrected: row.correctedAt !== null,

@@ -11,7 +11,7 @@ import {
   taskStatusSchema,
 } from "@haulpost/core";
 import { z } from "zod";
-import { type EveryField, storedStopSchema } from "./stored-values";
+import { type EveryField, storedFiguresSchema, storedStopSchema } from "./stored-values";
 
 const addedText = z.string().nullable().default(null);
 
@@ -40,10 +40,7 @@ const event = z.object({
   timeInDoubt: z.boolean().default(false),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
-  odometerKm: z.number().nullable(),
-  fuelLevelPct: z.number().nullable(),
-  weightKg: z.number().nullable(),
-  waybillNo: z.string().nullable(),
+  ...storedFiguresSchema.shape,
   photoIds: z.array(z.string()),
   vehicleId: addedText,
   stop: storedStopSchema.nullable().default(null),

@@ -1,5 +1,6 @@
 // Stored shapes are not wire shapes: they check no rule, so a stricter rule never makes a record unreadable.
 // A new field needs a default or a migration, which the released stores in the tests enforce.
+import type { Figures } from "@haulpost/core";
 import { z } from "zod";
 
 /** A shape `satisfies` this, so that the compiler names a field that would be dropped on reading. */
@@ -13,3 +14,10 @@ export const storedPhotoSchema = z.object({
 });
 
 export const storedStopSchema = z.object({ address: z.string(), lat: z.number(), lng: z.number() });
+
+export const storedFiguresSchema = z.object({
+  odometerKm: z.number().nullable(),
+  fuelLevelPct: z.number().nullable(),
+  weightKg: z.number().nullable(),
+  waybillNo: z.string().nullable(),
+} satisfies EveryField<Figures>);

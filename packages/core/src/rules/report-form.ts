@@ -1,41 +1,11 @@
 // Turns what a driver typed into a report's figures, with a problem for each field that has one.
-import type { z } from "zod";
 import { LIMITS } from "../limits";
 import { rules } from "../text/rules";
-import {
-  type FigureField,
-  type Figures,
-  fuelLevelPctSchema,
-  odometerKmSchema,
-  waybillNoSchema,
-  weightKgSchema,
-} from "../wire/figures";
+import type { FigureField, Figures } from "../wire/figures";
 import type { ReportStatus } from "../wire/statuses";
 import { needsOdometerConfirmation, odometerProblem } from "./odometer";
-import { type Parsed, readWith } from "./parsed";
-import { MISSING_FIELD_PROBLEMS, type ReportField, fieldsFor } from "./report-fields";
-import { readTypedNumber } from "./typed-number";
+import { type ReportField, fieldsFor, readFigure } from "./report-fields";
 import { type WeightPlan, isWeightUnlikely } from "./weight";
-
-type NumberField = Exclude<FigureField, "waybillNo">;
-
-const NUMBER_FIELDS: Record<NumberField, { unit: RegExp; schema: z.ZodType<number> }> = {
-  weightKg: { unit: /(kgs?|кг)\.?$/i, schema: weightKgSchema },
-  odometerKm: { unit: /(km|км)\.?$/i, schema: odometerKmSchema },
-  fuelLevelPct: { unit: /^%|%$/, schema: fuelLevelPctSchema },
-};
-
-export function readNumberField(field: NumberField, typed: string): Parsed<number> {
-  const { unit, schema } = NUMBER_FIELDS[field];
-  const digits = typed.trim().replace(unit, "");
-  if (digits === "") return { ok: false, problem: MISSING_FIELD_PROBLEMS[field] };
-  const parsed = readTypedNumber(digits);
-  return parsed.ok ? readWith(schema, parsed.value) : parsed;
-}
-
-/** Keyboards and pasted documents turn "-" into a dash that looks the same. */
-export const readWaybill = (typed: string): Parsed<string> =>
-  readWith(waybillNoSchema, typed.replace(/[\u2010-\u2015\u2212]/g, "-").replace(/\p{Cf}/gu, ""));
 
 export type TypedFigures = Partial<Record<FigureField, string>>;
 
@@ -64,8 +34,7 @@ export function readReportForm(form: {
       if (form.photoCount > LIMITS.photosPerReport) problems.photoIds = rules.photos.tooMany;
       continue;
     }
-    const typed = form.typed[field] ?? "";
-    const parsed = field === "waybillNo" ? readWaybill(typed) : readNumberField(field, typed);
+    const parsed = readFigure(field, form.typed[field] ?? "");
     if (parsed.ok) Object.assign(figures, { [field]: parsed.value });
     else problems[field] = parsed.problem;
   }

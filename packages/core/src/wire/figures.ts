@@ -45,6 +45,20 @@ export const figuresSchema = z.object({
 export type Figures = z.infer<typeof figuresSchema>;
 export type FigureField = keyof Figures;
 
+/** As the server holds them: null where a report has none, and not checked against rules made since. */
+export const heldFiguresSchema = z.object({
+  odometerKm: z.number().nullable(),
+  fuelLevelPct: z.number().nullable(),
+  weightKg: z.number().nullable(),
+  waybillNo: z.string().nullable(),
+} satisfies Record<FigureField, z.ZodType>);
+type HeldFigures = z.infer<typeof heldFiguresSchema>;
+
+const FIGURE_FIELDS = figuresSchema.keyof().options;
+
+export const heldFiguresOf = (report: Figures): HeldFigures =>
+  Object.fromEntries(FIGURE_FIELDS.map((field) => [field, report[field] ?? null])) as HeldFigures;
+
 export const photoIdsSchema = z
   .array(idSchema)
   .max(LIMITS.photosPerReport, rules.photos.tooMany)

@@ -1,8 +1,8 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
-import { MISSING_FIELD_PROBLEMS, fieldsFor, isReportedAtPoint } from "../rules/report-fields";
+import { fieldsFor, isReportedAtPoint, missingFieldProblem } from "../rules/report-fields";
 import { rules } from "../text/rules";
-import { figuresSchema, photoIdsSchema } from "./figures";
+import { figuresSchema, heldFiguresSchema, photoIdsSchema } from "./figures";
 import { reportStatusSchema } from "./statuses";
 import {
   coordinatesSchema,
@@ -48,7 +48,7 @@ export const statusReportSchema = z
     if (isReportedAtPoint(report.status) && report.pointId == null) refuse("pointId", rules.point.missing);
     for (const field of fieldsFor(report.status)) {
       const isMissing = field === "photoIds" ? !report.photoIds?.length : report[field] == null;
-      if (isMissing) refuse(field, MISSING_FIELD_PROBLEMS[field]);
+      if (isMissing) refuse(field, missingFieldProblem(field));
     }
     if (!hasWholePosition(report)) refuse(report.lat == null ? "lat" : "lng", rules.point.halfPosition);
   });
@@ -67,10 +67,7 @@ export const statusEventSchema = z.object({
   timeInDoubt: z.boolean(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
-  odometerKm: z.number().nullable(),
-  fuelLevelPct: z.number().nullable(),
-  weightKg: z.number().nullable(),
-  waybillNo: z.string().nullable(),
+  ...heldFiguresSchema.shape,
   photoIds: z.array(z.string()),
   comment: z.string().nullable(),
   corrected: z.boolean(),

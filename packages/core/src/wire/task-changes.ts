@@ -1,17 +1,11 @@
 // What the dispatcher did to a task, as its driver is told of it.
 import { z } from "zod";
-import { statusEventSchema } from "./reports";
+import { heldFiguresSchema } from "./figures";
 import { reportStatusSchema } from "./statuses";
 
 const addressSchema = z.string().nullable().describe("The stop concerned; null for the task as a whole.");
 const valueSchema = z.union([z.string(), z.number()]).nullable();
 const windowSchema = z.object({ from: z.string().nullable(), to: z.string().nullable() });
-const reportedFiguresSchema = statusEventSchema.pick({
-  odometerKm: true,
-  fuelLevelPct: true,
-  weightKg: true,
-  waybillNo: true,
-});
 
 export const taskEditSchema = z.discriminatedUnion("kind", [
   z.object({ kind: z.enum(["handover", "given_back", "reassigned", "cancelled", "route", "more"]) }),
@@ -35,8 +29,8 @@ export const taskEditSchema = z.discriminatedUnion("kind", [
     pointId: z.string().nullable(),
     vehicleId: z.string().nullable(),
     address: addressSchema,
-    was: reportedFiguresSchema,
-    now: reportedFiguresSchema.nullable(),
+    was: heldFiguresSchema,
+    now: heldFiguresSchema.nullable(),
   }),
 ]);
 export type TaskEdit = z.infer<typeof taskEditSchema>;

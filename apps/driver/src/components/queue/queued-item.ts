@@ -17,5 +17,4 @@ export function describeItem(item: OutboxItem, now: number): { title: string; de
 }
 
 /** Whether only the network holds a report back, and nothing that the driver must do first. */
-export const canGo = (item: OutboxItem): boolean =>
-  item.syncState === "pending" && (item.kind === "incident" || item.waitsFor === null);
+export const canGo = (item: OutboxItem): boolean => item.syncState === "pending" && item.waitsFor === null;

@@ -1,15 +1,8 @@
-import { type FigureField, text } from "@haulpost/core";
+import { FIGURE_RULES, type FigureField, text } from "@haulpost/core";
 import type { ComponentProps, ReactElement } from "react";
 import { TextField } from "../../ui";
 
 type TextFieldProps = ComponentProps<typeof TextField>;
-
-const KEYBOARDS: Record<FigureField, Partial<TextFieldProps>> = {
-  weightKg: { inputMode: "decimal" },
-  waybillNo: { autoCapitalize: "characters" },
-  odometerKm: { inputMode: "numeric" },
-  fuelLevelPct: { inputMode: "numeric" },
-};
 
 interface Props extends Omit<TextFieldProps, "label" | "unit"> {
   field: FigureField;
@@ -19,10 +12,13 @@ interface Props extends Omit<TextFieldProps, "label" | "unit"> {
 
 /** One figure of a report, with its label, unit and keyboard. */
 export function FigureInput({ field, isLast, ...input }: Props): ReactElement {
+  const { typedAs } = FIGURE_RULES[field];
+  const { label, unit } = text.report.fields[field];
   return (
     <TextField
-      {...text.report.fields[field]}
-      {...KEYBOARDS[field]}
+      label={label}
+      unit={unit}
+      {...(typedAs === "code" ? { autoCapitalize: "characters" } : { inputMode: typedAs })}
       autoComplete="off"
       autoCorrect={false}
       spellCheck={false}

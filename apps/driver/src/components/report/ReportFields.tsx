@@ -35,9 +35,8 @@ export function ReportFields({ subject, form, onPhotoBusyChange, ref }: Props): 
   const { lastOdometerKm } = form;
   const { weightKg = null, odometerKm = null, fuelLevelPct = null } = form.figures;
   const { echo, odometerMessage } = text.report;
-  const echoes: Record<FigureField, string | null> = {
+  const echoes: Partial<Record<FigureField, string | null>> = {
     weightKg: echo.weight(weightKg, task.plannedMassKg),
-    waybillNo: null,
     odometerKm: echo.odometer(odometerKm, lastOdometerKm),
     fuelLevelPct: echo.fuel(fuelLevelPct),
   };

@@ -1,8 +1,9 @@
 import type { ReportStatus } from "@haulpost/core";
 import { type MigrationDb, primaryKey, required } from "../columns";
+import type { StoredFigures } from "./task-json";
 
 /** A report with the dispatcher's corrections applied. */
-export interface StatusEventRow {
+export interface StatusEventRow extends StoredFigures {
   id: string;
   taskId: string;
   /** The task's version once this report was added, which orders its history whatever the phone's clock said. */
@@ -20,10 +21,6 @@ export interface StatusEventRow {
   readingAt: number;
   lat: number | null;
   lng: number | null;
-  odometerKm: number | null;
-  fuelLevelPct: number | null;
-  weightKg: number | null;
-  waybillNo: string | null;
   /** An `idsColumn`. */
   photoIds: string;
   comment: string | null;

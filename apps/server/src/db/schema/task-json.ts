@@ -8,6 +8,7 @@ const number = z.number().nullable();
 const place = z.object({ lat: z.number(), lng: z.number() });
 const stop = place.extend({ address: z.string() });
 const figures = z.object({ odometerKm: number, fuelLevelPct: number, weightKg: number, waybillNo: text });
+export type StoredFigures = z.infer<typeof figures>;
 const status = z.enum([
   "accepted",
   "en_route_to_loading",
