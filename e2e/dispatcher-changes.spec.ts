@@ -124,6 +124,27 @@ test("an open form unblocks when the reading is mended, and closes when its stop
   });
 });
 
+test("a draft keeps the address it was typed at when its stop is moved, until it is discarded", async ({
+  page,
+  dispatch,
+}) => {
+  const { task } = await openTask(page, dispatch, { at: "en_route_to_loading" });
+  const [load, unload] = task.points;
+  await openNextStatus(page, ARRIVED.label);
+  await fillIn(page, ARRIVED.typed);
+  await page.goBack();
+  await dispatch.editTask(task.id, { points: [{ ...load, address: "Dock 9, Gdynia", lat: 54.5 }, unload] });
+  await expect(page.getByTestId("unsent-form")).toContainText(/Magazynowa 10\s+Odometer: 150040/);
+  await inspectScreen(page, "moved");
+
+  await openNextStatus(page, ARRIVED.label);
+  await expect(page.getByLabel("Odometer", { exact: true })).toHaveValue("");
+  await page.goBack();
+  await page.getByRole("button", { name: "Discard the draft" }).click();
+  await page.getByTestId("discard-draft-confirm").click();
+  await expect(page.getByTestId("unsent-form")).toHaveCount(0);
+});
+
 test("a driver who takes a task over sees whose reports are whose, with their photos", async ({
   page,
   dispatch,

@@ -53,3 +53,16 @@ test("any tap on a photo opens it, and removing one takes an answer", async ({ p
   await tapTwice(page.getByTestId("photo-removal-confirm"), 200);
   await expect(tiles).toHaveCount(1);
 });
+
+test("a second tap on a banner does not act on what takes its place", async ({ page, dispatch }) => {
+  const { task } = await openTask(page, dispatch, { at: "en_route_to_loading" });
+  await openNextStatus(page, "Arrived at loading");
+  await page.getByTestId("field-odometerKm").fill("150040");
+  await dispatch.editTask(task.id, { vehicleId: await dispatch.addVehicle() });
+  await page.getByRole("button", { name: "Back to the task" }).tap();
+  await openNextStatus(page, "Arrived at loading");
+
+  await tapTwice(page.getByTestId("reuse-action"), 300);
+  await expect(page.getByTestId("field-odometerKm")).toHaveValue("150040");
+  await expect(page.getByTestId("field-odometerKm")).not.toBeFocused();
+});

@@ -180,6 +180,6 @@ test("what was entered for a task that is cancelled meanwhile stays in sight", a
 
   await unsent.getByRole("button", { name: "Write to the dispatcher" }).click();
   await expect(page.getByLabel("Message", { exact: true })).toHaveValue(
-    /“Loaded” for task T-1001\.\nWeight: 20 000/,
+    /“Loaded” for task T-1001\.\nDepot 1, Magazynowa 10\nWeight: 20 000/,
   );
 });

@@ -1,9 +1,11 @@
 import { text } from "@haulpost/core";
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import {
   addPhoto,
+  fill,
   openApp,
   openLoadedForm,
+  openTaskAt,
   receivedReport,
   seeGone,
   seeIn,
@@ -62,6 +64,34 @@ test("a form that closed while the app was dead behind the camera is reopened on
   await tap(`task-card-${task.number}`);
   await screen.findByTestId("photo-tile");
   expect(screen.queryByTestId("form-closed")).toBeNull();
+});
+
+test("a shot of a stop that moved while the app was dead behind the camera does not go to the new address", async () => {
+  async function arriveAndOpenLoaded() {
+    await tap("next-status");
+    await fill("field-odometerKm", "150000");
+    await fill("field-fuelLevelPct", "60");
+    await tap("send-status");
+    await seeGone("status-confirm");
+    await tap("next-status");
+  }
+  const task = await openTaskAt("en_route_to_loading");
+  const [load, unload] = task.points;
+  world.phone.setAirplaneMode(true);
+  await arriveAndOpenLoaded();
+  await loseActivityBehind("add-photo");
+  await world.dispatcher.editTask(task.id, { points: [{ ...load, address: "Dock 9", lat: 54.5 }, unload] });
+  startHeadless();
+  world.phone.setAirplaneMode(false);
+  await world.phone.runPeriodicTask();
+
+  openApp();
+  await screen.findByTestId("form-closed");
+  await userEvent.press(screen.getByText(text.report.closed.back));
+  await arriveAndOpenLoaded();
+  await seeIn("form-stop", "Dock 9");
+  await seeGone("remove-photo");
+  await seeIn("reuse", `${load.address}: 1 photo`);
 });
 
 test("when the process dies behind the camera, the form comes back with its shot", async () => {

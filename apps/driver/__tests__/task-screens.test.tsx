@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, userEvent } from "@testing-library/react-native";
 import { fill, openTaskAt, seeIn, tap, world } from "./support/world";
 
 test("Call hands a stop's number to the dialler", async () => {
@@ -25,4 +25,9 @@ test("an arrival's form closes when the truck is changed under it, and its readi
   await seeIn("form-closed", "Task changed by dispatcher");
   await seeIn("unsent-form", "640000");
   expect(screen.queryByTestId("send-status")).toBeNull();
+
+  await userEvent.press(screen.getByText("Back to the task"));
+  await tap("next-status");
+  expect(await screen.findByTestId("field-odometerKm")).toHaveDisplayValue("");
+  await seeIn("reuse", "Entered for another truck: Odometer: 640000");
 });

@@ -1,9 +1,9 @@
 // What a phone does when the dispatcher changes a task under its waiting reports and open forms.
-import { stepKey, stopOf } from "@haulpost/core";
+import { stopOf } from "@haulpost/core";
 import { pointsOf, succeeded, taskBody } from "../../../apps/server/__tests__/support";
 import { takeBackup } from "../../../apps/server/__tests__/support/backup";
 import { feedAbout, serverForSuite } from "../../../apps/server/__tests__/support/suite";
-import { type FormRef, draftOf } from "../src";
+import { draftOf, statusForm } from "../src";
 import { type Phone, nextStatusInput, phoneOnTask, reportNext, reportUntil, signedInPhone } from "./support";
 
 const suite = serverForSuite();
@@ -15,11 +15,7 @@ const numbered = (...points: object[]) => ({
   points: points.map((point, index) => ({ ...point, seq: index + 1 })),
 });
 const draftsOf = (phone: Phone) => phone.client.drafts.store.getState();
-const nextForm = (phone: Phone, taskId: string): FormRef => ({
-  kind: "status",
-  taskId,
-  stepKey: stepKey(phone.task(taskId).nextStep!),
-});
+const nextForm = (phone: Phone, taskId: string) => statusForm(taskId, phone.task(taskId).nextStep!);
 
 async function refresh(phone: Phone) {
   await phone.client.refresh();
@@ -98,7 +94,7 @@ describe("stops", () => {
   test.each([
     ["moved under its own id", true],
     ["replaced", false],
-  ])("a form whose stop was %s cannot be sent, and keeps what was typed", async (_name, keepsId) => {
+  ])("a form whose stop was %s cannot be sent, and keeps what was typed apart", async (_name, keepsId) => {
     const { phone, dispatch, taskId } = await phoneOnTask(suite.server, numbered(LOAD, A));
     await reportUntil(phone, taskId, "en_route_to_loading");
     const input = await nextStatusInput(phone, taskId);
@@ -110,7 +106,14 @@ describe("stops", () => {
     );
     await refresh(phone);
     await expect(phone.client.outbox.reportStatus(input)).rejects.toThrow(CHANGED);
-    expect(draftsOf(phone)[keepsId ? "unsent" : "spares"]).toMatchObject([{ draft: { typed } }]);
+
+    const newForm = nextForm(phone, taskId);
+    expect(draftOf(draftsOf(await phone.launch()), newForm).typed).toEqual({});
+    await phone.client.drafts.edit(newForm, { typed: { fuelLevelPct: "40" } });
+    expect(draftOf(draftsOf(await phone.launch()), newForm).typed).toEqual({ fuelLevelPct: "40" });
+    await reportNext(phone, taskId);
+    expect(draftsOf(phone).spares).toMatchObject([{ stop: stopOf(LOAD), draft: { typed } }]);
+    expect(draftsOf(phone).unsent).toHaveLength(1);
   });
 
   test("a return point added while Completed waits asks for Returning", async () => {
@@ -236,6 +239,18 @@ test("after an undo the form opens with the earlier figures, comment and photos,
   await phone.settle();
   expect(again).not.toBe(id);
   expect((await dispatch.task(taskId)).events.at(-1)).toMatchObject({ id: again, comment: input.comment });
+});
+
+test("an undone arrival does not put one truck's reading into the form of another", async () => {
+  const { phone, dispatch, taskId } = await phoneOnTask(suite.server);
+  const id = await reportUntil(phone, taskId, "arrived_at_loading", { odometerKm: 640_000 });
+  await dispatch.correct(taskId, id, { undo: true });
+  await refresh(phone);
+  expect(draftOf(draftsOf(phone), nextForm(phone, taskId)).typed.odometerKm).toBe("640000");
+
+  await dispatch.editTask(taskId, { vehicleId: await dispatch.addVehicle() });
+  await refresh(phone);
+  expect(draftOf(draftsOf(phone), nextForm(phone, taskId)).typed).toEqual({});
 });
 
 test("a change stays unseen across a restart, and one seen offline reaches the dispatch system later", async () => {

@@ -2,7 +2,7 @@ export type * from "./chat/types";
 export { type Client, type ClientOptions, createClient } from "./client";
 export * from "./device";
 export type * from "./drafts/drafts";
-export { draftOf } from "./drafts/form";
+export { draftOf, hasForm, statusForm } from "./drafts/form";
 export type { DriverSession } from "./driver-session";
 export { NotSaved, Refusal, Unreachable, describeError } from "./errors";
 export type * from "./incidents";

@@ -8,7 +8,7 @@ import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controlle
 import { useStore } from "zustand";
 import { client } from "../client";
 import { useDriver } from "../use-client";
-import { DiscardDraftButton } from "../components/incidents/DiscardDraftButton";
+import { DiscardDraftButton } from "../components/DiscardDraftButton";
 import { IncidentPosition } from "../components/incidents/IncidentPosition";
 import { IncidentTypeField } from "../components/incidents/IncidentTypeField";
 import { useIncidentForm } from "../components/incidents/use-incident-form";

@@ -1,6 +1,6 @@
 // The form for one step of one task. It makes a new report, or corrects one that failed.
-import type { ShownStep, TaskView } from "@haulpost/client";
-import { fieldsFor, matchStep, seenStep, stepKey, text } from "@haulpost/core";
+import { type ShownStep, type TaskView, hasForm, statusForm } from "@haulpost/client";
+import { matchStep, seenStep, stepKey, text } from "@haulpost/core";
 import Ban from "lucide-react-native/icons/ban";
 import { type ReactElement, useState } from "react";
 import { StatusForm } from "../components/report/StatusForm";
@@ -24,10 +24,8 @@ function subjectOf(task: TaskView, params: StackRoutes["StatusConfirm"]): Report
 }
 
 /** What is typed belongs to the stop and the truck that the form opened with, so it must not go under others. */
-function hasChangedUnder(opened: ShownStep, task: TaskView): boolean {
-  const isOtherTruck = opened.vehicleId !== task.vehicleId && fieldsFor(opened.status).includes("odometerKm");
-  return isOtherTruck || matchStep(task.points, task.reported, opened) === null;
-}
+const hasChangedUnder = (opened: ShownStep, task: TaskView): boolean =>
+  !hasForm(task, statusForm(task.id, opened)) || matchStep(task.points, task.reported, opened) === null;
 
 export function StatusConfirm({ navigation, route: { params } }: StackProps<"StatusConfirm">): ReactElement {
   const driver = useDriver();

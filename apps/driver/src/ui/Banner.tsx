@@ -58,7 +58,10 @@ export function Banner({ tone, icon, title, message, action, onDismiss, testID }
       {action ? (
         <Pressable
           role="button"
-          onPress={action.onPress}
+          onPress={() => {
+            blockSecondTap();
+            action.onPress();
+          }}
           testID={testID && `${testID}-action`}
           style={({ pressed }) => [look, pressed && styles.pressed]}
         >

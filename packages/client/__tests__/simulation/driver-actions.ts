@@ -1,7 +1,7 @@
 // What a driver does. Each action notes in the ledger what the app promised.
 import assert from "node:assert/strict";
-import { fieldsFor, stepKey } from "@haulpost/core";
-import type { LocalPhoto, OutboxItem, TaskView } from "../../src";
+import { fieldsFor } from "@haulpost/core";
+import { type LocalPhoto, type OutboxItem, type TaskView, statusForm } from "../../src";
 import { type LedgerReport, nameStep } from "./ledger";
 import type { SimulatedPhone } from "./phone";
 import { pictureOf } from "./photos";
@@ -76,7 +76,7 @@ export async function reportStatus(world: World, phone: SimulatedPhone, chosen?:
   const typed = { odometerKm, fuelLevelPct: 60, weightKg: 20_000, waybillNo: `WB-${ledger.reports.length}` };
   const figures = Object.fromEntries(Object.entries(typed).filter(([field]) => fields.includes(field)));
   const photos = fields.includes("photoIds") ? await takePhotos(world, phone) : [];
-  const form = { kind: "status", taskId, stepKey: stepKey(step) } as const;
+  const form = statusForm(taskId, step);
   for (const photo of photos) await world.attempt(drafts.addPhoto(form, photo));
   if (!phone.isRunning) return;
 
@@ -96,9 +96,10 @@ export async function reportStatus(world: World, phone: SimulatedPhone, chosen?:
 
 export async function reportIncident(world: World, phone: SimulatedPhone) {
   const photos = world.dice.chance(0.3) ? await takePhotos(world, phone) : [];
-  const taskId = world.dice.pick(phone.tasks)?.id ?? null;
+  const task = world.dice.pick(phone.tasks);
+  const taskId = task?.id ?? null;
   const input = { type: "delay", comment: `Incident ${world.ledger.reports.length}`, taskId } as const;
-  const content = { ...input, photoIds: idsOf(photos) };
+  const content = { ...input, ...(task && { vehicleId: task.vehicleId }), photoIds: idsOf(photos) };
   const { outbox } = phone.client;
   await tapSend(world, noteTap(world, phone, content, null), () =>
     outbox.reportIncident({ ...input, photos }),

@@ -16,7 +16,20 @@ import {
   storedFormSchema,
 } from "../storage/stored-queue";
 import type { TaskList } from "../tasks/task-list";
-import { type SpareDraft, correctionKey, draftFromReport, draftOf, formKey, hasEntries, spareDrafts, undoneDrafts } from "./form";
+import {
+  EMPTY_DRAFT,
+  type SpareDraft,
+  correctionKey,
+  draftFromReport,
+  draftOf,
+  formKey,
+  hasEntries,
+  hasForm,
+  isSameForm,
+  spareDrafts,
+  storedName,
+  undoneDrafts,
+} from "./form";
 
 const cameraOwnerSchema = z.union([
   storedFormSchema,
@@ -65,12 +78,28 @@ export async function openDrafts(
 ): Promise<Drafts> {
   const { records, log, time, user } = context;
   const names = await records.names(DRAFTS);
-  const saved = (await Promise.all(names.map((name) => records.readCached(name, storedDraftSchema)))).filter(
-    (entry) => entry !== null,
-  );
-  const edited = new Map(saved.map((entry) => [formKey(entry.form), entry]));
+  /** By stored name. */
+  const edited = new Map<string, StoredDraft>();
+  for (const name of names) {
+    const entry = await records.readCached(name, storedDraftSchema);
+    if (entry) edited.set(name.slice(DRAFTS.length), entry);
+  }
   const interrupted = await records.readCached(CAMERA, cameraOwnerSchema);
-  const store = createStore<DraftsState>(() => ({ drafts: {}, unsent: [], spares: [], interrupted, isUnsaved: false }));
+  const store = createStore<DraftsState>(() => ({
+    drafts: {},
+    unsent: [],
+    spares: [],
+    interrupted,
+    isUnsaved: false,
+  }));
+
+  const nameOf = (form: FormRef): string =>
+    [...edited].find(([, entry]) => isSameForm(entry.form, form))?.[0] ?? storedName(form);
+
+  function isOutdated(form: FormRef): boolean {
+    const task = form.kind === "status" && form.correctsId === undefined && tasks.find(form.taskId);
+    return !!task && !hasForm(task, form);
+  }
 
   function show(): void {
     const corrections = reports
@@ -78,8 +107,12 @@ export async function openDrafts(
       .filter(isCorrectable)
       .map((record) => [correctionKey(record.report.id), draftFromReport(record)] as const);
     const undone = tasks.all().flatMap((task) => undoneDrafts(task, reports.find));
-    const typed = [...edited].map(([key, { draft }]) => [key, draft] as const);
-    const unsent = [...edited.values()].filter(({ form, draft }) => form.correctsId === undefined && hasEntries(draft));
+    const typed = [...edited.values()]
+      .filter(({ form }) => !isOutdated(form))
+      .map(({ form, draft }) => [formKey(form), draft] as const);
+    const unsent = [...edited.values()].filter(
+      ({ form, draft }) => form.correctsId === undefined && hasEntries(draft),
+    );
     store.setState({
       drafts: Object.fromEntries([...corrections, ...undone, ...typed]),
       unsent,
@@ -91,23 +124,28 @@ export async function openDrafts(
     reports.all().some((record) => countsAsReported(record) && record.report.photoIds?.includes(id));
 
   /** The files of dropped photos go only after the draft that named them, and never from under a report. */
-  async function save(key: string, entry: StoredDraft | null): Promise<void> {
+  async function save(name: string, entry: StoredDraft | null): Promise<void> {
     const draft = entry?.draft;
-    const dropped = edited.get(key)?.draft.photos.filter((photo) => !draft?.photos.includes(photo) && !isQueued(photo));
-    if (entry) edited.set(key, entry);
-    else if (!edited.delete(key)) return;
+    const dropped = edited
+      .get(name)
+      ?.draft.photos.filter((photo) => !draft?.photos.includes(photo) && !isQueued(photo));
+    if (entry) edited.set(name, entry);
+    else if (!edited.delete(name)) return;
     show();
     const isStored = await log.attempt(
       "save a draft",
-      draft ? records.write(DRAFTS + key, entry) : records.remove(DRAFTS + key),
+      draft ? records.write(DRAFTS + name, entry) : records.remove(DRAFTS + name),
     );
     store.setState({ isUnsaved: entry !== null && !isStored });
     if (isStored) await removePhotos(context, dropped ?? []);
   }
 
   function update(form: FormRef, change: (draft: Draft) => Partial<Draft>): Promise<void> {
-    const draft = draftOf(store.getState(), form);
-    return save(formKey(form), { form, draft: { ...draft, ...change(draft) } });
+    const name = nameOf(form);
+    // A shot can come back from the camera after its form has given way to another.
+    const draft =
+      edited.get(name)?.draft ?? (isOutdated(form) ? EMPTY_DRAFT : draftOf(store.getState(), form));
+    return save(name, { form, draft: { ...draft, ...change(draft) } });
   }
 
   async function setCameraForm(form: CameraOwner | null): Promise<void> {
@@ -120,10 +158,12 @@ export async function openDrafts(
     if (form.correctsId !== undefined) return reports.find(form.correctsId)?.syncState !== "failed";
     if (form.kind === "incident" || tasks.find(form.taskId)) return draft.photos.some(isQueued);
     // A task also goes missing for a while: from a driver who is not approved, and from a restored server.
-    const isRecent = draft.photos.some(({ takenAt }) => time.now() - Date.parse(takenAt) < LIMITS.endedTaskShownMs);
+    const isRecent = draft.photos.some(
+      ({ takenAt }) => time.now() - Date.parse(takenAt) < LIMITS.endedTaskShownMs,
+    );
     return tasks.store.getState().hasLoaded && user.getState().approval === "approved" && !isRecent;
   }
-  for (const { form, draft } of saved) if (isLeftOver(form, draft)) await save(formKey(form), null);
+  for (const [name, { form, draft }] of edited) if (isLeftOver(form, draft)) await save(name, null);
   reports.subscribe(show);
   tasks.store.subscribe(({ byId }, before) => byId === before.byId || show());
   show();
@@ -137,9 +177,9 @@ export async function openDrafts(
       update(form, ({ photos }) => ({ photos: photos.filter(({ id }) => id !== photoId) })),
     async reuse(spare, form) {
       await update(form, () => spare.draft);
-      if (spare.form && !store.getState().isUnsaved) await save(formKey(spare.form), null);
+      if (spare.form && !store.getState().isUnsaved) await save(nameOf(spare.form), null);
     },
-    discard: (form) => save(formKey(form), null),
+    discard: (form) => save(nameOf(form), null),
     discardCorrection: (reportId) => save(correctionKey(reportId), null),
     cameraOpened: setCameraForm,
     cameraClosed: () => setCameraForm(null),

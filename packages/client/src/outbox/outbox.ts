@@ -1,8 +1,9 @@
 // What a driver does with reports: saves them, sees them wait, and deals with those that failed.
-import { stepKey, text } from "@haulpost/core";
+import { text } from "@haulpost/core";
 import { type StoreApi, createStore } from "zustand/vanilla";
 import type { DriverContext } from "../context";
 import type { Drafts } from "../drafts/drafts";
+import { statusForm } from "../drafts/form";
 import { ClientError } from "../errors";
 import { type OutboxItem, unsentItems } from "../queue/items";
 import { createSerial } from "../serial";
@@ -122,9 +123,8 @@ export function createOutbox(
     sendNow: sender.sendAll,
 
     reportStatus: (input) =>
-      submit(
-        { kind: "status", taskId: input.taskId, stepKey: stepKey(input.step), correctsId: input.correctsId },
-        (stamp) => composeStatus(data, input, stamp),
+      submit(statusForm(input.taskId, input.step, input.correctsId), (stamp) =>
+        composeStatus(data, input, stamp),
       ),
 
     reportIncident: (input) =>

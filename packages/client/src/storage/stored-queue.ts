@@ -98,7 +98,15 @@ export const storedPingsSchema: z.ZodType<StoredPing[]> = z.array(
 const correctsId = z.string().optional();
 
 export const storedFormSchema = z.discriminatedUnion("kind", [
-  z.object({ kind: z.literal("status"), taskId: z.string(), stepKey: z.string(), correctsId }),
+  z.object({
+    kind: z.literal("status"),
+    taskId: z.string(),
+    stepKey: z.string(),
+    /** The stop and the truck that the form shows, where what is entered depends on them. */
+    stop: storedStopSchema.nullish(),
+    vehicleId: z.string().nullish(),
+    correctsId,
+  }),
   z.object({ kind: z.literal("incident"), correctsId }),
 ]);
 /** Names a form. With `correctsId` it is the form that corrects that failed report. */

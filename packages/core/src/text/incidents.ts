@@ -22,12 +22,6 @@ export const incidents = {
     send: "Send the incident",
     offline: "The incident will be saved, but the dispatcher gets it only once you have a connection.",
   },
-  discard: {
-    action: "Discard the draft",
-    question: "Discard this incident?",
-    message: "It has not been sent. Its comment and photos are deleted.",
-    confirm: "Discard",
-  },
   history: {
     title: "Incident history",
     empty: "No incidents",

@@ -64,9 +64,19 @@ export const report = {
     message: (taskNumber: string | undefined, name: string, entries: string[]): string =>
       [`I could not send “${name}”${taskNumber ? ` for task ${taskNumber}` : ""}.`, ...entries].join("\n"),
   },
+  discard: {
+    action: "Discard the draft",
+    question: "Discard this draft?",
+    message: "It has not been sent. What you entered is deleted, with any photos.",
+    confirm: "Discard",
+  },
   keptUntilApproved:
     "Nothing has been deleted. Pending reports go by themselves if your account is approved again.",
-  reuse: { title: "Entered before the stop changed:", action: "Use for this stop" },
+  reuse: {
+    otherStop: (address = "another stop"): string => `Entered for ${address}:`,
+    otherTruck: "Entered for another truck:",
+    action: "Use in this report",
+  },
   farFromStop: (distance: string): string => `You are ${distance} from this stop.`,
   comment: { add: "Add a comment", label: "Comment", hint: "Optional: damage, a shortage, a long wait." },
 

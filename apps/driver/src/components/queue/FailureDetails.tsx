@@ -4,7 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useDriver } from "../../use-client";
 import type { StackNavigation } from "../../navigation/routes";
-import { ErrorNote, PillButton } from "../../ui";
+import { ErrorNote, PillButton, blockSecondTap } from "../../ui";
 import { useAttempt } from "../use-attempt";
 
 /** Why a report failed, and the button that puts it right if there is one. */
@@ -16,6 +16,7 @@ export function FailureDetails({ item }: { item: OutboxItem }): ReactElement | n
 
   function applyRemedy(): void {
     const correctsId = item.id;
+    blockSecondTap();
     if (item.remedy === "send_without_task") run(() => driver.outbox.sendWithoutTask(item.id));
     else if (item.remedy === "send_again") run(() => driver.outbox.sendAgain([item.id]));
     else if (item.kind === "incident") navigation.navigate("IncidentReport", { correctsId });

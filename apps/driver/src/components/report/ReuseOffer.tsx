@@ -26,11 +26,12 @@ export function ReuseOffer({
     spares.find(({ taskId, status }) => taskId === task.id && status === step.status),
   );
   if (!spare || entriesOf(form.draft).length > 0) return null;
+  const isForOtherTruck = !!spare.vehicleId && spare.vehicleId !== step.vehicleId;
   return (
     <Banner
       tone="info"
       icon={ClipboardPaste}
-      title={words.title}
+      title={isForOtherTruck ? words.otherTruck : words.otherStop(spare.stop?.address)}
       message={entriesOf(spare.draft).join(" · ")}
       action={{ label: words.action, onPress: () => void drafts.reuse(spare, form.formRef) }}
       testID="reuse"

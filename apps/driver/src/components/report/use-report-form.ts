@@ -6,6 +6,7 @@ import {
   type ShownStep,
   type TaskView,
   draftOf,
+  statusForm,
 } from "@haulpost/client";
 import {
   type FigureField,
@@ -17,7 +18,6 @@ import {
   readReportForm,
   readWith,
   statusReportSchema,
-  stepKey,
 } from "@haulpost/core";
 import { useState } from "react";
 import { useStore } from "zustand";
@@ -48,12 +48,7 @@ const digitsIn = (km: number | null | undefined): number => String(km ?? "").len
 
 export function useReportForm({ task, step, corrects }: ReportSubject, isSending: boolean): ReportForm {
   const driver = useDriver();
-  const formRef: FormRef = {
-    kind: "status",
-    taskId: task.id,
-    stepKey: stepKey(step),
-    correctsId: corrects?.id,
-  };
+  const formRef = statusForm(task.id, step, corrects?.id);
   const stored = useStore(driver.drafts.store, (state) => draftOf(state, formRef));
   // Sending clears the stored draft, which would empty the form as it slides away.
   const [draft, setDraft] = useState(stored);

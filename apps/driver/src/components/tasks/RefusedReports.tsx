@@ -2,7 +2,7 @@ import { text } from "@haulpost/core";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { AppText, ConfirmDialog, ErrorNote, Panel, PillButton } from "../../ui";
+import { AppText, ConfirmDialog, ErrorNote, Panel, PillButton, blockSecondTap } from "../../ui";
 import { useDriver } from "../../use-client";
 import { useAttempt } from "../use-attempt";
 
@@ -24,6 +24,11 @@ export function RefusedReports({ taskId }: { taskId: string }): ReactElement | n
   if (!first || (!mayGoAgain && ids.length === 1)) return null;
   const { title, hint } = mayGoAgain ? words.givenBack : words.withdrawn;
 
+  function sendAll(): void {
+    blockSecondTap();
+    run(() => outbox.sendAgain(ids));
+  }
+
   function removeAll(): void {
     setAsking(false);
     run(() => Promise.all(ids.map((id) => outbox.dismiss(id))));
@@ -37,14 +42,7 @@ export function RefusedReports({ taskId }: { taskId: string }): ReactElement | n
           {hint}
         </AppText>
       </View>
-      {mayGoAgain && (
-        <PillButton
-          compact
-          label={words.sendAgain}
-          onPress={() => run(() => outbox.sendAgain(ids))}
-          testID="send-all-again"
-        />
-      )}
+      {mayGoAgain && <PillButton compact label={words.sendAgain} onPress={sendAll} testID="send-all-again" />}
       <PillButton
         look="plain"
         compact

@@ -1,8 +1,8 @@
 import { text } from "@haulpost/core";
 import { type ReactElement, useState } from "react";
-import { ConfirmDialog, PillButton } from "../../ui";
+import { ConfirmDialog, PillButton } from "../ui";
 
-const words = text.incidents.discard;
+const words = text.report.discard;
 
 export function DiscardDraftButton({
   hasDraft,
