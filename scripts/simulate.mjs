@@ -95,7 +95,9 @@ async function runSeeds(worker, { seeds, first, processes }) {
   const results = [];
   const share = Math.ceil(seeds / processes);
   const children = Array.from({ length: Math.ceil(seeds / share) }, (_, index) =>
-    fork(worker, [first + index * share, first + Math.min(seeds, (index + 1) * share) - 1].map(String)),
+    fork(worker, [first + index * share, first + Math.min(seeds, (index + 1) * share) - 1].map(String), {
+      execArgv: ["--max-semi-space-size=64"],
+    }),
   );
   for (const child of children) {
     child.on("message", (result) => {

@@ -29,7 +29,8 @@ async function dispatcherActs(world: World) {
   await world.settle();
   if (listening.length === 0) return;
   const task = await world.dispatch.task(before.id);
-  if (task.version > before.version)
+  // A report that the change released is not pushed to its driver's other phone.
+  if (task.version === before.version + 1)
     for (const phone of listening) if (phone.isInUse) checkAgreement(phone, task);
 }
 
