@@ -3,8 +3,8 @@ import { text, type Channel } from "@haulpost/core";
 import { FlashList } from "@shopify/flash-list";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
-import type { ReactElement } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { type ReactElement, useLayoutEffect, useRef } from "react";
+import { ActivityIndicator, View, type ViewProps } from "react-native";
 import { corner, elevation, gap, size, themedStyles, usePalette } from "../../theme";
 import { CountBadge, PillButton, RoundButton, useNow } from "../../ui";
 import { useChat, useDriver } from "../../use-client";
@@ -26,6 +26,13 @@ const words = text.chat.conversation;
 
 const keyOf = (row: MessageRow): string => row.message.id;
 const typeOf = (row: MessageRow): string => (row.message.photo ? "photo" : "text");
+
+/** A browser reports a row's layout late. If the window was cut meanwhile, FlashList throws on the row's old index. */
+function Cell({ onLayout, ...props }: ViewProps): ReactElement {
+  const latest = useRef(onLayout);
+  useLayoutEffect(() => void (latest.current = onLayout));
+  return <View {...props} onLayout={(event) => latest.current?.(event)} />;
+}
 
 export function MessageList({ channel, conversation, rows, highlightedId, actions }: Props): ReactElement {
   const { id, kind, unread } = channel;
@@ -53,6 +60,7 @@ export function MessageList({ channel, conversation, rows, highlightedId, action
         data={rows}
         keyExtractor={keyOf}
         getItemType={typeOf}
+        CellRendererComponent={Cell}
         renderItem={({ item }) => (
           <MessageItem
             {...item}

@@ -29,6 +29,7 @@ const AT_END = 4;
 /** The time under a bubble need not be on screen for its message to count as seen. */
 const UNSEEN_FOOT = 32;
 const REPORT_EVERY_MS = 120;
+const PLACING_TRIES = 5;
 
 const endOffsetOf = (list: List): number =>
   Math.max(0, list.getChildContainerDimensions().height - list.getWindowSize().height);
@@ -39,7 +40,7 @@ function viewportOf(list: List): Viewport {
   const bottom = top + list.getWindowSize().height;
   const seqs = (list.props.data ?? []).flatMap(({ message, endsRun }, index) => {
     const { y = -1, height = 0 } = list.getLayout(index) ?? {};
-    const isShown = y + height > top && y + height - (endsRun ? UNSEEN_FOOT : AT_END) <= bottom;
+    const isShown = y + height > top + AT_END && y + height - (endsRun ? UNSEEN_FOOT : AT_END) <= bottom;
     return isShown ? (message.seq ?? []) : [];
   });
   return {
@@ -66,12 +67,43 @@ export function useListPosition(
   const [isAtTop, setAtTop] = useState(false);
   const [isAtBottom, setAtBottom] = useState(true);
   // Not state, because scroll and size events come faster than renders.
-  const live = useRef({ isFollowing: start.isEnd, shownSeq: start.seq - 1, offset: 0, height: 0 });
+  const live = useRef({
+    isFollowing: start.isEnd,
+    shownSeq: start.seq - 1,
+    offset: 0,
+    height: 0,
+    placingTries: PLACING_TRIES,
+  });
   const reportTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  const startIndexIn = (listed: readonly MessageRow[]): number =>
+    Math.max(
+      0,
+      listed.findIndex(({ message }) => message.id === start.rowId),
+    );
+
+  /** FlashList opens by estimated heights and can end up some rows off. Nothing counts as seen until that is mended. */
+  function finishPlacing(shown: List): boolean {
+    if (live.current.placingTries === 0) return true;
+    const offset = Math.min(
+      shown.getLayout(startIndexIn(shown.props.data ?? []))?.y ?? 0,
+      endOffsetOf(shown),
+    );
+    const isPlaced = start.isEnd || Math.abs(viewportOf(shown).hiddenAbove - offset) <= AT_END;
+    live.current.placingTries = isPlaced ? 0 : live.current.placingTries - 1;
+    if (!isPlaced) shown.scrollToOffset({ offset, animated: false });
+    return isPlaced;
+  }
+
+  // A frame later, the list has heard of the scrolls by which it made up for newly measured rows.
+  function reportSoon(): void {
+    reportTimer.current ??= setTimeout(() => requestAnimationFrame(report), REPORT_EVERY_MS);
+  }
 
   function report(): void {
     reportTimer.current = undefined;
     if (!list.current) return;
+    if (!finishPlacing(list.current)) return reportSoon();
     const { onScreen, hiddenAbove, hiddenBelow } = viewportOf(list.current);
     setAtTop(hiddenAbove < size.target);
     setAtBottom(live.current.isFollowing || hiddenBelow < size.target);
@@ -79,11 +111,12 @@ export function useListPosition(
   }
 
   function look(): void {
-    if (!list.current || !isFocused || AppState.currentState === "background") return;
+    // In a browser, a covered list measures nothing, and so would seem to be at its end.
+    if (!list.current?.getWindowSize().height || !isFocused || AppState.currentState === "background") return;
     const { onScreen, hiddenBelow } = viewportOf(list.current);
     live.current.shownSeq = Math.max(live.current.shownSeq, onScreen?.last ?? 0);
     if (hiddenBelow <= AT_END && !hasNewer) live.current.isFollowing = true;
-    reportTimer.current ??= setTimeout(report, REPORT_EVERY_MS);
+    reportSoon();
   }
 
   // FlashList's own following skips to the end, however much has arrived.
@@ -123,13 +156,11 @@ export function useListPosition(
     isAtBottom,
     listProps: {
       // Looked up anew, because FlashList goes back to it for a moment after opening, when a page may have arrived.
-      initialScrollIndex: Math.max(
-        0,
-        rows.findIndex(({ message }) => message.id === start.rowId),
-      ),
+      initialScrollIndex: startIndexIn(rows),
       onCommitLayoutEffect: look,
       onContentSizeChange: follow,
       onLayout: follow,
+      onScrollBeginDrag: () => void (live.current.placingTries = 0),
       onScroll({ nativeEvent: { contentOffset, contentSize } }) {
         // The list also shifts when rows change size, and only the driver's own scroll may leave the end.
         if (contentOffset.y < live.current.offset && contentSize.height === live.current.height)
