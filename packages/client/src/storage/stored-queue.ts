@@ -7,7 +7,7 @@ import {
   reportStatusSchema,
 } from "@haulpost/core";
 import { z } from "zod";
-import { type EveryField, storedPhotoSchema, storedStopSchema } from "./stored-values";
+import { type EveryField, storedFiguresSchema, storedPhotoSchema, storedStopSchema } from "./stored-values";
 
 const failure = z.object({
   /**
@@ -70,10 +70,7 @@ const status = z.object({
   stop: storedStopSchema.nullish(),
   returnStops: z.array(storedStopSchema).nullish(),
   status: reportStatusSchema,
-  odometerKm: z.number().nullish(),
-  fuelLevelPct: z.number().nullish(),
-  weightKg: z.number().nullish(),
-  waybillNo: z.string().nullish(),
+  ...storedFiguresSchema.partial().shape,
 } satisfies EveryField<StatusReport>);
 
 const incident = z.object({

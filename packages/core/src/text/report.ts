@@ -29,12 +29,12 @@ export const report = {
 
   /** A report's figures on one line. Empty when it has none. */
   figures: ({ weightKg, waybillNo, odometerKm, fuelLevelPct }: Figures): string =>
-    [
-      weightKg != null && formatKg(weightKg),
-      waybillNo != null && `Waybill ${waybillNo}`,
-      odometerKm != null && formatKm(odometerKm),
-      fuelLevelPct != null && `Fuel ${fuelLevelPct}%`,
-    ]
+    Object.values({
+      weightKg: weightKg != null && formatKg(weightKg),
+      waybillNo: waybillNo != null && `Waybill ${waybillNo}`,
+      odometerKm: odometerKm != null && formatKm(odometerKm),
+      fuelLevelPct: fuelLevelPct != null && `Fuel ${fuelLevelPct}%`,
+    } satisfies Record<FigureField, string | false>)
       .filter(Boolean)
       .join(" · "),
 
