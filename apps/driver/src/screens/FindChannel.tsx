@@ -5,6 +5,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import { useEffect, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { ChatBanners } from "../components/chat/ChatBanners";
+import { ListPending } from "../components/chat/ListPending";
 import { useAttempt } from "../components/use-attempt";
 import type { StackProps } from "../navigation/routes";
 import { AppText, Avatar, EmptyHint, ListRow, PageFrame, SearchField, StateTag } from "../ui";
@@ -14,6 +15,7 @@ const { find } = text.chat;
 
 export function FindChannel({ navigation }: StackProps<"FindChannel">): ReactElement {
   const driver = useDriver();
+  const hasChannelList = useChat((chat) => chat.hasChannelList);
   const channels = useChat((chat) => chat.channels);
   const [query, setQuery] = useState("");
   const attempt = useAttempt();
@@ -43,7 +45,10 @@ export function FindChannel({ navigation }: StackProps<"FindChannel">): ReactEle
         </>
       }
     >
-      {regional.length === 0 && <EmptyHint icon={Hash} title={find.none} hint={find.noneHint} />}
+      {!hasChannelList && <ListPending />}
+      {hasChannelList && regional.length === 0 && (
+        <EmptyHint icon={Hash} title={find.none} hint={find.noneHint} />
+      )}
       {regional.length > 0 && matches.length === 0 && (
         <EmptyHint icon={SearchX} title={find.noMatch} hint={find.noMatchHint} />
       )}
