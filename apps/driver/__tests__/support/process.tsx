@@ -1,5 +1,5 @@
 // Starts and kills the app's process on a phone. Each start loads the app's own code afresh from index.ts.
-import { setInterval } from "node:timers";
+import { setInterval, setTimeout } from "node:timers";
 import { render, screen } from "@testing-library/react-native";
 import { AppState, Linking, Platform, Share } from "react-native";
 import { dependencies } from "../../package.json";
@@ -37,6 +37,15 @@ function replaceGlobals(values: object) {
     );
 }
 
+/** Notes the timers that must die with the process. Quick ones are React's or the testing library's, and live on. */
+const noting =
+  (startTimer, timers: Map<unknown, () => void>) =>
+  (run, ms, ...values) => {
+    const timer = startTimer(run, ms, ...values);
+    if (ms >= 1000) timers.set(timer, run);
+    return timer;
+  };
+
 /** Loads the bundle with no screen, as Android does for a background task. */
 export function startProcess(phone: Phone, serverUrl: string, reload: () => void) {
   const life = new AbortController();
@@ -68,17 +77,13 @@ export function startProcess(phone: Phone, serverUrl: string, reload: () => void
   Linking.openSettings = async () => void phone.settingsOpened++;
   process.env.EXPO_PUBLIC_SERVER_URL = serverUrl;
 
-  const intervals = new Map();
+  const [intervals, timeouts] = [new Map(), new Map()];
   let App, client, device, navigator, restoreGlobals;
   jest.isolateModules(() => {
     restoreGlobals = replaceGlobals({
       ...MISSING_ON_PHONES,
-      setInterval(run, ms) {
-        const timer = setInterval(run, ms);
-        // The quick ones are the testing library's, and must outlive a reload.
-        if (ms >= 1000) intervals.set(timer, run);
-        return timer;
-      },
+      setInterval: noting(setInterval, intervals),
+      setTimeout: noting(setTimeout, timeouts),
       FormData: require("react-native/Libraries/Network/FormData").default,
       XMLHttpRequest: require("react-native/Libraries/Network/XMLHttpRequest").default,
       WebSocket: socketClassFor(phone, life.signal),
@@ -108,9 +113,9 @@ export function startProcess(phone: Phone, serverUrl: string, reload: () => void
     /** Nothing is saved or sent on the way out: storage and the network die first. */
     kill() {
       life.abort();
-      [...intervals.keys()].forEach(clearInterval);
       if (hasScreen) screen.unmount();
       client.close();
+      [...intervals.keys(), ...timeouts.keys()].forEach(clearTimeout);
       phone.events.removeAllListeners();
       phone.runners.clear();
       phone.appState = "background";
