@@ -118,6 +118,29 @@ describe("the warning that sharing has stopped", () => {
     expect(phone.dueWithin(20)).toEqual(warning);
   });
 
+  test("comes once if the permission is taken away behind the app, and goes when it is opened", async () => {
+    const { phone } = world;
+    const runHeadless = async () => {
+      startHeadless();
+      await phone.runPeriodicTask();
+    };
+    await openTaskAt("accepted");
+    await expectSharing(true);
+
+    phone.location = "foreground";
+    await runHeadless();
+    expect(phone.isSharingLocation).toBe(false);
+    expect(phone.notifications).toMatchObject([text.device.sharingStopped]);
+    expect(phone.dueWithin(Infinity)).toEqual([]);
+
+    const [first] = phone.notifications;
+    await runHeadless();
+    expect(phone.notifications[0]).toBe(first);
+
+    world.app.showScreen();
+    await expectShown([]);
+  });
+
   test("stays quiet in a parked truck that gets no more fixes, and ends with the task", async () => {
     const { phone } = world;
     await openTaskAt("unloaded");

@@ -4,7 +4,6 @@ import { Platform } from "react-native";
 import {
   addPhoto,
   expectSharing,
-  expectTrackLength,
   openApp,
   openLoadedForm,
   openTaskAt,
@@ -31,6 +30,25 @@ test("times follow the phone into another zone without a restart", async () => {
   phone.timeZone = "Europe/Minsk";
   world.app.runIntervals();
   await seeIn(`task-card-${task.number}`, "15:00");
+});
+
+test("a screen's position follows the phone again after location was switched off and on", async () => {
+  const { phone } = world;
+  await signIn();
+  await tap("report-incident");
+  const { tracker } = world.app.client.session.store.getState().driver;
+  const expectFollowed = () =>
+    waitFor(() => expect(tracker.store.getState().lastFix).toMatchObject(phone.position));
+  await expectFollowed();
+
+  phone.setAppState("background");
+  phone.switchLocation(false);
+  phone.switchLocation(true);
+  phone.setAppState("active");
+  await phone.runPeriodicTask();
+  await phone.driveNorth(300);
+
+  await expectFollowed();
 });
 
 test("signing out empties the picture caches", async () => {
@@ -76,18 +94,20 @@ test("Profile shares the latest of the log, also from before a restart", async (
 
 if (Platform.OS === "android") {
   test("location switched on from the shade starts sharing", async () => {
-    const { phone } = world;
-    phone.isLocationOn = false;
+    const { phone, dispatcher } = world;
+    phone.switchLocation(false);
     const task = await openTaskAt("accepted");
     await screen.findByTestId("location-banner");
 
-    phone.isLocationOn = true;
+    phone.switchLocation(true);
     phone.events.emit("focus");
 
     await expectSharing(true);
     await seeGone("location-banner");
     await phone.driveNorth(300);
-    await expectTrackLength(task.id, 1);
+    await waitFor(async () =>
+      expect((await dispatcher.track(task.id)).at(-1)?.lat).toBeCloseTo(phone.position.lat, 5),
+    );
   });
 
   test.each([

@@ -51,8 +51,8 @@ export interface Locator {
   access(): Promise<LocationAccess>;
   /** Starts or re-applies the OS's updates, whose fixes the app hands to the tracker. */
   startSharing(): Promise<void>;
-  /** Resolves also when nothing is running. */
-  stopSharing(): Promise<void>;
+  /** Resolves also when nothing is running. During a task, a driver who is not looking is told. */
+  stopSharing(isDuringTask?: boolean): Promise<void>;
   /** Fixes for a screen, with foreground permission only. The first may be old. Resolves with the way to stop. */
   watch(onFix: (fix: Fix) => void): Promise<() => void>;
 }

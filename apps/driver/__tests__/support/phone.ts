@@ -17,7 +17,7 @@ export class Phone {
   readonly storage = new Map<string, string>();
   readonly keychain = new Map<string, string>();
 
-  /** Carries "appState", "focus", "network" and "tap" to the running app. */
+  /** Carries "appState", "focus", "network", "fix", "locationOff" and "tap" to the running app. */
   readonly events = new EventEmitter().setMaxListeners(0);
   appState = "background";
   hasActivity = false;
@@ -81,6 +81,11 @@ export class Phone {
     this.events.emit("network", { isConnected: this.isConnected });
   }
 
+  switchLocation(isOn: boolean) {
+    this.isLocationOn = isOn;
+    if (!isOn) this.events.emit("locationOff");
+  }
+
   get isSharingLocation() {
     return [...this.osTasks.values()].some(({ kind }) => kind === "location");
   }
@@ -98,6 +103,7 @@ export class Phone {
     // A fix with the same time as the one before counts as a repeat.
     await new Promise((resolve) => setTimeout(resolve, 3));
     this.position = { ...this.position, lat: this.position.lat + metres / METRES_PER_DEGREE };
+    if (this.appState === "active") this.events.emit("fix", this.currentLocation);
     await this.runOsTasks("location", { locations: [this.currentLocation] });
   }
 

@@ -3,7 +3,12 @@ import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
 import { AppState, Platform } from "react-native";
 import { toFix } from "./fix";
-import { cancelSharingWarning, postponeSharingWarning, startSharingWarning } from "./sharing-warning";
+import {
+  cancelSharingWarning,
+  postponeSharingWarning,
+  showSharingWarning,
+  startSharingWarning,
+} from "./sharing-warning";
 
 // The OS remembers this name across updates, and drops a task whose name is no longer defined.
 const TASK = "haulpost-location";
@@ -40,7 +45,10 @@ export async function startSharing(): Promise<void> {
   startSharingWarning();
 }
 
-export async function stopSharing(): Promise<void> {
-  cancelSharingWarning();
-  if (await TaskManager.isTaskRegisteredAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
+export async function stopSharing(isDuringTask = false): Promise<void> {
+  const needsWarning = isDuringTask && AppState.currentState !== "active";
+  if (!needsWarning) cancelSharingWarning();
+  if (!(await TaskManager.isTaskRegisteredAsync(TASK))) return;
+  if (needsWarning) showSharingWarning();
+  await Location.stopLocationUpdatesAsync(TASK);
 }

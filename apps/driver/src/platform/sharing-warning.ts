@@ -41,3 +41,8 @@ export function cancelSharingWarning(): void {
   clearInterval(timer);
   notices.clear(WARNING.target);
 }
+
+export function showSharingWarning(): void {
+  cancelSharingWarning();
+  notices.show(WARNING);
+}

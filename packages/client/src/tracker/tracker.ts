@@ -108,7 +108,7 @@ export async function openTracker(context: DriverContext, tasks: Tasks, pings: P
     (sharingNow() !== "no_access" || store.getState().access === "switched_off");
 
   async function stopUpdates(): Promise<void> {
-    await log.attempt("stop location updates", locator.stopSharing());
+    await log.attempt("stop location updates", locator.stopSharing(activeTasks().length > 0));
   }
 
   async function take(delivered: readonly Fix[]): Promise<void> {
@@ -121,16 +121,18 @@ export async function openTracker(context: DriverContext, tasks: Tasks, pings: P
     if (hasPinged || !connection.store.getState().hasScreen) await filter.save();
   }
 
+  function endWatch(): void {
+    stopWatch?.();
+    stopWatch = null;
+  }
+
   /** Never without the permission, since a browser would prompt for it with no explanation. */
   async function recheckWatch(): Promise<void> {
     await readAccess();
     if (watchers > 0 && !isClosed && allowsPosition(store.getState().access)) {
       const onFix = (fix: Fix): void => void serially(() => take([fix]));
       stopWatch ??= await log.orNull("watch the position", locator.watch(onFix));
-    } else {
-      stopWatch?.();
-      stopWatch = null;
-    }
+    } else endWatch();
   }
 
   function addWatchers(count: number): void {
@@ -140,6 +142,8 @@ export async function openTracker(context: DriverContext, tasks: Tasks, pings: P
 
   const recheck = (): Promise<void> =>
     serially(async () => {
+      // iOS ends a watch for good when location goes off, which may have happened out of sight.
+      endWatch();
       await recheckWatch();
       if (isClosed) return;
       if (!needsUpdates()) return stopUpdates();

@@ -1,6 +1,7 @@
 // expo-location and the task modules, with the refusals that their Kotlin and Swift make.
 import { Platform } from "react-native";
 import type { Phone } from "../phone";
+import { subscribe } from "./system";
 
 export function locationModules(phone: Phone) {
   const isAndroid = Platform.OS === "android";
@@ -36,11 +37,13 @@ export function locationModules(phone: Phone) {
         if (phone.location === "foreground") phone.location = "always";
         return background();
       },
-      getCurrentPositionAsync: async () => readLocation(),
       getLastKnownPositionAsync: async () => null,
       async watchPositionAsync(_options, onLocation) {
         onLocation(readLocation());
-        return { remove() {} };
+        const watch = subscribe(phone, "fix", onLocation);
+        // iOS ends the stream at its first error, and never starts it again.
+        if (!isAndroid) phone.events.once("locationOff", watch.remove);
+        return watch;
       },
       async startLocationUpdatesAsync(name, options) {
         if (!foreground().granted) throw new Error("Not authorized to use location services");
