@@ -1,6 +1,6 @@
 import { losePhotoFolder } from "../../../apps/server/__tests__/support/photo-folder";
 import { serverForSuite } from "../../../apps/server/__tests__/support/suite";
-import { ManualClock, type Phone, signedInPhone } from "./support";
+import { ManualClock, type Phone, refusal, signedInPhone } from "./support";
 import { startBufferingProxy } from "./support/buffering-proxy";
 import { slowDown, takePhotoOf } from "./support/slow-link";
 
@@ -98,10 +98,11 @@ describe("a photo that is half sent", () => {
     return { phone, hasArrived, acknowledged: Math.round(phone.outbox.upload.fraction * 100_000) };
   }
 
-  test("goes on from there after the app and the server restart", async () => {
+  test("goes on from there after the app and the server restart, even with no check-in", async () => {
     const { phone, hasArrived, acknowledged } = await halfSent();
     phone.kill();
     await suite.server.restart();
+    phone.network.fail("POST /check-in", refusal(500, "internal"));
     const before = piecesOf(phone).length;
     await phone.launch();
     await phone.wait(30_000);

@@ -1,6 +1,7 @@
 import { TestDriver, announce, eventually, regionalChannel } from "../../../apps/server/__tests__/support";
 import { serverForSuite } from "../../../apps/server/__tests__/support/suite";
 import { ChatPhone, twoPhones } from "./support/chat-phone";
+import { slowDown, takePhotoOf } from "./support/slow-link";
 
 const suite = serverForSuite();
 const newPhone = async () => ChatPhone.of(await suite.server.dispatch.addDriver());
@@ -14,6 +15,36 @@ describe("the socket", () => {
     await phone.wait(35_000);
     expect(phone.radio.sockets).toHaveLength(2);
     expect(phone.state).toMatchObject({ connection: "online", totalUnread: 1 });
+  });
+
+  test("goes silent during a long upload: replaced without waiting for the queue to empty", async () => {
+    const phone = await newPhone();
+    phone.clock.sleep(30_000);
+    slowDown(phone);
+    const photos = [await takePhotoOf(phone, 600_000)];
+    await phone.client.outbox.reportIncident({ type: "delay", comment: "Queue", taskId: null, photos });
+    phone.radio.silence();
+    await phone.wait(50_000);
+    expect([phone.radio.sockets.length, phone.outbox.pendingCount]).toEqual([2, 1]);
+  });
+
+  test("is given time for the longest message to leave on a slow link", async () => {
+    const phone = await newPhone();
+    phone.radio.silence();
+    await phone.say(String(phone.state.dispatcherThreadId), "я".repeat(4000));
+    await phone.wait(35_000);
+    expect(phone.radio.sockets).toHaveLength(1);
+  });
+
+  test("that reconnects does not make the queue wait for the list of channels", async () => {
+    const phone = await newPhone();
+    await phone.loseSignal();
+    await phone.client.outbox.reportIncident({ type: "delay", comment: "Queue", taskId: null, photos: [] });
+    phone.radio.hasSignal = true;
+    phone.network.fault = ({ route }) => (route === "POST /channels/changes" ? "hang" : null);
+    phone.client.setConnected(true);
+    await phone.settle();
+    expect(phone.outbox.items).toEqual([]);
   });
 
   test("is kept while it answers", async () => {

@@ -2,7 +2,7 @@ import { metresBetween, unpackLine } from "@haulpost/core";
 import fc from "fast-check";
 import { SHOWN } from "../../../../packages/client/__tests__/released/phone";
 import { startOnReleasedStore } from "../released/server";
-import { type Json, TestDriver, TestSocket, channelOf, succeeded, threadBetween } from "../support";
+import { type Json, TestDriver, TestSocket, channelOf, pointsOf, succeeded, threadBetween } from "../support";
 import { takeBackup } from "../support/backup";
 import { DAY_MS, atOnce, driverOnTask, serverForSuite } from "../support/suite";
 import { checkInsOf, longRoute } from "./phone";
@@ -58,6 +58,29 @@ test("a new phone gets the open tasks, then those of the last week, newest first
   const pages = [await checkIn({ maxBytes: 1 })];
   while (pages.at(-1).more) pages.push(await checkIn({ maxBytes: 1 }));
   expect(pages.map(numbers)).toEqual([["open 1"], ["open 2"], ["past 2"], ["past 1"]]);
+});
+
+test("a large task comes in parts that fit the budget, from its start again once it changes", async () => {
+  const { dispatch, driver, checkIn } = await phoneOnTask();
+  const points = pointsOf(...Array(30).fill("load"), "unload").map((point) => ({
+    ...point,
+    notes: "я🚚".repeat(150),
+  }));
+  const { id } = await dispatch.assignTask(driver.id, { points });
+  const after = ({ key, offset, text }: Json) =>
+    checkIn({ maxBytes: 6000, part: { key, offset: offset + text.length } });
+  const outdated = await after((await checkIn({ maxBytes: 6000 })).part);
+  await dispatch.editTask(id, { cargoDescription: "Timber" });
+  await dispatch.assignTask(driver.id, { number: "next" });
+
+  const answers = [await after(outdated.part)];
+  while (!answers.at(-1).part.isLast) answers.push(await after(answers.at(-1).part));
+  const { tasks } = await checkInsOf(driver)({ maxBytes: 200_000 });
+  expect(JSON.parse(answers.map(({ part }) => part.text).join(""))).toEqual(tasks[1]);
+  expect(answers.every((answer) => answer.more && Buffer.byteLength(JSON.stringify(answer)) < 8000)).toBe(
+    true,
+  );
+  expect(numbers(await checkIn())).toEqual(["next"]);
 });
 
 test("a phone that was off for weeks still hears that its task ended", async () => {

@@ -1,5 +1,14 @@
 // The tasks that a phone lacks, as many as fit its budget.
-import { type CheckIn, LIMITS, type OdometerUpdate, type PhoneTask, type Task } from "@haulpost/core";
+import { hash } from "node:crypto";
+import {
+  type CheckIn,
+  LIMITS,
+  type OdometerUpdate,
+  type PhoneTask,
+  type Task,
+  type TaskPart,
+  phoneTaskSchema,
+} from "@haulpost/core";
 import { toIso } from "../db/columns";
 import type { TaskRow } from "../db/schema/tasks";
 import type { Db } from "../db/store";
@@ -9,12 +18,15 @@ import type { TaskPlaces } from "./cursor";
 import { routeKeyOf } from "./drawn-route";
 
 const DEFAULT_BUDGET_BYTES = 16 * 1024;
+/** A task up to this size is a few packets once compressed, and goes whole whatever the budget. */
+const WHOLE_TASK_BYTES = 16 * 1024;
+const LEAST_PART_LENGTH = 2000;
 
 interface Change extends Pick<TaskRow, "id" | "driverId" | "version" | "endedAt"> {
   seq: number;
 }
 
-export interface TaskQuery extends Pick<CheckIn, "maxBytes" | "versions"> {
+export interface TaskQuery extends Pick<CheckIn, "maxBytes" | "part" | "versions"> {
   driverId: string;
   from: TaskPlaces;
   /** The driver's latest change. */
@@ -24,6 +36,7 @@ export interface TaskQuery extends Pick<CheckIn, "maxBytes" | "versions"> {
 
 export interface TaskPage {
   tasks: PhoneTask[];
+  part?: TaskPart;
   places: TaskPlaces;
   hasMore: boolean;
 }
@@ -65,13 +78,27 @@ function toPhoneTask({ route, ...task }: Task, { endedAt }: Change): PhoneTask {
   return { ...task, routeKey: routeKeyOf(route), endedAt: hasEnded ? ending : null };
 }
 
+/** Goes on from what the phone has, unless the task has changed since. */
+function nextPart(task: PhoneTask, held: CheckIn["part"], budgetBytes: number): TaskPart {
+  const json = JSON.stringify(phoneTaskSchema.parse(task));
+  const key = hash("sha256", json, "base64url").slice(0, 11);
+  const offset = held?.key === key ? held.offset : 0;
+  const length = Math.max(
+    Math.floor((budgetBytes * json.length) / Buffer.byteLength(json)),
+    LEAST_PART_LENGTH,
+  );
+  return { key, offset, text: json.slice(offset, offset + length), isLast: offset + length >= json.length };
+}
+
 export async function readChangedTasks(db: Db, query: TaskQuery): Promise<TaskPage> {
   const { driverId, from, taskSeq, now, maxBytes = DEFAULT_BUDGET_BYTES, versions = [] } = query;
   const isCurrent = from.endedAfter === taskSeq && from.openAfter === taskSeq && from.pastUpTo === 0;
   const held = new Map(versions.map(({ taskId, version }) => [taskId, version]));
   const tasks: PhoneTask[] = [];
   const places = { endedAfter: from.endedAfter, openAfter: from.openAfter, pastUpTo: from.pastUpTo };
-  let roomBytes = Math.min(maxBytes, LIMITS.checkInTaskBytes);
+  const budgetBytes = Math.min(maxBytes, LIMITS.checkInTaskBytes);
+  let roomBytes = budgetBytes;
+  let part: TaskPart | undefined;
 
   async function readIfWanted(list: keyof TaskPlaces, change: Change): Promise<PhoneTask | undefined> {
     if (change.driverId === driverId && held.get(change.id) === change.version) return undefined;
@@ -84,13 +111,16 @@ export async function readChangedTasks(db: Db, query: TaskQuery): Promise<TaskPa
   for (const [list, change] of isCurrent ? [] : await listChanges(db, query)) {
     const task = await readIfWanted(list, change);
     if (task) {
-      roomBytes -= Buffer.byteLength(JSON.stringify(task));
-      if (roomBytes < 0 && tasks.length > 0) return { tasks, places, hasMore: true };
-      tasks.push(task);
+      const bytes = Buffer.byteLength(JSON.stringify(task));
+      roomBytes -= bytes;
+      if (roomBytes < 0 && (part || tasks.length > 0)) return { tasks, part, places, hasMore: true };
+      if (roomBytes < 0 && bytes > WHOLE_TASK_BYTES) part = nextPart(task, query.part, budgetBytes);
+      else tasks.push(task);
+      if (part && !part.isLast) return { tasks, part, places, hasMore: true };
     }
     places[list] = list === "pastUpTo" ? change.seq - 1 : change.seq;
   }
-  return { tasks, places: { endedAfter: taskSeq, openAfter: taskSeq, pastUpTo: 0 }, hasMore: false };
+  return { tasks, part, places: { endedAfter: taskSeq, openAfter: taskSeq, pastUpTo: 0 }, hasMore: false };
 }
 
 /** One for each vehicle of the driver's open tasks. */

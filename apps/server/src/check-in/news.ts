@@ -22,8 +22,8 @@ interface Latest {
   chatMark: number;
 }
 
-type NewsQuery = Pick<CheckIn, "cursor" | "maxBytes" | "versions">;
-type News = Omit<CheckInAnswer, "now" | "pings" | "announced">;
+type NewsQuery = Pick<CheckIn, "cursor" | "maxBytes" | "part" | "versions">;
+type News = Omit<CheckInAnswer, "now" | "pings" | "announced" | "upload">;
 
 const selectChangeCounts = prepared((db, ids: readonly string[]) =>
   db.selectFrom("driverChanges").selectAll().where("driverId", "in", ids),
@@ -80,9 +80,11 @@ export function newsReader({ db, now }: Services): (driverId: string, query: New
         taskSeq,
         now: now(),
         maxBytes: query.maxBytes,
+        part: query.part,
         versions,
       });
       if (page.tasks.length > 0) news.tasks = page.tasks;
+      if (page.part) news.part = page.part;
       if (page.hasMore) news.more = true;
       if (vehicleSeq !== from.vehicleSeq) news.odometers = await readOdometers(db, driverId);
       Object.assign(to, page.places, { vehicleSeq });

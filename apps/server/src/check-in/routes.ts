@@ -11,6 +11,7 @@ import { z } from "zod";
 import { sharedCommit } from "../db/shared-commit";
 import { sendList } from "../http/json-stream";
 import { idParamsSchema } from "../http/schemas";
+import { latestPartial } from "../photos/photos";
 import type { Feature } from "../services";
 import { markTaskSeen } from "../tasks/seen";
 import { requireTask } from "../tasks/task-rows";
@@ -66,7 +67,9 @@ export const checkInRoutes: Feature = async (app, services) => {
       const receipts = await takeIn({ session, checkIn, arrivedAt: now() });
       for (const { taskId, version } of checkIn.seen ?? [])
         await write((tx) => markTaskSeen(tx, session.userId, taskId, version, now()));
-      return { ...receipts, ...(await readNews(session.userId, checkIn)), now: now() };
+      // A short background run can end between a piece's arrival and its receipt, every time.
+      const upload = checkIn.waiting?.photos ? await latestPartial(db, session.userId) : undefined;
+      return { ...receipts, upload, ...(await readNews(session.userId, checkIn)), now: now() };
     },
   );
 

@@ -1,6 +1,6 @@
 // Who a photo belongs to.
 import { text } from "@haulpost/core";
-import type { PhotoOwnerType, PhotoRow } from "../db/schema/photos";
+import type { PartialPhotoRow, PhotoOwnerType, PhotoRow } from "../db/schema/photos";
 import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
 import { type Refusal, refuse } from "../http/refusal";
@@ -77,6 +77,18 @@ export async function deletePhoto({ db }: Tx, id: string): Promise<string | null
   const photo = await db.deleteFrom("photos").where("id", "=", id).returning("fileKey").executeTakeFirst();
   return photo?.fileKey ?? null;
 }
+
+export const latestPartial = (
+  db: Db,
+  uploaderId: string,
+): Promise<Pick<PartialPhotoRow, "id" | "received"> | undefined> =>
+  db
+    .selectFrom("partialPhotos")
+    .select(["id", "received"])
+    .where("uploaderId", "=", uploaderId)
+    .orderBy("uploadedAt", "desc")
+    .limit(1)
+    .executeTakeFirst();
 
 type UnusedFilter = ["uploaderId", "=", string] | ["uploadedAt", "<", number] | ["fileKey", "in", string[]];
 

@@ -23,6 +23,9 @@ export function withReadMark(model: ChatStore, channel: HeldChannel, seq: number
   return { ...channel, readSeq: seq, unread, alert, digest: null };
 }
 
+/** Every reconnect fetches the list, so it goes beside the queue, where neither waits for the other. */
+export const LIST_PRIORITY = "queue";
+
 export function createChannelList(context: DriverContext, model: ChatStore): ChannelList {
   const { userId, http } = context;
   /** The frames since the running request began. Its answer may be older or newer than each of them. */
@@ -71,6 +74,7 @@ export function createChannelList(context: DriverContext, model: ChatStore): Cha
     const known = Object.values(before.channels).flatMap(({ digest }) => digest ?? []);
     const frames: ChannelFrame[] = (overtaking = []);
     const { changed, outdated, blocked } = await http
+      .at(LIST_PRIORITY)
       .post("/channels/changes", { known, maxBytes: pageBytes(context) }, channelChangesSchema)
       .finally(() => (overtaking = null));
     const now = model.getState();

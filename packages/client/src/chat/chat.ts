@@ -5,6 +5,7 @@ import type { DriverContext } from "../context";
 import { ClientError } from "../errors";
 import type { Socket } from "../socket/socket";
 import { openCache } from "./cache";
+import { LIST_PRIORITY } from "./channel-list";
 import { NO_ATTACHMENTS, openChatDrafts } from "./drafts";
 import { createHistory } from "./history";
 import { NO_HISTORY, createChatStore } from "./model";
@@ -52,7 +53,7 @@ export async function openChat(context: DriverContext, socket: Socket): Promise<
   let notedMark = 0;
   const markJob = context.scheduler.addJob({
     action: "look for new messages",
-    priority: "screen",
+    priority: LIST_PRIORITY,
     async work() {
       const chatMark = notedMark;
       await sync.fetchList();

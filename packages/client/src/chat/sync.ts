@@ -3,7 +3,7 @@ import { type ServerFrame, byListOrder } from "@haulpost/core";
 import type { DriverContext } from "../context";
 import type { Socket } from "../socket/socket";
 import { CACHED_TIMELINES } from "./cache";
-import { type ChannelFrame, createChannelList } from "./channel-list";
+import { type ChannelFrame, LIST_PRIORITY, createChannelList } from "./channel-list";
 import type { History } from "./history";
 import type { ChatModel, ChatStore } from "./model";
 import { withNew } from "./timeline";
@@ -63,7 +63,7 @@ export function createSync(context: DriverContext, model: ChatStore, history: Hi
 
   const listJob = scheduler.addJob({
     action: "fetch the channels",
-    priority: "screen",
+    priority: LIST_PRIORITY,
     async work() {
       await list.fetch();
       await screenJob.runNow();

@@ -1,33 +1,19 @@
-// The one small request that keeps the phone and the server in step. It goes outside the queue, and nothing else polls.
-import { type CheckIn as CheckInBody, checkInAnswerSchema } from "@haulpost/core";
-import { z } from "zod";
-import { type StoreApi, createStore } from "zustand/vanilla";
-import type { Chat } from "../chat/types";
+// When the phone checks in. That one small request goes outside the queue, and nothing else polls.
 import type { DriverContext } from "../context";
 import { Refusal } from "../errors";
 import { type Job, NETWORK } from "../link/scheduler";
-import { dropOldKept } from "../queue/kept-reports";
-import { type PingBatch, toPacked } from "../queue/ping-queue";
-import type { Queue } from "../queue/queue";
 import { coalesce } from "../serial";
-import { type TaskList, showRefresh } from "../tasks/task-list";
-import type { TaskView } from "../tasks/task-view";
-import type { Tasks } from "../tasks/tasks";
-import type { Tracker } from "../tracker/tracker";
-import { type News, openNews } from "./news";
-import { describeReports, describeSharing, pingsToCarry, unannouncedIncidents, unlessEmpty } from "./request";
+import { showRefresh } from "../tasks/task-list";
+import {
+  type CheckInParts,
+  DOUBTFUL_MOVE_MS,
+  type Exchange,
+  type Remainder,
+  openExchange,
+  underWay,
+} from "./exchange";
 
-const LAST = "last-check-in";
-const lastSchema = z.object({
-  /** When one was last answered, by the phone's own clock. */
-  answeredAt: z.number().nullable(),
-  /** The time of the newest position that the server has acknowledged. */
-  positionAckedAt: z.number().nullable(),
-});
-export type CheckInState = z.infer<typeof lastSchema>;
-
-export interface CheckIn extends Job, Pick<News, "restoreCount"> {
-  store: StoreApi<CheckInState>;
+export interface CheckIn extends Job, Pick<Exchange, "store" | "restoreCount" | "notePingsStored"> {
   /** Goes if there is a new position, or a minute has passed. */
   runIfNews(): Promise<void>;
   /** Goes if what the server was last told of the reports no longer holds. */
@@ -36,123 +22,43 @@ export interface CheckIn extends Job, Pick<News, "restoreCount"> {
   reachesServer(): Promise<boolean>;
   /** The same, going by a recent check-in if there was one. */
   reachedServerLately(): Promise<boolean>;
-  notePingsStored(batch: PingBatch): void;
-}
-
-interface Parts {
-  queue: Queue;
-  taskList: TaskList;
-  tasks: Tasks;
-  tracker: Tracker;
-  chat: Chat;
 }
 
 const ACTION = "check in";
 const INTERVAL_MS = 60_000;
-const DOUBTFUL_MOVE_MS = 2 * 60_000;
 const JUST_NOW_MS = 1000;
-/** JSON shrinks to about a quarter on the way, and an answer should take half of a piece's time. */
-const JSON_PER_PIECE_BYTE = 2;
 
-export async function openCheckIn(context: DriverContext, parts: Parts): Promise<CheckIn> {
-  const { device, http, log, meter, records, scheduler, time } = context;
-  const { queue, taskList, tasks, tracker, chat } = parts;
-  const { reports, pings } = queue;
-  const last = await records.readCached(LAST, lastSchema);
-  const store = createStore<CheckInState>(() => last ?? { answeredAt: null, positionAckedAt: null });
-  store.subscribe((state) => void log.attempt("note the check-in", records.write(LAST, state)));
-
-  function onRestore(): void {
-    chat.eraseHistory();
-    void chat.refresh();
-  }
-  const news = await openNews(context, { tasks: taskList, reports, onRestore });
+export async function openCheckIn(context: DriverContext, parts: CheckInParts): Promise<CheckIn> {
+  const { connection, device, log, scheduler } = context;
+  const { queue, taskList, tasks } = parts;
+  const exchange = await openExchange(context, parts);
+  const { store, restoreCount, notePingsStored } = exchange;
+  let remainder: Remainder = null;
   let unansweredAt: number | null = null;
   let lastTookMs = 0;
-  let isPastMissing = false;
   let cancelTimer = (): void => {};
 
-  const underWay = (): TaskView[] => tasks.store.getState().tasks.filter(({ stage }) => stage === "active");
-  const reportsNow = (): CheckInBody => describeReports(reports.all(), tasks.store.getState().tasks);
-  let reportsTold = JSON.stringify(reportsNow());
   /** A clock that was set, either way, counts as time gone by. */
   const isWithin = (ms: number, at: number | null): boolean =>
     at !== null && Math.abs(device.clock.now() - at) < ms;
 
-  function notePingsStored({ pings: stored }: PingBatch): void {
-    const [at] = stored.at(-1) ?? [];
-    const known = store.getState().positionAckedAt ?? 0;
-    if (at !== undefined && (at > known || known > time.now())) store.setState({ positionAckedAt: at });
-  }
-
-  /** A report dated by a difference that no longer holds was made while the clock moved. */
-  async function checkReportTimes(): Promise<void> {
-    for (const { report, syncState, datedWithMs = 0 } of reports.all()) {
-      if (syncState === "sent" || datedWithMs === null) continue;
-      const timeInDoubt = Math.abs(time.differenceMs() - datedWithMs) > DOUBTFUL_MOVE_MS;
-      await reports.note({ report }, { datedWithMs: null }, timeInDoubt ? { timeInDoubt } : {});
-    }
-  }
-
-  /** Resolves with whether open tasks may still be missing. */
-  async function exchange(): Promise<boolean> {
-    const sharing = describeSharing(tracker.store.getState());
-    const [batches, batteryPct] = await Promise.all([
-      pingsToCarry(queue, underWay()),
-      sharing && device.batteryPct(),
-    ]);
-    const told = reportsNow();
-    const pingsLeft =
-      pings.store.getState().count -
-      batches.flatMap((batch) => (batch.chunks.length ? batch.pings : [])).length;
-    const seen = taskList.all().filter(({ isSeenOwed }) => isSeenOwed);
-    const { query, take } = news.ask();
-    const sentAt = device.clock.now();
-    const body: CheckInBody = {
-      ...query,
-      ...told,
-      maxBytes: meter.pieceBytes() * JSON_PER_PIECE_BYTE,
-      sharing,
-      batteryPct: batteryPct ?? undefined,
-      waiting: pingsLeft > 0 ? { ...told.waiting, pings: pingsLeft } : told.waiting,
-      seen: unlessEmpty(seen.map(({ id, seenVersion }) => ({ taskId: id, version: seenVersion }))),
-      incidents: unannouncedIncidents(reports.all()),
-      pings: unlessEmpty(batches.map(toPacked)),
-      clock: batches.length > 0 ? sentAt : undefined,
-    };
-    const answer = await http.at("check_in").post("/check-in", body, checkInAnswerSchema);
-
-    lastTookMs = device.clock.now() - sentAt;
-    await time.learn(answer.now, sentAt);
-    reportsTold = JSON.stringify(told);
-    const wasListWhole = answer.storeId === undefined && !isPastMissing;
-    await take(answer);
-    chat.noteMark(answer.chatMark ?? 0);
-    await checkReportTimes();
-    for (const [index, batch] of batches.entries()) {
-      // The queue offers a batch that was not stored again, and then learns why.
-      if (answer.pings?.[index] !== "stored") continue;
-      await pings.note(batch, {});
-      notePingsStored(batch);
-    }
-    for (const id of answer.announced ?? []) await reports.note({ report: { id } }, { announced: true });
-    for (const { id, seenVersion } of seen)
-      if (taskList.find(id)?.seenVersion === seenVersion) taskList.update(id, { isSeenOwed: false });
-    store.setState({ answeredAt: device.clock.now() });
-    await dropOldKept(context, reports);
-
-    // A new list runs from the open tasks to the past ones, which can wait.
-    isPastMissing = Boolean(answer.more) && !wasListWhole && answer.tasks?.at(-1)?.endedAt != null;
-    return Boolean(answer.more) && !isPastMissing;
-  }
+  /** A run with no screen may be too short for a large task, and must still move the queue on. */
+  const mustGoOn = (): boolean =>
+    remainder === "urgent" || (remainder === "large_task" && connection.store.getState().hasScreen);
+  const hasTasksToCatchUp = (): boolean =>
+    remainder === "large_task" || (remainder === "past_tasks" && connection.store.getState().isForeground);
 
   const checkIn = coalesce(() =>
     showRefresh(taskList.store, async () => {
       try {
-        while (await exchange());
-        // An answer after a dead network is a regained connection.
-        if (unansweredAt !== null) scheduler.endWaits();
-        unansweredAt = null;
+        do {
+          const startedAt = device.clock.now();
+          remainder = await exchange.run();
+          lastTookMs = device.clock.now() - startedAt;
+          // An answer after a dead network is a regained connection.
+          if (unansweredAt !== null) scheduler.endWaits();
+          unansweredAt = null;
+        } while (mustGoOn());
         scheduler.forget(ACTION);
         // The news may have released a status, or named a route.
         scheduler.resume();
@@ -170,21 +76,21 @@ export async function openCheckIn(context: DriverContext, parts: Parts): Promise
     priority: "check_in",
     work: checkIn,
     // This is how an idle app finds out that it is back online.
-    hasWork: () => !context.connection.store.getState().isOnline,
+    hasWork: () => !connection.store.getState().isOnline,
   });
 
   scheduler.addJob({
-    action: "fetch past tasks",
+    action: "fetch the other tasks",
     priority: "catch_up",
-    work: async () => (isPastMissing ? checkIn() : undefined),
-    hasWork: () => isPastMissing && context.connection.store.getState().isForeground,
+    work: async () => (hasTasksToCatchUp() ? checkIn() : undefined),
+    hasWork: hasTasksToCatchUp,
   });
 
   function restartTimer(): void {
     cancelTimer();
     cancelTimer = scheduler.after(INTERVAL_MS, () => {
       restartTimer();
-      if (underWay().length > 0) void runDespiteBackoff();
+      if (underWay(tasks).length > 0) void runDespiteBackoff();
     });
   }
 
@@ -199,35 +105,24 @@ export async function openCheckIn(context: DriverContext, parts: Parts): Promise
   return {
     ...job,
     store,
+    restoreCount,
     notePingsStored,
-    restoreCount: news.restoreCount,
     reachesServer,
+    runIfOutdated: () => void (exchange.isOutdated() && job.runIfDue()),
 
     async reachedServerLately() {
-      if (isWithin(JUST_NOW_MS, unansweredAt)) return false;
-      return (
-        (unansweredAt === null && isWithin(DOUBTFUL_MOVE_MS, store.getState().answeredAt)) || reachesServer()
-      );
+      if (unansweredAt !== null) return !isWithin(JUST_NOW_MS, unansweredAt) && reachesServer();
+      return isWithin(DOUBTFUL_MOVE_MS, store.getState().answeredAt) || reachesServer();
     },
 
     async runIfNews() {
       const { answeredAt, positionAckedAt } = store.getState();
-      const [newestAt = positionAckedAt] = pings.chunks().at(-1)?.pings?.at(-1) ?? [];
+      const [newestAt = positionAckedAt] = queue.pings.chunks().at(-1)?.pings?.at(-1) ?? [];
       // On the slowest links, check-ins back to back would leave nothing for the queue.
-      if (
-        taskList.store.getState().isRefreshing ||
-        isWithin(Math.min(3 * lastTookMs, INTERVAL_MS), answeredAt)
-      )
-        return;
-      if (newestAt === positionAckedAt && isWithin(INTERVAL_MS, answeredAt)) return;
-      await (scheduler.isDue(NETWORK) || isWithin(INTERVAL_MS, unansweredAt)
-        ? job.runIfDue()
-        : runDespiteBackoff());
-    },
-
-    runIfOutdated() {
-      const isUnsettled = reports.all().some(({ syncState }) => syncState === "sent");
-      if (isUnsettled || JSON.stringify(reportsNow()) !== reportsTold) void job.runIfDue();
+      const pauseMs = newestAt === positionAckedAt ? INTERVAL_MS : Math.min(3 * lastTookMs, INTERVAL_MS);
+      if (taskList.store.getState().isRefreshing || isWithin(pauseMs, answeredAt)) return;
+      const isOverdue = !scheduler.isDue(NETWORK) && !isWithin(INTERVAL_MS, unansweredAt);
+      await (isOverdue ? runDespiteBackoff() : job.runIfDue());
     },
   };
 }

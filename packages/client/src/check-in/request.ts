@@ -1,5 +1,12 @@
 // What a check-in tells the server of this phone. Whatever is empty or zero is left out.
-import { type CheckIn, LIMITS, type PhoneSharing, toIncidentNotice } from "@haulpost/core";
+import {
+  type CheckIn,
+  type IncidentNotice,
+  LIMITS,
+  type PhoneSharing,
+  toIncidentNotice,
+} from "@haulpost/core";
+import { jsonBytes } from "../link/http";
 import type { PingBatch } from "../queue/ping-queue";
 import type { Queue } from "../queue/queue";
 import { type ReportRecord, isIncident } from "../queue/records";
@@ -8,6 +15,7 @@ import type { TrackerState } from "../tracker/tracker";
 
 /** More than this is a backlog, which would hold up what is urgent. */
 const MOST_PINGS_CARRIED = 50;
+const MOST_INCIDENT_BYTES = 2000;
 
 export const unlessEmpty = <Item>(items: Item[]): Item[] | undefined =>
   items.length > 0 ? items.slice(0, LIMITS.checkInListItems) : undefined;
@@ -28,15 +36,17 @@ export async function pingsToCarry({ reports, pings }: Queue, underWay: TaskView
   ).then((batches) => batches.filter((batch) => batch.pings.length > 0));
 }
 
-export const unannouncedIncidents = (records: readonly ReportRecord[]): CheckIn["incidents"] =>
-  unlessEmpty(
-    records
-      .filter(isIncident)
-      .filter(({ syncState, announced }) => syncState !== "sent" && !announced)
-      .slice(-LIMITS.checkInIncidents)
-      .reverse()
-      .map(({ report }) => toIncidentNotice(report)),
-  );
+/** The newest, and those before it that would not hold it up. */
+export function incidentsToAnnounce(records: readonly ReportRecord[]): IncidentNotice[] {
+  let room = MOST_INCIDENT_BYTES;
+  return records
+    .filter(isIncident)
+    .filter(({ syncState, announced }) => syncState !== "sent" && !announced)
+    .slice(-LIMITS.checkInIncidents)
+    .reverse()
+    .map(({ report }) => toIncidentNotice(report))
+    .filter((notice, index) => (room -= jsonBytes(notice)) >= 0 || index === 0);
+}
 
 /** Where the phone's reports stand, apart from its pings. */
 export function describeReports(

@@ -25,6 +25,8 @@ export interface Http {
   at(priority: Priority): Http;
   /** Fails the requests that are under way, since they may hang on a network that is gone. */
   abandonRequests(): void;
+  /** Resolves once the requests that are under way at this moment have ended. */
+  whenRequestsEnd(): Promise<unknown>;
 }
 
 export interface Server {
@@ -43,10 +45,16 @@ export interface AccessToken {
   reportExpired(): void;
 }
 
-const TIMEOUT_MS = 15_000;
+const SILENCE_MS = 15_000;
+/** Nothing shows how far a body has got, so it may take this many times as long as the meter expects. */
+const SLOWER_THAN_EXPECTED = 3;
+/** Android's own timeout covers the whole call, and works with timers paused. */
+const LONGEST_REQUEST_MS = 10 * 60_000;
 export const HEADER_BYTES = 400;
 /** Roughly what gzip leaves of an answer. */
 const COMPRESSED_SHARE = 0.25;
+
+export const jsonBytes = (value: unknown): number => new TextEncoder().encode(JSON.stringify(value)).length;
 
 function retryAfterMs({ status, headers }: AxiosResponse): number | null {
   if (status !== 429) return null;
@@ -59,11 +67,10 @@ export function createHttp(
   { scheduler, meter }: { scheduler?: Scheduler; meter?: LinkMeter } = {},
 ): Http {
   const { url: baseURL, connection, clock, adapter } = server;
-  // The timeout is native on Android, so it works with timers paused.
-  const instance = axios.create({ baseURL, timeout: TIMEOUT_MS, validateStatus: null, adapter });
+  const instance = axios.create({ baseURL, timeout: LONGEST_REQUEST_MS, validateStatus: null, adapter });
   // A truck sends these headers 120 times an hour.
   instance.defaults.headers.common.Accept = false;
-  const underWay = new Set<AbortController>();
+  const underWay = new Map<AbortController, Promise<unknown>>();
 
   if (token) {
     instance.interceptors.request.use(async (config) => {
@@ -79,17 +86,23 @@ export function createHttp(
 
   async function exchange(config: RequestConfig): Promise<AxiosResponse<unknown>> {
     const startedAt = clock.now();
-    const sentBytes = HEADER_BYTES + (config.uploadBytes ?? JSON.stringify(config.data ?? "").length);
+    const sentBytes = HEADER_BYTES + (config.uploadBytes ?? jsonBytes(config.data ?? ""));
     const abort = new AbortController();
     const giveUp = (): void => abort.abort();
     if (config.signal?.aborted) giveUp();
     config.signal?.addEventListener?.("abort", giveUp);
-    // iOS times only a request's silences, and never one whose file part it cannot read.
-    const cancelTimer = clock.after(config.timeout ?? TIMEOUT_MS, giveUp);
-    underWay.add(abort);
+    const patienceMs = Math.max(SILENCE_MS, SLOWER_THAN_EXPECTED * (meter?.expectedMs(sentBytes) ?? 0));
+    let cancelTimer = clock.after(patienceMs, giveUp);
+    // An answer that is still arriving is slow, not lost.
+    function onDownloadProgress(): void {
+      cancelTimer();
+      if (underWay.has(abort)) cancelTimer = clock.after(SILENCE_MS, giveUp);
+    }
+    const call = instance.request<unknown>({ ...config, signal: abort.signal, onDownloadProgress });
+    underWay.set(abort, call);
     meter?.noteSent(sentBytes);
     try {
-      const response = await instance.request<unknown>({ ...config, signal: abort.signal });
+      const response = await call;
       const answerBytes = JSON.stringify(response.data ?? "").length * COMPRESSED_SHARE;
       meter?.noteAnswered(sentBytes + answerBytes, clock.now() - startedAt);
       return response;
@@ -134,7 +147,8 @@ export function createHttp(
       request,
       get: (url, answer, params) => request({ url, params }, answer),
       post: (url, data, answer) => request({ method: "post", url, data }, answer),
-      abandonRequests: () => underWay.forEach((abort) => abort.abort()),
+      abandonRequests: () => underWay.forEach((_call, abort) => abort.abort()),
+      whenRequestsEnd: () => Promise.allSettled([...underWay.values()]),
     };
   }
 

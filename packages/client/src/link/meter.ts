@@ -19,11 +19,13 @@ export interface LinkMeter {
 const PIECE_MS = 4000;
 /** Android ends a run with no screen after about 3.5 s. */
 const HEADLESS_PIECE_MS = 1500;
-const BYTES_PER_MS = { least: 0.5, unmeasured: 2, outdated: 3, most: 4000 };
+export const SLOWEST_BYTES_PER_MS = 0.125;
+/** Below `leastSized`, pieces would be little but headers. */
+const BYTES_PER_MS = { leastSized: 0.75, unmeasured: 2, outdated: 3, most: 4000 };
 /** A truck leaves the depot's Wi-Fi, or a mast's range, with no word from the OS. */
 const OUTDATED_AFTER_MS = 20_000;
-/** Up to here a request's time is all round trip, and says little of the link's speed. */
-const SMALL_BYTES = 2000;
+/** One packet. Its time is mostly round trip, and says little of the link's speed. */
+const SMALL_BYTES = 1400;
 export const AT_ONCE_MS = 200;
 
 const SAVED_RATE = "link-rate";
@@ -36,7 +38,7 @@ export async function openLinkMeter(
   log: Log,
 ): Promise<LinkMeter> {
   let saved =
-    (await records.readCached(SAVED_RATE, z.number().min(BYTES_PER_MS.least))) ?? BYTES_PER_MS.unmeasured;
+    (await records.readCached(SAVED_RATE, z.number().min(SLOWEST_BYTES_PER_MS))) ?? BYTES_PER_MS.unmeasured;
   let measure = { rate: saved, at: -Infinity, elapsedMs: 0 };
   let bytesAfterCut = Infinity;
   let hasCarriedPiece = false;
@@ -44,13 +46,11 @@ export async function openLinkMeter(
   const isHeadless = (): boolean => !connection.store.getState().hasScreen;
   const pieceMs = (): number => (isHeadless() ? HEADLESS_PIECE_MS : PIECE_MS);
   const bounded = (rate: number, most = BYTES_PER_MS.most): number =>
-    Math.min(Math.max(rate, BYTES_PER_MS.least), most);
+    Math.min(Math.max(rate, SLOWEST_BYTES_PER_MS), most);
 
-  function rate(): number {
-    const isOutdated = Math.abs(clock.now() - measure.at) > OUTDATED_AFTER_MS;
-    return isOutdated ? bounded(measure.rate, BYTES_PER_MS.outdated) : measure.rate;
-  }
-  const fullBytes = (): number => rate() * pieceMs();
+  const isOutdated = (): boolean => Math.abs(clock.now() - measure.at) > OUTDATED_AFTER_MS;
+  const rate = (): number => (isOutdated() ? bounded(measure.rate, BYTES_PER_MS.outdated) : measure.rate);
+  const fullBytes = (): number => Math.max(rate(), BYTES_PER_MS.leastSized) * pieceMs();
   const halved = (bytes: number): number => Math.min(bytes, fullBytes()) / 2;
 
   function saveForNextRun(nextRate: number): void {
@@ -73,7 +73,7 @@ export async function openLinkMeter(
       const found = { rate: bounded(bytes / Math.max(elapsedMs, 1)), at: clock.now(), elapsedMs };
       const isPiece = bytes > SMALL_BYTES;
       const isFullSized = isPiece && (elapsedMs > pieceMs() || bytes > 0.75 * fullBytes());
-      if (found.rate >= rate()) measure = found;
+      if (found.rate >= rate() || (isOutdated() && elapsedMs > PIECE_MS)) measure = found;
       // It may only have shared the link for a moment.
       else if (isFullSized)
         measure = { ...found, rate: Math.min((found.rate + 3 * rate()) / 4, 1.4 * found.rate) };
@@ -90,6 +90,9 @@ export async function openLinkMeter(
       if (bytes <= SMALL_BYTES || elapsedMs > 2 * PIECE_MS) measure.at = -Infinity;
       // One that fails at once was never under way.
       if (bytes > SMALL_BYTES && elapsedMs > AT_ONCE_MS) bytesAfterCut = halved(bytes);
+      // One that ran out of time may just have been slow, so the next is given longer.
+      if (bytes > SMALL_BYTES && elapsedMs > 2 * PIECE_MS)
+        measure.rate = bounded(bytes / elapsedMs / 2, rate());
     },
   };
 }

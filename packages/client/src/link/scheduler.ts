@@ -31,8 +31,6 @@ export interface Job {
 
 export interface Scheduler {
   run<Result>(priority: Priority, work: () => Promise<Result>): Promise<Result>;
-  /** Resolves once all that is using the link at this moment has ended. */
-  whenRunningEnds(): Promise<unknown>;
   addJob(options: JobOptions): Job;
   /** Counts a failure of something that is no job, such as a queued item. The jobs run when its wait ends. */
   backOff(key: string): void;
@@ -216,7 +214,6 @@ export async function openScheduler(clock: Clock, records: Records, log: Log): P
 
   return {
     run,
-    whenRunningEnds: () => Promise.allSettled([...running.keys()]),
     addJob,
     retryAt,
     isDue,

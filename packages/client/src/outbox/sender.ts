@@ -37,10 +37,8 @@ export function createSender(context: DriverContext, data: OutboxData): Sender {
   const { reports, pings } = data.queue;
   const store = createStore<SendingState>(() => ({ isSending: false, upload: null, nextRetryAt: null }));
   let furthest = { itemId: "", photos: 0 };
-  /** Whether the last check-in went unanswered, and nothing has got through since. */
-  let isNetworkDead = false;
-  /** Whether anything has got through in this attempt, since its last failure. */
-  let hasMoved = false;
+  /** `moving` since something last got through in this attempt, and `dead` after an unanswered check-in. */
+  let link: "moving" | "unknown" | "dead" = "unknown";
 
   /** Progress is not failure: an item's backoff starts again once more of it has arrived. */
   const deliver = createDeliver(context, data, (upload) => {
@@ -50,7 +48,7 @@ export function createSender(context: DriverContext, data: OutboxData): Sender {
     if (photos <= (upload.itemId === furthest.itemId ? furthest.photos : 0)) return;
     furthest = { itemId: upload.itemId, photos };
     scheduler.forget(upload.itemId);
-    hasMoved ||= upload.fraction === 1;
+    if (upload.fraction === 1) link = "moving";
   });
 
   /** A driver who has lost approval keeps the queue, and it goes if approval returns. */
@@ -64,7 +62,7 @@ export function createSender(context: DriverContext, data: OutboxData): Sender {
 
   /** Photos mean nothing until their report arrives, so on a good link they share the round trip of the pings before it. */
   function reportToStartWith(item: QueuedItem): ReportRecord | undefined {
-    if ("report" in item || !hasMoved || meter.pieceBytes() < GOOD_LINK_PIECE_BYTES) return undefined;
+    if ("report" in item || link !== "moving" || meter.pieceBytes() < GOOD_LINK_PIECE_BYTES) return undefined;
     const record = nextReport();
     const earlier = pings.chunks().filter(({ seq }) => seq < (record?.seq ?? 0));
     return earlier.length === item.chunks.length ? record : undefined;
@@ -86,36 +84,40 @@ export function createSender(context: DriverContext, data: OutboxData): Sender {
     );
   }
 
+  /** Rejects when the whole queue must wait. Otherwise the item alone does, or is tried again at once. */
+  async function noteFailure(item: QueuedItem, error: unknown): Promise<void> {
+    if (error instanceof SignedOut || (error instanceof Refusal && error.retryAfterMs !== null)) throw error;
+    const cutWhile = error instanceof Unreachable ? link : null;
+    // A check-in tells a dead network from an item that fails by itself, which must not hold up the rest.
+    if (cutWhile === "dead" || (cutWhile === "unknown" && !(await checkIn.reachesServer()))) throw error;
+    log.failure(`send ${item.kind}`, error);
+    if (cutWhile !== "moving") scheduler.backOff(keyOf(item));
+    link = "unknown";
+  }
+
+  /** Resolves with whether the server's answer shows that the task or the account is not as the phone has it. */
+  async function sendItem(item: QueuedItem): Promise<boolean> {
+    const wereWaitsEnded = scheduler.watchWaits();
+    try {
+      const { syncState } = await deliver(item, reportToStartWith(item));
+      scheduler.forget(keyOf(item));
+      link = "moving";
+      return syncState !== "sent";
+    } catch (error) {
+      if (!(error instanceof Unreachable && wereWaitsEnded())) await noteFailure(item, error);
+      return error instanceof Refusal && error.status === 403;
+    }
+  }
+
   async function sendItems(): Promise<void> {
     if (!hasWork()) return;
     store.setState({ isSending: true });
     // A check-in shows a moved clock or a restored server before any report goes. An item is tried either way.
-    isNetworkDead = !(await checkIn.reachedServerLately());
-    hasMoved = false;
-    let wasRefused = false;
-    for (let item = await nextItem(); item; item = await nextItem()) {
-      const wereWaitsEnded = scheduler.watchWaits();
-      try {
-        const { syncState } = await deliver(item, reportToStartWith(item));
-        scheduler.forget(keyOf(item));
-        wasRefused ||= syncState !== "sent";
-        hasMoved = true;
-        isNetworkDead = false;
-      } catch (error) {
-        if (error instanceof SignedOut || (error instanceof Refusal && error.retryAfterMs !== null))
-          throw error;
-        const isCut = error instanceof Unreachable;
-        if (isCut && wereWaitsEnded()) continue;
-        // A check-in tells a dead network from an item that fails by itself, which must not hold up the rest.
-        if (isCut && !hasMoved && (isNetworkDead || !(await checkIn.reachesServer()))) throw error;
-        log.failure(`send ${item.kind}`, error);
-        if (!isCut || !hasMoved) scheduler.backOff(keyOf(item));
-        wasRefused ||= error instanceof Refusal && error.status === 403;
-        hasMoved = false;
-      }
-    }
-    // A refusal means that the task or the account is not as the phone has it.
-    if (wasRefused) void checkIn.runIfDue();
+    link = (await checkIn.reachedServerLately()) ? "unknown" : "dead";
+    let isOutOfStep = false;
+    for (let item = await nextItem(); item; item = await nextItem())
+      if (await sendItem(item)) isOutOfStep = true;
+    if (isOutOfStep) void checkIn.runIfDue();
     else checkIn.runIfOutdated();
   }
 

@@ -32,7 +32,7 @@ const offsetsSchema = z.array(z.tuple([z.string(), z.int().min(0)]));
 const readOffsets = async ({ records }: DriverContext): Promise<Map<string, number>> =>
   new Map(await records.readCached(OFFSETS, offsetsSchema));
 
-async function saveOffset(context: DriverContext, id: string, offset: number | null): Promise<void> {
+export async function saveOffset(context: DriverContext, id: string, offset: number | null): Promise<void> {
   const offsets = await readOffsets(context);
   if (!offsets.delete(id) && offset === null) return;
   if (offset !== null) offsets.set(id, offset);

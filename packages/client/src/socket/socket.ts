@@ -2,7 +2,8 @@
 import { type AppFrame, SESSION_ENDED_CLOSE_CODE, type ServerFrame, serverFrameSchema } from "@haulpost/core";
 import mitt, { type Emitter } from "mitt";
 import type { DriverContext } from "../context";
-import type { AccessToken } from "../link/http";
+import { type AccessToken, jsonBytes } from "../link/http";
+import { SLOWEST_BYTES_PER_MS } from "../link/meter";
 
 /** `connecting` is only the first attempt. Later ones stay `offline` until they succeed. */
 export type SocketState = "connecting" | "online" | "offline";
@@ -45,7 +46,7 @@ const retryDelayMs = (failures: number): number =>
   Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS) * (0.5 + Math.random() / 2);
 
 export function createSocket(
-  { device, log, connection, scheduler }: DriverContext,
+  { device, log, connection, http, scheduler }: DriverContext,
   serverUrl: string,
   token: AccessToken,
 ): Socket {
@@ -67,7 +68,7 @@ export function createSocket(
   function failAfter(ms: number): void {
     waitThen(ms, async () => {
       const timer = cancelTimer;
-      for (let count = 0; count < REQUESTS_AHEAD; count++) await scheduler.whenRunningEnds();
+      for (let count = 0; count < REQUESTS_AHEAD; count++) await http.whenRequestsEnd();
       if (timer === cancelTimer && current) fail();
     });
   }
@@ -93,7 +94,7 @@ export function createSocket(
   }
 
   function sendExpectingAnswer(frame: AppFrame, withinMs: number): void {
-    if (!isAwaitingAnswer) failAfter(withinMs);
+    if (!isAwaitingAnswer) failAfter(Math.max(withinMs, jsonBytes(frame) / SLOWEST_BYTES_PER_MS));
     isAwaitingAnswer = true;
     if (current?.socket?.readyState === OPEN) current.socket.send(JSON.stringify(frame));
   }

@@ -51,11 +51,19 @@ const countSchema = z.int32().min(0);
 const taskVersionSchema = z.object({ taskId: idSchema, version: countSchema });
 const phoneStatusSchema = z.object({ taskId: idSchema, status: taskStatusSchema, at: timeSchema });
 
+const partPlaceSchema = z.object({
+  key: z.string().max(100).describe("Changes with the task."),
+  offset: countSchema.describe("In UTF-16 code units."),
+});
+const taskPartSchema = partPlaceSchema.extend({ text: z.string(), isLast: z.boolean() });
+export type TaskPart = z.infer<typeof taskPartSchema>;
+
 /** The server skips a field, or an item of a list, that does not fit, and reads the rest. */
 export const checkInSchema = z
   .object({
     cursor: z.string().max(100).describe("The last one that the server gave."),
     maxBytes: countSchema.describe("How much JSON of tasks to answer with, before compression."),
+    part: partPlaceSchema.describe("How much the phone has of a task that comes in parts."),
     clock: z.int().describe("The phone's own clock, uncorrected, in epoch milliseconds."),
     sharing: phoneSharingSchema.describe("`not_started` when left out."),
     batteryPct: z.int().min(0).max(100),
@@ -99,11 +107,18 @@ export const checkInAnswerSchema = z.object({
     .optional()
     .describe("Given when the cursor was missing or not this store's. The list of tasks then starts again."),
   tasks: z.array(phoneTaskSchema).optional(),
+  part: taskPartSchema
+    .optional()
+    .describe("A stretch of the JSON of one task that is too large for `maxBytes`."),
   more: z.literal(true).optional().describe("More tasks wait behind the new cursor."),
   odometers: z.array(odometerUpdateSchema).optional(),
   user: userSchema.optional(),
   chatMark: z.number().optional().describe("Changes with each direct or dispatcher message for the driver."),
   pings: z.array(pingOutcomeSchema).optional().describe("One for each batch sent, in order."),
+  upload: z
+    .object({ id: z.string(), received: countSchema })
+    .optional()
+    .describe("While photos are waiting: where the latest unfinished one stands."),
   announced: z.array(z.string()).optional().describe("The incidents sent that the dispatcher now knows of."),
 });
 export type CheckInAnswer = z.infer<typeof checkInAnswerSchema>;
