@@ -89,7 +89,8 @@ export function useListPosition(
       shown.getLayout(startIndexIn(shown.props.data ?? []))?.y ?? 0,
       endOffsetOf(shown),
     );
-    const isPlaced = start.isEnd || Math.abs(viewportOf(shown).hiddenAbove - offset) <= AT_END;
+    const isPlaced =
+      (start.isEnd && live.current.isFollowing) || Math.abs(viewportOf(shown).hiddenAbove - offset) <= AT_END;
     live.current.placingTries = isPlaced ? 0 : live.current.placingTries - 1;
     if (!isPlaced) shown.scrollToOffset({ offset, animated: false });
     return isPlaced;
@@ -114,7 +115,8 @@ export function useListPosition(
     // In a browser, a covered list measures nothing, and so would seem to be at its end.
     if (!list.current?.getWindowSize().height || !isFocused || AppState.currentState === "background") return;
     const { onScreen, hiddenBelow } = viewportOf(list.current);
-    live.current.shownSeq = Math.max(live.current.shownSeq, onScreen?.last ?? 0);
+    if (live.current.placingTries === 0)
+      live.current.shownSeq = Math.max(live.current.shownSeq, onScreen?.last ?? 0);
     if (hiddenBelow <= AT_END && !hasNewer) live.current.isFollowing = true;
     reportSoon();
   }
@@ -161,9 +163,10 @@ export function useListPosition(
       onContentSizeChange: follow,
       onLayout: follow,
       onScrollBeginDrag: () => void (live.current.placingTries = 0),
-      onScroll({ nativeEvent: { contentOffset, contentSize } }) {
-        // The list also shifts when rows change size, and only the driver's own scroll may leave the end.
-        if (contentOffset.y < live.current.offset && contentSize.height === live.current.height)
+      onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+        // The list also shifts when it or its rows change size, and only the driver's own scroll may leave the end.
+        const isOffEnd = contentSize.height - contentOffset.y - layoutMeasurement.height > AT_END;
+        if (isOffEnd && contentOffset.y < live.current.offset && contentSize.height === live.current.height)
           live.current.isFollowing = false;
         Object.assign(live.current, { offset: contentOffset.y, height: contentSize.height });
         look();
