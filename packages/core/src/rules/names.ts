@@ -40,8 +40,8 @@ const LETTER_SUBSTITUTES: readonly [RegExp, string][] = [
   [/[7+]/g, "t"],
   [/3/g, "e"],
 ];
-/** With this character, letters are drawn in another order than they are stored. */
-const RIGHT_TO_LEFT_OVERRIDE = "\u202e";
+/** The first has letters drawn in another order than they are stored. The second resembles the dispatcher's mark. */
+const MISLEADING_CHARACTERS = /[\u202e🎧]/u;
 
 /** Look-alikes are replaced first as well, since normalising turns some into letters of another shape. */
 const asItLooks = (name: string): string =>
@@ -49,17 +49,28 @@ const asItLooks = (name: string): string =>
 
 const lettersOf = (name: string): string => name.replace(/\P{L}/gu, "");
 
+/** A word, and the same less each letter in turn. Two words that differ by one typo have one of these in common. */
+const shortenings = (word: string): string[] =>
+  Array.from({ length: word.length + 1 }, (_, at) => word.slice(0, at) + word.slice(at + 1));
+
+const NEAR_DISPATCHER = new Set(shortenings("dispatcher"));
+
+const readsAsDispatcher = (word: string): boolean =>
+  /d[iey]sp[ae](tch|cher)/.test(word) || shortenings(word).some((short) => NEAR_DISPATCHER.has(short));
+
 export function passesForDispatcher(name: string): boolean {
-  const spelling = LETTER_SUBSTITUTES.reduce(
+  const words = LETTER_SUBSTITUTES.reduce(
     (spelt, [substitutes, letter]) => spelt.replace(substitutes, letter),
     asItLooks(name),
-  ).replace(/(.)\1+/g, "$1");
+  )
+    .replace(/(.)\1+/g, "$1")
+    .split(/\P{L}+/u);
   return (
-    name.includes(RIGHT_TO_LEFT_OVERRIDE) ||
-    // Misspellings count only within a word, or Mercedes Pacheco would be refused.
-    /\bd[iey]sp[ae](tch|cher)/.test(spelling) ||
-    /d[iey]sp[ae]tcher/.test(lettersOf(spelling)) ||
-    /д[иіы]сп[еэ]тч[еэ]р/.test(lettersOf(withoutMarks(name).toLowerCase()))
+    MISLEADING_CHARACTERS.test(name) ||
+    words.some(readsAsDispatcher) ||
+    // Spread over several words it counts only from the start of one, or Gladys Petcher would be refused.
+    words.some((_, at) => /^(dispatch|d[iey]sp[ae]tcher)/.test(words.slice(at).join(""))) ||
+    /д[иіы][сc]п[еэe][тt]ч[еэe][рp]/.test(lettersOf(withoutMarks(name).toLowerCase()))
   );
 }
 
