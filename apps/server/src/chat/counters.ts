@@ -28,12 +28,15 @@ const selectMarks = prepared((db, userIds: readonly string[]) =>
   db
     .selectFrom("memberships")
     .innerJoin("channels", "channels.id", "channelId")
-    .select(({ fn }) => ["userId", fn.sum<number>("lastAlertSeq").as("mark")])
+    .select(({ fn, eb, ref }) => [
+      "userId",
+      fn.sum<number>(eb("lastAlertSeq", "+", ref("lastRemovalSeq"))).as("mark"),
+    ])
     .where("userId", "in", userIds)
     .groupBy("userId"),
 );
 
-/** For each driver, a number that grows with every direct or dispatcher message in their channels. */
+/** For each driver, a number that grows with all that raises a notification or takes one down. */
 export async function readChatMarks(db: Db, userIds: readonly string[]): Promise<Map<string, number>> {
   if (userIds.length === 0) return new Map();
   return new Map((await selectMarks(db, userIds)).map(({ userId, mark }) => [userId, mark]));

@@ -55,6 +55,8 @@ export function createChannelList(context: DriverContext, model: ChatStore): Cha
 
     if (frame.removalSeq <= lastRemovalSeq) return {};
     if (frame.removalSeq > lastRemovalSeq + 1 || frame.seq > lastSeq) return null;
+    // An earlier unread message may take over as the alert.
+    if (alert?.id === frame.id && unread > 1) return null;
     return {
       lastRemovalSeq: frame.removalSeq,
       lastMessage: lastMessage?.id === frame.id ? asRemoved(lastMessage) : lastMessage,

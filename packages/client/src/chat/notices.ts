@@ -3,6 +3,10 @@ import { type Channel, type Excerpt, isSilenced, text } from "@haulpost/core";
 import type { DriverContext } from "../context";
 import type { ChatStore } from "./model";
 
+/** The alert has just been written, or takes the place of one that was removed. */
+const isNews = ({ alert, lastRemovalSeq }: Channel, was: Channel | undefined): boolean =>
+  !was || (alert?.seq ?? 0) > was.lastSeq || lastRemovalSeq > was.lastRemovalSeq;
+
 /** Keeps one notification for each channel's newest unread direct or dispatcher message. Returns its stop. */
 export function announceMessages({ device: { notices } }: DriverContext, model: ChatStore): () => void {
   function announce({ id, kind, title }: Channel, alert: Excerpt): void {
@@ -18,12 +22,9 @@ export function announceMessages({ device: { notices } }: DriverContext, model: 
     for (const id of Object.keys({ ...before.channels, ...channels })) {
       const [channel, was] = [channels[id], before.channels[id]];
       if (channel?.alert?.id === was?.alert?.id) continue;
-      if (channel?.alert && channel.alert.seq > (was?.lastSeq ?? 0)) {
-        if (!isSilenced(channel) && !model.isInView(id)) announce(channel, channel.alert);
-      } else if (was?.alert) {
-        // It was read or removed.
-        notices.clear({ channelId: id });
-      }
+      if (channel?.alert && isNews(channel, was) && !isSilenced(channel) && !model.isInView(id))
+        announce(channel, channel.alert);
+      else if (was?.alert) notices.clear({ channelId: id });
     }
   });
 }

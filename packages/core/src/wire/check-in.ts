@@ -113,7 +113,10 @@ export const checkInAnswerSchema = z.object({
   more: z.literal(true).optional().describe("More tasks wait behind the new cursor."),
   odometers: z.array(odometerUpdateSchema).optional(),
   user: userSchema.optional(),
-  chatMark: z.number().optional().describe("Changes with each direct or dispatcher message for the driver."),
+  chatMark: z
+    .number()
+    .optional()
+    .describe("Changes with each direct or dispatcher message, and each removal."),
   pings: z.array(pingOutcomeSchema).optional().describe("One for each batch sent, in order."),
   upload: z
     .object({ id: z.string(), received: countSchema })
