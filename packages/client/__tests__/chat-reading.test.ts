@@ -132,6 +132,23 @@ test("a jump that fails moves nothing, then or later", async () => {
   expect([phone.chat.placeOf(id), await markOnServer(phone, id)]).toEqual([1, 9]);
 });
 
+test.each(["left and came back", "jumped elsewhere"])(
+  "a slow jump neither moves nor reads anything once the driver has %s",
+  async (meanwhile) => {
+    const { id, phone } = await inChannel(200);
+    await phone.enter(id);
+    await phone.look(id, 1, 9);
+    const release = phone.holdAnswers(`GET /channels/${id}/span`);
+    const slowJump = phone.chat.readToEnd(id);
+    if (meanwhile === "jumped elsewhere") await phone.chat.jumpTo(id, 10);
+    else phone.chat.leave(id);
+    await phone.enter(id);
+    await release();
+    await slowJump;
+    expect([phone.chat.placeOf(id), await markOnServer(phone, id)]).toEqual([10, 9]);
+  },
+);
+
 test("a covered conversation keeps its place and reads nothing, and one that was left opens anew", async () => {
   const { id, phone } = await inChannel(30);
   await phone.enter(id);

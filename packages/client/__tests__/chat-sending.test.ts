@@ -1,7 +1,14 @@
 import { LIMITS, excerptOf, text } from "@haulpost/core";
-import { eventually, pageOf, regionalChannel } from "../../../apps/server/__tests__/support";
+import {
+  announce,
+  announceMany,
+  eventually,
+  pageOf,
+  regionalChannel,
+  succeeded,
+} from "../../../apps/server/__tests__/support";
 import { serverForSuite } from "../../../apps/server/__tests__/support/suite";
-import { twoPhones } from "./support/chat-phone";
+import { phoneInChannel, twoPhones } from "./support/chat-phone";
 import { slowDown, takePhotoOf } from "./support/slow-link";
 
 const suite = serverForSuite();
@@ -191,6 +198,26 @@ test("a quote goes with its message: from a sent reply, a failed one, and one be
   expect(olga.state.unsent).toMatchObject([{ text: "This one" }]);
 });
 
+test("an unsent quote goes for good, also when its message is far from the driver's place", async () => {
+  const { server, id, phone } = await phoneInChannel(suite.server);
+  const replyTo = excerptOf(await announce(server, id, "The gate code is 4471"));
+  await phone.loseSignal();
+  await announceMany(server, id, 150);
+  phone.chat.attach(id, () => ({ replyTo }));
+  await phone.say(id, "Thanks");
+  phone.chat.attach(id, () => ({ replyTo }));
+  await phone.wait(15_000);
+  await phone.regainSignal();
+  await phone.enter(id);
+  await phone.chat.readToEnd(id);
+
+  await succeeded(server.dispatch.delete(`/dispatch/messages/${replyTo.id}`));
+  await eventually(() => expect(JSON.stringify(phone.state)).not.toContain("gate code"));
+  await phone.wait(3000);
+  expect([...phone.storage.values.values()].join()).not.toContain("gate code");
+  expect((await phone.launch()).state.unsent).toMatchObject([{ text: "Thanks", replyTo: null }]);
+});
+
 describe("photos", () => {
   test("attached photos survive another thread and restarts, and go in order with the caption on the first", async () => {
     const { olga, threadId, stored } = await inThread();
@@ -254,6 +281,33 @@ describe("photos", () => {
     await release();
     expect(await stored()).toMatchObject([{ photoId: photos[2]?.id }]);
     expect([olga.state.connection, await olga.photoFiles.listIds()]).toEqual(["online", []]);
+  });
+
+  test("cancelling a photo puts its caption back into the draft", async () => {
+    const { olga, threadId } = await inThread();
+    const release = olga.holdAnswers("POST /photos");
+    await olga.write(threadId, "Two pallets are crushed", [await olga.takePhoto(), await olga.takePhoto()]);
+    olga.chat.setDraft(threadId, "And the seal");
+    for (const { id } of olga.state.unsent) olga.chat.discard(id);
+    await release();
+    expect(olga.state).toMatchObject({
+      unsent: [],
+      drafts: { [threadId]: "Two pallets are crushed\nAnd the seal" },
+    });
+  });
+
+  test("a photo that is retried while a later one uploads goes first, and the later one does not fail", async () => {
+    const { olga, threadId, stored } = await inThread();
+    await olga.loseSignal();
+    await olga.say(threadId, "Large", await takePhotoOf(olga, 150_000));
+    await olga.wait(15_000);
+    await olga.regainSignal();
+    await olga.wait(30_000);
+    slowDown(olga);
+    await olga.say(threadId, "Small", await takePhotoOf(olga, 10_000));
+    olga.chat.retry(String(olga.state.unsent[0]?.id));
+    await olga.wait(90_000);
+    expect(await stored()).toMatchObject([{ text: "Large" }, { text: "Small" }]);
   });
 
   test("with no connection, photos fail together after 15 s, so that none overtakes another", async () => {

@@ -1,5 +1,5 @@
 // One driver's chat, from sign-in to sign-out.
-import { type Excerpt, readWith, sendFrameSchema } from "@haulpost/core";
+import { readWith, sendFrameSchema } from "@haulpost/core";
 import { createStore } from "zustand/vanilla";
 import type { DriverContext } from "../context";
 import { ClientError } from "../errors";
@@ -27,10 +27,10 @@ export async function openChat(context: DriverContext, socket: Socket): Promise<
     openChatDrafts(context, model),
     openUnsent(context, model),
   ]);
-  const history = createHistory(context, model);
+  const history = createHistory(context, model, dropQuotesOf);
   const sync = createSync(context, model, history, socket);
   const { sendMarks, ...reading } = createReading(context, model, history, sync);
-  const sending = createSending(context, model, { socket, unsent, history });
+  const sending = createSending(context, model, { socket, unsent, history, drafts });
   const remindOfFailures = createReminder(context, model);
 
   const view = (before?: ChatState): ChatState =>
@@ -39,15 +39,11 @@ export async function openChat(context: DriverContext, socket: Socket): Promise<
   const redraw = (): void => store.setState(view);
 
   /** The quote of a reply that has yet to be sent goes with its message too. */
-  function dropRemovedQuotes(): void {
-    const isRemoved = (channelId: string | null, quote: Excerpt | null): boolean =>
-      channelId !== null &&
-      quote !== null &&
-      model.timelineOf(channelId).messages.some(({ id, removed }) => removed && id === quote.id);
+  function dropQuotesOf(removedIds: ReadonlySet<string>): void {
     for (const [channelId, { replyTo }] of Object.entries(model.getState().attachments))
-      if (isRemoved(channelId, replyTo)) drafts.attach(channelId, () => ({ replyTo: null }));
-    for (const { id, channelId, replyTo } of model.getState().unsent)
-      if (isRemoved(channelId, replyTo)) unsent.update(id, { replyTo: null });
+      if (replyTo && removedIds.has(replyTo.id)) drafts.attach(channelId, () => ({ replyTo: null }));
+    for (const message of model.getState().unsent)
+      if (message.replyTo && removedIds.has(message.replyTo.id)) unsent.dropQuote(message);
   }
 
   let notedMark = 0;
@@ -78,10 +74,7 @@ export async function openChat(context: DriverContext, socket: Socket): Promise<
     if (state === "online") remindOfFailures();
     redraw();
   });
-  model.subscribe((now, before) => {
-    if (now.timelines !== before.timelines) dropRemovedQuotes();
-    redraw();
-  });
+  model.subscribe(redraw);
   const subscriptions = [
     announceMessages(context, model),
     connection.store.subscribe(({ isForeground, isOnline }, before) => {

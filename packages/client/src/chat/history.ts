@@ -23,14 +23,19 @@ export interface History {
   isFilled(channelId: string): boolean;
   /** Fetches one page that the window lacks. Rejects like every request. */
   fetchNext(channelId: string, priority: Priority): Promise<void>;
-  /** Moves the driver's place, once the window reaches it. Rejects like every request. */
-  moveTo(channelId: string, seq: number): Promise<void>;
+  /** Moves the driver's place once the window reaches it, and tells whether it did. Rejects like every request. */
+  moveTo(channelId: string, seq: number): Promise<boolean>;
   change(channelId: string, edit: (timeline: Timeline) => Timeline): void;
   /** Takes the next removals of a channel, in order. */
   remove(channelId: string, removals: readonly Removal[]): void;
 }
 
-export function createHistory(context: DriverContext, model: ChatStore): History {
+/** `onRemoved` hears of every message that turns out to be removed, in the window or not. */
+export function createHistory(
+  context: DriverContext,
+  model: ChatStore,
+  onRemoved: (messageIds: ReadonlySet<string>) => void,
+): History {
   const { channelOf, timelineOf, placeOf } = model;
 
   /** An own message stops being unsent in the update that holds it, so it never shows twice or not at all. */
@@ -54,6 +59,7 @@ export function createHistory(context: DriverContext, model: ChatStore): History
 
   function remove(channelId: string, removals: readonly Removal[]): void {
     const ids = new Set(removals.map(({ id }) => id));
+    onRemoved(ids);
     change(channelId, (timeline) => ({
       ...withRemoved(timeline, ids),
       removalSeq: removals.reduce(
@@ -94,9 +100,12 @@ export function createHistory(context: DriverContext, model: ChatStore): History
     return erasures === model.getState().erasures && channelOf(channelId)?.joined ? answer : null;
   }
 
-  function fetchSpan(channelId: string, query: SpanQuery, priority: Priority): Promise<Span | null> {
+  async function fetchSpan(channelId: string, query: SpanQuery, priority: Priority): Promise<Span | null> {
     const params = { ...query, maxBytes: pageBytes(context) };
-    return get(channelId, context.http.at(priority).get(`/channels/${channelId}/span`, spanSchema, params));
+    const request = context.http.at(priority).get(`/channels/${channelId}/span`, spanSchema, params);
+    const span = await get(channelId, request);
+    onRemoved(new Set(span?.messages.flatMap(({ id, removed }) => (removed ? id : []))));
+    return span;
   }
 
   /** A restored server has less than the phone expects. Until the check-in says so, asking again would never end. */
@@ -132,14 +141,17 @@ export function createHistory(context: DriverContext, model: ChatStore): History
       !channelOf(channelId)?.joined || (!lacksRemovals(channelId) && !missingSpan(channelId)),
 
     async moveTo(channelId, seq) {
+      model.updateOpen(channelId, () => ({ destination: seq }));
       const isHeld = reaches(timelineOf(channelId), seq);
       const span = isHeld ? null : await fetchSpan(channelId, spanAround(channelId, seq), "screen");
+      if (model.getState().open[channelId]?.destination !== seq) return false;
       model.updateOpen(channelId, ({ jumps }) => ({
         place: { first: seq, last: seq },
         seen: null,
         jumps: jumps + 1,
       }));
       if (span) change(channelId, (timeline) => withSpan(timeline, span));
+      return true;
     },
   };
 }

@@ -22,6 +22,8 @@ export interface OpenChannel {
   /** What has passed over the screen since the last jump. */
   seen: SeqRange | null;
   jumps: number;
+  /** Where the driver last asked to go. A jump that arrives after another, or after leaving, is dropped. */
+  destination?: number;
   /** The "new messages" line. */
   line: { afterSeq: number; count: number } | null;
   hasFailed: boolean;

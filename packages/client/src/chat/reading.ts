@@ -48,13 +48,12 @@ export function createReading(
     sendingMarks.request();
   }
 
-  function jumpTo(channelId: string, target: number | "first_unread" | "end"): Promise<void> {
-    if (target === "first_unread") return history.moveTo(channelId, model.startOf(channelId));
-    if (target !== "end") return history.moveTo(channelId, target);
+  function seqOf(channelId: string, target: number | "first_unread" | "end"): number {
+    if (target === "first_unread") return model.startOf(channelId);
+    if (target !== "end") return target;
     // Offline, the end is that of what the phone holds.
     const { upTo } = model.timelineOf(channelId);
-    const lastSeq = sync.isOffline() ? upTo : Math.max(upTo, model.channelOf(channelId)?.lastSeq ?? 0);
-    return history.moveTo(channelId, lastSeq + 1);
+    return 1 + (sync.isOffline() ? upTo : Math.max(upTo, model.channelOf(channelId)?.lastSeq ?? 0));
   }
 
   function cover(channelId: string): void {
@@ -94,11 +93,13 @@ export function createReading(
       if (seen.last > readSeq && seen.first <= model.startOf(channelId)) markUpTo(channelId, seen.last);
     },
 
-    jumpTo,
+    async jumpTo(channelId, target) {
+      await history.moveTo(channelId, seqOf(channelId, target));
+    },
 
     async readToEnd(channelId) {
-      await jumpTo(channelId, "end");
-      markUpTo(channelId, model.placeOf(channelId).first - 1);
+      const end = seqOf(channelId, "end");
+      if (await history.moveTo(channelId, end)) markUpTo(channelId, end - 1);
     },
 
     sendMarks() {

@@ -5,6 +5,7 @@ import type { LocalPhoto } from "../device";
 import { Unreachable, describeError } from "../errors";
 import { uploadPhoto } from "../photos/upload";
 import type { Socket } from "../socket/socket";
+import type { ChatDrafts } from "./drafts";
 import type { History } from "./history";
 import type { ChatStore } from "./model";
 import { withAcknowledged } from "./timeline";
@@ -39,12 +40,13 @@ interface Parts {
   socket: Socket;
   unsent: Unsent;
   history: History;
+  drafts: ChatDrafts;
 }
 
 export function createSending(
   context: DriverContext,
   model: ChatStore,
-  { socket, unsent, history }: Parts,
+  { socket, unsent, history, drafts }: Parts,
 ): Sending {
   const { clock } = context.device;
   const attempts = new Map<string, Attempt>();
@@ -126,12 +128,10 @@ export function createSending(
   function advance(): void {
     if (isClosed) return;
     const sending = withState("sending");
-    for (const id of attempts.keys()) if (!sending.some((message) => message.id === id)) end(id);
-    const [firstPhoto, ...laterPhotos] = sending.filter(({ photo }) => photo);
-    for (const message of sending) {
-      if (message === firstPhoto) step(message, laterPhotos);
-      else if (!message.photo) step(message, []);
-    }
+    const laterPhotos = sending.filter(({ photo }) => photo).slice(1);
+    const due = sending.filter((message) => !laterPhotos.includes(message));
+    for (const id of attempts.keys()) if (!due.some((message) => message.id === id)) end(id);
+    for (const message of due) step(message, message.photo ? laterPhotos : []);
   }
 
   function acknowledge({ id, channelId, seq, sentAt }: FrameOf<"message.ack">): void {
@@ -160,6 +160,14 @@ export function createSending(
     if (find(id)) unsent.drop(id);
   }
 
+  /** One tap cancels, with no question, so what was written with the photo returns to the draft. */
+  function cancelPhoto({ id, channelId, text: caption, replyTo }: UnsentMessage): void {
+    if (channelId === null) return;
+    drafts.setDraft(channelId, [caption, model.getState().drafts[channelId]].filter(Boolean).join("\n"));
+    drafts.attach(channelId, (attached) => ({ replyTo: attached.replyTo ?? replyTo }));
+    unsent.drop(id);
+  }
+
   // Whatever takes a message off the list lets the next photo go.
   model.subscribe((now, before) => now.unsent.length < before.unsent.length && advance());
 
@@ -177,7 +185,8 @@ export function createSending(
 
     discard(id) {
       const message = find(id);
-      if (message?.deliveryState === "failed" || message?.uploadProgress != null) unsent.drop(id);
+      if (message?.deliveryState === "failed") unsent.drop(id);
+      else if (message?.uploadProgress != null) cancelPhoto(message);
     },
 
     onSocketState() {

@@ -49,6 +49,8 @@ export interface UnsentMessage {
   replyTo: Excerpt | null;
   location: Coordinates | null;
   writtenAt: string;
+  /** Orders them, which the phone's clock cannot be trusted to do. */
+  place: number;
   deliveryState: "sending" | "failed";
   /** From 0 to 1 while the photo waits or uploads, which is as long as it can be cancelled. */
   uploadProgress: number | null;
@@ -108,7 +110,7 @@ export interface ChatWriting {
   sendLocation(channelId: string, location: Coordinates): Promise<void>;
   /** Sends those of them again that have failed, in the order they were written. */
   retry(...messageIds: string[]): void;
-  /** Drops a failed message, or cancels one whose photo has yet to arrive. */
+  /** Drops a failed message, or cancels a photo that has yet to arrive and returns its caption to the draft. */
   discard(messageId: string): void;
 }
 

@@ -23,7 +23,9 @@ const UNREADABLE = {
 export interface Unsent {
   /** Rejects, listing nothing, unless the message was saved. */
   add(message: Omit<StoredUnsent, "place">): Promise<void>;
+  /** Saves nothing. */
   update(id: string, change: Partial<UnsentMessage>): void;
+  dropQuote(message: UnsentMessage): void;
   drop(id: string): void;
 }
 
@@ -39,7 +41,7 @@ export async function openUnsent(context: DriverContext, model: ChatStore): Prom
   const { records, log } = context;
 
   /** What was sending when the app closed has failed: a message is never sent later unasked. */
-  async function read(name: string): Promise<UnsentMessage & { place: number }> {
+  async function read(name: string): Promise<UnsentMessage> {
     const record = await records.readCached(name, storedUnsentSchema);
     const problem = record ? text.chatDelivery.interrupted : text.chatDelivery.unreadable;
     const message = record ?? { ...UNREADABLE, id: name.slice(FOLDER.length) };
@@ -63,18 +65,27 @@ export async function openUnsent(context: DriverContext, model: ChatStore): Prom
     for (const message of before.unsent) if (!unsent.some(({ id }) => id === message.id)) void erase(message);
   });
 
+  const update: Unsent["update"] = (id, change) =>
+    model.setState(({ unsent }) => ({
+      unsent: unsent.map((message) => (message.id === id ? { ...message, ...change } : message)),
+    }));
+
   return {
     async add(message) {
       if (model.getState().unsent.length >= MOST_UNSENT)
         throw new ClientError(text.chatDelivery.tooManyUnsent);
-      await records.write(FOLDER + message.id, { ...message, place: ++lastPlace });
-      model.setState(({ unsent }) => ({ unsent: [...unsent, { ...message, ...asSending(message) }] }));
+      const stored = { ...message, place: ++lastPlace };
+      await records.write(FOLDER + message.id, stored);
+      model.setState(({ unsent }) => ({ unsent: [...unsent, { ...stored, ...asSending(message) }] }));
     },
 
-    update: (id, change) =>
-      model.setState(({ unsent }) => ({
-        unsent: unsent.map((message) => (message.id === id ? { ...message, ...change } : message)),
-      })),
+    update,
+
+    dropQuote(message) {
+      const stored = storedUnsentSchema.parse({ ...message, replyTo: null });
+      void log.attempt("save an unsent message", records.write(FOLDER + message.id, stored));
+      update(message.id, { replyTo: null });
+    },
 
     drop: (id) => model.setState(({ unsent }) => ({ unsent: unsent.filter((message) => message.id !== id) })),
   };
