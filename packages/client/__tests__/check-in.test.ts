@@ -287,6 +287,18 @@ describe("a wrong clock", () => {
     });
   });
 
+  test("that was measured while the phone was full is remembered once there is room", async () => {
+    const { phone, taskId } = await phoneOnTask(suite.server);
+    phone.clock.jump(-HOUR_MS);
+    for (const isFull of [true, false]) {
+      phone.storage.isFull = isFull;
+      await phone.client.refresh();
+    }
+    phone.goOffline();
+    await reportNext(await phone.launch(), taskId);
+    expect(Math.abs(Date.parse(phone.outbox.items[0]!.report.at) - suite.clock.now())).toBeLessThan(30_000);
+  });
+
   test("that is set back while online is noticed before the next report goes", async () => {
     const { phone } = await signedInPhone(suite.server);
     const { id: taskId } = await suite.server.dispatch.assignTask(phone.session.user!.id);

@@ -17,6 +17,7 @@ const IGNORED_MS = 30_000;
 /** Takes the phone's own records, since the clock is the same for every driver. */
 export async function openTrueTime(clock: Clock, records: Records, log: Log): Promise<TrueTime> {
   let differenceMs = (await records.readCached(DIFFERENCE, z.number())) ?? 0;
+  let storedMs = differenceMs;
 
   return {
     now: () => clock.now() + differenceMs,
@@ -27,9 +28,11 @@ export async function openTrueTime(clock: Clock, records: Records, log: Log): Pr
       const measured = Math.round(serverNow - sentAt - roundTripMs / 2);
       const tolerance = Math.max(IGNORED_MS, Math.abs(roundTripMs));
       // Kept while it fits, so that the time does not jitter from one check-in to the next.
-      if (Math.abs(measured - differenceMs) < tolerance) return;
-      differenceMs = Math.abs(measured) < tolerance ? 0 : measured;
-      await log.attempt("save the clock's difference", records.write(DIFFERENCE, differenceMs));
+      if (Math.abs(measured - differenceMs) >= tolerance)
+        differenceMs = Math.abs(measured) < tolerance ? 0 : measured;
+      if (differenceMs === storedMs) return;
+      if (await log.attempt("save the clock's difference", records.write(DIFFERENCE, differenceMs)))
+        storedMs = differenceMs;
     },
   };
 }
