@@ -33,7 +33,8 @@ function versionsOf({ ledger }: World, { versions, replacedVersions, correction 
 
 /** The server keeps the first version that it refused, with those of its photos that arrived. */
 function refusedVersions(world: World, tap: LedgerReport, record: Json): object[] {
-  const isOwed = (id: string) => record.photoIds.includes(id) || !world.ledger.lostPhotoIds.has(id);
+  const lostIds = [...world.ledger.lostPhotoIds, ...world.ledger.photoIdsLostByServer];
+  const isOwed = (id: string) => record.photoIds.includes(id) || !lostIds.includes(id);
   return [...tap.replacedVersions, ...versionsOf(world, tap)].map((version) => ({
     ...version,
     photoIds: version.photoIds.filter(isOwed),
