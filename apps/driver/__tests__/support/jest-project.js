@@ -12,6 +12,7 @@ module.exports = function phoneProject(platform) {
     transform: preset.transform,
     moduleFileExtensions: preset.moduleFileExtensions,
     resolver: preset.resolver,
+    globalSetup: `${here}/support/before-run.ts`,
     setupFiles: [`${here}/support/before-preset.js`, ...preset.setupFiles],
     setupFilesAfterEnv: [`${here}/support/native-views.tsx`],
     moduleNameMapper: {

@@ -12,11 +12,11 @@ const ADDRESS_LINE = /Listening on (http:\/\/\S+)\r?\n/;
 
 type Env = Record<string, string | undefined>;
 
-let isBundled = false;
-
+/** Noted in the environment, so that Jest's workers inherit what its global setup did. */
 export function currentBundle(): string {
-  if (!isBundled) execFileSync(process.execPath, [join(ROOT, "scripts/bundle-server.mjs"), BUNDLE]);
-  isBundled = true;
+  if (!process.env.IS_SERVER_BUNDLED)
+    execFileSync(process.execPath, [join(ROOT, "scripts/bundle-server.mjs"), BUNDLE]);
+  process.env.IS_SERVER_BUNDLED = "1";
   return BUNDLE;
 }
 
