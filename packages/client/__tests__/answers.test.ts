@@ -336,3 +336,32 @@ describe("a refusal for good", () => {
     expect(await dispatch.track(taskId)).toHaveLength(2);
   });
 });
+
+test("a status that is out of order in a task given back unknown to the phone is not offered without pause", async () => {
+  const { phone, dispatch, user, taskId } = await phoneOnTask(suite.server);
+  const offers = () => phone.network.sentTo(STATUS).length;
+  phone.goOffline();
+  await reportUntil(phone, taskId, "en_route_to_loading");
+  await dispatch.reassignTask(taskId, (await dispatch.issueDriver()).id);
+  phone.network.requests.length = 0;
+  phone.network.fault = ({ route }) =>
+    route === STATUS && [2, 20].includes(offers()) ? refusal(500, "internal") : null;
+  phone.client.setConnected(true);
+  await phone.settle();
+  await dispatch.reassignTask(taskId, user.id);
+  await phone.wait(60_000);
+  expect(offers()).toBe(5);
+  expect(phone.outbox.items).toMatchObject([{ remedy: "send_again" }, { syncState: "pending" }]);
+});
+
+test("an incident that was sent while the store was full still leaves the phone after three days", async () => {
+  const { phone } = await phoneOnTask(suite.server);
+  phone.goOffline();
+  const photos = [await phone.takePhoto()];
+  await phone.client.outbox.reportIncident({ type: "delay", comment: "Queue", taskId: null, photos });
+  phone.storage.isFull = true;
+  await phone.goOnline();
+  phone.clock.sleep(4 * 24 * 3_600_000);
+  await phone.client.refresh();
+  expect([phone.storage.keysWith("unsent/"), phone.photoFiles.files.size]).toEqual([[], 0]);
+});

@@ -76,8 +76,12 @@ const QUEUED_KINDS: { [Kind in QueuedItem["kind"]]: QueuedKind<Extract<QueuedIte
       const undone = receipt.undone ?? false;
       return { syncState: "sent", undone, isKept: undone || (isListed === true && (await tasks.save())) };
     },
-    refused({ report, sentAt }, refusal, taskVersion, { tasks, queue }) {
-      if (refusal.code === "out_of_order") return { outOfOrderAt: taskVersion };
+    refused({ report, sentAt, outOfOrderAt }, refusal, taskVersion, { tasks, queue }) {
+      if (refusal.code === "out_of_order") {
+        // An outdated task, such as one given back since, does not hold the status, so the backoff must.
+        if (outOfOrderAt === taskVersion) throw refusal;
+        return { outOfOrderAt: taskVersion };
+      }
       const earlier = tasks.find(report.taskId)?.events.find((event) => stepKey(event) === stepKey(report));
       const isUndoLost = earlier && queue.reports.find(earlier.id)?.undone;
       const isStopLost = refusal.code === "rerouted" && sentAt !== undefined;

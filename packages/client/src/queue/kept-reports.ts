@@ -2,15 +2,17 @@
 import type { Task } from "@haulpost/core";
 import type { DriverContext } from "../context";
 import { stepInTask } from "./order";
-import { type ReportRecord, UNTRIED, isStatus } from "./records";
+import { type ReportRecord, UNTRIED, isIncident, isStatus } from "./records";
 import type { ReportQueue } from "./report-queue";
 
 const KEPT_MS = 3 * 24 * 3_600_000;
 const KEPT_PHOTO_BYTES = 100 * 1024 * 1024;
 
 export async function dropOldKept({ time, log, device }: DriverContext, reports: ReportQueue): Promise<void> {
+  // A full store had no room for these in the incident history.
+  const unlisted = reports.all().filter((record) => isIncident(record) && record.syncState === "sent");
   let bytes = 0;
-  for (const { report, sentAt, photos } of [...reports.kept()].reverse()) {
+  for (const { report, sentAt, photos } of [...reports.kept(), ...unlisted].reverse()) {
     for (const { id } of photos)
       bytes += (await log.orNull("measure a photo", device.photoFiles.sizeOf(id))) ?? 0;
     if (time.now() - (sentAt ?? 0) > KEPT_MS || bytes > KEPT_PHOTO_BYTES)
