@@ -30,7 +30,7 @@ async function dispatcherActs(world: World) {
   if (listening.length === 0) return;
   const task = await world.dispatch.task(before.id);
   // A report that the change released is not pushed to its driver's other phone.
-  if (task.version === before.version + 1)
+  if (task.version === before.version + 1 && task.events.length <= before.events.length)
     for (const phone of listening) if (phone.isInUse) checkAgreement(phone, task);
 }
 
