@@ -22,7 +22,7 @@ function fakeNetworking(phone: Phone, killed: AbortSignal) {
   const emit = (event: string, ...args) => killed.aborted || events.emit(event, args);
   let lastId = 0;
 
-  async function exchange(id: number, method: string, url: string, givenHeaders, data) {
+  async function exchange(id: number, method: string, url: string, givenHeaders, data, isIncremental) {
     phone.contacted.add(new URL(url).origin);
     const headers = new Headers(givenHeaders);
     const isMultipart = Boolean(data?.getParts);
@@ -36,7 +36,10 @@ function fakeNetworking(phone: Phone, killed: AbortSignal) {
     const response = await fetch(url, { method, headers, body, signal: killed });
     const answer = await response.text();
     emit("didReceiveNetworkResponse", id, response.status, Object.fromEntries(response.headers), url);
-    emit("didReceiveNetworkData", id, answer);
+    if (!isIncremental) return emit("didReceiveNetworkData", id, answer);
+    // Android gives no counts for an answer that was compressed.
+    for (const part of answer.match(/.{1,1000}/gsu) ?? [])
+      emit("didReceiveNetworkIncrementalData", id, part, -1, -1);
   }
 
   return {
@@ -44,10 +47,10 @@ function fakeNetworking(phone: Phone, killed: AbortSignal) {
       events.on(event, listener);
       return { remove: () => events.off(event, listener) };
     },
-    sendRequest(method, _name, url, headers, data, _type, _incremental, _timeout, onCreated) {
+    sendRequest(method, _name, url, headers, data, _type, isIncremental, _timeout, onCreated) {
       const id = ++lastId;
       onCreated(id);
-      void exchange(id, method, url, headers, data).then(
+      void exchange(id, method, url, headers, data, isIncremental).then(
         () => emit("didCompleteNetworkResponse", id, null, false),
         (error) => emit("didCompleteNetworkResponse", id, error.message, false),
       );
