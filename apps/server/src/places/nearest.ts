@@ -1,7 +1,12 @@
 // The two databases share no spatial index, so the search walks a quadtree laid over the index on `cell`.
-import { type Coordinates, type PlacesQuery, metresBetween } from "@haulpost/core";
+import { type Coordinates, type PlaceCategory, type PlacesQuery, metresBetween } from "@haulpost/core";
+import { type Compilable, type SelectQueryBuilder, sql } from "kysely";
+import { prepared } from "../db/prepared";
 import { CELL_LEVELS, type PlaceRow } from "../db/schema/places";
 import type { Db } from "../db/store";
+import type { Tables } from "../db/tables";
+
+export const NEAREST_COUNT = 50;
 
 /** The Earth, halved `level` times each way. Its cells are one run of numbers. */
 interface Quadrant {
@@ -38,28 +43,45 @@ function metresTo({ level, south, west }: Quadrant, from: Coordinates): number {
   return Math.min(...lats.map((lat) => metresBetween(from, { lat, lng: from.lng + gap })));
 }
 
-/** Nearest first. The work grows with `count`, and only with the logarithm of the number of places. */
-export async function findNearest(db: Db, from: PlacesQuery, count: number): Promise<Found[]> {
-  const all = db.selectFrom("places").orderBy("cell");
-  const wanted = from.category ? all.where("category", "=", from.category) : all;
+/** Prepares a query on a quadrant's places twice, since a category has an index of its own. */
+function inQuadrant<Row>(
+  finish: (places: SelectQueryBuilder<Tables, "places", object>) => Compilable<Row>,
+): (db: Db, quadrant: Quadrant, category?: PlaceCategory) => Promise<Row[]> {
+  const between = (db: Db, first: number, end: number): Parameters<typeof finish>[0] =>
+    db.selectFrom("places").where("cell", ">=", first).where("cell", "<", end).orderBy("cell");
+  const ofAll = prepared((db, first: number, end: number) => finish(between(db, first, end)));
+  const ofCategory = prepared((db, first: number, end: number, category: PlaceCategory) =>
+    finish(between(db, first, end).where("category", "=", category)),
+  );
+  return (db, { level, firstCell }, category) => {
+    const end = firstCell + cellsIn(level);
+    return category ? ofCategory(db, firstCell, end, category) : ofAll(db, firstCell, end);
+  };
+}
+
+const readFirst = inQuadrant((places) => places.selectAll().limit(sql.lit(NEAREST_COUNT)));
+const readOneMore = inQuadrant((places) =>
+  places.select("cell").limit(sql.lit(1)).offset(sql.lit(NEAREST_COUNT)),
+);
+
+/** Nearest first. The work grows only with the logarithm of the number of places. */
+export async function findNearest(db: Db, from: PlacesQuery): Promise<Found[]> {
   const unsearched = [{ level: 0, firstCell: 0, south: -90, west: -180, metres: 0 }];
   let found: Found[] = [];
 
   for (;;) {
     const quadrant = unsearched.pop();
-    if (!quadrant || quadrant.metres > (found[count - 1]?.metres ?? Infinity)) return found;
-    const { level, firstCell } = quadrant;
-    const inside = wanted.where("cell", ">=", firstCell).where("cell", "<", firstCell + cellsIn(level));
+    if (!quadrant || quadrant.metres > (found[NEAREST_COUNT - 1]?.metres ?? Infinity)) return found;
     const isCrowded =
-      level < CELL_LEVELS && (await inside.select("cell").limit(1).offset(count).executeTakeFirst());
+      quadrant.level < CELL_LEVELS && (await readOneMore(db, quadrant, from.category)).length > 0;
     if (isCrowded) {
       for (const quarter of quartersOf(quadrant))
-        unsearched.push({ ...quarter, metres: metresTo(quarter, from) });
+        unsearched.push({ metres: metresTo(quarter, from), ...quarter });
       unsearched.sort((a, b) => b.metres - a.metres);
     } else {
-      const rows = await inside.selectAll().limit(count).execute();
+      const rows = await readFirst(db, quadrant, from.category);
       found.push(...rows.map((row) => ({ row, metres: metresBetween(from, row) })));
-      found = found.sort((a, b) => a.metres - b.metres).slice(0, count);
+      found = found.sort((a, b) => a.metres - b.metres).slice(0, NEAREST_COUNT);
     }
   }
 }

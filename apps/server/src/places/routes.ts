@@ -1,9 +1,7 @@
 import { nearbyPlaceSchema, placesQuerySchema } from "@haulpost/core";
 import { z } from "zod";
 import type { Feature } from "../services";
-import { findNearest } from "./nearest";
-
-const NEAREST_COUNT = 50;
+import { NEAREST_COUNT, findNearest } from "./nearest";
 
 export const placeRoutes: Feature = async (app, { db, guards }) => {
   app.get(
@@ -18,7 +16,7 @@ export const placeRoutes: Feature = async (app, { db, guards }) => {
       },
     },
     async ({ query }) =>
-      (await findNearest(db, query, NEAREST_COUNT)).map(({ row, metres }) => ({
+      (await findNearest(db, query)).map(({ row, metres }) => ({
         ...row,
         openNow: row.openNow === null ? undefined : row.openNow === 1,
         distanceM: Math.round(metres),

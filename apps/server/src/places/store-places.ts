@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import type { Place } from "@haulpost/core";
+import { prepared } from "../db/prepared";
 import { type PlaceRow, cellOf } from "../db/schema/places";
 import type { Db } from "../db/store";
 
@@ -18,10 +19,16 @@ async function writeInBatches<Item>(
   }
 }
 
-const toRow = (place: Place): PlaceRow => ({
-  ...place,
-  openNow: place.openNow === undefined ? null : Number(place.openNow),
-  cell: cellOf(place),
+// Spelt out, because V8 sorts rows made with a spread several times slower.
+const toRow = ({ placeId, name, category, lat, lng, openNow, source }: Place): PlaceRow => ({
+  placeId,
+  name,
+  category,
+  lat,
+  lng,
+  source,
+  openNow: openNow === undefined ? null : Number(openNow),
+  cell: cellOf({ lat, lng }),
 });
 
 const byId = (a: PlaceRow, b: PlaceRow): number => (a.placeId < b.placeId ? -1 : 1);
@@ -34,25 +41,26 @@ function inWriteOrder(rows: PlaceRow[]): PlaceRow[] {
   ).flat();
 }
 
+const upsert = prepared((db, rows: PlaceRow[]) =>
+  db
+    .insertInto("places")
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.column("placeId").doUpdateSet(({ ref }) => ({
+        name: ref("excluded.name"),
+        category: ref("excluded.category"),
+        lat: ref("excluded.lat"),
+        lng: ref("excluded.lng"),
+        openNow: ref("excluded.openNow"),
+        cell: ref("excluded.cell"),
+      })),
+    ),
+);
+
 /** Adds places, or updates those whose `placeId` is stored. Running servers find them at their next query. */
 export function storePlaces(db: Db, places: readonly Place[]): Promise<void> {
-  return writeInBatches(inWriteOrder(places.map(toRow)), (batch) =>
-    db
-      .insertInto("places")
-      // In the order of the key, two imports at once cannot deadlock.
-      .values(batch.sort(byId))
-      .onConflict((conflict) =>
-        conflict.column("placeId").doUpdateSet(({ ref }) => ({
-          name: ref("excluded.name"),
-          category: ref("excluded.category"),
-          lat: ref("excluded.lat"),
-          lng: ref("excluded.lng"),
-          openNow: ref("excluded.openNow"),
-          cell: ref("excluded.cell"),
-        })),
-      )
-      .execute(),
-  );
+  // In the order of the key, two imports at once cannot deadlock.
+  return writeInBatches(inWriteOrder(places.map(toRow)), (batch) => upsert(db, batch.sort(byId)));
 }
 
 /** Gives how many it removed. */
