@@ -103,6 +103,18 @@ test("offline, the filters narrow the places already found, without waiting for 
   expect(listed()).toEqual(["Town fuel", "Town tyres", "North fuel"]);
 });
 
+test("in a dead spot that the phone has not noticed yet, a filter narrows the list at once", async () => {
+  await visit();
+  phone.network.failAll("hang");
+  void phone.client.places.filterBy("fuel");
+  expect(listed()).toEqual(["Town fuel", "North fuel"]);
+  void phone.client.places.filterBy("parking");
+  expect(state()).toMatchObject({
+    isSearching: true,
+    outcome: expect.not.objectContaining({ kind: "found" }),
+  });
+});
+
 test("a server's failure is not an empty list", async () => {
   phone.network.fail("GET /places", refusal(500, "internal"));
   await visit();

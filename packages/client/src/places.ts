@@ -20,7 +20,7 @@ export type PlacesOutcome =
 export interface PlacesState {
   /** Null for all. */
   category: PlaceCategory | null;
-  /** Null until the first search of this category has ended. */
+  /** Null before the first search. During a search, what it would end in without a connection. */
   outcome: PlacesOutcome | null;
   isSearching: boolean;
 }
@@ -56,8 +56,8 @@ export function createPlaces({ device, connection, http }: DriverContext, tracke
     const { access } = tracker.store.getState();
     if (access === "unasked" || access === "denied" || access === "switched_off") return { kind: access };
     if (from === null) return { kind: "no_position" };
-    // On a dead link the request can take its whole timeout to fail.
-    if (!connection.store.getState().isOnline) store.setState({ outcome: findOffline(from, category) });
+    // In a dead spot the request can take its whole timeout to fail.
+    store.setState({ outcome: findOffline(from, category) });
     try {
       const query = { lat: from.lat, lng: from.lng, category };
       const places = await http.get("/places", z.array(nearbyPlaceSchema), query);
@@ -81,7 +81,7 @@ export function createPlaces({ device, connection, http }: DriverContext, tracke
     search: () => tracker.recheck().then(search),
 
     filterBy(category) {
-      store.setState({ category, outcome: null });
+      store.setState({ category });
       return search();
     },
 
