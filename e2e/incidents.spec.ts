@@ -6,6 +6,7 @@ import { holdFixes } from "./support/position";
 import { addPhoto, openTask } from "./support/reporting";
 
 const COMMENT = "Hit by a van at the lights. Nobody is hurt, but the left mirror is gone.";
+const SMALL_PHONE = { width: 320, height: 568 };
 
 async function startWithActiveTask(page: Page, dispatch: TestDispatcher) {
   const { task } = await openTask(page, dispatch, { at: "accepted" });
@@ -133,11 +134,13 @@ test("when the chosen task is cancelled under the form, the incident goes on no 
   page,
   dispatch,
 }) => {
+  await page.setViewportSize(SMALL_PHONE);
   const { first } = await startWithTwoTasks(page, dispatch);
+  await page.getByText("What happened?").scrollIntoViewIfNeeded();
   await dispatch.cancelTask(first.id);
   await expect(page.getByRole("radio", { name: "No task" })).toBeChecked();
   await page.getByTestId("dismiss-notice").click();
-  await expect(page.getByTestId("task-withdrawn")).toBeVisible();
+  await expect(page.getByTestId("task-withdrawn")).toBeInViewport();
   await inspectScreen(page, "withdrawn");
   await send(page);
   await expect.poll(() => incidentsInFeed(dispatch)).toMatchObject([{ taskId: null }]);
@@ -149,6 +152,7 @@ test("the form says how old its position is until a new fix comes, however late"
   dispatch,
   driver,
 }) => {
+  await page.setViewportSize(SMALL_PHONE);
   const line = page.getByTestId("position-line");
   await openForm(page);
   await expect(line).toContainText("Position found");
@@ -161,6 +165,7 @@ test("the form says how old its position is until a new fix comes, however late"
   await openForm(page);
   await page.getByRole("radio", { name: "Delay" }).click();
   await expect(line).toContainText(/Finding your position.* \d+ s ago/);
+  await expect(line).toBeInViewport({ ratio: 1 });
   await releaseFixes();
   await expect(line).toContainText("Position found");
   await send(page);

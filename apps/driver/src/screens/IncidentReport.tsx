@@ -1,4 +1,5 @@
 // Reports a breakdown, accident, hazard or delay. Only its type is required, since it is made in a hurry.
+// What the driver must know before sending comes straight after the type, where it needs no scrolling.
 import { text } from "@haulpost/core";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import History from "lucide-react-native/icons/rotate-ccw-clock";
@@ -71,14 +72,18 @@ export function IncidentReport({ navigation, route }: StackProps<"IncidentReport
         </>
       }
     >
-      {!isOnline && (
-        <Banner tone="warning" icon={CloudOff} title={`${text.common.offline}.`} message={words.offline} />
-      )}
       <IncidentTypeField
         type={draft.incidentType}
         problem={form.typeProblem}
         onChange={(incidentType) => form.edit({ incidentType })}
       />
+      {correctsId === undefined && <IncidentPosition />}
+      {form.wasTaskWithdrawn && (
+        <Banner tone="warning" icon={TriangleAlert} message={words.taskWithdrawn} testID="task-withdrawn" />
+      )}
+      {!isOnline && (
+        <Banner tone="warning" icon={CloudOff} title={`${text.common.offline}.`} message={words.offline} />
+      )}
       <TextField
         label={words.comment}
         placeholder={words.commentPlaceholder}
@@ -102,11 +107,7 @@ export function IncidentReport({ navigation, route }: StackProps<"IncidentReport
           />
         </>
       )}
-      {form.wasTaskWithdrawn && (
-        <Banner tone="warning" icon={TriangleAlert} message={words.taskWithdrawn} testID="task-withdrawn" />
-      )}
       {isDraftUnsaved && <Banner tone="warning" icon={TriangleAlert} message={text.report.draftUnsaved} />}
-      {correctsId === undefined && <IncidentPosition />}
       <DiscardDraftButton hasDraft={form.hasDraft} onDiscard={form.discard} />
     </PageFrame>
   );
