@@ -108,6 +108,7 @@ test("each pin of a heap opens its own place, and neither the driver's dot nor t
   const pins = await page.getByTestId("map-pin").all();
   expect(pins.length).toBeGreaterThan(3);
   await expect(pins[0]!).toHaveText("1");
+  await expect(page.getByTestId("map-sketch").getByLabel("Opony 300")).toHaveCount(0);
   for (const pin of pins) {
     const { x, y, width, height } = (await pin.boundingBox())!;
     const fromDot = Math.hypot(x + (width - dot.width) / 2 - dot.x, y + (height - dot.height) / 2 - dot.y);

@@ -28,3 +28,17 @@ test.each([
 
   expect(screen.getAllByTestId("map-pin")).toHaveLength(scene.pins.length);
 });
+
+test("five stops along a route are all drawn, though closer than a finger's width", () => {
+  const line = [0, 1, 2, 3, 4].map((n) => ({ lat: 52 + n / 10, lng: 21 + n / 10 }));
+  const pins = line.map((stop, n) => pinAt(stop, String(n)));
+  const stillAheadFirst = [...pins.slice(1), ...pins.slice(0, 1)];
+  render(
+    <MapSketch label="Map" pins={stillAheadFirst} line={line} ownPosition={{ lat: 52.04, lng: 21.02 }} />,
+  );
+  fireEvent(screen.getByTestId("map-sketch"), "layout", {
+    nativeEvent: { layout: { width: 356, height: 176 } },
+  });
+
+  expect(screen.getAllByTestId("map-pin")).toHaveLength(5);
+});

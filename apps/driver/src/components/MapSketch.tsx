@@ -7,7 +7,7 @@ import { corner, gap, size, themedStyles, usePalette } from "../theme";
 import { AppText } from "../ui";
 import { type Spot, fitPlaces, roundDistance } from "./map-projection";
 import type { MapScene } from "./map-scene";
-import { PinDisc } from "./PinDisc";
+import { PIN_DIAMETER, PinDisc } from "./PinDisc";
 import { spreadPins } from "./spread-pins";
 
 interface Frame {
@@ -81,7 +81,9 @@ function Drawing({ scene, frame }: { scene: MapScene; frame: Frame }): ReactElem
     { x: MARGIN, y: frame.height - gap.xl, clearance: SCALE_CLEARANCE },
     ...(own ? [{ ...own, clearance: OWN_CLEARANCE }] : []),
   ];
-  const spread = spreadPins(pins.map(projection.spotOf), obstacles, { ...frame, pinWidth: size.target });
+  // Stops part only as far as it takes to read them, or they would no longer trace their route.
+  const pinWidth = line.length > 1 ? PIN_DIAMETER : size.target;
+  const spread = spreadPins(pins.map(projection.spotOf), obstacles, { ...frame, pinWidth });
   const drawn = pins.flatMap((pin, index) => {
     const spot = spread[index];
     return spot ? [{ pin, ...spot, trueSpot: projection.spotOf(pin) }] : [];

@@ -7,7 +7,7 @@ import type { MapPin } from "./map-scene";
 
 export type PinLook = Pick<MapPin, "fill" | "mark" | "isDone">;
 
-const PIN_DIAMETER = 32;
+export const PIN_DIAMETER = 32;
 
 /** A place's disc, the same on the map and in the list beside it. */
 export const PinDisc = memo(function PinDisc({ fill, mark, isDone }: PinLook): ReactElement {

@@ -12,10 +12,16 @@ const MAP_SHARE_OF_HEIGHT = 0.28;
 
 const MOST_PINS = 10;
 const MAP_REACH_M = 100_000;
+/** How many times as far as the third nearest place a pin may be. */
+const REACH_PAST_THIRD = 3;
 
 /** The map frames all of its pins, so many or far ones would heap up the near ones that matter. */
 function nearestOf<Place extends NearbyPlace>(places: readonly Place[]): Place[] {
-  const reachM = (places[0]?.distanceM ?? 0) + MAP_REACH_M;
+  const [first, , third] = places;
+  const reachM = Math.min(
+    (first?.distanceM ?? 0) + MAP_REACH_M,
+    (third?.distanceM ?? Infinity) * REACH_PAST_THIRD,
+  );
   return places.slice(0, MOST_PINS).filter(({ distanceM }) => distanceM <= reachM);
 }
 
