@@ -24,7 +24,7 @@ test("places stored before they had cells are all found afterwards", async () =>
       .execute();
     await indexPlacesByCell(db as never);
     for (let first = 0; first < rows.length; first += 21) {
-      const found = await findNearest(db, { lat: 40 + (first + 10) / 100, lng: 9 }, 21);
+      const found = (await findNearest(db, { lat: 40 + (first + 10) / 100, lng: 9 })).slice(0, 21);
       expect(found.map(({ row }) => row).sort((a, b) => a.lat - b.lat)).toMatchObject(
         rows.slice(first, first + 21),
       );
