@@ -10,10 +10,12 @@ import {
   announceMany,
   channelOf,
   eventually,
+  range,
   regionalChannel,
+  seqsOf,
   startServer,
 } from "./support";
-import { outcome, serverForSuite } from "./support/suite";
+import { atOnce, outcome, serverForSuite } from "./support/suite";
 
 const suite = serverForSuite();
 
@@ -102,6 +104,30 @@ describe("bad frames", () => {
     expect(await socket.closed).toBe(1009);
     expect(await other.ping()).toEqual({ type: "pong" });
   });
+});
+
+test("more sockets than one turn writes to all get every message, in order", async () => {
+  const { server } = suite;
+  const drivers = await atOnce(4, () => server.dispatch.addDriver());
+  const channelId = await regionalChannel(server, ...drivers);
+  const sockets = await atOnce(40, (index) => TestSocket.open(drivers[index % 4]));
+  await announceMany(server, channelId, 120);
+  for (const socket of sockets) {
+    await socket.next("message.new", { seq: 120 });
+    expect(seqsOf(socket.ofType("message.new"))).toEqual(range(1, 120));
+  }
+});
+
+test("a rejected driver gets no more of General, however slowly their session is read again", async () => {
+  const { server, dispatch, driver, socket } = await connected();
+  const { socket: mates } = await connected();
+  const general = await channelOf(driver, "general");
+  const stalled = jest.spyOn(server.app.services.sessions, "find").mockReturnValue(new Promise(() => {}));
+  await dispatch.setApproval(driver.id, "rejected", "Licence expired");
+  stalled.mockRestore();
+  await mates.next("message.new", { id: (await mates.say(general.id, "He has left us")).id });
+  await socket.ping();
+  expect(socket.ofType("message.new")).toEqual([]);
 });
 
 test("a socket that stops reading is dropped, and the others get everything", async () => {

@@ -43,7 +43,12 @@ export function forwardEvents(app: FastifyInstance, { eventBus }: Services, part
 
   const subscriptions = [
     eventBus.on("session-ended", recheckUser),
-    eventBus.on("approval-changed", recheckUser),
+    eventBus.on("approval-changed", ({ userId, approval }) => {
+      // At once, since the next message in General does not wait for the session to be read.
+      for (const connection of connections.of(userId))
+        connection.session = { ...connection.session, approval };
+      return recheckUser({ userId });
+    }),
     eventBus.on("channel-advanced", (head) => delivery.advance(head)),
     eventBus.on("channels-changed", ({ userId }) =>
       connections.broadcast(connections.of(userId), [{ type: "channels.changed" }]),
