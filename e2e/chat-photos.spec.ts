@@ -5,6 +5,7 @@ import {
   button,
   generalOf,
   openChannel,
+  restingTop,
   say,
   shown,
   threadBetween,
@@ -145,6 +146,33 @@ test("several attached photos outlast a notice for another thread, go in order, 
   await expect
     .poll(() => succeeded(dispatch.get(`/dispatch/channels/${general}/messages`)))
     .toMatchObject([{ photoWidth: 900 }, { photoWidth: 300 }]);
+});
+
+test("a message that arrives above a screenful of uploading photos stays unread", async ({
+  page,
+  context,
+  dispatch,
+  driver,
+}) => {
+  const post = (text) => succeeded(dispatch.post(`/dispatch/drivers/${driver.id}/messages`, { text }));
+  await post("Send me the papers");
+  await openChannel(page, "Dispatcher");
+  await attach(page, "Choose from the library", ...Array(4).fill(await makeJpeg(300, 400)));
+  let letThrough;
+  const gate = new Promise((resolve) => (letThrough = resolve));
+  await context.route("**/photos", (route) => gate.then(() => route.continue()));
+  await button(page, "Send").click();
+  await expect(page.getByTestId("attached-photo")).toHaveCount(0);
+  await restingTop(page.getByTestId("cancel-upload").last());
+  await shown(page, "message-list").evaluate((list) => (list.scrollTop -= 100));
+  await expect(page.getByTestId("to-latest")).toBeVisible();
+
+  await post("Do not unload yet");
+  await expect(page.getByTestId(/^unread-(above|below)$/)).toBeVisible();
+  letThrough();
+  await expect(page.getByTestId("cancel-upload")).toHaveCount(0);
+  await page.getByTestId("unread-above").click();
+  await expect(bubble(page, "Do not unload yet")).toBeInViewport();
 });
 
 test("a removed message takes its notice and its open photo with it", async ({ page, dispatch, driver }) => {

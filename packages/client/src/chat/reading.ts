@@ -82,9 +82,11 @@ export function createReading(
     placeOf: (channelId) => model.placeOf(channelId).first,
 
     see(channelId, onScreen) {
+      if (!model.isInView(channelId)) return;
+      // While unsent messages fill the screen, new ones arrive above it and never pass over it.
+      if (!onScreen) return model.updateOpen(channelId, () => ({ seen: null }));
       const readSeq = model.channelOf(channelId)?.readSeq ?? 0;
       const before = model.getState().open[channelId]?.seen ?? onScreen;
-      if (!model.isInView(channelId)) return;
       const seen = {
         first: Math.min(before.first, onScreen.first),
         last: Math.max(before.last, onScreen.last),

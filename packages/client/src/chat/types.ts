@@ -89,8 +89,8 @@ export interface ChatReading {
   leave(channelId: string): void;
   /** The `seq` that belongs at the top of the list. Past the last message, it means the end. */
   placeOf(channelId: string): number;
-  /** These messages are on screen, reached by scrolling. Loads more on either side as needed. Works offline. */
-  see(channelId: string, onScreen: SeqRange): void;
+  /** These messages are on screen, or none. Loads more on either side as needed. Works offline. */
+  see(channelId: string, onScreen: SeqRange | null): void;
   /** Marks nothing as read. Rejects like every request, and then moves nothing. */
   jumpTo(channelId: string, target: number | "first_unread" | "end"): Promise<void>;
   /** Jumps to the end, and marks all before it as read. */

@@ -108,7 +108,7 @@ export function useListPosition(
     const { onScreen, hiddenAbove, hiddenBelow } = viewportOf(list.current);
     setAtTop(hiddenAbove < size.target);
     setAtBottom(live.current.isFollowing || hiddenBelow < size.target);
-    if (onScreen) chat.see(channelId, onScreen);
+    chat.see(channelId, onScreen);
   }
 
   function look(): void {
