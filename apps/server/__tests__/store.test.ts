@@ -59,6 +59,7 @@ test("a database that takes no writes answers 5xx, keeps nothing, and logs nothi
 test("a photo that cannot be written is not acknowledged", async () => {
   const driver = await server.dispatch.addDriver();
   const incoming = join(server.options.dataDir, PHOTO_FOLDER, INCOMING_FOLDER);
+  await mkdir(incoming, { recursive: true });
   await rm(incoming, { recursive: true });
   await writeFile(incoming, "in the way");
   expect(await outcome(driver.post("/photos", photoForm(await makeJpeg())))).toBe("500 server_error");
