@@ -20,7 +20,7 @@ export const incidents = {
     noTask: "No task",
     taskWithdrawn: "The dispatcher took back the task that was linked. This goes without a task.",
     send: "Send the incident",
-    offline: "The incident will be saved, but the dispatcher gets it only once you have a connection.",
+    offline: "It is saved, and goes once you are online.",
   },
   history: {
     title: "Incident history",
