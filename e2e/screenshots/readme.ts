@@ -58,6 +58,7 @@ test("a task", async ({ page, context, dispatch, network }, testInfo) => {
   await fillIn(page, { Weight: "19 850", "Waybill number": "AB-12/7" });
   await addPhoto(page, cargo);
   await page.getByRole("heading", { name: "Loaded" }).click();
+  await expect(page.getByTestId("position-line")).toContainText("Position found");
   await save(page, "status-confirm");
   await send(page);
 
