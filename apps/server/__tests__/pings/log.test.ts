@@ -87,9 +87,8 @@ test("a task's new driver does not inherit the old one's position", async () => 
   expect(await positionsOn(server, id)).toMatchObject([{ driverId: next.id }]);
 });
 
-(POSTGRES_URL ? test : test.skip)(
-  "two nodes store each ping once, and a reader beside them misses none",
-  async () => {
+if (POSTGRES_URL)
+  test("two nodes store each ping once, and a reader beside them misses none", async () => {
     const other = await server.addNode();
     const trips = await atOnce(4, () => underWay(server));
     const tracks = trips.map(({ id }) => pingsUpTo(id, ago(1), 40));
@@ -112,5 +111,4 @@ test("a task's new driver does not inherit the old one's position", async () => 
     await sending.finally(() => other.close());
     expect(read.sort()).toEqual(tracks.flat().map(keyOf).sort());
     expect(await server.dispatch.track(trips[0].id)).toMatchObject(tracks[0]);
-  },
-);
+  });

@@ -1,7 +1,7 @@
 // When the phone checks in. That one small request goes outside the queue, and nothing else polls.
 import type { DriverContext } from "../context";
 import { Refusal } from "../errors";
-import { type Job, NETWORK } from "../link/scheduler";
+import { type ScheduledJob, NETWORK } from "../link/scheduler";
 import { coalesce } from "../serial";
 import { showRefresh } from "../tasks/task-list";
 import {
@@ -13,7 +13,7 @@ import {
   underWay,
 } from "./exchange";
 
-export interface CheckIn extends Job, Pick<Exchange, "store" | "restoreCount" | "notePingsStored"> {
+export interface CheckIn extends ScheduledJob, Pick<Exchange, "store" | "restoreCount" | "notePingsStored"> {
   /** Goes if there is a new position, or a minute has passed. */
   runIfNews(): Promise<void>;
   /** Goes if what the server was last told of the reports no longer holds. */

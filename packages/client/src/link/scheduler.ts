@@ -22,7 +22,7 @@ export interface JobOptions {
 }
 
 /** Runs one at a time. Each call resolves after an attempt that began after it, if any, and never rejects. */
-export interface Job {
+export interface ScheduledJob {
   /** Unless it is waiting out a failure. */
   runIfDue(): Promise<void>;
   /** For what a driver did or the OS reported. If it fails, the backoff starts afresh. */
@@ -31,7 +31,7 @@ export interface Job {
 
 export interface Scheduler {
   run<Result>(priority: Priority, work: () => Promise<Result>): Promise<Result>;
-  addJob(options: JobOptions): Job;
+  addJob(options: JobOptions): ScheduledJob;
   /** Counts a failure of something that is no job, such as a queued item. The jobs run when its wait ends. */
   backOff(key: string): void;
   /** The same with a backoff of its own, which a restart forgets. */
@@ -157,7 +157,7 @@ export async function openScheduler(clock: Clock, records: Records, log: Log): P
     return () => timesEnded !== before;
   }
 
-  function addJob({ action, priority, work, hasWork }: JobOptions): Job {
+  function addJob({ action, priority, work, hasWork }: JobOptions): ScheduledJob {
     let isWanted = false;
     let isHurried = false;
     const mayRun = (): boolean => !isClosed && (isHurried || (isDue(NETWORK) && isDue(action)));

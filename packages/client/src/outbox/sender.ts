@@ -3,7 +3,7 @@ import { LIMITS } from "@haulpost/core";
 import { type StoreApi, createStore } from "zustand/vanilla";
 import type { DriverContext } from "../context";
 import { Refusal, SignedOut, Unreachable } from "../errors";
-import { type Job, NETWORK } from "../link/scheduler";
+import { type ScheduledJob, NETWORK } from "../link/scheduler";
 import { sendableReports } from "../queue/order";
 import type { ReportRecord } from "../queue/records";
 import { type UploadProgress, createDeliver } from "./deliver";
@@ -17,7 +17,7 @@ export interface SendingState {
 }
 
 /** `runNow` also tries a network that was dead last time, as a new report deserves. */
-export interface Sender extends Job {
+export interface Sender extends ScheduledJob {
   store: StoreApi<SendingState>;
   /** Checks in, and also tries the items that are waiting out a failure or could not be read. */
   sendAll(): Promise<void>;

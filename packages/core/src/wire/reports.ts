@@ -74,6 +74,4 @@ export const statusEventSchema = z.object({
 });
 export type StatusEvent = z.infer<typeof statusEventSchema>;
 
-export const photoReceiptSchema = z.object({ remoteKey: idSchema });
-
 export type SyncState = "pending" | "sent" | "failed";
