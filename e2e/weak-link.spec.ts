@@ -48,9 +48,12 @@ test("an accident is announced ahead of its photo, which goes on after a reload 
 
   await browser.detach();
   let release = () => {};
-  const held = new Promise<void>((resolve) => (release = resolve));
+  let held: Promise<unknown> = new Promise<void>((resolve) => (release = resolve));
   await page.goto("about:blank");
-  await page.route("**/photos", (route) => held.then(() => route.continue()));
+  // Two pieces may be held by then, and the second must not overtake the first.
+  await page.route("**/photos", (route) => {
+    held = held.then(() => route.continue()).then(() => route.request().response());
+  });
   await page.goto("/app/waiting-to-send");
   await expect(page.getByRole("progressbar")).toContainText(/Uploading photo 1 of 1 · [1-9]\d?%/);
   await expect(page.getByTestId("queued-item")).toContainText(TOLD);
