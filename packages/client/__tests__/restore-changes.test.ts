@@ -9,7 +9,15 @@ import {
 } from "../../../apps/server/__tests__/support";
 import { takeBackup } from "../../../apps/server/__tests__/support/backup";
 import { feedAbout, serverForSuite } from "../../../apps/server/__tests__/support/suite";
-import { Phone, phoneOnTask, reportNext, reportUntil, signedInPhone } from "./support";
+import {
+  Phone,
+  nextStatusInput,
+  phoneOnTask,
+  refusal,
+  reportNext,
+  reportUntil,
+  signedInPhone,
+} from "./support";
 
 const suite = serverForSuite();
 
@@ -103,6 +111,34 @@ test("a refused report keeps a photo that was uploading when the server was rest
   await phone.settle();
   expect((await feedAbout(suite.server, id)).at(-1)?.data.photoIds).toEqual([photo.id]);
 });
+
+test.each(["status-events", "incidents"])(
+  "a report refused by /%s keeps an uploaded photo that a restore took before the phone knew of it",
+  async (route) => {
+    const { phone, dispatch, taskId } = await phoneOnTask(suite.server);
+    await reportUntil(phone, taskId, "arrived_at_loading");
+    const loaded = await nextStatusInput(phone, taskId);
+    const photo = await phone.takePhoto();
+    await dispatch.cancelTask(taskId);
+    const backup = await takeBackup(suite.server);
+    phone.network.fail(`POST /${route}`, refusal(503, "unavailable"));
+    const { outbox } = phone.client;
+    const id = await (route === "incidents"
+      ? outbox.reportIncident({ type: "delay", comment: "", taskId, photos: [photo] })
+      : outbox.reportStatus({ ...loaded, photos: [photo] }));
+    await phone.settle();
+    expect(phone.outbox.items).toMatchObject([{ syncState: "pending", uploadedIds: [photo.id] }]);
+
+    await backup.restore();
+    phone.network.heal();
+    await phone.wait(5000);
+    expect((await feedAbout(suite.server, id)).at(-1)).toMatchObject({
+      type: "report.refused",
+      data: { photoIds: [photo.id] },
+    });
+    await succeeded(dispatch.get(`/dispatch/photos/${photo.id}`));
+  },
+);
 
 test("refused reports go again with their photos, once the change that refused them is repeated", async () => {
   const { phone, dispatch, taskId } = await phoneOnTask(suite.server);

@@ -52,6 +52,7 @@ export function reportIncident(
         tx,
         services.photoFiles,
         { ...incident, kind: "incident", reason: held.withdrawn },
+        report,
         now,
       );
       return refuse.taskChanged();

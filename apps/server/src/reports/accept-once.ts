@@ -6,7 +6,7 @@ import type { Db } from "../db/store";
 import type { Tx } from "../db/write";
 import { appendToFeed } from "../feed/entries";
 import { Refusal, refuse } from "../http/refusal";
-import { claimPhotos, requireStillOnDisk } from "../photos/photos";
+import { claimPhotos, claimRefusal, requireStillOnDisk } from "../photos/photos";
 import type { Services } from "../services";
 import { requireApproval } from "../services/guards";
 import type { PhotoFiles } from "../services/photo-files";
@@ -62,11 +62,15 @@ export async function acceptOnce<Row extends ReportKey, Receipt>(
   return kind.toReceipt(db, outcome);
 }
 
-/** The work was really done, so the dispatcher gets the record, once, with those of its photos that arrived. */
+/**
+ * The work was really done, so the dispatcher gets the record, once, with those of its photos that arrived.
+ * Throws `photo_missing` for one that arrived and is gone, as after a restore, since it cannot be added later.
+ */
 export async function keepRefused(
   tx: Tx,
   photoFiles: PhotoFiles,
   record: FeedData<"report.refused">,
+  { uploadedPhotoIds }: { uploadedPhotoIds?: string[] | null },
   now: number,
 ): Promise<void> {
   const { kind, id, driverId } = record;
@@ -77,12 +81,14 @@ export async function keepRefused(
     .returning("id")
     .executeTakeFirst();
   if (isFirst) {
-    const photos = await claimPhotos(tx, photoFiles, record.photoIds, {
-      type: kind,
-      id,
-      uploaderId: driverId,
-    });
+    const owner = { type: kind, id, uploaderId: driverId };
+    const photos = await claimPhotos(tx, photoFiles, record.photoIds, owner);
     const photoIds = record.photoIds.filter((photoId) => photos.some((photo) => photo.id === photoId));
+    for (const photoId of record.photoIds) {
+      if (photoIds.includes(photoId) || !uploadedPhotoIds?.includes(photoId)) continue;
+      const refusal = await claimRefusal(tx, photoId, owner);
+      if (refusal.body.code === "photo_missing") throw refusal;
+    }
     await appendToFeed(tx, "report.refused", { ...record, photoIds }, now);
   }
 }

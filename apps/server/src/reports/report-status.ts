@@ -1,5 +1,4 @@
 import {
-  type FeedData,
   type StatusReceipt,
   type StatusReport,
   checkStepOrder,
@@ -76,18 +75,6 @@ function toRow(report: SentReport, task: TaskRow, receivedAt: number): StatusEve
   };
 }
 
-async function keepRefusedStatus(
-  tx: Tx,
-  photoFiles: PhotoFiles,
-  row: StatusEventRow,
-  reason: FeedData<"report.refused">["reason"],
-  taskNumber: string,
-): Promise<void> {
-  const event = toStatusEvent(row);
-  await inheritPhotos(tx.db, event);
-  await keepRefused(tx, photoFiles, { ...event, taskNumber, kind: "status", reason }, row.receivedAt);
-}
-
 async function acceptStatus(
   tx: Tx,
   photoFiles: PhotoFiles,
@@ -110,8 +97,16 @@ async function acceptStatus(
     const dropped = await findDroppedStep(tx.db, task.id, report);
     if (!(withdrawn || dropped || sent.stop || sent.returnStops))
       throw refuse.invalid(isReportedAtPoint(sent.status) ? "pointId" : "status", text.refusals.notInTask);
-    const refused = toRow({ ...report, stop: report.stop ?? dropped?.stop }, task, now);
-    await keepRefusedStatus(tx, photoFiles, refused, withdrawn ?? "rerouted", task.number);
+    const refused = toStatusEvent(toRow({ ...report, stop: report.stop ?? dropped?.stop }, task, now));
+    const reason = withdrawn ?? "rerouted";
+    await inheritPhotos(tx.db, refused);
+    await keepRefused(
+      tx,
+      photoFiles,
+      { ...refused, taskNumber: task.number, kind: "status", reason },
+      sent,
+      now,
+    );
     return withdrawn ? refuse.taskChanged() : refuse.rule("rerouted", "pointId", text.refusals.taskChanged);
   }
 

@@ -33,8 +33,7 @@ function versionsOf({ ledger }: World, { versions, replacedVersions, correction 
 
 /** The server keeps the first version that it refused, with those of its photos that arrived. */
 function refusedVersions(world: World, tap: LedgerReport, record: Json): object[] {
-  const lostIds = [...world.ledger.lostPhotoIds, ...world.ledger.photoIdsLostByServer];
-  const isOwed = (id: string) => record.photoIds.includes(id) || !lostIds.includes(id);
+  const isOwed = (id: string) => record.photoIds.includes(id) || !world.ledger.lostPhotoIds.has(id);
   return [...tap.replacedVersions, ...versionsOf(world, tap)].map((version) => ({
     ...version,
     photoIds: version.photoIds.filter(isOwed),

@@ -111,9 +111,6 @@ export class Ledger {
   readonly keptErasures: { phone: SimulatedPhone; driverId: string; at: number }[] = [];
   /** The feed between the backup and the restore. */
   readonly lostEntries: FeedEntry[] = [];
-  readonly uploadedPhotoIds = new Set<string>();
-  /** Those of them that a restore lost before their report had arrived. */
-  photoIdsLostByServer: string[] = [];
   restoredAt: number | null = null;
   readonly lostPhotoIds = new Set<string>();
   /** The most steps that a phone has shown as done, by phone and task. */

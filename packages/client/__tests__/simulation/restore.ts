@@ -27,8 +27,6 @@ export async function backUp(world: World): Promise<() => Promise<void>> {
     for (const { link } of world.phones) link.cutAll();
     await world.settle();
     const feed = await world.readFeed();
-    const usedIds = feed.flatMap(({ data }) => data.photoIds ?? []);
-    ledger.photoIdsLostByServer = [...ledger.uploadedPhotoIds].filter((id) => !usedIds.includes(id));
     ledger.lostEntries.push(...feed.splice(entriesInBackup));
     for (const task of await readTasks()) {
       ledger.task(task.id).trackBeforeRestore = await dispatch.track(task.id);

@@ -32,8 +32,7 @@ export class World {
     for (const phone of this.phones) {
       phone.onMemoryLost = () => this.ledger.settleFixesInMemory(phone, "maybe_lost");
       phone.hasTrueFixTimes = this.dice.chance(0.5);
-      phone.link.onAnswer = (route, { status, body }, sentAt) => {
-        if (body.remoteKey) this.ledger.uploadedPhotoIds.add(body.remoteKey);
+      phone.link.onAnswer = (route, { status }, sentAt) => {
         if (route === "POST /check-in" && status === 200) this.noteCheckIn(phone, sentAt);
       };
       phone.link.log = (line) => this.log.push(`    ${iso(this.now).slice(11, 23)} ${phone.name} ${line}`);

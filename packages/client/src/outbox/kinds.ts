@@ -41,17 +41,20 @@ export const failed = (kind: Failure["kind"], message: string, about: Partial<Fa
   failure: { kind, message, field: null, photoIds: [], ...about },
 });
 
-const postReport = <Receipt extends { id: string }>(
+function postReport<Receipt extends { id: string }>(
   { http }: DriverContext,
   url: string,
-  report: { id: string },
+  { report, uploadedIds }: ReportRecord,
   receipt: z.ZodType<Receipt>,
-): Promise<Receipt> =>
-  http.at("queue").post(
+): Promise<Receipt> {
+  // A corrected report also remembers the uploads of photos that it no longer has.
+  const uploadedPhotoIds = report.photoIds?.filter((id) => uploadedIds.includes(id));
+  return http.at("queue").post(
     url,
-    report,
+    uploadedPhotoIds?.length ? { ...report, uploadedPhotoIds } : report,
     receipt.refine(({ id }) => id === report.id),
   );
+}
 
 function refusedReport(
   { status, code, message, field }: Refusal,
@@ -68,9 +71,10 @@ function refusedReport(
 const QUEUED_KINDS: { [Kind in QueuedItem["kind"]]: QueuedKind<Extract<QueuedItem, { kind: Kind }>> } = {
   status: {
     storedIn: ({ reports }) => reports,
-    async send({ report }, context, { tasks }) {
+    async send(record, context, { tasks }) {
+      const { report } = record;
       const takeReceipt = tasks.expectReceipt(report.taskId);
-      const receipt = await postReport(context, "/status-events", report, statusReceiptSchema);
+      const receipt = await postReport(context, "/status-events", record, statusReceiptSchema);
       takeReceipt(receipt);
       const isListed = tasks.find(report.taskId)?.events.some(({ id }) => id === report.id);
       const undone = receipt.undone ?? false;
@@ -94,8 +98,8 @@ const QUEUED_KINDS: { [Kind in QueuedItem["kind"]]: QueuedKind<Extract<QueuedIte
 
   incident: {
     storedIn: ({ reports }) => reports,
-    async send({ report }, context, { incidents }) {
-      const { incident } = await postReport(context, "/incidents", report, incidentReceiptSchema);
+    async send(record, context, { incidents }) {
+      const { incident } = await postReport(context, "/incidents", record, incidentReceiptSchema);
       return { syncState: "sent", isKept: await incidents.add(incident) };
     },
     refused: (_record, refusal, taskVersion) => refusedReport(refusal, ["comment", "photoIds"], taskVersion),

@@ -71,13 +71,13 @@ const status = z.object({
   returnStops: z.array(storedStopSchema).nullish(),
   status: reportStatusSchema,
   ...storedFiguresSchema.partial().shape,
-} satisfies EveryField<StatusReport>);
+} satisfies EveryField<Omit<StatusReport, "uploadedPhotoIds">>);
 
 const incident = z.object({
   ...everyReport,
   taskId: z.string().nullish(),
   type: incidentTypeSchema,
-} satisfies EveryField<IncidentReport>);
+} satisfies EveryField<Omit<IncidentReport, "uploadedPhotoIds">>);
 
 export const storedReportSchema = z.discriminatedUnion("kind", [
   queued.extend({ kind: z.literal("status"), report: status }),

@@ -63,3 +63,9 @@ export const photoIdsSchema = z
   .array(idSchema)
   .max(LIMITS.photosPerReport, rules.photos.tooMany)
   .refine((ids) => new Set(ids).size === ids.length, rules.photos.repeated);
+
+export const uploadedPhotoIdsSchema = photoIdsSchema
+  .nullish()
+  .describe(
+    "Those of `photoIds` whose upload was acknowledged. If one is gone, even a report that comes too late gets `photo_missing` first.",
+  );

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { LIMITS } from "../limits";
 import { rules } from "../text/rules";
-import { photoIdsSchema } from "./figures";
+import { photoIdsSchema, uploadedPhotoIdsSchema } from "./figures";
 import { upTo } from "./paging";
 import { freeText, hasWholePosition, idSchema, latSchema, lngSchema, timeSchema } from "./values";
 
@@ -23,6 +23,7 @@ export const incidentReportSchema = z
     at: timeSchema,
     timeInDoubt: z.boolean().nullish(),
     photoIds: photoIdsSchema.nullish(),
+    uploadedPhotoIds: uploadedPhotoIdsSchema,
   })
   .refine(hasWholePosition, { path: ["lat"], error: rules.point.halfPosition });
 export type IncidentReport = z.infer<typeof incidentReportSchema>;

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { LIMITS } from "../limits";
 import { fieldsFor, isReportedAtPoint, missingFieldProblem } from "../rules/report-fields";
 import { rules } from "../text/rules";
-import { figuresSchema, heldFiguresSchema, photoIdsSchema } from "./figures";
+import { figuresSchema, heldFiguresSchema, photoIdsSchema, uploadedPhotoIdsSchema } from "./figures";
 import { reportStatusSchema } from "./statuses";
 import {
   coordinatesSchema,
@@ -30,6 +30,7 @@ export const statusReportSchema = z
     lng: lngSchema.nullish(),
     ...figuresSchema.shape,
     photoIds: photoIdsSchema.nullish(),
+    uploadedPhotoIds: uploadedPhotoIdsSchema,
     comment: freeText(LIMITS.messageChars).nullish(),
     timeInDoubt: z.boolean().nullish().describe("The phone's clock moved around the time of this report."),
     vehicleId: idSchema
