@@ -30,6 +30,8 @@ const AT_END = 4;
 const UNSEEN_FOOT = 32;
 const REPORT_EVERY_MS = 120;
 const PLACING_TRIES = 5;
+/** Up to here, a shift that comes with newly measured rows is theirs and not the driver's. */
+const MEASURING_DRIFT = 120;
 
 const endOffsetOf = (list: List): number =>
   Math.max(0, list.getChildContainerDimensions().height - list.getWindowSize().height);
@@ -73,6 +75,8 @@ export function useListPosition(
     offset: 0,
     height: 0,
     placingTries: PLACING_TRIES,
+    /** Where the opening row lay when the list last rested on it. */
+    placedOffset: null as number | null,
   });
   const reportTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
@@ -82,15 +86,25 @@ export function useListPosition(
       listed.findIndex(({ message }) => message.id === start.rowId),
     );
 
-  /** FlashList opens by estimated heights and can end up some rows off. Nothing counts as seen until that is mended. */
+  /**
+   * FlashList goes by estimated heights, and can end up off the opening row as it opens or as an older page arrives.
+   * Nothing counts as seen until that is mended.
+   */
   function finishPlacing(shown: List): boolean {
-    if (live.current.placingTries === 0) return true;
     const offset = Math.min(
       shown.getLayout(startIndexIn(shown.props.data ?? []))?.y ?? 0,
       endOffsetOf(shown),
     );
-    const isPlaced =
-      (start.isEnd && live.current.isFollowing) || Math.abs(viewportOf(shown).hiddenAbove - offset) <= AT_END;
+    const drift = Math.abs(viewportOf(shown).hiddenAbove - offset);
+    if (
+      offset !== (live.current.placedOffset ?? offset) &&
+      drift <= MEASURING_DRIFT &&
+      !live.current.isFollowing
+    )
+      live.current.placingTries = PLACING_TRIES;
+    live.current.placedOffset = drift <= AT_END ? offset : null;
+    if (live.current.placingTries === 0) return true;
+    const isPlaced = (start.isEnd && live.current.isFollowing) || drift <= AT_END;
     live.current.placingTries = isPlaced ? 0 : live.current.placingTries - 1;
     if (!isPlaced) shown.scrollToOffset({ offset, animated: false });
     return isPlaced;
@@ -162,7 +176,7 @@ export function useListPosition(
       onCommitLayoutEffect: look,
       onContentSizeChange: follow,
       onLayout: follow,
-      onScrollBeginDrag: () => void (live.current.placingTries = 0),
+      onScrollBeginDrag: () => void Object.assign(live.current, { placingTries: 0, placedOffset: null }),
       onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
         // The list also shifts when it or its rows change size, and only the driver's own scroll may leave the end.
         const isOffEnd = contentSize.height - contentOffset.y - layoutMeasurement.height > AT_END;
