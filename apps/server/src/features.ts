@@ -15,19 +15,22 @@ import type { Feature } from "./services";
 import { chatFeature } from "./socket/feature";
 import { taskRoutes } from "./tasks/routes";
 
+/** Who may see a photo depends on features that photos cannot import. */
+const photoFeature: Feature = (app, services) =>
+  photoRoutes(app, {
+    ...services,
+    isVisibleToDispatcher,
+    isVisibleToDriver: async (...asked) =>
+      (await isVisibleToDriver(...asked)) || isPhotoOfDriversTask(...asked),
+  });
+
 export const FEATURES: readonly Feature[] = [
   healthRoutes,
   accountRoutes,
   fleetRoutes,
   erasureRoutes,
   taskRoutes,
-  (app, services) =>
-    photoRoutes(app, {
-      ...services,
-      isVisibleToDispatcher,
-      isVisibleToDriver: async (...asked) =>
-        (await isVisibleToDriver(...asked)) || isPhotoOfDriversTask(...asked),
-    }),
+  photoFeature,
   reportRoutes,
   pingRoutes,
   incidentRoutes,
