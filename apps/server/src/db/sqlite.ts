@@ -52,8 +52,8 @@ export function openSqlite(file: string): Store {
   sqlite.pragma("journal_mode = WAL");
   // In WAL mode the default is NORMAL, which can lose an acknowledged commit to a power cut.
   sqlite.pragma("synchronous = FULL");
-  // Pings rewrite the same pages, one per task, so rarer checkpoints copy each far fewer times.
-  sqlite.pragma("wal_autocheckpoint = 10000");
+  // Every request waits for a checkpoint. This many pages keep it both rare and short.
+  sqlite.pragma("wal_autocheckpoint = 3000");
   // Otherwise a many-row insert spills its undo pages to a temporary file.
   sqlite.pragma("temp_store = MEMORY");
   // Otherwise erased text stays readable in the file's free space.
