@@ -1,10 +1,8 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
+import { giveWay } from "../events/give-way";
 import type { Tx, Write } from "./write";
 
 const ITEMS_PER_COMMIT = 256;
 const LONGEST_WAIT_MS = 20;
-/** A turn of the event loop with nothing to do is shorter than this. */
-const IDLE_TURN_MS = 0.1;
 
 interface Waiter<Item, Result> {
   item: Item;
@@ -39,20 +37,19 @@ export function sharedCommit<Item, Result>(
   }
 
   /** Waits only while items keep arriving or the server has other work, so on a quiet one nothing is lost. */
-  async function letOthersJoin(): Promise<void> {
-    const deadline = performance.now() + LONGEST_WAIT_MS;
-    for (let isBusy = true; isBusy && waiting.length < ITEMS_PER_COMMIT;) {
-      const [seen, turnStart] = [waiting.length, performance.now()];
-      if (turnStart > deadline) return;
-      await nextTurn();
-      isBusy = waiting.length > seen || performance.now() - turnStart > IDLE_TURN_MS;
-    }
+  function letOthersJoin(): Promise<void> {
+    let seen = waiting.length;
+    return giveWay(LONGEST_WAIT_MS, (wasBusy) => {
+      const hasGrown = waiting.length > seen;
+      seen = waiting.length;
+      return (hasGrown || wasBusy) && seen < ITEMS_PER_COMMIT;
+    });
   }
 
   async function drain(): Promise<void> {
     isDraining = true;
     while (waiting.length > 0) {
-      await letOthersJoin();
+      if (waiting.length < ITEMS_PER_COMMIT) await letOthersJoin();
       await commit(waiting.splice(0, ITEMS_PER_COMMIT));
     }
     isDraining = false;

@@ -1,11 +1,13 @@
 // For an answer that grows with the fleet or a track, and would hold up other requests if made in one go.
 import { Readable } from "node:stream";
-import { setImmediate as nextTurn } from "node:timers/promises";
 import type { FastifyReply } from "fastify";
 import type { z } from "zod";
+import { giveWay } from "../events/give-way";
 
 /** A few milliseconds of work. */
 export const ITEMS_PER_PAGE = 200;
+/** So that a long answer takes only a small share of a busy server, and all of an idle one. */
+const LONGEST_PAUSE_MS = 50;
 
 export function* pagesOf<Item>(items: readonly Item[]): Iterable<Item[]> {
   for (let start = 0; start < items.length; start += ITEMS_PER_PAGE)
@@ -26,10 +28,10 @@ export async function* jsonList<Item>(
   yield opening === "[" ? "[]" : "]";
 }
 
-async function* onePerTurn(pieces: AsyncIterable<string>): AsyncIterable<string> {
+async function* withPauses(pieces: AsyncIterable<string>): AsyncIterable<string> {
   for await (const piece of pieces) {
     yield piece;
-    await nextTurn();
+    await giveWay(LONGEST_PAUSE_MS);
   }
 }
 
@@ -39,7 +41,7 @@ export async function sendInPieces(
   pieces: AsyncIterable<string>,
   type = "application/json",
 ): Promise<void> {
-  await reply.type(`${type}; charset=utf-8`).send(Readable.from(onePerTurn(pieces), { objectMode: false }));
+  await reply.type(`${type}; charset=utf-8`).send(Readable.from(withPauses(pieces), { objectMode: false }));
 }
 
 /** Like any other answer, each item holds only the fields that its schema names. */
