@@ -99,6 +99,27 @@ describe("ahead of the queue", () => {
     expect((await dispatch.task(taskId)).status).toBe("en_route_to_loading");
   });
 
+  test("a new position goes at once, though the last pings in the queue are a cancelled task's", async () => {
+    const { phone, dispatch, taskId, user } = await phoneOnTask(suite.server);
+    const other = await dispatch.assignTask(user.id);
+    await phone.client.refresh();
+    await reportNext(phone, taskId);
+    await reportNext(phone, other.id);
+    phone.network.fail("POST /photos", "hang");
+    await reportAccident(phone, null);
+    async function moveTo(lat: number) {
+      void phone.client.handleFixes([phone.fix({ lat })]);
+      await phone.wait(2000);
+    }
+    await moveTo(52.2);
+    const [first, last] = phone.tasks.map(({ id }) => id);
+    await dispatch.cancelTask(last!);
+    void phone.client.refresh();
+    await phone.wait(2000);
+    await moveTo(52.203);
+    expect((await dispatch.track(first!)).map(({ lat }) => lat)).toEqual([52.2, 52.203]);
+  });
+
   test("a regained network does not wait for requests that hang on the old one", async () => {
     const { phone, dispatch, taskId } = await phoneOnTask(suite.server);
     phone.network.failAll("hang");

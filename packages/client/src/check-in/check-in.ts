@@ -117,7 +117,14 @@ export async function openCheckIn(context: DriverContext, parts: CheckInParts): 
 
     async runIfNews() {
       const { answeredAt, positionAckedAt } = store.getState();
-      const [newestAt = positionAckedAt] = queue.pings.chunks().at(-1)?.pings?.at(-1) ?? [];
+      const lastTimes = underWay(tasks).flatMap(
+        ({ id }) =>
+          queue.pings
+            .chunks()
+            .findLast(({ taskId }) => taskId === id)
+            ?.pings?.at(-1)?.[0] ?? [],
+      );
+      const newestAt = lastTimes.length > 0 ? Math.max(...lastTimes) : positionAckedAt;
       // On the slowest links, check-ins back to back would leave nothing for the queue.
       const pauseMs = newestAt === positionAckedAt ? INTERVAL_MS : Math.min(3 * lastTookMs, INTERVAL_MS);
       if (taskList.store.getState().isRefreshing || isWithin(pauseMs, answeredAt)) return;
