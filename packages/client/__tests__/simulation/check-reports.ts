@@ -95,6 +95,13 @@ async function checkLeftover(world: World, tap: LedgerReport, item: OutboxItem, 
     assert.ok(isWhole || ledger.lostPhotoIds.has(id), `${describe(tap)} lost a photo`);
   }
   if (feed.some((entry) => isRefused(entry) && entry.data.id === tap.id)) return;
+  // The server takes nothing for a task that, since the restore, this driver has never had.
+  if (
+    item.failure?.kind === "task_missing" &&
+    ledger.task(tap.taskId!).lostDriverIds?.includes(tap.driverId) &&
+    (await world.dispatch.task(tap.taskId!)).driverId !== tap.driverId
+  )
+    return;
   const events = tap.taskId === null ? [] : (await world.dispatch.task(tap.taskId)).events;
   const standingIds = new Set(events.map(({ id }) => id));
   // The server keeps no copy of a step that it already has, also when that is because a restore lost an undo.

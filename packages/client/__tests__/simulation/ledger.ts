@@ -69,6 +69,8 @@ export interface LedgerTask {
   isRewritten: boolean;
   /** A restore lost something that the dispatcher did to it. */
   hasLostChanges?: boolean;
+  /** The drivers named by the edits that could not be repeated after a restore. */
+  lostDriverIds?: string[];
   trackBeforeRestore?: LocationPing[];
 }
 
@@ -111,6 +113,8 @@ export class Ledger {
   readonly keptErasures: { phone: SimulatedPhone; driverId: string; at: number }[] = [];
   /** The feed between the backup and the restore. */
   readonly lostEntries: FeedEntry[] = [];
+  /** Those that their phone still shows as refused at the end. */
+  readonly refusedPings: { fix: LedgerFix; taskId: string }[] = [];
   restoredAt: number | null = null;
   readonly lostPhotoIds = new Set<string>();
   /** The most steps that a phone has shown as done, by phone and task. */

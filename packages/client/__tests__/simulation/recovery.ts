@@ -1,6 +1,7 @@
 // The faults end, and each driver does whatever the app asks until only what cannot be sent is left.
 import assert from "node:assert/strict";
 import type { OutboxItem } from "../../src";
+import { taskIdOf } from "../../src/queue/records";
 import { checkAgreement, checkFailures } from "./check-phones";
 import type { Leftovers } from "./check-reports";
 import { approveDrivers } from "./dispatcher-actions";
@@ -17,28 +18,47 @@ const SELF_HEALING_MS = 8 * 60_000;
 /** Twice what the most photos of a seed take on the slowest link. */
 const SLOWEST_DRAIN_MS = 8 * 60_000;
 
-function waitingOn(phone: SimulatedPhone): string[] {
+/** Those for a task that a restore took from this driver for good. They stay on the phone, shown as refused. */
+function refusedPings({ ledger }: World, phone: SimulatedPhone) {
+  const driverId = phone.session.user!.id;
+  return ledger.tasks.flatMap(({ id: taskId, lostDriverIds }) => {
+    const isGone = lostDriverIds?.includes(driverId) && !phone.tasks.some(({ id }) => id === taskId);
+    const isShown = phone.outbox.unreadable.some(({ id, refusal }) => refusal && taskIdOf(id) === taskId);
+    return (isGone && isShown ? ledger.fixes : [])
+      .filter((fix) => fix.phone === phone && fix.driverId === driverId && fix.taskIds.includes(taskId))
+      .map((fix) => ({ fix, taskId }));
+  });
+}
+
+function waitingOn(world: World, phone: SimulatedPhone): string[] {
   const { items, pingCount, unreadable } = phone.outbox;
   const free = items.filter(
     (item) => item.syncState === "pending" && !(item.kind === "status" && item.waitsFor),
   );
-  return [...free, ...unreadable, ...(pingCount > 0 ? [{ pingCount }] : [])].map((item) =>
+  const refused = refusedPings(world, phone);
+  const setAside = unreadable.filter(
+    ({ id, refusal }) => !refusal || !refused.some(({ taskId }) => taskId === taskIdOf(id)),
+  );
+  return [...free, ...setAside, ...(pingCount > refused.length ? [{ pingCount }] : [])].map((item) =>
     JSON.stringify(item),
   );
 }
 
-const assertNothingWaits = (phone: SimulatedPhone) =>
-  assert.ok(waitingOn(phone).length === 0, `The queue of ${phone.name} is stuck at ${waitingOn(phone)[0]}`);
+const assertNothingWaits = (world: World, phone: SimulatedPhone) =>
+  assert.ok(
+    waitingOn(world, phone).length === 0,
+    `The queue of ${phone.name} is stuck at ${waitingOn(world, phone)[0]}`,
+  );
 
 /** An app that is in use empties its queue with no help from the driver or the OS. */
 async function waitForQueues(world: World, limitMs: number, disturb?: (phone: SimulatedPhone) => void) {
-  const isSending = (phone: SimulatedPhone) => phone.isInUse && waitingOn(phone).length > 0;
+  const isSending = (phone: SimulatedPhone) => phone.isInUse && waitingOn(world, phone).length > 0;
   const isBusy = (phone: SimulatedPhone) => isSending(phone) || (!disturb && !phone.link.isIdle);
   for (const end = world.now + limitMs; world.now < end && world.phones.some(isBusy);) {
     if (disturb) world.phones.forEach(disturb);
     await world.pass(world.dice.between(8000, 20_000));
   }
-  for (const phone of world.phones) if (phone.isInUse) assertNothingWaits(phone);
+  for (const phone of world.phones) if (phone.isInUse) assertNothingWaits(world, phone);
 }
 
 async function finishQueue(world: World, phone: SimulatedPhone, driver: Driver) {
@@ -50,7 +70,7 @@ async function finishQueue(world: World, phone: SimulatedPhone, driver: Driver) 
   const dismissed: OutboxItem[] = [];
   for (let round = 0; ; round++) {
     assert.ok(round < 60, "The app keeps asking for something");
-    assertNothingWaits(phone);
+    assertNothingWaits(world, phone);
     checkFailures(world, phone);
     const { items } = phone.outbox;
     const correctable = items.find(({ remedy }) => remedy === "correct" || remedy === "retake_photo");
@@ -68,10 +88,13 @@ async function finishQueue(world: World, phone: SimulatedPhone, driver: Driver) 
       await reportStatus(world, phone, task);
     } else break;
     await world.pass(1000);
+    // A status that this released may still be waiting out its own earlier failures.
+    if (phone.outbox.nextRetryAt !== null) await waitForQueues(world, SELF_HEALING_MS);
   }
   assert.equal(phone.outbox.pendingCount, 0, "A report waits for nothing that the driver can do");
   await world.attempt(phone.client.refresh());
   for (const { id } of world.ledger.tasks) checkAgreement(phone, await world.dispatch.task(id));
+  world.ledger.refusedPings.push(...refusedPings(world, phone));
   return [...dismissed, ...phone.outbox.items];
 }
 

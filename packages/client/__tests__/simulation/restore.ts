@@ -43,6 +43,8 @@ export async function repeatChanges(world: World) {
   for (const { method, path, json } of world.changesToRepeat.splice(0)) {
     const { status } = await world.dispatch.send(method, path, json);
     world.log.push(`  the dispatcher repeats ${method} ${path}: ${status}`);
+    const task = world.ledger.tasks.find(({ id }) => path === `/dispatch/tasks/${id}`);
+    if (task && status !== 200) (task.lostDriverIds ??= []).push((json as DispatchTask).driverId);
     await world.settle();
   }
 }
