@@ -1,5 +1,5 @@
 // A server restored from a backup, and the sent reports that a phone keeps for it.
-import { announce, eventually, taskBody } from "../../../apps/server/__tests__/support";
+import { TestDriver, announce, eventually, taskBody } from "../../../apps/server/__tests__/support";
 import { takeBackup } from "../../../apps/server/__tests__/support/backup";
 import { DAY_MS, feedAbout, serverForSuite } from "../../../apps/server/__tests__/support/suite";
 import { nextStatusInput, phoneOnTask, reportNext, reportUntil, signedInPhone } from "./support";
@@ -181,4 +181,23 @@ describe("a sent report and its photo", () => {
     await reportNext(phone, taskId);
     expect([kept(), phone.outbox.pendingCount]).toEqual([[1, 0], 1]);
   });
+});
+
+test("pings of a task newer than the backup go by themselves once the task is sent again", async () => {
+  const { phone, dispatch, user } = await signedInPhone(suite.server);
+  const backup = await takeBackup(suite.server);
+  const { id: taskId, ...body } = await dispatch.assignTask(user.id);
+  await (await TestDriver.signIn(suite.server.url, user.login)).reportNext(taskId);
+  await phone.client.refresh();
+  phone.clock.sleep(60_000);
+  phone.goOffline();
+  await phone.client.handleFixes([phone.fix()]);
+  await backup.restore();
+  await phone.goOnline();
+  expect(phone.outbox.unreadable).toMatchObject([{ kind: "pings" }]);
+
+  await dispatch.put(`/dispatch/tasks/${taskId}`, body);
+  await phone.client.refresh();
+  await phone.settle();
+  expect([phone.outbox.unreadable, (await dispatch.track(taskId)).length]).toEqual([[], 1]);
 });

@@ -1,7 +1,7 @@
 // Puts failed reports back in the queue, under their own ids and times.
 import type { Task } from "@haulpost/core";
 import type { Log } from "../log";
-import { type ReportRecord, UNTRIED } from "../queue/records";
+import { type ReportRecord, UNTRIED, taskIdOf } from "../queue/records";
 import type { OutboxData } from "./kinds";
 import type { Sender } from "./sender";
 
@@ -35,11 +35,17 @@ export function resendAsChangesReturn(log: Log, { queue, tasks }: OutboxData, se
     });
     if (due.length === 0) return;
     await Promise.all(due.map((record) => queue.reports.save(asUntried(record))));
-    await queue.pings.reread();
     void sender.runIfDue();
   }
 
   const check = (): void => void log.attempt("queue refused reports again", resend());
   tasks.store.subscribe(check);
   check();
+
+  tasks.store.subscribe(({ byId }, before) => {
+    const hasReturned = (taskId: string): boolean =>
+      byId.has(taskId) && byId.get(taskId) !== before.byId.get(taskId);
+    if (queue.pings.store.getState().setAside.some(({ id }) => hasReturned(taskIdOf(id))))
+      void queue.pings.reread().then(sender.runIfDue);
+  });
 }
